@@ -1,0 +1,47 @@
+const alias = { '^@/(.*)$': '<rootDir>/$1' };
+const ignored = ['/node_modules/', '<rootDir>/dist/', '<rootDir>/e2e/'];
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@10play',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'uuid',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${untranspiled.join('|')})`];
+
+/** Screens (`*.test.tsx`) and phone adapters (`*.phone.test.ts`) run once for each platform. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx', '**/*.phone.test.ts'],
+  testPathIgnorePatterns: ignored,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns,
+  moduleNameMapper: {
+    ...alias,
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: [...ignored, '\\.phone\\.test\\.ts$'],
+      transformIgnorePatterns,
+      moduleNameMapper: alias,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
