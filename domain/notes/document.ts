@@ -1,0 +1,29 @@
+/** A node of the editor's (ProseMirror's) JSON. */
+export interface NoteNode {
+  type: string;
+  attrs?: Record<string, unknown>;
+  content?: NoteNode[];
+  marks?: { type: string; attrs?: Record<string, unknown> }[];
+  text?: string;
+}
+
+export interface NoteDocument extends NoteNode {
+  type: 'doc';
+  content: NoteNode[];
+}
+
+/** The editor loads a whole note blank if it meets one empty text node. */
+export const paragraph = (text: string): NoteNode =>
+  text ? { type: 'paragraph', content: [{ type: 'text', text }] } : { type: 'paragraph' };
+
+export const documentFromText = (text: string): NoteDocument => ({
+  type: 'doc',
+  content: text.split(/\r\n|\r|\n/).map(paragraph),
+});
+
+/** The text alone, with a line for each paragraph, heading or list item. */
+export function plainText(node: NoteNode): string {
+  if (node.type === 'hardBreak') return '\n';
+  const holdsText = node.type === 'paragraph' || node.type === 'heading';
+  return node.text ?? node.content?.map(plainText).join(holdsText ? '' : '\n') ?? '';
+}

@@ -1,0 +1,26 @@
+import type { Instant } from '@/domain/time/moment';
+
+export const TYPEFACES = ['oxanium', 'inter', 'lora', 'spaceMono', 'caveat'] as const;
+export type Typeface = (typeof TYPEFACES)[number];
+
+export interface Note {
+  id: string;
+  title: string;
+  /** A `NoteDocument` as JSON. */
+  contentJson: string;
+  typeface: Typeface;
+  pinned: boolean;
+  createdAt: Instant;
+  updatedAt: Instant;
+  deletedAt: Instant | null;
+}
+
+/** What a list shows of a note, without its content. */
+export interface NoteSummary extends Omit<Note, 'contentJson'> {
+  /** The start of the note's text, line breaks included. */
+  excerpt: string;
+}
+
+/** An untitled note goes by its first line. */
+export const noteHeading = ({ title, excerpt }: Pick<NoteSummary, 'title' | 'excerpt'>): string =>
+  title.trim() || excerpt.split('\n', 1)[0] || 'Untitled note';

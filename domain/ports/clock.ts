@@ -1,0 +1,5 @@
+import type { Moment } from '@/domain/time/moment';
+
+export interface Clock {
+  now(): Moment;
+}

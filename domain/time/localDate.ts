@@ -1,0 +1,83 @@
+import { DateTime } from 'luxon';
+
+/** `YYYY-MM-DD`, with no zone. Dates sort as text. */
+export type LocalDate = string;
+/** `HH:mm`, with no zone. */
+export type LocalTime = string;
+/** `YYYY-MM-DDTHH:mm`, with no zone. */
+export type LocalDateTime = string;
+/** 0 is Sunday and 6 is Saturday. */
+export type Weekday = number;
+
+export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 1440;
+export const DAY_MS = DAY_MINUTES * MINUTE_MS;
+
+export const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+
+/** Days since 1970-01-01. */
+export const toDayNumber = (date: LocalDate): number => Date.parse(date) / DAY_MS;
+
+export const fromDayNumber = (day: number): LocalDate =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+export const addDays = (date: LocalDate, days: number): LocalDate =>
+  fromDayNumber(toDayNumber(date) + days);
+
+export const daysBetween = (from: LocalDate, to: LocalDate): number =>
+  toDayNumber(to) - toDayNumber(from);
+
+export const weekdayOf = (date: LocalDate): Weekday => new Date(date).getUTCDay();
+
+export const daysIntoWeek = (weekday: Weekday, weekStart: Weekday): number =>
+  (weekday - weekStart + 7) % 7;
+
+export const startOfWeek = (date: LocalDate, weekStart: Weekday): LocalDate =>
+  addDays(date, -daysIntoWeek(weekdayOf(date), weekStart));
+
+export const weekdaysFrom = (weekStart: Weekday): Weekday[] =>
+  Array.from({ length: 7 }, (_, index) => (weekStart + index) % 7);
+
+export const yearOf = (date: LocalDate): number => Number(date.slice(0, 4));
+
+export const dayOfMonth = (date: LocalDate): number => Number(date.slice(8));
+
+/** Months since January of year 0. */
+export const toMonthNumber = (date: LocalDate): number =>
+  yearOf(date) * 12 + Number(date.slice(5, 7)) - 1;
+
+const monthLengths = new Map<number, number>();
+
+/** The given day of a month, or its last day when the month is shorter. */
+export function dayInMonth(monthNumber: number, day: number): LocalDate {
+  const year = Math.floor(monthNumber / 12);
+  const month = (monthNumber % 12) + 1;
+  let length = monthLengths.get(monthNumber);
+  if (length === undefined) {
+    length = DateTime.utc(year, month).daysInMonth ?? 31;
+    monthLengths.set(monthNumber, length);
+  }
+  return `${year}-${twoDigits(month)}-${twoDigits(Math.min(day, length))}`;
+}
+
+export const addMonths = (date: LocalDate, months: number): LocalDate =>
+  dayInMonth(toMonthNumber(date) + months, dayOfMonth(date));
+
+export const startOfMonth = (date: LocalDate): LocalDate => dayInMonth(toMonthNumber(date), 1);
+
+export const endOfMonth = (date: LocalDate): LocalDate => dayInMonth(toMonthNumber(date), 31);
+
+/** The whole weeks that cover the month of `date`. */
+export function weeksOfMonth(date: LocalDate, weekStart: Weekday): LocalDate[][] {
+  const first = startOfWeek(startOfMonth(date), weekStart);
+  const weeks = Math.ceil((daysBetween(first, endOfMonth(date)) + 1) / 7);
+  return Array.from({ length: weeks }, (_, week) => daysFrom(addDays(first, week * 7), 7));
+}
+
+export const daysFrom = (first: LocalDate, count: number): LocalDate[] =>
+  Array.from({ length: count }, (_, index) => addDays(first, index));
+
+export const isLocalDate = (text: string): boolean =>
+  /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) && text <= endOfMonth(text);
+
+export const isLocalTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
