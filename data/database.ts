@@ -1,0 +1,55 @@
+import type { Database, SqlDriver } from '@/domain/ports/database';
+import { migrate } from './migrations';
+
+// expo-sqlite sets none of these. FULL makes a commit survive a flat battery.
+const PRAGMAS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -32000;
+`;
+
+async function prepare(driver: SqlDriver): Promise<SqlDriver> {
+  try {
+    await driver.script(PRAGMAS);
+    await migrate(driver);
+    return driver;
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+}
+
+/**
+ * One connection behind a queue, so that no query lands inside someone else's transaction.
+ * It opens on first use; if that fails, the file is left as it is and the next use tries again.
+ */
+export function createDatabase(open: () => Promise<SqlDriver>): Database {
+  let connection: SqlDriver | undefined;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function enqueue<Result>(work: (driver: SqlDriver) => Promise<Result>): Promise<Result> {
+    const result = queue.then(async () => work((connection ??= await prepare(await open()))));
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    run: (statement, params) => enqueue((driver) => driver.run(statement, params)),
+    all: (query, params) => enqueue((driver) => driver.all(query, params)),
+    transaction: (work) =>
+      enqueue(async (driver) => {
+        await driver.script('BEGIN IMMEDIATE');
+        try {
+          const result = await work(driver);
+          await driver.script('COMMIT');
+          return result;
+        } catch (error) {
+          // On a full disk SQLite has already rolled back, and the first error is the one to tell.
+          await driver.script('ROLLBACK').catch(() => undefined);
+          throw error;
+        }
+      }),
+  };
+}

@@ -1,0 +1,52 @@
+import { plainText } from '@/domain/notes/document';
+import type { Note, NoteSummary } from '@/domain/notes/note';
+import type { Sql, SqlValue } from '@/domain/ports/database';
+import { foldText } from '@/domain/searchText';
+import { upsertRows } from './rows';
+
+const EXCERPT_LENGTH = 200;
+const COLUMNS = [
+  'id',
+  'title',
+  'typeface',
+  'pinned',
+  'createdAt',
+  'updatedAt',
+  'deletedAt',
+] as const;
+
+async function select<Shape extends Note | NoteSummary>(
+  sql: Sql,
+  column: 'contentJson' | 'excerpt',
+  clauses: string,
+  params: SqlValue[],
+): Promise<Shape[]> {
+  const rows = await sql.all<Shape>(
+    `SELECT ${COLUMNS.join()}, ${column} FROM notes ${clauses}`,
+    params,
+  );
+  return rows.map((row) => ({ ...row, pinned: Boolean(row.pinned) }));
+}
+
+/** `clauses` is what follows `FROM notes`. */
+export const selectNotes = (sql: Sql, clauses: string, params: SqlValue[] = []): Promise<Note[]> =>
+  select(sql, 'contentJson', clauses, params);
+
+export const selectNoteSummaries = (
+  sql: Sql,
+  clauses: string,
+  params: SqlValue[] = [],
+): Promise<NoteSummary[]> => select(sql, 'excerpt', clauses, params);
+
+export function putNotes(sql: Sql, notes: Note[]): Promise<void> {
+  const rows = notes.map((note) => {
+    const text = plainText(JSON.parse(note.contentJson));
+    return {
+      ...note,
+      pinned: Number(note.pinned),
+      excerpt: text.trimStart().slice(0, EXCERPT_LENGTH),
+      searchText: foldText(`${note.title}\n${text}`),
+    };
+  });
+  return upsertRows(sql, 'notes', [...COLUMNS, 'excerpt', 'searchText', 'contentJson'], rows);
+}
