@@ -1,0 +1,7 @@
+import { Platform } from 'react-native';
+import type { ReminderScheduler } from '@/domain/ports/reminderScheduler';
+import { createPhoneScheduler } from './phoneScheduler';
+
+export const scheduler: ReminderScheduler = createPhoneScheduler(
+  Platform.OS === 'ios' ? 'ios' : 'android',
+);

@@ -1,0 +1,39 @@
+import type { Clock } from '@/domain/ports/clock';
+import type { Database, Sql } from '@/domain/ports/database';
+import type { FileStore } from '@/domain/ports/fileStore';
+import type { ReminderScheduler } from '@/domain/ports/reminderScheduler';
+import type { Moment } from '@/domain/time/moment';
+import { createChanges } from './changes';
+import type { Changes, Topic } from './changes';
+import { createReminderSync } from './reminders/reminderSync';
+import type { ReminderSync } from './reminders/reminderSync';
+
+export interface Ports {
+  db: Database;
+  clock: Clock;
+  scheduler: ReminderScheduler;
+  files: FileStore;
+}
+
+/** What services take as their first argument. */
+export interface Core extends Ports {
+  changes: Changes;
+  reminders: ReminderSync;
+}
+
+export function createCore(ports: Ports): Core {
+  const changes = createChanges();
+  return { ...ports, changes, reminders: createReminderSync({ ...ports, changes }) };
+}
+
+/** One transaction, then the announcement, then one reminder sync that nobody waits for. */
+export async function commit<Result>(
+  core: Core,
+  topics: Topic[],
+  work: (tx: Sql, now: Moment) => Promise<Result>,
+): Promise<Result> {
+  const result = await core.db.transaction((tx) => work(tx, core.clock.now()));
+  core.changes.announce(...topics);
+  if (topics.includes('tasks') || topics.includes('settings')) void core.reminders.sync();
+  return result;
+}

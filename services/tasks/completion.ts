@@ -1,0 +1,87 @@
+import { readAlarms } from '@/data/alarms';
+import { attachmentsOf } from '@/data/attachments';
+import { deleteTasks, findActiveInSeries, findTask, putTasks } from '@/data/tasks';
+import { Refusal } from '@/domain/errors';
+import type { Sql } from '@/domain/ports/database';
+import { alarmId } from '@/domain/reminders/alarm';
+import { hasRung, indexBySeries, isStillWanted } from '@/domain/reminders/records';
+import type { Occurrence } from '@/domain/tasks/schedule';
+import { complete, coveredOccurrence, occurrenceAfter, reopen } from '@/domain/tasks/series';
+import { isActive } from '@/domain/tasks/task';
+import type { Task } from '@/domain/tasks/task';
+import { stampAfter } from '@/domain/time/moment';
+import type { Moment } from '@/domain/time/moment';
+import { releaseFiles } from '@/services/attachments/releaseFiles';
+import { commit } from '@/services/core';
+import type { Core } from '@/services/core';
+import { recordFiles, requireTask } from './editing';
+
+export interface Completion {
+  before: Task;
+  successor: Task | null;
+}
+
+/** After a flight west, today's reminder may have rung although its time here is still to come. */
+async function covered(tx: Sql, task: Task, now: Moment): Promise<Occurrence | null> {
+  const id = alarmId({ seriesId: task.seriesId, occurrenceDate: now.date, isSnooze: false });
+  const [record] = task.repeat ? await readAlarms(tx, id) : [];
+  const rangToday = !!record && hasRung(record) && isStillWanted(record, indexBySeries([task]));
+  return coveredOccurrence(task, now, (date) => rangToday && date === now.date);
+}
+
+export async function completeIn(tx: Sql, task: Task, now: Moment): Promise<Completion> {
+  const { done, successor } = complete(task, await covered(tx, task, now), now);
+  await putTasks(tx, successor ? [done, successor] : [done]);
+  if (successor && task.attachmentIds.length > 0) {
+    await recordFiles(tx, successor.id, await attachmentsOf(tx, task.id));
+  }
+  return { before: task, successor };
+}
+
+/** Null if the task was not open, as after a double tap. */
+export const completeTask = (core: Core, id: string): Promise<Completion | null> =>
+  commit(core, ['tasks'], async (tx, now) => {
+    const task = await findTask(tx, id);
+    return task && isActive(task) ? completeIn(tx, task, now) : null;
+  });
+
+/** `restored` is laid over the task first. */
+export async function reopenTask(
+  core: Core,
+  id: string,
+  restored: Partial<Task> = {},
+): Promise<void> {
+  const released = await commit(core, ['tasks'], async (tx, now) => {
+    const task = await findTask(tx, id);
+    if (task?.status !== 'done' || task.deletedAt) return [];
+    const successor = await findTask(tx, task.successorId);
+    const rival = await findActiveInSeries(tx, task.seriesId);
+    const { changed, removedId } = reopen({ ...task, ...restored }, successor, rival, now);
+    const files = removedId ? await attachmentsOf(tx, removedId) : [];
+    await deleteTasks(tx, removedId ? [removedId] : []);
+    await putTasks(tx, changed);
+    return files;
+  });
+  await releaseFiles(
+    core,
+    released.map((file) => file.localPath),
+  );
+}
+
+/** Reopens, and also takes back the date that a late tick recorded and the snooze it cleared. */
+export function undoCompletion(core: Core, { before }: Completion): Promise<void> {
+  const { dueDate, dueTime, occurrenceDate, snoozedUntil } = before;
+  return reopenTask(core, before.id, { dueDate, dueTime, occurrenceDate, snoozedUntil });
+}
+
+/** Moves the task on to its next occurrence without counting as done. Returns that occurrence. */
+export const skipOccurrence = (core: Core, id: string): Promise<Occurrence> =>
+  commit(core, ['tasks'], async (tx, now) => {
+    const task = await requireTask(tx, id);
+    if (!isActive(task)) throw new Refusal('This task is no longer open.');
+    const next = occurrenceAfter(task, await covered(tx, task, now));
+    if (!next) throw new Refusal('This is the last one, so there is nothing to skip to.');
+    const updatedAt = stampAfter(task.updatedAt, now);
+    await putTasks(tx, [{ ...task, ...next, pristine: false, snoozedUntil: null, updatedAt }]);
+    return next;
+  });

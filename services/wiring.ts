@@ -1,0 +1,9 @@
+import { createDatabase } from '@/data/database';
+import { openExpoDriver } from '@/data/expoDriver';
+import { clock } from '@/device/clock';
+import { files } from '@/device/files/fileStore';
+import { scheduler } from '@/device/reminders/scheduler';
+import { createCore } from './core';
+
+/** The real parts, shared by the screens and by the tasks that run with no screen. */
+export const core = createCore({ db: createDatabase(openExpoDriver), clock, scheduler, files });
