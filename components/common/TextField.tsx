@@ -1,0 +1,44 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import type { TextInputProps } from 'react-native';
+import { FONT_SIZES, FONTS, PADDING, RADIUS, ROW_HEIGHT } from '@/constants/theme';
+import { useTheme } from '@/stores/settings';
+
+interface TextFieldProps extends TextInputProps {
+  /** For screen readers, and the placeholder unless another is given. */
+  label: string;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, invalid, style, ...rest }: TextFieldProps): ReactElement {
+  const theme = useTheme();
+  const colours = {
+    color: theme.text,
+    backgroundColor: theme.field,
+    borderColor: invalid ? theme.error : theme.solid,
+  };
+  return (
+    <TextInput
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={theme.secondText}
+      cursorColor={theme.text}
+      textAlignVertical={rest.multiline ? 'top' : 'center'}
+      {...rest}
+      style={[styles.field, colours, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minWidth: 0,
+    minHeight: ROW_HEIGHT,
+    padding: PADDING,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    fontFamily: FONTS.regular,
+    fontSize: FONT_SIZES.body,
+  },
+});

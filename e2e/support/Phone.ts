@@ -1,0 +1,88 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { createTestCore } from '@/testing/testCore';
+import { installDatabase } from './installDatabase';
+
+type Seed = (core: ReturnType<typeof createTestCore>) => Promise<unknown>;
+
+/** What a user does with the app, in a browser page. */
+export class Phone {
+  constructor(readonly page: Page) {}
+
+  /** Starts the app at `at`, with a clock that runs on from there, over what `seed` stored. */
+  async launch({ at = '2027-01-04T10:00:00Z', seed }: { at?: string; seed?: Seed } = {}) {
+    await this.page.clock.install({ time: new Date(at) });
+    await this.page.addInitScript(recordNotifications);
+    if (seed) {
+      const core = createTestCore();
+      core.clock.epochMs = Date.parse(at);
+      await seed(core);
+      await core.db.run('SELECT 1');
+      await core.reminders.sync();
+      await installDatabase(this.page, core.driver.raw.serialize());
+    }
+    await this.page.goto('/');
+    await expect(this.tab('Tasks')).toBeVisible();
+  }
+
+  tab = (name: string) => this.page.getByRole('tab', { name });
+
+  button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
+
+  option = (name: string | RegExp) => this.page.getByRole('radio', { name, exact: true });
+
+  field = (name: string) => this.page.getByRole('textbox', { name, exact: true });
+
+  checkbox = (title: string) => this.page.getByRole('checkbox', { name: title, exact: true });
+
+  /** Screens underneath stay in the page, so only what shows counts. */
+  text = (text: string | RegExp) =>
+    this.page.getByText(text, { exact: true }).filter({ visible: true });
+
+  /** The part of a task's row that opens its editor. */
+  taskRow = (title: string) => this.page.getByRole('button', { name: `Edit ${title},` });
+
+  async quickAdd(phrase: string) {
+    const field = this.field('Add a task');
+    await field.fill(phrase);
+    await field.press('Enter');
+    await expect(field).toHaveValue('');
+  }
+
+  /** Opens Settings and then, if named, one of its pages. */
+  async openSettings(pageName?: string) {
+    await this.button('Settings').click();
+    if (pageName) await this.button(pageName).click();
+  }
+
+  /** The system notifications shown since the page loaded. */
+  notifications = () =>
+    this.page.evaluate(() =>
+      window.shownNotifications.map(({ title, body, silent }) => ({ title, body, silent })),
+    );
+
+  async expectAccessible() {
+    // Contrast is measured on what is drawn, so a fade has to end first.
+    await this.page.waitForFunction(() =>
+      document.getAnimations().every((a) => a.playState !== 'running'),
+    );
+    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
+    const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+    expect(
+      grave.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join(' ')}`),
+    ).toEqual([]);
+  }
+}
+
+function recordNotifications() {
+  window.shownNotifications = [];
+  window.vibrations = [];
+  navigator.vibrate = (pattern) => window.vibrations.push(pattern) > 0;
+  window.Notification = class extends Notification {
+    constructor(title, options) {
+      super(title, options);
+      window.shownNotifications.push(this);
+    }
+  };
+}

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import type { Topic } from '@/services/changes';
+import { core } from '@/services/wiring';
+
+export interface Live<Data> {
+  /** Undefined until the first answer. While a new query loads, the previous answer stays. */
+  data: Data | undefined;
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+/**
+ * A store that holds the answer to a query, and the hook that shows it. It reloads when one of
+ * `topics` changes, but only while its screen has focus. A slow answer never replaces a newer one.
+ * A query must be plain JSON.
+ */
+export function createLiveStore<Query, Data>(
+  topics: Topic[],
+  load: (query: Query) => Promise<Data>,
+): (query: Query) => Live<Data> {
+  const useStore = create<Omit<Live<Data>, 'retry'>>(() => ({ data: undefined, hasFailed: false }));
+  let latest = 0;
+
+  function reload(key: string): void {
+    const ticket = ++latest;
+    load(JSON.parse(key)[0]).then(
+      (data) => ticket === latest && useStore.setState({ data, hasFailed: false }),
+      () => ticket === latest && useStore.setState({ hasFailed: true }),
+    );
+  }
+
+  return function useLive(query) {
+    const key = JSON.stringify([query]);
+    const isFocused = useIsFocused();
+    useEffect(() => {
+      if (!isFocused) return undefined;
+      reload(key);
+      return core.changes.subscribe(topics, () => reload(key));
+    }, [key, isFocused]);
+    return { ...useStore(), retry: () => reload(key) };
+  };
+}

@@ -1,0 +1,57 @@
+import { create } from 'zustand';
+import type { AlarmDetails, ReminderResponse } from '@/domain/ports/reminderScheduler';
+import { SNOOZE_MINUTES } from '@/constants/reminders';
+import type { ReminderHealth } from '@/services/reminders/reminderSync';
+import { respondToReminder } from '@/services/reminders/responses';
+import { core } from '@/services/wiring';
+import { offerToUndoCompletion } from './taskActions';
+import { attempt, showToast } from './toasts';
+
+export interface Ring extends Pick<AlarmDetails, 'title' | 'body'> {
+  alarmId: string;
+  deliveredAt: number;
+}
+
+interface Reminders extends ReminderHealth {
+  /** The latest reminders that rang with the app in front, one for each alarm. */
+  rings: Ring[];
+  /** The task whose notification was tapped, until the navigation has opened it. */
+  taskToOpen: string | null;
+}
+
+export const useReminders = create<Reminders>(() => ({
+  ...core.reminders.health(),
+  rings: [],
+  taskToOpen: null,
+}));
+
+export const closeRing = (alarmId: string): void =>
+  useReminders.setState(({ rings }) => ({
+    rings: rings.filter((ring) => ring.alarmId !== alarmId),
+  }));
+
+export const answerReminder = (response: ReminderResponse): Promise<boolean> =>
+  attempt("Couldn't update the task", async () => {
+    const outcome = await respondToReminder(core, response);
+    closeRing(response.alarmId);
+    if (outcome.kind === 'open') useReminders.setState({ taskToOpen: outcome.taskId });
+    if (outcome.kind === 'done') offerToUndoCompletion(outcome.completion);
+    if (outcome.kind === 'snoozed') showToast(`Snoozed for ${SNOOZE_MINUTES} minutes`);
+  });
+
+/** Returns a function that stops watching. */
+export function watchReminders(): () => void {
+  const stops = [
+    core.changes.subscribe(['reminders'], () => useReminders.setState(core.reminders.health())),
+    core.scheduler.listen({
+      onResponse: (response) => void answerReminder(response),
+      onRing(alarmId, { title, body }) {
+        closeRing(alarmId);
+        const ring = { alarmId, title, body, deliveredAt: core.clock.now().epochMs };
+        useReminders.setState(({ rings }) => ({ rings: [...rings, ring] }));
+        void core.reminders.sync();
+      },
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

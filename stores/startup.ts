@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import { readDeviceState } from '@/data/preferences';
+import { core } from '@/services/wiring';
+import { loadSettings } from './settings';
+
+type Startup =
+  | { status: 'loading' }
+  | { status: 'failed'; reason: string }
+  | { status: 'ready'; lastTab: string | null };
+
+export const useStartup = create<Startup>(() => ({ status: 'loading' }));
+
+/** Reads what the first frame depends on, so that nothing is drawn in the wrong theme. */
+export async function startUp(): Promise<void> {
+  try {
+    await loadSettings();
+    const { lastTab } = await readDeviceState(core.db);
+    useStartup.setState({ status: 'ready', lastTab }, true);
+  } catch (error) {
+    const reason = error instanceof Error ? error.message : String(error);
+    useStartup.setState({ status: 'failed', reason }, true);
+  }
+}
