@@ -38,6 +38,21 @@ export const selectNoteSummaries = (
   params: SqlValue[] = [],
 ): Promise<NoteSummary[]> => select(sql, 'excerpt', clauses, params);
 
+export const findNote = async (sql: Sql, id: string): Promise<Note | undefined> =>
+  (await selectNotes(sql, 'WHERE id = ?', [id]))[0];
+
+/** Leaves the content unread, so it also works on a note that the editor cannot load. */
+export async function setBinned(
+  sql: Sql,
+  { id, deletedAt, updatedAt }: Pick<Note, 'id' | 'deletedAt' | 'updatedAt'>,
+): Promise<void> {
+  await sql.run('UPDATE notes SET deletedAt = ?, updatedAt = ? WHERE id = ?', [
+    deletedAt,
+    updatedAt,
+    id,
+  ]);
+}
+
 export function putNotes(sql: Sql, notes: Note[]): Promise<void> {
   const rows = notes.map((note) => {
     const text = plainText(JSON.parse(note.contentJson));

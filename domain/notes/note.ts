@@ -24,3 +24,7 @@ export interface NoteSummary extends Omit<Note, 'contentJson'> {
 /** An untitled note goes by its first line. */
 export const noteHeading = ({ title, excerpt }: Pick<NoteSummary, 'title' | 'excerpt'>): string =>
   title.trim() || excerpt.split('\n', 1)[0] || 'Untitled note';
+
+/** The start of the text on one line, without the line that stands in for a missing title. */
+export const notePreview = ({ title, excerpt }: Pick<NoteSummary, 'title' | 'excerpt'>): string =>
+  (title.trim() ? excerpt : excerpt.replace(/^.*/, '')).replace(/\s+/g, ' ').trim();
