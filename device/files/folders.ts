@@ -1,0 +1,16 @@
+import { Directory, Paths } from 'expo-file-system';
+
+// Worked out on each use, since iOS moves the app's container on an update.
+export const attachmentsFolder = (): Directory => new Directory(Paths.document, 'attachments');
+
+/** For copies on their way in from a picker or out to another app. */
+export const transitFolder = (): Directory => new Directory(Paths.cache, 'transit');
+
+export function ensured(folder: Directory): Directory {
+  folder.create({ idempotent: true, intermediates: true });
+  return folder;
+}
+
+export function removeIfPresent(entry: { exists: boolean; delete(): void }): void {
+  if (entry.exists) entry.delete();
+}

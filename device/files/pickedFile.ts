@@ -1,0 +1,37 @@
+import { File, FileMode } from 'expo-file-system';
+import { newId } from '@/domain/ids';
+import type { PickedFile } from '@/domain/ports/filePicker';
+import { PIECE_BYTES } from '@/domain/ports/fileStore';
+import { ensured, removeIfPresent, transitFolder } from './folders';
+import { createPause } from './pause';
+
+type Contents = Pick<PickedFile, 'read' | 'discard'>;
+
+/** A `file:` address is a copy made for the app; a `content:` one is the user's own document. */
+export function contentsOf({ uri }: { uri: string; file?: Blob }): Contents {
+  let needsCopy = uri.startsWith('content:');
+  const local = needsCopy ? new File(ensured(transitFolder()), newId()) : new File(uri);
+  return {
+    async read(take) {
+      // A provider's document may be a stream, which a handle would read as empty.
+      if (needsCopy) await new File(uri).copy(local, { overwrite: true });
+      needsCopy = false;
+      const handle = local.open(FileMode.ReadOnly);
+      const pause = createPause();
+      try {
+        for (let piece; (piece = handle.readBytes(PIECE_BYTES)).length > 0; await pause()) {
+          await take(piece);
+        }
+      } finally {
+        handle.close();
+      }
+    },
+    async discard() {
+      try {
+        removeIfPresent(local);
+      } catch {
+        // The cache is cleared at the next start.
+      }
+    },
+  };
+}

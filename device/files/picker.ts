@@ -1,0 +1,47 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import type { ImagePickerOptions, ImagePickerResult } from 'expo-image-picker';
+import { ATTACHMENTS_PER_TASK } from '@/constants/limits';
+import type { FilePicker, PickedFile } from '@/domain/ports/filePicker';
+import { contentsOf } from './pickedFile';
+
+const PHOTOS: ImagePickerOptions = { mediaTypes: ['images'] };
+
+const photosIn = ({ assets }: ImagePickerResult): PickedFile[] =>
+  (assets ?? []).map((asset) => ({
+    name: asset.fileName || 'Photo.jpg',
+    mime: asset.mimeType || 'image/jpeg',
+    sizeBytes: asset.fileSize ?? null,
+    ...contentsOf(asset),
+  }));
+
+export const picker: FilePicker = {
+  async pickFiles({ multiple }) {
+    // Android would copy on its main thread, before the size could be refused. iOS copies anyway.
+    const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: false });
+    return (assets ?? []).map((asset) => ({
+      name: asset.name,
+      mime: asset.mimeType || 'application/octet-stream',
+      sizeBytes: asset.size ?? null,
+      ...contentsOf(asset),
+    }));
+  },
+
+  pickPhotos: async () =>
+    photosIn(
+      await launchImageLibraryAsync({
+        ...PHOTOS,
+        allowsMultipleSelection: true,
+        selectionLimit: ATTACHMENTS_PER_TASK,
+      }),
+    ),
+
+  async takePhoto() {
+    const { granted } = await requestCameraPermissionsAsync();
+    return granted ? photosIn(await launchCameraAsync(PHOTOS)) : 'denied';
+  },
+};
