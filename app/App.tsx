@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { layout } from '@/components/common/layout';
 import { SheetHost } from '@/components/common/SheetHost';
+import { RingCards } from '@/components/reminders/RingCards';
 import { applyAppearance } from '@/device/appearance';
 import { runLifecycle } from '@/stores/lifecycle';
 import { useSettings, useTheme } from '@/stores/settings';
@@ -22,6 +23,7 @@ function RunningApp({ lastTab }: { lastTab: string | null }): ReactElement {
   useEffect(() => runLifecycle(), []);
   return (
     <SheetHost>
+      <RingCards />
       <Navigation lastTab={lastTab} />
     </SheetHost>
   );

@@ -8,6 +8,7 @@ import { layout } from './layout';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './Tappable';
 import { Words } from './Words';
+import type { WordsProps } from './Words';
 
 interface FormRowProps {
   /** Left out, the row continues the one above it. */
@@ -35,6 +36,7 @@ interface ValueButtonProps extends Omit<TappableProps, 'children'> {
   label?: string;
   value: string;
   icon?: IconName | null;
+  size?: WordsProps['size'];
 }
 
 /** Shows a value, and opens the way to change it. */
@@ -42,12 +44,15 @@ export function ValueButton({
   label,
   value,
   icon = 'down',
+  size,
   style,
   ...rest
 }: ValueButtonProps): ReactElement {
   return (
     <Tappable aria-label={label && `${label}: ${value}`} {...rest} style={[styles.value, style]}>
-      <Words style={styles.valueText}>{value}</Words>
+      <Words size={size} style={styles.valueText}>
+        {value}
+      </Words>
       {icon && <Icon name={icon} size={16} />}
     </Tappable>
   );

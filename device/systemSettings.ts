@@ -1,0 +1,34 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+import type { SystemSettings } from '@/domain/ports/systemSettings';
+
+const appId = Constants.expoConfig?.android?.package;
+
+const ANDROID: SystemSettings = {
+  openNotifications: () =>
+    startActivityAsync(ActivityAction.APP_NOTIFICATION_SETTINGS, {
+      extra: { 'android.provider.extra.APP_PACKAGE': appId },
+    }),
+  // Exact alarms have had a page since Android 12.
+  openAlarms:
+    Number(Platform.Version) >= 31
+      ? () =>
+          startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+            data: `package:${appId}`,
+          })
+      : undefined,
+  openBattery: () => startActivityAsync(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS),
+  reminderAdvice:
+    'After a flight, a force-stop or a battery saver closing the app, open it once to set your reminders again.',
+};
+
+const IOS: SystemSettings = {
+  openNotifications: openSettings,
+  reminderAdvice: 'Allow Time Sensitive notifications so that reminders come through a Focus.',
+  alertStyleNote:
+    'On an iPhone, whether a reminder vibrates follows the Haptics setting of the phone.',
+};
+
+export const systemSettings = Platform.OS === 'android' ? ANDROID : IOS;

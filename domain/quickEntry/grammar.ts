@@ -1,0 +1,155 @@
+import { REPEAT_MAX_INTERVAL } from '@/constants/limits';
+import { LAST_DAY_OF_MONTH } from '@/domain/repeats/rule';
+import type { Frequency, RepeatPattern } from '@/domain/repeats/rule';
+import { addDays, addMonths, daysIntoWeek, MINUTE_MS, startOfWeek } from '@/domain/time/localDate';
+import type { LocalDate, LocalTime, Weekday } from '@/domain/time/localDate';
+import { momentAt } from '@/domain/time/moment';
+import type { Moment } from '@/domain/time/moment';
+import { readDate, readTime } from './fragments';
+
+export interface PhraseContext {
+  now: Moment;
+  weekStart: Weekday;
+}
+
+export interface Meaning {
+  date?: LocalDate;
+  /** A weekday alone, whose date depends on the time typed with it. */
+  weekday?: Weekday;
+  time?: LocalTime;
+  repeat?: RepeatPattern & { monthDay?: number };
+  /** Could be ordinary words, so it counts only at the end or beside another part. */
+  isDoubtful?: boolean;
+}
+
+export interface Form {
+  pattern: RegExp;
+  /** Null leaves the words in the title. `lead` is the "on", "at", "by" or "due" before them. */
+  read(groups: (string | undefined)[], lead: string, context: PhraseContext): Meaning | null;
+}
+
+const DAY =
+  '(?:sun(?:day)?|mon(?:day)?|tue(?:s|sday)?|wed(?:s|nesday)?|thu(?:r|rs|rsday)?|fri(?:day)?|sat(?:urday)?)';
+const DAYS = `${DAY}(?:(?:\\s*[,&/]\\s*|,?\\s+and\\s+|\\s+)${DAY})*`;
+const MONTH =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+const NTH = '\\d{1,2}(?:st|nd|rd|th)?';
+const YEAR = '(?:,?\\s+20\\d\\d)?';
+const OTHER = '(?:other|second|2nd)';
+const WORDS_TOO = /^(?:sun|sat|weds?)$/;
+const FREQUENCY_OF: Record<string, Frequency> = {
+  day: 'daily',
+  week: 'weekly',
+  month: 'monthly',
+  year: 'yearly',
+};
+
+const weekdayNamed = (name: string): Weekday =>
+  ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'].indexOf(name.slice(0, 3));
+
+const weekdaysIn = (list = ''): Weekday[] =>
+  (list.match(/sun|mon|tue|wed|thu|fri|sat/g) ?? []).map(weekdayNamed);
+
+function repeating(
+  freq: Frequency,
+  count: string | undefined,
+  weekdays: Weekday[],
+  monthDay?: number,
+): Meaning | null {
+  const interval = count === undefined ? 1 : Number(/^\d+$/.test(count) ? count : 2);
+  const isPossible =
+    interval >= 1 &&
+    interval <= REPEAT_MAX_INTERVAL &&
+    (monthDay ?? 1) >= 1 &&
+    (monthDay ?? 1) <= 31;
+  return isPossible ? { repeat: { freq, interval, weekdays, until: null, monthDay } } : null;
+}
+
+function inAWhile(count: number, unit: string, now: Moment): Meaning {
+  if (unit === 'day' || unit === 'week')
+    return { date: addDays(now.date, count * (unit === 'week' ? 7 : 1)) };
+  if (unit === 'month') return { date: addMonths(now.date, count) };
+  const { date, time } = momentAt(
+    now.epochMs + count * (unit.startsWith('h') ? 60 : 1) * MINUTE_MS,
+    now.zone,
+  );
+  return { date, time };
+}
+
+const dated = (date: LocalDate | null, isDoubtful = false): Meaning | null =>
+  date ? { date, isDoubtful } : null;
+
+const timed = (time: LocalTime | null, isDoubtful = false): Meaning | null =>
+  time ? { time, isDoubtful } : null;
+
+/** After "at", nobody means the small hours by 1 to 6. */
+const spokenTime = (hour: string, minute: string): LocalTime | null =>
+  readTime(`${hour}:${minute}${/^[1-6]$/.test(hour) ? 'pm' : ''}`);
+
+/** Matches whole words only: nothing but closing punctuation may follow. */
+const form = (source: string, read: Form['read']): Form => ({
+  pattern: new RegExp(`(?:${source})(?=[,.;:!?)]*(?:\\s|$))`, 'y'),
+  read,
+});
+
+/** Tried in this order, on lower-case text. */
+export const FORMS: Form[] = [
+  form(`every\\s+(?:(${OTHER}|\\d+)\\s+)?weeks?\\s+(?:on\\s+)?(${DAYS})`, ([count, days]) =>
+    repeating('weekly', count, weekdaysIn(days)),
+  ),
+  form(
+    `every\\s+(?:(${OTHER}|\\d+)\\s+)?months?\\s+on\\s+the\\s+(?:last\\s+day|(\\d\\d?)(?:st|nd|rd|th))`,
+    ([count, day]) => repeating('monthly', count, [], day ? Number(day) : LAST_DAY_OF_MONTH),
+  ),
+  form(`every\\s+(?:(${OTHER}|\\d+)\\s+)?(day|week|month|year)s?`, ([count, unit = '']) =>
+    repeating(FREQUENCY_OF[unit] ?? 'daily', count, []),
+  ),
+  form('every\\s+weekday', () => repeating('weekly', undefined, [1, 2, 3, 4, 5])),
+  // "Every second Tuesday of the month" is a rule that the app does not have.
+  form(
+    `every\\s+(?:(${OTHER})\\s+)?(${DAYS})(\\s+of\\s+(?:the|each|every)\\s+month)?`,
+    ([count, days, ofMonth]) => (ofMonth ? null : repeating('weekly', count, weekdaysIn(days))),
+  ),
+  form(
+    'in\\s+(\\d{1,4}|an?)\\s*(min|minute|hr|hour|day|week|month)s?',
+    ([count, unit = ''], _, { now }) =>
+      inAWhile(count?.startsWith('a') ? 1 : Number(count), unit, now),
+  ),
+  form('(?:the\\s+)?day\\s+after\\s+tomorrow', (_, __, { now }) => dated(addDays(now.date, 2))),
+  form('(today|tomorrow)', ([word], _, { now }) =>
+    dated(addDays(now.date, word === 'today' ? 0 : 1)),
+  ),
+  form(
+    `(?:${DAY},?\\s+)?(?:the\\s+)?(${NTH}\\s+(?:of\\s+)?${MONTH}${YEAR}|${MONTH}\\s+${NTH}${YEAR}(?!\\s+(?:times|[ap]m)\\b)|20\\d\\d-\\d\\d-\\d\\d)`,
+    ([fragment = ''], _, { now }) => dated(readDate(fragment.replace(/\s+/g, ' '), now.date)),
+  ),
+  form(
+    `(${DAY},?\\s+)?(\\d\\d?/(?:0?[1-9]|1[0-2]))(/(?:20)?\\d\\d)?`,
+    ([day, dayAndMonth, year], lead, { now }) => {
+      const fragment = `${dayAndMonth}${year ? `/20${year.slice(-2)}` : ''}`;
+      return dated(
+        readDate(fragment, now.date),
+        !day && year?.length !== 5 && (!lead || lead === 'at'),
+      );
+    },
+  ),
+  form(`next\\s+(${DAY})`, ([day = ''], _, { now, weekStart }) =>
+    dated(
+      addDays(startOfWeek(now.date, weekStart), 7 + daysIntoWeek(weekdayNamed(day), weekStart)),
+    ),
+  ),
+  form(`(?:this\\s+)?(${DAY})`, ([day = ''], lead) => ({
+    weekday: weekdayNamed(day),
+    isDoubtful: WORDS_TOO.test(day) && (!lead || lead === 'at'),
+  })),
+  form('((?:0?[1-9]|1[0-2])(?:[:.]\\d\\d)?)\\s?([ap])(?:m|\\.m\\.?)', ([clock = '', half]) =>
+    timed(readTime(`${clock.replace('.', ':')}${half}m`)),
+  ),
+  form('(?:12\\s+)?(noon|midday)', () => timed(readTime('noon'))),
+  form('(\\d\\d?):(\\d\\d)', ([hour = '', minute = ''], lead) =>
+    timed(lead === 'at' ? spokenTime(hour, minute) : readTime(`${hour}:${minute}`)),
+  ),
+  form("(\\d\\d?)(?:\\.(\\d\\d)|\\s+o['’]clock)?", ([hour = '', minute = '00'], lead) =>
+    lead === 'at' ? timed(spokenTime(hour, minute), true) : null,
+  ),
+];

@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+import { momentOf } from '@/domain/time/moment';
+import cases from './cases.json';
+import { parsePhrase } from './parsePhrase';
+
+const parse = (text, now = '2027-01-04T10:00', weekStart = 1) =>
+  parsePhrase(text, { now: momentOf(now, 'Europe/London'), weekStart });
+
+test.each(cases)('$input.text', ({ input, expected }) => {
+  expect(parse(input.text, input.now)).toMatchObject(expected);
+});
+
+test.each([
+  ['party Oct 24', 'party', '2027-10-24', null],
+  ['party on the 24th of October 2029 at 8', 'party', '2029-10-24', '08:00'],
+  ['party Oct 24, 2028 7 pm', 'party', '2028-10-24', '19:00'],
+  ['May 5 dentist', 'dentist', '2027-05-05', null],
+  ['dentist Tue 12 Jan 9:30', 'dentist', '2027-01-12', '09:30'],
+  ['report due by 15/1', 'report', '2027-01-15', null],
+  ['on 15/1 send report', 'send report', '2027-01-15', null],
+  ['visa 3/4/28', 'visa', '2028-04-03', null],
+  ['leap 29/2', 'leap', '2028-02-29', null],
+  ['today 4 jan', 'today', '2027-01-04', null],
+  ['swim sat at 8', 'swim', '2027-01-09', '08:00'],
+  ['at 5 tomorrow call Sam', 'call Sam', '2027-01-05', '17:00'],
+  ['lunch at 12', 'lunch', '2027-01-04', '12:00'],
+  ['tea at 3:30', 'tea', '2027-01-04', '15:30'],
+  ['wake at 06:30', 'wake', '2027-01-05', '06:30'],
+  ['feed 12am', 'feed', '2027-01-05', '00:00'],
+  ['standup 10:00', 'standup', '2027-01-05', '10:00'],
+  ['roast in 15 hours', 'roast', '2027-01-05', '01:00'],
+  ['call in an hour', 'call', '2027-01-04', '11:00'],
+  ['check in 2 weeks at 9am', 'check', '2027-01-18', '09:00'],
+  ['call Sam, tomorrow, about rent', 'call Sam about rent', '2027-01-05', null],
+  ['gym (tomorrow 7pm)', 'gym', '2027-01-05', '19:00'],
+  ['gym - friday.', 'gym', '2027-01-08', null],
+  ['İstanbul flight TOMORROW', 'İstanbul flight', '2027-01-05', null],
+  ['bake the day after tomorrow', 'bake', '2027-01-06', null],
+  ['buy 1/2 kg flour tomorrow', 'buy 1/2 kg flour', '2027-01-05', null],
+  ['buy sun cream friday', 'buy sun cream', '2027-01-08', null],
+  ['move monday meeting to friday', 'move monday meeting to', '2027-01-08', null],
+])('%s', (text, title, dueDate, dueTime) => {
+  expect(parse(text)).toMatchObject({ title, dueDate, dueTime, repeat: null });
+});
+
+test.each([
+  ['tablets every weekday 8am', '2027-01-05', { freq: 'weekly', weekdays: [1, 2, 3, 4, 5] }],
+  ['bins every second Tuesday', '2027-01-05', { interval: 2, weekdays: [2] }],
+  ['swim every sat, sun', '2027-01-09', { weekdays: [0, 6] }],
+  ['swim every 2 weeks on wed and fri', '2027-01-06', { interval: 2, weekdays: [3, 5] }],
+  ['MOT every year 3 March', '2027-03-03', { freq: 'yearly', monthDay: 3 }],
+  ['rent every month on the 1st', '2027-02-01', { freq: 'monthly', monthDay: 1 }],
+  ['rent every month on the last day', '2027-01-31', { freq: 'monthly', monthDay: 31 }],
+])('%s', (text, dueDate, repeat) => {
+  expect(parse(text)).toMatchObject({ title: text.split(' ')[0], dueDate, repeat });
+});
+
+test.each([
+  'read https://example.com/today/3/4',
+  'email tomorrow@example.com',
+  'mend the sundial',
+  'finish the 3/4',
+  'notes from last friday',
+  'black friday list',
+  'plan for October',
+  'call April 3 times',
+  'party 29 Feb 2027',
+  'party 30 February',
+  'score 4/13',
+  'meet 25:00',
+  'meet 13pm',
+  'pay 7.30',
+  'sat at 3 tables',
+  'stretch every 100 days',
+  'club every second tuesday of the month',
+  "monday's notes",
+])('leaves "%s" alone', (text) => {
+  expect(parse(text)).toEqual({
+    title: text,
+    dueDate: null,
+    dueTime: null,
+    repeat: null,
+    spans: [],
+  });
+});
+
+test('"next" follows the week start', () => {
+  expect(parse('x next friday', '2027-01-10T10:00', 1).dueDate).toBe('2027-01-15');
+  expect(parse('x next friday', '2027-01-10T10:00', 0).dueDate).toBe('2027-01-22');
+});
+
+test('parts give the same task in any order and letter case', () => {
+  const pieces = ['water ferns', 'on 24 Oct', 'at 7.15pm', 'every 3 weeks'];
+  const orders = fc.shuffledSubarray(pieces, { minLength: pieces.length });
+  fc.assert(
+    fc.property(orders, fc.boolean(), (order, shouts) => {
+      const recase = (text) => (shouts ? text.toUpperCase() : text);
+      expect(parse(recase(order.join(' ')))).toMatchObject({
+        title: recase('water ferns'),
+        dueDate: '2027-10-24',
+        dueTime: '19:15',
+        repeat: { freq: 'weekly', interval: 3 },
+      });
+    }),
+    { seed: 1 },
+  );
+});

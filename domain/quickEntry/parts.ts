@@ -1,0 +1,75 @@
+import { FORMS } from './grammar';
+import type { Meaning, PhraseContext } from './grammar';
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export interface Part extends Span, Meaning {}
+
+const WORD_START = /(?:^|[\s(])(?=[a-z\d])/g;
+const LEAD = /(?:due\s+)?(on|at|by|due)\s+/y;
+/** After one of these, a day's name describes something and sets no date. */
+const DESCRIBING = /(?:^|\s)(?:the|last|good|black|easter)\s+$/;
+const ONLY_PUNCTUATION = /^[\s,.;:!?()]*$/;
+
+/** A match that means nothing still has an `end`, so that no piece of it is read again. */
+function matchAt(
+  text: string,
+  start: number,
+  context: PhraseContext,
+): { end: number; meaning: Meaning | null } | null {
+  LEAD.lastIndex = start;
+  const [leadText = '', lead = ''] = LEAD.exec(text) ?? [];
+  for (const { pattern, read } of FORMS) {
+    pattern.lastIndex = start + leadText.length;
+    const match = pattern.exec(text);
+    if (match) return { end: pattern.lastIndex, meaning: read(match.slice(1), lead, context) };
+  }
+  return null;
+}
+
+function candidatesIn(text: string, context: PhraseContext): Part[] {
+  const parts: Part[] = [];
+  let readUpTo = 0;
+  for (const word of text.matchAll(WORD_START)) {
+    const start = word.index + word[0].length;
+    const match = start >= readUpTo ? matchAt(text, start, context) : null;
+    if (!match) continue;
+    const { end, meaning } = match;
+    readUpTo = end;
+    const couldDescribe = meaning?.isDoubtful || meaning?.weekday !== undefined;
+    if (meaning && !(couldDescribe && DESCRIBING.test(text.slice(0, start))))
+      parts.push({ start, end, ...meaning });
+  }
+  return parts;
+}
+
+const slotsOf = (part: Part): boolean[] => [
+  part.date !== undefined || part.weekday !== undefined,
+  part.time !== undefined,
+  part.repeat !== undefined,
+];
+
+/** The date, time and repeat in a phrase, in the order typed. Of two alike, the later one counts. */
+export function findParts(phrase: string, context: PhraseContext): Part[] {
+  // ASCII only: lower-casing other letters can change the length and so the positions.
+  const text = phrase.replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
+  const candidates = candidatesIn(text, context).reverse();
+  const chosen: Part[] = [];
+
+  const touch = (end: number, start: number): boolean =>
+    end <= start && ONLY_PUNCTUATION.test(text.slice(end, start));
+  const isFree = (part: Part): boolean =>
+    chosen.every((other) => !slotsOf(other).some((taken, slot) => taken && slotsOf(part)[slot]));
+  const isSupported = (part: Part): boolean =>
+    touch(part.end, text.length) ||
+    chosen.some((other) => touch(part.end, other.start) || touch(other.end, part.start));
+  const next = (): Part | undefined =>
+    candidates.find((part) => !part.isDoubtful && isFree(part)) ??
+    candidates.find((part) => isFree(part) && isSupported(part));
+
+  for (let part = next(); part; part = next()) chosen.push(part);
+  return chosen.sort((a, b) => a.start - b.start);
+}
