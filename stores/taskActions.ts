@@ -2,11 +2,16 @@ import { confirmByTouch } from '@/device/haptics';
 import type { Task } from '@/domain/tasks/task';
 import { shortDate } from '@/domain/time/dateWords';
 import { binTask, restoreTask } from '@/services/tasks/binning';
-import { completeTask, reopenTask, undoCompletion } from '@/services/tasks/completion';
+import {
+  completeTask,
+  reopenTask,
+  skipOccurrence,
+  undoCompletion,
+} from '@/services/tasks/completion';
 import type { Completion } from '@/services/tasks/completion';
 import { core } from '@/services/wiring';
 import { useNow } from './now';
-import { attempt, offerUndo } from './toasts';
+import { attempt, offerUndo, showToast } from './toasts';
 
 export function offerToUndoCompletion(completion: Completion): void {
   const next = completion.successor?.dueDate;
@@ -30,4 +35,10 @@ export const sendTaskToBin = ({ id, title }: Pick<Task, 'id' | 'title'>): Promis
   attempt("Couldn't delete the task", async () => {
     await binTask(core, id);
     offerUndo(`Moved to Bin · ${title}`, () => restoreTask(core, id));
+  });
+
+export const skipTask = ({ id }: Pick<Task, 'id'>): Promise<boolean> =>
+  attempt("Couldn't skip the task", async () => {
+    const { dueDate } = await skipOccurrence(core, id);
+    showToast(`Skipped · next on ${shortDate(dueDate, useNow.getState().date)}`);
   });

@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import { RemindersScreen } from '@/app/settings/RemindersScreen';
+import { SettingsScreen } from '@/app/settings/SettingsScreen';
+import { TaskEditorScreen } from '@/app/taskEditor/TaskEditorScreen';
 import { TasksScreen } from '@/app/tasks/TasksScreen';
 import type { Routes, ScreenProps, TabRoutes } from '@/components/routes';
 
@@ -7,4 +10,8 @@ export const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
   Tasks: TasksScreen,
 };
 
-export const STACK_SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {};
+export const STACK_SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {
+  TaskEditor: TaskEditorScreen,
+  Settings: SettingsScreen,
+  Reminders: RemindersScreen,
+};

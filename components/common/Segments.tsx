@@ -16,6 +16,7 @@ interface SegmentsProps<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
+  segmentStyle?: StyleProp<ViewStyle>;
 }
 
 /** A few options side by side, of which one is chosen. They wrap when the text is large. */
@@ -25,6 +26,7 @@ export function Segments<Value>({
   value,
   onChange,
   style,
+  segmentStyle,
 }: SegmentsProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={[layout.wrappingRow, style]}>
@@ -37,7 +39,7 @@ export function Segments<Value>({
           size="small"
           look={option.value === value ? 'solid' : 'outline'}
           onPress={() => onChange(option.value)}
-          style={styles.segment}
+          style={[styles.segment, segmentStyle]}
         />
       ))}
     </View>

@@ -1,5 +1,5 @@
 import { Chrono, GB } from 'chrono-node/en';
-import type { ParsedComponents } from 'chrono-node/en';
+import type { ParsedResult } from 'chrono-node/en';
 import { isLocalDate, isLocalTime, twoDigits, yearOf } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 
@@ -8,7 +8,7 @@ import type { LocalDate, LocalTime } from '@/domain/time/localDate';
  * chrono-node finds dates in "sun cream" and "a second opinion". Only the parsers that understand
  * one of the `samples` are kept, which makes it several times faster.
  */
-function readerOf(samples: string[]): (fragment: string) => ParsedComponents | undefined {
+function readerOf(samples: string[]): (fragment: string) => ParsedResult['start'] | undefined {
   let chrono: Chrono | undefined;
   const understandsSample = (parser: Chrono['parsers'][number]): boolean => {
     const alone = new Chrono({ parsers: [parser], refiners: [] });

@@ -49,3 +49,17 @@ export function restartRule(rule: RepeatRule, startDate: LocalDate): RepeatRule 
   const staysLast = rule.monthDay === LAST_DAY_OF_MONTH && startDate === endOfMonth(startDate);
   return staysLast ? { ...restarted, monthDay: LAST_DAY_OF_MONTH } : restarted;
 }
+
+/** A rule after an edit. It counts from `dueDate` anew only if the edit changed when it falls. */
+export function reviseRule(
+  saved: RepeatRule | null,
+  edited: RepeatRule,
+  dueDate: LocalDate,
+  weekStart: Weekday,
+): RepeatRule {
+  const rhythm = ({ freq, interval, weekdays, monthDay }: RepeatRule): string =>
+    [freq, interval, monthDay, ...weekdays].join();
+  if (saved && rhythm(saved) === rhythm(edited)) return { ...saved, until: edited.until };
+  const isLastDay = edited.freq === 'monthly' && edited.monthDay === LAST_DAY_OF_MONTH;
+  return { ...edited, startDate: isLastDay ? endOfMonth(dueDate) : dueDate, weekStart };
+}

@@ -6,6 +6,7 @@ import {
 } from '@/constants/limits';
 import { newId } from '@/domain/ids';
 import { restartRule } from '@/domain/repeats/rule';
+import type { RepeatRule } from '@/domain/repeats/rule';
 import { DAY_MINUTES, isLocalDate, isLocalTime } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import { toInstant } from '@/domain/time/moment';
@@ -102,6 +103,14 @@ export function withDateOnce(draft: TaskDraft, date: LocalDate, saved: TaskSched
 export function withTime(draft: TaskDraft, time: LocalTime | null): TaskDraft {
   const isMovedOnce = draft.dueDate !== draft.occurrenceDate;
   return { ...draft, dueTime: time, occurrenceTime: isMovedOnce ? draft.occurrenceTime : time };
+}
+
+/** A rule that counts from somewhere new takes the due date with it. */
+export function withRepeat(draft: TaskDraft, repeat: RepeatRule | null): TaskDraft {
+  const isSameSeries =
+    repeat && JSON.stringify({ ...draft.repeat, until: repeat.until }) === JSON.stringify(repeat);
+  if (isSameSeries) return { ...draft, repeat };
+  return { ...withDate(draft, repeat?.startDate ?? draft.dueDate), repeat };
 }
 
 /** Only the fields that differ, so that saving cannot undo a change made elsewhere meanwhile. */

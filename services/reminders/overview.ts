@@ -11,8 +11,8 @@ export const TEST_DELAY_SECONDS = 5;
 
 export interface ReminderOverview {
   next: AlarmRecord | undefined;
-  /** The notice if there is one, since nothing after it is certain; otherwise the last alarm. */
   furthest: AlarmRecord | undefined;
+  notice: AlarmRecord | undefined;
   count: number;
 }
 
@@ -23,7 +23,8 @@ export async function reminderOverview({ db, clock }: Core): Promise<ReminderOve
   );
   return {
     next: armed[0],
-    furthest: armed.find((alarm) => alarm.isNotice) ?? armed.at(-1),
+    furthest: armed.at(-1),
+    notice: armed.find((alarm) => alarm.isNotice),
     count: armed.length,
   };
 }

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ChoiceRow } from '@/components/common/ChoiceRow';
+import { FieldNote, ValueButton } from '@/components/common/FormRow';
+import { layout } from '@/components/common/layout';
+import { Form, Page } from '@/components/common/Page';
+import { RING_STYLE_OPTIONS } from '@/components/reminders/ringStyleOptions';
+import type { ScreenProps } from '@/components/routes';
+import { systemSettings } from '@/device/systemSettings';
+import { THEME_CHOICES } from '@/domain/settings';
+import { weekdayName } from '@/domain/time/dateWords';
+import { weekdaysFrom } from '@/domain/time/localDate';
+import { capitalised } from '@/domain/words';
+import { saveSettings, useSettings } from '@/stores/settings';
+
+const THEMES = THEME_CHOICES.map((value) => ({ value, label: capitalised(value) }));
+const WEEK_STARTS = weekdaysFrom(1).map((value) => ({ value, label: weekdayName(value) }));
+const PAGES = ['Reminders', 'Statistics', 'Import', 'Backup', 'Bin', 'About'] as const;
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const settings = useSettings();
+  return (
+    <Page title="Settings">
+      <Form>
+        <ChoiceRow
+          label="Theme"
+          options={THEMES}
+          value={settings.theme}
+          onChange={(theme) => saveSettings({ theme })}
+        />
+        <ChoiceRow
+          label="Default alert"
+          options={RING_STYLE_OPTIONS}
+          value={settings.defaultAlert}
+          onChange={(defaultAlert) => saveSettings({ defaultAlert })}
+        />
+        <FieldNote note={systemSettings.alertStyleNote} />
+        <ChoiceRow
+          label="Week start"
+          options={WEEK_STARTS}
+          value={settings.weekStart}
+          onChange={(weekStart) => saveSettings({ weekStart })}
+        />
+
+        <View style={layout.wrappingRow}>
+          {PAGES.map((page) => (
+            <ValueButton
+              key={page}
+              value={page}
+              icon="forward"
+              onPress={() => navigation.navigate(page)}
+              style={{ minWidth: '45%', minHeight: 50 }}
+            />
+          ))}
+        </View>
+      </Form>
+    </Page>
+  );
+}
