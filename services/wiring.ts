@@ -7,3 +7,5 @@ import { createCore } from './core';
 
 /** The real parts, shared by the screens and by the tasks that run with no screen. */
 export const core = createCore({ db: createDatabase(openExpoDriver), clock, scheduler, files });
+
+export { picker } from '@/device/files/picker';
