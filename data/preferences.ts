@@ -8,11 +8,18 @@ import { upsertRows } from './rows';
 export interface DeviceState {
   lastTab: string | null;
   lastOpen: LastOpen | null;
+  /** Android reports a question never asked and one refused once in the same way. */
+  hasAskedToNotify: boolean;
   /** Absent after a reinstall, which is how a PIN left in the iOS Keychain is recognised. */
   installMarker: string | null;
 }
 
-const FRESH_DEVICE: DeviceState = { lastTab: null, lastOpen: null, installMarker: null };
+const FRESH_DEVICE: DeviceState = {
+  lastTab: null,
+  lastOpen: null,
+  hasAskedToNotify: false,
+  installMarker: null,
+};
 
 async function readValues<Values>(sql: Sql, table: string, defaults: Values): Promise<Values> {
   const rows = await sql.all<{ key: string; value: string }>(`SELECT key, value FROM ${table}`);
