@@ -1,4 +1,8 @@
-const alias = { '^@/(.*)$': '<rootDir>/$1' };
+const alias = {
+  '^@/(.*)$': '<rootDir>/$1',
+  // Jest misreads the wildcards in this package's exports.
+  '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en',
+};
 const ignored = ['/node_modules/', '<rootDir>/dist/', '<rootDir>/e2e/'];
 const untranspiled = [
   '(jest-)?react-native',
