@@ -37,7 +37,8 @@ export function DayGrid({
   const theme = useTheme();
   const today = useToday();
 
-  function cell(date: LocalDate): ReactElement {
+  // Keyed by position, so that a change of month updates the cells and does not rebuild them.
+  function cell(date: LocalDate, column: number): ReactElement {
     const isInside = !month || toMonthNumber(date) === toMonthNumber(month);
     const isSelected = date === selected;
     const content = contentOf?.(date);
@@ -49,7 +50,7 @@ export function DayGrid({
     ];
     return (
       <Tappable
-        key={date}
+        key={column}
         look="bare"
         aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => onSelect(date)}
@@ -83,7 +84,7 @@ export function DayGrid({
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((date) => (
           <Words
-            key={date}
+            key={weekdayOf(date)}
             size="small"
             tone="secondText"
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
@@ -93,8 +94,8 @@ export function DayGrid({
           </Words>
         ))}
       </View>
-      {weeks.map((week) => (
-        <View key={week[0]} style={styles.week}>
+      {weeks.map((week, row) => (
+        <View key={row} style={styles.week}>
           {week.map(cell)}
         </View>
       ))}

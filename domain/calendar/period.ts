@@ -1,0 +1,60 @@
+import { dayAndMonth, longDate, monthAndYear } from '@/domain/time/dateWords';
+import {
+  addDays,
+  addMonths,
+  daysFrom,
+  startOfMonth,
+  startOfWeek,
+  weeksOfMonth,
+  yearOf,
+} from '@/domain/time/localDate';
+import type { LocalDate, Weekday } from '@/domain/time/localDate';
+
+export type CalendarView = 'month' | 'week' | 'day';
+
+/** Both ends are included. */
+export interface DateRange {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+/** The rows of the grid around `date`. The day view has none. */
+export function weeksOnShow(
+  view: CalendarView,
+  date: LocalDate,
+  weekStart: Weekday,
+): LocalDate[][] {
+  if (view === 'month') return weeksOfMonth(date, weekStart);
+  return view === 'week' ? [daysFrom(startOfWeek(date, weekStart), 7)] : [];
+}
+
+/** The day that is open after a step. A month opens on today if it holds it, else on the 1st. */
+export function stepPeriod(
+  view: CalendarView,
+  date: LocalDate,
+  direction: 1 | -1,
+  today: LocalDate,
+): LocalDate {
+  if (view !== 'month') return addDays(date, view === 'week' ? direction * 7 : direction);
+  const first = addMonths(startOfMonth(date), direction);
+  return first === startOfMonth(today) ? today : first;
+}
+
+/** "January 2027", "28 Dec – 3 Jan 2027" or "Tuesday 12 January". */
+export function periodTitle(
+  view: CalendarView,
+  date: LocalDate,
+  weekStart: Weekday,
+  today: LocalDate,
+): string {
+  if (view === 'month') return monthAndYear(date);
+  if (view === 'day') return longDate(date, today);
+  const first = startOfWeek(date, weekStart);
+  const last = addDays(first, 6);
+  return `${dayAndMonth(first)} – ${dayAndMonth(last)} ${yearOf(last)}`;
+}
+
+export function rangeOf(weeks: LocalDate[][]): DateRange | null {
+  const [from, to] = [weeks[0]?.[0], weeks.at(-1)?.at(-1)];
+  return from && to ? { from, to } : null;
+}

@@ -1,0 +1,17 @@
+import type { Place } from '@/domain/orbit/rings';
+import type { LocalDate } from '@/domain/time/localDate';
+import { loadCrowd, loadOrbit } from '@/services/orbit';
+import { core } from '@/services/wiring';
+import { createLiveStore } from './liveStore';
+
+// Today is part of each query, so that midnight loads it again.
+
+export const useOrbit = createLiveStore(['tasks'], (_today: LocalDate) => loadOrbit(core));
+
+export const useCrowd = createLiveStore(
+  ['tasks'],
+  async ({ place, limit }: { place: Place; limit: number; today: LocalDate }) => ({
+    place,
+    ...(await loadCrowd(core, place, limit)),
+  }),
+);
