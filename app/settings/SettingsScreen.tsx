@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { FieldNote, ValueButton } from '@/components/common/FormRow';
 import { layout } from '@/components/common/layout';
 import { Form, Page } from '@/components/common/Page';
 import { RING_STYLE_OPTIONS } from '@/components/reminders/ringStyleOptions';
 import type { ScreenProps } from '@/components/routes';
+import { ROW_HEIGHT } from '@/constants/theme';
 import { systemSettings } from '@/device/systemSettings';
 import { THEME_CHOICES } from '@/domain/settings';
 import { weekdayName } from '@/domain/time/dateWords';
@@ -49,7 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               value={page}
               icon="forward"
               onPress={() => navigation.navigate(page)}
-              style={{ minWidth: '45%', minHeight: 50 }}
+              style={styles.page}
             />
           ))}
         </View>
@@ -57,3 +58,5 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ page: { flexBasis: '45%', minHeight: ROW_HEIGHT } });

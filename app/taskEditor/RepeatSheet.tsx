@@ -10,6 +10,7 @@ import { Card } from '@/components/common/states';
 import { TextField } from '@/components/common/TextField';
 import { Words } from '@/components/common/Words';
 import { pickDate } from '@/components/dates/pickDate';
+import { GAP } from '@/constants/theme';
 import { FREQUENCY_UNITS, ordinal, repeatInWords } from '@/domain/repeats/repeatWords';
 import { anchorRule, FREQUENCIES, LAST_DAY_OF_MONTH, reviseRule } from '@/domain/repeats/rule';
 import type { Frequency, RepeatRule } from '@/domain/repeats/rule';
@@ -157,5 +158,5 @@ export function RepeatSheet({ draft, dueDate, initial, close }: RepeatSheetProps
 
 const styles = StyleSheet.create({
   weekday: { flexGrow: 1, minWidth: 40, paddingHorizontal: 0 },
-  unit: { flex: 1, alignSelf: 'center' },
+  unit: { flex: 1, paddingLeft: GAP, alignSelf: 'center' },
 });

@@ -81,6 +81,7 @@ export function TasksScreen(): ReactElement {
           value={filter}
           onChange={show}
           style={styles.filters}
+          segmentStyle={styles.filter}
         />
         <ValueButton label="Sort" value={SORT_NAMES[sort]} size="small" onPress={pickSort} />
       </View>
@@ -90,4 +91,4 @@ export function TasksScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ filters: { flexGrow: 8 } });
+const styles = StyleSheet.create({ filters: { flexGrow: 8 }, filter: { minWidth: 56 } });

@@ -18,6 +18,7 @@ import { recordFiles, requireTask } from './editing';
 
 export interface Completion {
   before: Task;
+  done: Task;
   successor: Task | null;
 }
 
@@ -35,7 +36,7 @@ export async function completeIn(tx: Sql, task: Task, now: Moment): Promise<Comp
   if (successor && task.attachmentIds.length > 0) {
     await recordFiles(tx, successor.id, await attachmentsOf(tx, task.id));
   }
-  return { before: task, successor };
+  return { before: task, done, successor };
 }
 
 /** Null if the task was not open, as after a double tap. */
@@ -45,18 +46,25 @@ export const completeTask = (core: Core, id: string): Promise<Completion | null>
     return task && isActive(task) ? completeIn(tx, task, now) : null;
   });
 
-/** `restored` is laid over the task first. */
-export async function reopenTask(
-  core: Core,
-  id: string,
-  restored: Partial<Task> = {},
-): Promise<void> {
+/** Takes back the date that a late tick recorded and the snooze it cleared, unless edited since. */
+function beforeTick(task: Task, { before, done }: Completion): Task {
+  if (task.updatedAt !== done.updatedAt) return task;
+  const { dueDate, dueTime, occurrenceDate, snoozedUntil } = before;
+  return { ...task, dueDate, dueTime, occurrenceDate, snoozedUntil };
+}
+
+export async function reopenTask(core: Core, id: string, undone?: Completion): Promise<void> {
   const released = await commit(core, ['tasks'], async (tx, now) => {
     const task = await findTask(tx, id);
     if (task?.status !== 'done' || task.deletedAt) return [];
     const successor = await findTask(tx, task.successorId);
     const rival = await findActiveInSeries(tx, task.seriesId);
-    const { changed, removedId } = reopen({ ...task, ...restored }, successor, rival, now);
+    const { changed, removedId } = reopen(
+      undone ? beforeTick(task, undone) : task,
+      successor,
+      rival,
+      now,
+    );
     const files = removedId ? await attachmentsOf(tx, removedId) : [];
     await deleteTasks(tx, removedId ? [removedId] : []);
     await putTasks(tx, changed);
@@ -68,11 +76,8 @@ export async function reopenTask(
   );
 }
 
-/** Reopens, and also takes back the date that a late tick recorded and the snooze it cleared. */
-export function undoCompletion(core: Core, { before }: Completion): Promise<void> {
-  const { dueDate, dueTime, occurrenceDate, snoozedUntil } = before;
-  return reopenTask(core, before.id, { dueDate, dueTime, occurrenceDate, snoozedUntil });
-}
+export const undoCompletion = (core: Core, completion: Completion): Promise<void> =>
+  reopenTask(core, completion.done.id, completion);
 
 /** Moves the task on to its next occurrence without counting as done. Returns that occurrence. */
 export const skipOccurrence = (core: Core, id: string): Promise<Occurrence> =>
