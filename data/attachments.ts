@@ -7,6 +7,9 @@ const COLUMNS = ['id', 'taskId', 'fileName', 'mime', 'sizeBytes', 'localPath'] a
 export const attachmentsOf = (sql: Sql, taskId: string): Promise<Attachment[]> =>
   sql.all(`SELECT ${COLUMNS.join()} FROM attachments WHERE taskId = ? ORDER BY rowid`, [taskId]);
 
+export const allAttachments = (sql: Sql): Promise<Attachment[]> =>
+  sql.all(`SELECT ${COLUMNS.join()} FROM attachments ORDER BY rowid`);
+
 export const putAttachments = (sql: Sql, attachments: Attachment[]): Promise<void> =>
   upsertRows(sql, 'attachments', COLUMNS, attachments);
 

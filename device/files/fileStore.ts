@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { PIECE_BYTES } from '@/domain/ports/fileStore';
 import type { FileStore } from '@/domain/ports/fileStore';
+import { append } from './append';
 import { attachmentsFolder, ensured, removeIfPresent } from './folders';
 
 const stored = (name: string): File => new File(attachmentsFolder(), name);
@@ -15,17 +16,10 @@ export const files: FileStore = {
   async create(name) {
     const file = stored(name);
     file.create({ intermediates: true });
-    let writtenBytes = 0;
     return {
-      async write(bytes) {
-        file.write(bytes, { append: true });
-        writtenBytes += bytes.length;
-      },
-      writeBase64: async (base64) => file.write(base64, { append: true, encoding: 'base64' }),
-      async close() {
-        // Android ignores a short write of bytes, which is how a disk that fills up first shows.
-        if (file.size < writtenBytes) throw new Error('The file was not written in full.');
-      },
+      write: async (bytes) => append(file, bytes),
+      writeBase64: async (base64) => append(file, base64, 'base64'),
+      close: async () => {},
     };
   },
 

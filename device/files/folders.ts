@@ -1,4 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
+import type { File } from 'expo-file-system';
 
 // Worked out on each use, since iOS moves the app's container on an update.
 export const attachmentsFolder = (): Directory => new Directory(Paths.document, 'attachments');
@@ -11,6 +12,14 @@ export function ensured(folder: Directory): Directory {
   return folder;
 }
 
-export function removeIfPresent(entry: { exists: boolean; delete(): void }): void {
+export function removeIfPresent(entry: Directory | File): void {
   if (entry.exists) entry.delete();
+}
+
+export function discardCopy(entry: Directory | File): void {
+  try {
+    removeIfPresent(entry);
+  } catch {
+    // The cache is cleared at the next start.
+  }
 }

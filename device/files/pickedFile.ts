@@ -1,8 +1,9 @@
 import { File, FileMode } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { newId } from '@/domain/ids';
 import type { PickedFile } from '@/domain/ports/filePicker';
 import { PIECE_BYTES } from '@/domain/ports/fileStore';
-import { ensured, removeIfPresent, transitFolder } from './folders';
+import { discardCopy, ensured, transitFolder } from './folders';
 import { createPause } from './pause';
 
 type Contents = Pick<PickedFile, 'read' | 'discard'>;
@@ -13,8 +14,8 @@ export function contentsOf({ uri }: { uri: string; file?: Blob }): Contents {
   const local = needsCopy ? new File(ensured(transitFolder()), newId()) : new File(uri);
   return {
     async read(take) {
-      // A provider's document may be a stream, which a handle would read as empty.
-      if (needsCopy) await new File(uri).copy(local, { overwrite: true });
+      // A provider's document may be a pipe, which both a handle and `File.copy` read as empty.
+      if (needsCopy) await copyAsync({ from: uri, to: local.uri });
       needsCopy = false;
       const handle = local.open(FileMode.ReadOnly);
       const pause = createPause();
@@ -26,12 +27,6 @@ export function contentsOf({ uri }: { uri: string; file?: Blob }): Contents {
         handle.close();
       }
     },
-    async discard() {
-      try {
-        removeIfPresent(local);
-      } catch {
-        // The cache is cleared at the next start.
-      }
-    },
+    discard: async () => discardCopy(local),
   };
 }

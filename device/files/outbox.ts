@@ -1,0 +1,70 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { safeFileName } from '@/domain/attachments/files';
+import type { Outbox } from '@/domain/ports/outbox';
+import type { AttachedFile } from '@/domain/tasks/task';
+import { append } from './append';
+import { attachmentsFolder, discardCopy, ensured, removeIfPresent, transitFolder } from './folders';
+import { openFile } from './openFile';
+import { createPause } from './pause';
+
+function emptiedFolder(name: string): Directory {
+  const folder = new Directory(transitFolder(), name);
+  removeIfPresent(folder);
+  return ensured(folder);
+}
+
+/** Other apps get a copy, under the name that the user knows. */
+async function namedCopy({ localPath, fileName }: AttachedFile): Promise<File> {
+  const copy = new File(emptiedFolder(localPath), safeFileName(fileName));
+  await new File(attachmentsFolder(), localPath).copy(copy);
+  return copy;
+}
+
+async function saveToFolder(file: File): Promise<boolean> {
+  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+  });
+  if (!folder) return false;
+  const namesakes = (): (Directory | File)[] =>
+    folder.list().filter((entry) => entry.uri.endsWith(file.name));
+  const isNameTaken = namesakes().length > 0;
+  try {
+    await file.copy(folder);
+  } catch (error) {
+    // Half a file would pass for a whole one until the day it is needed.
+    if (!isNameTaken) namesakes().forEach(discardCopy);
+    throw error;
+  }
+  return true;
+}
+
+export const outbox: Outbox = {
+  async create(fileName, mimeType) {
+    const file = new File(emptiedFolder('outgoing'), fileName);
+    file.create();
+    const pause = createPause();
+    return {
+      async write(text) {
+        append(file, text);
+        await pause();
+      },
+      close: async () => {},
+      share: () => shareAsync(file.uri, { mimeType }),
+      ...(Platform.OS === 'android' && { saveToFolder: () => saveToFolder(file) }),
+      discard: async () => discardCopy(file),
+    };
+  },
+
+  async open(file) {
+    const copy = await namedCopy(file);
+    // With no app for the type, the share sheet can still save or send it.
+    await openFile(copy, file.mime).catch(() => shareAsync(copy.uri, { mimeType: file.mime }));
+  },
+
+  share: async (file) => shareAsync((await namedCopy(file)).uri, { mimeType: file.mime }),
+
+  clear: async () =>
+    [transitFolder(), new Directory(Paths.cache, 'ImagePicker')].forEach(discardCopy),
+};

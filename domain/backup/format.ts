@@ -1,0 +1,43 @@
+import { Refusal } from '@/domain/errors';
+import type { Note } from '@/domain/notes/note';
+import type { Settings } from '@/domain/settings';
+import type { Attachment, Task } from '@/domain/tasks/task';
+import { toInstant, wallClockAt } from '@/domain/time/moment';
+import type { Instant, Moment } from '@/domain/time/moment';
+
+export const BACKUP_FORMAT = 'app-backup';
+export const BACKUP_VERSION = 1;
+export const BACKUP_MIME = 'application/json';
+
+/** A backup that has been read and checked, without the contents of its files. */
+export interface Backup {
+  createdAt: Instant;
+  settings: Settings;
+  tasks: Task[];
+  notes: Note[];
+  attachments: Attachment[];
+}
+
+export const unreadableBackup = (): Refusal => new Refusal("This backup can't be read.");
+
+/** "offline-calendar-notes-2027-01-04-100000.json" */
+export function backupFileName({ epochMs, zone }: Moment): string {
+  const minute = wallClockAt(epochMs, zone).replace('T', '-').replace(':', '');
+  return `offline-calendar-notes-${minute}${toInstant(epochMs).slice(17, 19)}.json`;
+}
+
+/** A streaming reader would drop U+FEFF from a user's text, taking it for a byte order mark. */
+export const toJson = (value: unknown): string =>
+  JSON.stringify(value).replace(/\uFEFF/g, '\\ufeff');
+
+const paddingOf = (piece: string): number =>
+  piece.endsWith('==') ? 2 : Number(piece.endsWith('='));
+
+/** The phones' decoders skip what they do not know, so a piece is checked before they see it. */
+export const isBase64 = (piece: unknown): piece is string =>
+  typeof piece === 'string' &&
+  piece.length % 4 === 0 &&
+  !/[^A-Za-z0-9+/]/.test(piece.slice(0, piece.length - paddingOf(piece)));
+
+/** How many bytes a piece decodes to. */
+export const base64Size = (piece: string): number => (piece.length / 4) * 3 - paddingOf(piece);

@@ -1,0 +1,102 @@
+import { newId } from '@/domain/ids';
+import type { LocalDate } from '@/domain/time/localDate';
+import { detach } from '@/domain/tasks/series';
+import { isActive } from '@/domain/tasks/task';
+import type { Attachment, Task } from '@/domain/tasks/task';
+import type { Instant } from '@/domain/time/moment';
+
+interface Stamped {
+  id: string;
+  updatedAt: Instant;
+}
+
+/** Those of `theirs` that the phone lacks or has an older version of. */
+export function newerThan<Item extends Stamped>(ours: Stamped[], theirs: Item[]): Item[] {
+  const stamps = new Map(ours.map(({ id, updatedAt }) => [id, updatedAt]));
+  return theirs.filter(({ id, updatedAt }) => updatedAt > (stamps.get(id) ?? ''));
+}
+
+/** For each series, the latest occurrence that is done. */
+function doneThrough(tasks: Task[]): Map<string, LocalDate> {
+  const latest = new Map<string, LocalDate>();
+  for (const { status, seriesId, occurrenceDate } of tasks) {
+    if (status === 'done' && occurrenceDate && occurrenceDate > (latest.get(seriesId) ?? '')) {
+      latest.set(seriesId, occurrenceDate);
+    }
+  }
+  return latest;
+}
+
+/** Which of a series' two open tasks carries it on. Their order makes no difference. */
+function leaderOf(one: Task, other: Task, doneDate: LocalDate = ''): Task {
+  const dateOf = (task: Task): string => task.occurrenceDate ?? '';
+  const isAhead = (task: Task): boolean => dateOf(task) > doneDate;
+  if (isAhead(one) !== isAhead(other)) return isAhead(one) ? one : other;
+  if (dateOf(one) === dateOf(other)) {
+    if (one.pristine !== other.pristine) return one.pristine ? other : one;
+    return one.updatedAt + one.id > other.updatedAt + other.id ? one : other;
+  }
+  const [earlier, later] = dateOf(one) < dateOf(other) ? [one, other] : [other, one];
+  // As when reopening: a task changed since its tick takes back an untouched successor.
+  return later.pristine && earlier.updatedAt > later.createdAt ? earlier : later;
+}
+
+export interface TaskMerge {
+  /** The backup's tasks to write, each with the backup's attachments. */
+  taken: Task[];
+  /** The phone's tasks that leave their series. */
+  detached: Task[];
+  /** The phone's untouched successors that the backup made redundant. */
+  droppedIds: string[];
+}
+
+/**
+ * The newer version of each task wins. Where that leaves a series with two open tasks, one
+ * carries it on. The other goes if the app made it and nobody touched it, and otherwise stays as
+ * a one-off. No `updatedAt` moves, so merging again changes nothing.
+ */
+export function mergeTasks(ours: Task[], theirs: Task[]): TaskMerge {
+  const taken = new Map(newerThan(ours, theirs).map((task) => [task.id, task]));
+  const merged = [...ours.filter((task) => !taken.has(task.id)), ...taken.values()];
+  const ourIds = new Set(ours.map((task) => task.id));
+  const theirIds = new Set(theirs.map((task) => task.id));
+  const doneDates = doneThrough(merged);
+  const leaders = new Map<string, Task>();
+  const detached: Task[] = [];
+  const droppedIds: string[] = [];
+
+  for (const task of merged.filter(isActive)) {
+    const rival = leaders.get(task.seriesId);
+    const leader = rival ? leaderOf(task, rival, doneDates.get(task.seriesId)) : task;
+    leaders.set(task.seriesId, leader);
+    if (!rival) continue;
+    const loser = leader === task ? rival : task;
+    // Known to both sides, it was ticked or binned on one and has been brought back since.
+    const isUntouched = loser.pristine && !(ourIds.has(loser.id) && theirIds.has(loser.id));
+    // Its own id will not do for the new series: a series may already go by that.
+    const oneOff = { ...detach(loser), seriesId: newId() };
+    if (!taken.has(loser.id)) {
+      if (isUntouched) droppedIds.push(loser.id);
+      else detached.push(oneOff);
+    } else if (isUntouched) taken.delete(loser.id);
+    else taken.set(loser.id, oneOff);
+  }
+  return { taken: [...taken.values()], detached, droppedIds };
+}
+
+/**
+ * Points the backup's records at the phone's copy of a file wherever the two sides have a record
+ * of it in common, so that a series still keeps one copy. A record's file never changes.
+ */
+export function reuseFiles(ours: Attachment[], theirs: Attachment[]): Attachment[] {
+  const ourFiles = new Map(ours.map(({ id, localPath }) => [id, localPath]));
+  const sameFiles = new Map<string, string>();
+  for (const { id, localPath } of theirs) {
+    const ourFile = ourFiles.get(id);
+    if (ourFile) sameFiles.set(localPath, ourFile);
+  }
+  return theirs.map((record) => ({
+    ...record,
+    localPath: sameFiles.get(record.localPath) ?? record.localPath,
+  }));
+}
