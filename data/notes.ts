@@ -38,6 +38,12 @@ export const selectNoteSummaries = (
   params: SqlValue[] = [],
 ): Promise<NoteSummary[]> => select(sql, 'excerpt', clauses, params);
 
+/** Pinned notes first, then the most recently changed. */
+export const listNotes = (sql: Sql, limit: number): Promise<NoteSummary[]> =>
+  selectNoteSummaries(sql, 'WHERE deletedAt IS NULL ORDER BY pinned DESC, updatedAt DESC LIMIT ?', [
+    limit,
+  ]);
+
 export const findNote = async (sql: Sql, id: string): Promise<Note | undefined> =>
   (await selectNotes(sql, 'WHERE id = ?', [id]))[0];
 

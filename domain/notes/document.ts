@@ -27,3 +27,11 @@ export function plainText(node: NoteNode): string {
   const holdsText = node.type === 'paragraph' || node.type === 'heading';
   return node.text ?? node.content?.map(plainText).join(holdsText ? '' : '\n') ?? '';
 }
+
+const isBlank = (document: NoteDocument): boolean => plainText(document).trim() === '';
+
+/** `text` as new paragraphs at the end, or in place of a document with no text. */
+export const withTextAppended = (document: NoteDocument, text: string): NoteDocument => ({
+  type: 'doc',
+  content: [...(isBlank(document) ? [] : document.content), ...documentFromText(text).content],
+});

@@ -21,10 +21,7 @@ const SHAPES = new Map<string, Shape>([
   ['paragraph', { holds: INLINE }],
   ['heading', { holds: INLINE, allows: ({ level = 1 }) => [1, 2, 3].includes(level as number) }],
   ['bulletList', filledWith(['listItem'])],
-  [
-    'orderedList',
-    { ...filledWith(['listItem']), allows: ({ start = 1 }) => typeof start === 'number' },
-  ],
+  ['orderedList', filledWith(['listItem'])],
   ['taskList', filledWith(['taskItem'])],
   ['listItem', ITEM],
   ['taskItem', { ...ITEM, allows: ({ checked = false }) => typeof checked === 'boolean' }],
@@ -59,3 +56,13 @@ function isSound(node: NoteNode | null | undefined, types: string[], depth: numb
  */
 export const isLoadableDocument = (value: unknown): value is NoteDocument =>
   isSound(value as NoteNode, ['doc'], 0);
+
+/** The document in a note's `contentJson`, if the editor would load all of it. */
+export function readDocument(contentJson: string): NoteDocument | undefined {
+  try {
+    const value: unknown = JSON.parse(contentJson);
+    return isLoadableDocument(value) ? value : undefined;
+  } catch {
+    return undefined;
+  }
+}

@@ -3,14 +3,18 @@ import { stampAfter, toInstant } from '@/domain/time/moment';
 import { commit } from '@/services/core';
 import type { Core } from '@/services/core';
 
-const moveNote = (core: Core, id: string, intoBin: boolean): Promise<void> =>
+const moveNote = (core: Core, id: string, intoBin: boolean): Promise<boolean> =>
   commit(core, ['notes'], async (tx, now) => {
     const note = await findNote(tx, id);
-    if (!note || (note.deletedAt !== null) === intoBin) return;
+    if (!note || (note.deletedAt !== null) === intoBin) return false;
     const deletedAt = intoBin ? toInstant(now.epochMs) : null;
     await setBinned(tx, { id, deletedAt, updatedAt: stampAfter(note.updatedAt, now) });
+    return true;
   });
 
-export const binNote = (core: Core, id: string): Promise<void> => moveNote(core, id, true);
+/** Says whether there was such a note to move. */
+export const binNote = (core: Core, id: string): Promise<boolean> => moveNote(core, id, true);
 
-export const restoreNote = (core: Core, id: string): Promise<void> => moveNote(core, id, false);
+export async function restoreNote(core: Core, id: string): Promise<void> {
+  await moveNote(core, id, false);
+}

@@ -1,0 +1,1 @@
+export { openSettings as openCameraSettings } from 'expo-linking';

@@ -1,0 +1,88 @@
+import type { NoteDocument } from '@/domain/notes/document';
+import type { NoteDraft } from '@/domain/notes/draft';
+import type { Core } from '@/services/core';
+import { saveNote } from './editing';
+
+const QUIET_MS = 1000;
+
+export interface AutosaveState {
+  draft: NoteDraft;
+  isUnsaved: boolean;
+  /** Set from a failed save until one works. */
+  failure: { cause: unknown } | null;
+}
+
+/** Fetches the text from the editor. Undefined if the editor has been restarted from the draft. */
+export type ReadContent = () => Promise<NoteDocument | undefined>;
+
+export interface Autosave {
+  state(): AutosaveState;
+  subscribe(listener: () => void): () => void;
+  change(changes: Partial<Omit<NoteDraft, 'id'>>): void;
+  /** The text changed in the editor. It is fetched once per save, not once per key. */
+  typed(read: ReadContent): void;
+  /** Saves now. Says whether everything is stored. */
+  save(): Promise<boolean>;
+}
+
+/** Holds an open note, and saves it a second after the last change. */
+export function createAutosave(core: Core, opened: NoteDraft, isNew: boolean): Autosave {
+  const listeners = new Set<() => void>();
+  let state: AutosaveState = { draft: opened, isUnsaved: false, failure: null };
+  let unread: ReadContent | undefined;
+  let revision = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastSave = Promise.resolve(true);
+
+  function update(changes: Partial<AutosaveState>): void {
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener());
+  }
+
+  function touch(): void {
+    revision++;
+    clearTimeout(timer);
+    timer = setTimeout(save, QUIET_MS);
+    if (!state.isUnsaved) update({ isUnsaved: true });
+  }
+
+  async function saveOnce(): Promise<void> {
+    const saving = revision;
+    const content = await unread?.();
+    if (content) update({ draft: { ...state.draft, content } });
+    if (saving === revision) unread = undefined;
+    await saveNote(core, state.draft, isNew);
+    update({ isUnsaved: saving !== revision, failure: null });
+  }
+
+  function save(): Promise<boolean> {
+    clearTimeout(timer);
+    lastSave = lastSave.then(async () => {
+      try {
+        while (state.isUnsaved) await saveOnce();
+        return true;
+      } catch (cause) {
+        update({ failure: { cause } });
+        return false;
+      }
+    });
+    return lastSave;
+  }
+
+  return {
+    state: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    change(changes) {
+      update({ draft: { ...state.draft, ...changes } });
+      touch();
+    },
+    typed(read) {
+      unread = read;
+      touch();
+    },
+    save,
+  };
+}
