@@ -1,0 +1,149 @@
+import { IANAZone } from 'luxon';
+import { isLocalDate, MINUTE_MS, twoDigits, yearOf } from '@/domain/time/localDate';
+import type { LocalDate, LocalTime } from '@/domain/time/localDate';
+import { momentAt } from '@/domain/time/moment';
+import type { Moment } from '@/domain/time/moment';
+import { quoted } from './contents';
+import type { DateOrder, ImportContents } from './contents';
+import { readDate, readTime } from './writtenDate';
+import type { WrittenDate, WrittenTime } from './writtenDate';
+
+/** The longest wait for a 29 February. */
+const YEARS_AHEAD = 8;
+
+interface DueCells {
+  date: string;
+  time: string;
+  zone: string;
+  /** Undefined when the row does not say. */
+  isAllDay: boolean | undefined;
+}
+
+export interface Due {
+  dueDate: LocalDate | null;
+  dueTime: LocalTime | null;
+  problem?: string;
+}
+
+/** Reads the dates of one file, all in one day and month order. */
+export interface FileDates {
+  openDateOrder: ImportContents['openDateOrder'];
+  due(cells: DueCells): Due;
+  /** A date in the past, such as when a task was done. With no time it is taken at noon. */
+  past(cell: string): { date: LocalDate; time: LocalTime } | null;
+}
+
+function remembering<Result>(work: (key: string) => Result): (key: string) => Result {
+  const results = new Map<string, Result>();
+  return (key) => {
+    if (!results.has(key)) results.set(key, work(key));
+    return results.get(key) as Result;
+  };
+}
+
+/** With no year it is the nearest such date from `today`, in the direction of `step`. */
+function toLocalDate(
+  { year, month, day, isNumeric }: WrittenDate,
+  order: DateOrder,
+  today: LocalDate,
+  step: 1 | -1 = 1,
+): LocalDate | null {
+  const parts = isNumeric && order === 'monthFirst' ? [day, month] : [month, day];
+  const inYear = (each: number): string => `${each}-${parts.map(twoDigits).join('-')}`;
+  if (year !== null) return isLocalDate(inYear(year)) ? inYear(year) : null;
+  for (let years = 0; years <= YEARS_AHEAD; years++) {
+    const date = inYear(yearOf(today) + years * step);
+    if (isLocalDate(date) && (step > 0 ? date >= today : date <= today)) return date;
+  }
+  return null;
+}
+
+/** The order that the dates settle; or, if they allow both or need both, one that is in doubt. */
+function settleOrder(
+  dates: [cell: string, date: WrittenDate][],
+  today: LocalDate,
+): { order: DateOrder } | { example: string | undefined } {
+  const needed = new Set<DateOrder>();
+  let example: string | undefined;
+  let monthFirstExample: string | undefined;
+  for (const [cell, date] of dates) {
+    if (!date.isNumeric || date.day === date.month) continue;
+    const dayFirst = toLocalDate(date, 'dayFirst', today);
+    const monthFirst = toLocalDate(date, 'monthFirst', today);
+    if (dayFirst && monthFirst) example ??= cell;
+    else if (dayFirst) needed.add('dayFirst');
+    else if (monthFirst) {
+      needed.add('monthFirst');
+      monthFirstExample ??= cell;
+    }
+  }
+  const [order] = needed;
+  return order && needed.size === 1 ? { order } : { example: example ?? monthFirstExample };
+}
+
+function inZone(
+  date: LocalDate,
+  { time, offsetMin }: WrittenTime,
+  zone: string,
+): Pick<Moment, 'date' | 'time'> {
+  if (offsetMin === null) return { date, time };
+  const moment = momentAt(Date.parse(`${date}T${time}:00Z`) - offsetMin * MINUTE_MS, zone);
+  return isLocalDate(moment.date) ? moment : { date, time };
+}
+
+export function readFileDates(
+  cells: { due: string[]; other: string[] },
+  now: Moment,
+  chosenOrder: DateOrder = 'dayFirst',
+): FileDates {
+  const written = remembering(readDate);
+  const writtenTime = remembering(readTime);
+  const isZone = remembering((name) => name !== '' && IANAZone.isValidZone(name));
+  const datesIn = (column: string[]): [string, WrittenDate][] =>
+    [...new Set(column)].flatMap((cell) => {
+      const date = written(cell);
+      return date ? [[cell, date]] : [];
+    });
+
+  const dueDates = datesIn(cells.due);
+  const settled = settleOrder([...dueDates, ...datesIn(cells.other)], now.date);
+  const order = 'order' in settled ? settled.order : chosenOrder;
+  const example = 'example' in settled ? settled.example : undefined;
+  // Spreadsheets and databases write a column of plain dates with a midnight after each.
+  const areAllMidnight = dueDates.every(([, { clock }]) => !clock || clock.time === '00:00');
+
+  function due({ date: dateCell, time: timeCell, zone, isAllDay }: DueCells): Due {
+    const date = written(dateCell);
+    const dueDate = date && toLocalDate(date, order, now.date);
+    if (!date || !dueDate) {
+      const cause = dateCell
+        ? `${quoted(dateCell)} is not a valid date`
+        : timeCell && `the time ${quoted(timeCell)} has no date`;
+      return { dueDate: null, dueTime: null, problem: cause && `${cause}, so the task is undated` };
+    }
+
+    const ownTime = writtenTime(timeCell);
+    const clock = ownTime ?? date.clock;
+    const unread = [date.rest, ownTime ? ownTime.rest : timeCell].filter(Boolean).join(' ');
+    const problem = unread && `${quoted(unread)} after the date was left out`;
+    if (!clock) return { dueDate, dueTime: null, problem };
+    const inOwnZone = isZone(zone) ? inZone(dueDate, clock, zone) : undefined;
+    const isMidnight = inOwnZone ? inOwnZone.time === '00:00' : areAllMidnight;
+    if (isAllDay ?? (!ownTime && isMidnight)) {
+      return { dueDate: inOwnZone?.date ?? dueDate, dueTime: null, problem };
+    }
+    const local = inZone(dueDate, clock, now.zone);
+    return { dueDate: local.date, dueTime: local.time, problem };
+  }
+
+  return {
+    openDateOrder: example === undefined ? undefined : { example, order },
+    due,
+    past(cell) {
+      const date = written(cell);
+      const day = date && toLocalDate(date, order, now.date, -1);
+      if (!day) return null;
+      return date.clock ? inZone(day, date.clock, now.zone) : { date: day, time: '12:00' };
+    },
+  };
+}

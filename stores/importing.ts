@@ -1,0 +1,82 @@
+import { create } from 'zustand';
+import { Refusal } from '@/domain/errors';
+import type { DateOrder, ImportContents } from '@/domain/import/contents';
+import type { ImportFormat } from '@/domain/import/formats';
+import { readContents } from '@/domain/import/readContents';
+import type { ImportSource } from '@/domain/import/readContents';
+import { loadSource } from '@/services/import/loadSource';
+import { saveImport } from '@/services/import/saveImport';
+import { core, picker } from '@/services/wiring';
+import { explain } from './toasts';
+
+const REDRAW_EVERY_MS = 80;
+
+export type ImportStage =
+  | { name: 'choosing'; error?: string }
+  | { name: 'reading' | 'saving'; fraction: number }
+  | { name: 'preview'; source: ImportSource; contents: ImportContents; error?: string }
+  | { name: 'summary'; fileName: string; contents: ImportContents };
+
+export const useImportStage = create<ImportStage>(() => ({ name: 'choosing' }));
+
+const show = (stage: ImportStage): void => useImportStage.setState(stage, true);
+
+/** Stands for the reading under way. One that finds itself replaced stops. */
+let currentReading: object | undefined;
+
+/** Drops the file. An import that is being saved goes on, and its summary waits on the screen. */
+export function resetImport(): void {
+  if (useImportStage.getState().name === 'saving') return;
+  currentReading = undefined;
+  show({ name: 'choosing' });
+}
+
+async function preview(load: () => Promise<ImportSource>, dateOrder?: DateOrder): Promise<void> {
+  const reading = (currentReading = {});
+  let drawnAt = performance.now();
+
+  async function progress(fraction: number): Promise<void> {
+    if (currentReading !== reading) throw new Error('Cancelled');
+    if (performance.now() - drawnAt < REDRAW_EVERY_MS) return;
+    show({ name: 'reading', fraction });
+    await new Promise((resolve) => setTimeout(resolve));
+    drawnAt = performance.now();
+  }
+
+  try {
+    const source = await load();
+    const contents = await readContents(source, core.clock.now(), progress, dateOrder);
+    if (currentReading === reading) show({ name: 'preview', source, contents });
+  } catch (error) {
+    if (currentReading !== reading) return;
+    const unreadable = "Couldn't read the file. Check that it is on the phone, then try again.";
+    show({ name: 'choosing', error: error instanceof Refusal ? error.message : unreadable });
+  }
+}
+
+export async function pickImportFile(format: ImportFormat): Promise<void> {
+  try {
+    const [file] = await picker.pickFiles({ multiple: false });
+    if (!file) return;
+    show({ name: 'reading', fraction: 0 });
+    await preview(() => loadSource(format, file));
+  } catch (error) {
+    show({ name: 'choosing', error: explain("Couldn't open the file", error) });
+  }
+}
+
+export const chooseDateOrder = (source: ImportSource, order: DateOrder): Promise<void> =>
+  preview(async () => source, order);
+
+export async function confirmImport(): Promise<void> {
+  const stage = useImportStage.getState();
+  // A second tap must not import the file twice.
+  if (stage.name !== 'preview') return;
+  show({ name: 'saving', fraction: 0 });
+  try {
+    await saveImport(core, stage.contents, (fraction) => show({ name: 'saving', fraction }));
+    show({ name: 'summary', fileName: stage.source.fileName, contents: stage.contents });
+  } catch (error) {
+    show({ ...stage, error: explain('Nothing was imported', error) });
+  }
+}
