@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '@/domain/time/localDate';
 import { core } from '@/services/wiring';
+import { watchHolidays } from './holidays';
 import { refreshNow, useNow } from './now';
 import { watchReminders } from './reminders';
 import { loadSettings } from './settings';
@@ -46,6 +47,7 @@ export function runLifecycle(): () => void {
     () => appState.remove(),
     everyMinute(minutePassed),
     watchReminders(),
+    watchHolidays(),
     core.changes.subscribe(
       ['settings'],
       () => void attempt("Couldn't read the settings", loadSettings),

@@ -1,12 +1,17 @@
 import type { ComponentType } from 'react';
+import { CalendarScreen } from '@/app/calendar/CalendarScreen';
+import { OrbitScreen } from '@/app/orbit/OrbitScreen';
 import { RemindersScreen } from '@/app/settings/RemindersScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
+import { StatisticsScreen } from '@/app/statistics/StatisticsScreen';
 import { TaskEditorScreen } from '@/app/taskEditor/TaskEditorScreen';
 import { TasksScreen } from '@/app/tasks/TasksScreen';
 import type { Routes, ScreenProps, TabRoutes } from '@/components/routes';
 
 /** In the order of the tab bar. */
 export const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
+  Calendar: CalendarScreen,
+  Orbit: OrbitScreen,
   Tasks: TasksScreen,
 };
 
@@ -14,4 +19,5 @@ export const STACK_SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps
   TaskEditor: TaskEditorScreen,
   Settings: SettingsScreen,
   Reminders: RemindersScreen,
+  Statistics: StatisticsScreen,
 };

@@ -13,6 +13,7 @@ import { weekdayName } from '@/domain/time/dateWords';
 import { weekdaysFrom } from '@/domain/time/localDate';
 import { capitalised } from '@/domain/words';
 import { saveSettings, useSettings } from '@/stores/settings';
+import { HolidayRows } from './HolidayRows';
 
 const THEMES = THEME_CHOICES.map((value) => ({ value, label: capitalised(value) }));
 const WEEK_STARTS = weekdaysFrom(1).map((value) => ({ value, label: weekdayName(value) }));
@@ -42,6 +43,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           value={settings.weekStart}
           onChange={(weekStart) => saveSettings({ weekStart })}
         />
+        <HolidayRows />
 
         <View style={layout.wrappingRow}>
           {PAGES.map((page) => (
