@@ -1,6 +1,7 @@
 import { create } from 'zustand';
-import type { AlarmDetails, ReminderResponse } from '@/domain/ports/reminderScheduler';
 import { SNOOZE_MINUTES } from '@/constants/reminders';
+import { readAlarms } from '@/data/alarms';
+import type { AlarmDetails, ReminderResponse } from '@/domain/ports/reminderScheduler';
 import type { ReminderHealth } from '@/services/reminders/reminderSync';
 import { respondToReminder } from '@/services/reminders/responses';
 import { core } from '@/services/wiring';
@@ -39,10 +40,24 @@ export const answerReminder = (response: ReminderResponse): Promise<boolean> =>
     if (outcome.kind === 'snoozed') showToast(`Snoozed for ${SNOOZE_MINUTES} minutes`);
   });
 
+/** A ring goes when its task is completed, deleted or moved, as the system's notification does. */
+async function closeClearedRings(): Promise<void> {
+  for (const { alarmId } of useReminders.getState().rings) {
+    const [record] = await readAlarms(core.db, alarmId);
+    const isArmedAgain = !!record && record.fireAt > core.clock.now().epochMs;
+    if (record?.state === 'cleared' || isArmedAgain) closeRing(alarmId);
+  }
+}
+
+function synced(): void {
+  useReminders.setState(core.reminders.health());
+  void attempt("Couldn't read the reminders", closeClearedRings);
+}
+
 /** Returns a function that stops watching. */
 export function watchReminders(): () => void {
   const stops = [
-    core.changes.subscribe(['reminders'], () => useReminders.setState(core.reminders.health())),
+    core.changes.subscribe(['reminders'], synced),
     core.scheduler.listen({
       onResponse: (response) => void answerReminder(response),
       onRing(alarmId, { title, body }) {

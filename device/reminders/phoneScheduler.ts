@@ -1,4 +1,4 @@
-import * as Notifications from 'expo-notifications';
+import type * as Notifications from 'expo-notifications';
 import { ALARM_LIMITS, SNOOZE_MINUTES } from '@/constants/reminders';
 import type {
   AlarmDetails,
@@ -8,8 +8,12 @@ import type {
 } from '@/domain/ports/reminderScheduler';
 import type { RingStyle } from '@/domain/tasks/task';
 import { channelId, createChannels, isAnyChannelMuted, VIBRATION_PATTERN } from './channels';
+import type { NotificationsLibrary } from './channels';
 
-export type PhonePlatform = 'ios' | 'android';
+export interface Phone {
+  platform: 'ios' | 'android';
+  library: NotificationsLibrary;
+}
 
 const CATEGORY = 'reminder';
 /** iOS cannot be asked to vibrate, but it does so along with any sound, even a silent one. */
@@ -26,7 +30,7 @@ export function toReminderResponse(response: Notifications.NotificationResponse)
 }
 
 function alertFor(
-  platform: PhonePlatform,
+  { platform, library }: Phone,
   style: RingStyle,
 ): Notifications.NotificationContentInput {
   if (platform === 'ios') {
@@ -36,7 +40,7 @@ function alertFor(
     };
   }
   return {
-    priority: Notifications.AndroidNotificationPriority.HIGH,
+    priority: library.AndroidNotificationPriority.HIGH,
     sound: style !== 'vibration',
     // With neither a sound nor a pattern the library silences the notification, channel or not.
     ...(style !== 'sound' && { vibrate: VIBRATION_PATTERN }),
@@ -44,12 +48,12 @@ function alertFor(
 }
 
 function triggerFor(
-  platform: PhonePlatform,
+  { platform, library }: Phone,
   fireAt: number,
   style: RingStyle,
   { wallClock }: AlarmDetails,
 ): Notifications.NotificationTriggerInput {
-  const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
+  const { CALENDAR, DATE } = library.SchedulableTriggerInputTypes;
   if (platform === 'android') return { type: DATE, date: fireAt, channelId: channelId(style) };
   if (!wallClock) return { type: DATE, date: fireAt };
   // With no zone given, iOS follows the local clock through travel.
@@ -57,37 +61,38 @@ function triggerFor(
   return { type: CALENDAR, year, month, day, hour, minute, second: 0 };
 }
 
-async function setUp(platform: PhonePlatform): Promise<void> {
-  if (platform === 'android') await createChannels();
+async function setUp({ platform, library }: Phone): Promise<void> {
+  if (platform === 'android') await createChannels(library);
   // iOS runs no background task for a button, so there the buttons open the app.
   const options = { opensAppToForeground: platform === 'ios' };
-  await Notifications.setNotificationCategoryAsync(CATEGORY, [
+  await library.setNotificationCategoryAsync(CATEGORY, [
     { identifier: 'done', buttonTitle: 'Done', options },
     { identifier: 'snooze', buttonTitle: `Snooze ${SNOOZE_MINUTES} min`, options },
   ]);
 }
 
 async function toPermission(
-  platform: PhonePlatform,
-  { status, canAskAgain, ios }: Notifications.NotificationPermissionsStatus,
+  { platform, library }: Phone,
+  { status, granted, canAskAgain, ios }: Notifications.NotificationPermissionsStatus,
 ): Promise<ReminderPermission> {
-  // `granted` stays true on Android 13+ when notifications are switched off; `status` does not.
-  if (status !== 'granted')
-    return status === 'undetermined' && canAskAgain ? 'undetermined' : 'denied';
-  const isMuted = platform === 'android' ? await isAnyChannelMuted() : ios?.allowsSound === false;
+  // Android 13 says `denied` before the first question, and `granted: true` when switched off.
+  if (status !== 'granted') return canAskAgain && !granted ? 'undetermined' : 'denied';
+  const isMuted =
+    platform === 'android' ? await isAnyChannelMuted(library) : ios?.allowsSound === false;
   return isMuted ? 'muted' : 'granted';
 }
 
-export function createPhoneScheduler(platform: PhonePlatform): ReminderScheduler {
+export function createPhoneScheduler(phone: Phone): ReminderScheduler {
+  const { platform, library } = phone;
   let isSetUp = false;
   async function ready(): Promise<void> {
-    if (!isSetUp) await setUp(platform);
+    if (!isSetUp) await setUp(phone);
     isSetUp = true;
   }
 
   // Without a handler nothing shows while the app is in front. `shouldPlaySound: false` would
   // also stop the vibration.
-  Notifications.setNotificationHandler({
+  library.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -101,37 +106,37 @@ export function createPhoneScheduler(platform: PhonePlatform): ReminderScheduler
     async schedule(id, fireAt, style, details) {
       await ready();
       const { title, body } = details;
-      await Notifications.scheduleNotificationAsync({
+      await library.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, categoryIdentifier: CATEGORY, ...alertFor(platform, style) },
-        trigger: triggerFor(platform, fireAt, style, details),
+        content: { title, body, categoryIdentifier: CATEGORY, ...alertFor(phone, style) },
+        trigger: triggerFor(phone, fireAt, style, details),
       });
     },
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
-    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
-    dismiss: (id) => Notifications.dismissNotificationAsync(id),
+    cancel: (id) => library.cancelScheduledNotificationAsync(id),
+    cancelAll: () => library.cancelAllScheduledNotificationsAsync(),
+    dismiss: (id) => library.dismissNotificationAsync(id),
     async pendingIds() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      const requests = await library.getAllScheduledNotificationsAsync();
       return requests.map((request) => request.identifier);
     },
-    permission: async () => toPermission(platform, await Notifications.getPermissionsAsync()),
+    permission: async () => toPermission(phone, await library.getPermissionsAsync()),
     async requestPermission() {
       // Android 13 shows its question only once a channel exists.
       await ready();
-      return toPermission(platform, await Notifications.requestPermissionsAsync());
+      return toPermission(phone, await library.requestPermissionsAsync());
     },
     listen({ onRing, onResponse }) {
       function deliver(response: Notifications.NotificationResponse): void {
-        Notifications.clearLastNotificationResponse();
+        library.clearLastNotificationResponse();
         onResponse(toReminderResponse(response));
       }
       const subscriptions = [
-        Notifications.addNotificationResponseReceivedListener(deliver),
-        Notifications.addNotificationReceivedListener(({ request: { identifier, content } }) =>
+        library.addNotificationResponseReceivedListener(deliver),
+        library.addNotificationReceivedListener(({ request: { identifier, content } }) =>
           onRing(identifier, { title: content.title ?? '', body: content.body ?? '' }),
         ),
       ];
-      const launchedBy = Notifications.getLastNotificationResponse();
+      const launchedBy = library.getLastNotificationResponse();
       if (launchedBy) deliver(launchedBy);
       return () => subscriptions.forEach((subscription) => subscription.remove());
     },

@@ -8,7 +8,10 @@ export interface AlarmDetails {
   wallClock: LocalDateTime | null;
 }
 
-/** `muted`: allowed, but set to arrive silently or not at all. */
+/**
+ * - `muted`: allowed, but set to arrive silently or not at all.
+ * - `undetermined`: not allowed, and the system would still show its question.
+ */
 export type ReminderPermission = 'granted' | 'muted' | 'denied' | 'undetermined';
 
 export interface ReminderResponse {

@@ -18,7 +18,7 @@ export interface Alarm extends AlarmDetails {
 }
 
 /**
- * - `arming`: written before the phone is asked, so a kill or a failure leads to another try.
+ * - `arming`: the phone may or may not hold it. Written before it is asked to take or drop one.
  * - `armed`: the phone took it.
  * - `rung`: its time came. It may still be on its way or on show.
  * - `cleared`: it rang and was taken off the phone. Kept so that it cannot ring again.

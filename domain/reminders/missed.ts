@@ -1,9 +1,9 @@
 import type { LocalDate } from '@/domain/time/localDate';
 import { epochMsAt, wallClockAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
-import { alarmTarget } from './alarm';
+import { alarmId, alarmTarget, reminderRequest } from './alarm';
 import type { AlarmRecord, RemindedTask } from './alarm';
-import { indexBySeries, isStillWanted } from './records';
+import { hasRung, indexBySeries, isStillWanted } from './records';
 import { remindersAfter } from './taskReminders';
 
 /** The latest reminder of a series that came due while the app was not open. */
@@ -35,10 +35,20 @@ export function remindersSince(
     }
   };
 
+  const rungAs = new Map(records.filter(hasRung).map(({ id, request }) => [id, request]));
   for (const task of tasks) {
-    for (const { due, fireAt } of remindersAfter(task, since, now.zone)) {
+    const { seriesId, snoozedUntil } = task;
+    for (const { due, offsetMin, fireAt } of remindersAfter(task, since, now.zone)) {
       if (fireAt > now.epochMs) break;
-      note(task.seriesId, due.occurrenceDate, fireAt);
+      const { occurrenceDate } = due;
+      const id = alarmId({ seriesId, occurrenceDate, isSnooze: false });
+      // After travel, only the record knows when one that was armed came due.
+      if (rungAs.get(id) !== reminderRequest(due, offsetMin))
+        note(seriesId, occurrenceDate, fireAt);
+    }
+    const snoozeAt = snoozedUntil ? Date.parse(snoozedUntil) : Infinity;
+    if (task.occurrenceDate && snoozeAt > lastOpen.epochMs && snoozeAt <= now.epochMs) {
+      note(seriesId, task.occurrenceDate, snoozeAt);
     }
   }
   const tasksBySeries = indexBySeries(tasks);

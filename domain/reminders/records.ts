@@ -3,7 +3,6 @@ import { ownOccurrence } from '@/domain/tasks/schedule';
 import type { Occurrence } from '@/domain/tasks/schedule';
 import { addDays, DAY_MS } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
-import { epochMsAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { alarmTarget, reminderRequest } from './alarm';
 import type { AlarmRecord, RemindedTask } from './alarm';
@@ -13,9 +12,6 @@ export const WIDEST_ZONE_GAP_MS = 26 * 3_600_000;
 
 export const hasRung = (record: AlarmRecord): boolean =>
   record.state === 'rung' || record.state === 'cleared';
-
-export const isFromAnotherZone = (record: AlarmRecord, now: Moment): boolean =>
-  record.zone !== now.zone && !hasRung(record);
 
 /** The occurrence of an open task that falls on `date` in its series, if it is still to be done. */
 function pendingOccurrence(task: RemindedTask, date: LocalDate): Occurrence | null {
@@ -40,28 +36,6 @@ export function isStillWanted(
   const due = pendingOccurrence(task, target.occurrenceDate);
   const offsetMin = task.reminderOffsetMin;
   return due !== null && offsetMin !== null && record.request === reminderRequest(due, offsetMin);
-}
-
-/**
- * Decides whether an alarm has rung by now. After travel the clock alone cannot tell, because iOS
- * moves an alarm with the local time and Android does not, so the phone's pending list decides.
- */
-export function settle(record: AlarmRecord, now: Moment, pendingIds: Set<string>): AlarmRecord {
-  if (hasRung(record)) {
-    // The clock was wrong and has been put right: the real time is still to come.
-    return record.fireAt > now.epochMs + WIDEST_ZONE_GAP_MS
-      ? { ...record, state: 'arming' }
-      : record;
-  }
-  let isDue = record.fireAt <= now.epochMs;
-  if (isFromAnotherZone(record, now) && record.wallClock) {
-    const isDueHere = epochMsAt(record.wallClock, now.zone) <= now.epochMs;
-    if (pendingIds.has(record.id)) isDue &&= isDueHere;
-    else if (record.state === 'armed') isDue ||= isDueHere;
-  }
-  return isDue
-    ? { ...record, state: 'rung', fireAt: Math.min(record.fireAt, now.epochMs) }
-    : record;
 }
 
 /** By then no zone can put the record's occurrence ahead again. */

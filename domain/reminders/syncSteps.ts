@@ -1,4 +1,5 @@
 import type { Moment } from '@/domain/time/moment';
+import { alarmTarget } from './alarm';
 import type { Alarm, AlarmRecord, RemindedTask } from './alarm';
 import { hasRung, isForgettable, indexBySeries, isStillWanted } from './records';
 
@@ -29,11 +30,24 @@ const isArmedAs = (record: AlarmRecord | undefined, alarm: Alarm, now: Moment): 
   record.title === alarm.title &&
   record.body === alarm.body;
 
+/**
+ * Old rings of a series that has rung again since. Left alone they would pile up under an unticked
+ * daily task, and Android shows nothing new from an app that has 50 notifications on show.
+ */
+function superseded(records: AlarmRecord[], now: Moment): Set<AlarmRecord> {
+  const rung = records.filter(({ state }) => state === 'rung').sort((a, b) => a.fireAt - b.fireAt);
+  const latest = new Set(
+    new Map(rung.map((ring) => [alarmTarget(ring.id)?.seriesId, ring])).values(),
+  );
+  return new Set(rung.filter((ring) => !latest.has(ring) && isForgettable(ring, now)));
+}
+
 /** The least that has to be done to turn what is recorded into the plan. */
 export function syncSteps({ plan, records, tasks, now, armAll }: SyncInput): SyncSteps {
   const planned = new Map(plan.map((alarm) => [alarm.id, alarm]));
   const recorded = new Map(records.map((record) => [record.id, record]));
   const tasksBySeries = indexBySeries(tasks);
+  const stale = superseded(records, now);
   const withdraw: AlarmRecord[] = [];
   const forget: string[] = [];
 
@@ -44,7 +58,7 @@ export function syncSteps({ plan, records, tasks, now, armAll }: SyncInput): Syn
       forget.push(record.id);
     } else if (record.state === 'cleared') {
       if (isForgettable(record, now)) forget.push(record.id);
-    } else if (!isStillWanted(record, tasksBySeries)) {
+    } else if (stale.has(record) || !isStillWanted(record, tasksBySeries)) {
       withdraw.push(record);
     }
   }

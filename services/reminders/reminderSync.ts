@@ -1,3 +1,4 @@
+import { readDeviceState, writeDeviceState } from '@/data/preferences';
 import type { ReminderPermission } from '@/domain/ports/reminderScheduler';
 import type { Changes } from '@/services/changes';
 import { syncAlarms } from './syncAlarms';
@@ -5,7 +6,7 @@ import type { SyncOptions, SyncPorts } from './syncAlarms';
 
 export interface ReminderHealth {
   permission: ReminderPermission;
-  /** The last sync could not arm or withdraw everything. */
+  /** The last sync could not arm or withdraw everything, and a refusal by the user is not why. */
   hasFailed: boolean;
 }
 
@@ -22,10 +23,15 @@ export interface ReminderSync {
   health(): ReminderHealth;
 }
 
+/** The alarms are synced whether or not the permission could be read. */
+const keepLastKnown = (): void => undefined;
+
 /** Runs one sync at a time. Calls that arrive during one share a single sync after it. */
 export function createReminderSync(ports: SyncPorts & { changes: Changes }): ReminderSync {
-  const { scheduler, changes } = ports;
-  let health: ReminderHealth = { permission: 'undetermined', hasFailed: false };
+  const { db, scheduler, changes } = ports;
+  let permission: ReminderPermission = 'undetermined';
+  let hasAsked = false;
+  let hasFailed = false;
   let owesArmAll = true;
   let isInFront = false;
   let owesMissedList = false;
@@ -41,10 +47,9 @@ export function createReminderSync(ports: SyncPorts & { changes: Changes }): Rem
     };
     owesArmAll = owesMissedList = false;
     try {
-      const hasFailed = !(await syncAlarms(ports, options));
-      health = { ...health, hasFailed };
+      hasFailed = !(await syncAlarms(ports, options));
     } catch {
-      health = { ...health, hasFailed: true };
+      hasFailed = true;
       owesArmAll ||= options.armAll;
       owesMissedList ||= options.user === 'returning';
     }
@@ -53,28 +58,45 @@ export function createReminderSync(ports: SyncPorts & { changes: Changes }): Rem
 
   const sync = (): Promise<void> => (waiting ??= running = running.then(run));
 
-  async function refreshPermission(read: () => Promise<ReminderPermission>): Promise<void> {
-    const permission = await read().catch(() => health.permission);
+  function notePermission(latest: ReminderPermission): void {
     // iOS may have dropped what it was handed without permission.
-    owesArmAll ||= permission !== health.permission && permission !== 'denied';
-    health = { ...health, permission };
+    owesArmAll ||= latest !== permission && latest !== 'denied';
+    permission = latest;
+  }
+
+  async function readPermission(): Promise<void> {
+    notePermission(await scheduler.permission());
+    if (permission !== 'undetermined') return;
+    const { hasAskedToNotify } = await readDeviceState(db);
+    hasAsked ||= hasAskedToNotify;
+  }
+
+  async function askPermission(): Promise<void> {
+    notePermission(await scheduler.requestPermission());
+    hasAsked = true;
+    await writeDeviceState(db, { hasAskedToNotify: true });
+  }
+
+  function health(): ReminderHealth {
+    const isDenied = permission === 'denied' || (permission === 'undetermined' && hasAsked);
+    return isDenied ? { permission: 'denied', hasFailed: false } : { permission, hasFailed };
   }
 
   return {
     sync,
     async opened() {
       isInFront = owesMissedList = true;
-      await refreshPermission(() => scheduler.permission());
+      await readPermission().catch(keepLastKnown);
       await sync();
     },
     closed() {
       isInFront = false;
     },
     async askPermissionOnce() {
-      if (health.permission !== 'undetermined') return;
-      await refreshPermission(() => scheduler.requestPermission());
+      if (health().permission !== 'undetermined') return;
+      await askPermission().catch(keepLastKnown);
       await sync();
     },
-    health: () => health,
+    health,
   };
 }

@@ -1,8 +1,10 @@
+import { readAlarms } from '@/data/alarms';
 import { claimResponse } from '@/data/reminderHistory';
 import { findActiveInSeries, putTasks } from '@/data/tasks';
 import { SNOOZE_MINUTES } from '@/constants/reminders';
 import type { ReminderResponse } from '@/domain/ports/reminderScheduler';
 import { alarmTarget } from '@/domain/reminders/alarm';
+import { hasRung } from '@/domain/reminders/records';
 import { MINUTE_MS } from '@/domain/time/localDate';
 import { toInstant } from '@/domain/time/moment';
 import { commit } from '@/services/core';
@@ -18,6 +20,13 @@ export type ResponseOutcome =
 
 const NOTHING: ResponseOutcome = { kind: 'nothing' };
 
+/** After travel an alarm rings at a time other than its own, and only a sync finds that out. */
+async function rangOffTime({ db, clock }: Core, alarmId: string): Promise<boolean> {
+  const [record] = await readAlarms(db, alarmId);
+  const now = clock.now();
+  return !!record && !hasRung(record) && (record.zone !== now.zone || record.fireAt > now.epochMs);
+}
+
 /** Acts on a tap or a button once, however often the system delivers it. Needs no screen. */
 export async function respondToReminder(
   core: Core,
@@ -25,14 +34,14 @@ export async function respondToReminder(
 ): Promise<ResponseOutcome> {
   const { alarmId, action, deliveredAt } = response;
   const target = alarmTarget(alarmId);
+  if (action === 'done' && (await rangOffTime(core, alarmId))) await core.reminders.sync();
   const outcome = await commit(core, ['tasks'], async (tx, now): Promise<ResponseOutcome> => {
-    const task = target && (await findActiveInSeries(tx, target.seriesId));
-    if (!task || !(await claimResponse(tx, `${alarmId} ${action} ${deliveredAt}`, now.epochMs))) {
-      return NOTHING;
-    }
+    const isFirst = await claimResponse(tx, `${alarmId} ${action} ${deliveredAt}`, now.epochMs);
+    const task = isFirst && target && (await findActiveInSeries(tx, target.seriesId));
+    if (!task) return NOTHING;
     if (action === 'open') return { kind: 'open', taskId: task.id };
-    const isAlreadyDone = task.repeat && (task.occurrenceDate ?? '') > target.occurrenceDate;
-    if (isAlreadyDone) return NOTHING;
+    // The occurrence that rang was done, skipped or moved on: this one is not what the user saw.
+    if ((task.occurrenceDate ?? '') > target.occurrenceDate) return NOTHING;
     if (action === 'done') return { kind: 'done', completion: await completeIn(tx, task, now) };
     await putTasks(tx, [
       { ...task, snoozedUntil: toInstant(now.epochMs + SNOOZE_MINUTES * MINUTE_MS) },

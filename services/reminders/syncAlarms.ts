@@ -4,10 +4,11 @@ import { putMissed } from '@/data/reminderHistory';
 import type { Clock } from '@/domain/ports/clock';
 import type { Database } from '@/domain/ports/database';
 import type { ReminderScheduler } from '@/domain/ports/reminderScheduler';
-import type { Alarm, AlarmRecord } from '@/domain/reminders/alarm';
+import type { Alarm, AlarmRecord, AlarmState } from '@/domain/reminders/alarm';
 import { remindersSince } from '@/domain/reminders/missed';
 import { planAlarms } from '@/domain/reminders/plan';
-import { hasRung, isFromAnotherZone, settle } from '@/domain/reminders/records';
+import { hasRung } from '@/domain/reminders/records';
+import { isFromAnotherZone, settle } from '@/domain/reminders/settle';
 import { syncSteps } from '@/domain/reminders/syncSteps';
 
 export interface SyncPorts {
@@ -25,9 +26,14 @@ export interface SyncOptions {
 /** Android deletes, and iOS refuses, an alarm whose time passes before it is handed over. */
 const HANDOVER_MS = 2000;
 
-async function succeeds(call: Promise<unknown>): Promise<boolean> {
-  const [outcome] = await Promise.allSettled([call]);
-  return outcome.status === 'fulfilled';
+/** Calls the phone for each in turn, and returns those it refused. */
+async function refusedOf<Item>(
+  items: Item[],
+  call: (item: Item) => Promise<void>,
+): Promise<Set<Item>> {
+  const refused = new Set<Item>();
+  for (const item of items) await call(item).catch(() => refused.add(item));
+  return refused;
 }
 
 async function withdraw(scheduler: ReminderScheduler, record: AlarmRecord): Promise<void> {
@@ -35,81 +41,84 @@ async function withdraw(scheduler: ReminderScheduler, record: AlarmRecord): Prom
   if (hasRung(record)) await scheduler.dismiss(record.id);
 }
 
-async function arm(
-  { scheduler, clock }: SyncPorts,
-  alarm: Alarm,
-  previous?: AlarmRecord,
-): Promise<void> {
+async function arm({ scheduler, clock }: SyncPorts, alarm: Alarm, isHeld: boolean): Promise<void> {
   const { id, fireAt, style, title, body, wallClock } = alarm;
-  const soonest = clock.now().epochMs + HANDOVER_MS;
-  if (fireAt >= soonest) return scheduler.schedule(id, fireAt, style, { title, body, wallClock });
-  // Too close to call: one that the phone already holds must not be replaced or rung twice.
-  if (previous?.state === 'armed' && previous.fireAt === fireAt) return;
-  return scheduler.schedule(id, soonest, style, { title, body, wallClock: null });
+  const soonest = (): number => clock.now().epochMs + HANDOVER_MS;
+  if (fireAt >= soonest()) return scheduler.schedule(id, fireAt, style, { title, body, wallClock });
+  // It rang while this sync was under way.
+  if (isHeld && !(await scheduler.pendingIds()).includes(id)) return;
+  return scheduler.schedule(id, soonest(), style, { title, body, wallClock: null });
 }
 
 /**
- * Makes the phone match the plan, and says whether all of it worked. Alarms are withdrawn before
- * their records go and recorded before they are armed, so a kill at any point leaves no alarm
- * that the next sync does not know about.
+ * Makes the phone match the plan, and says whether all of it worked. The record is written before
+ * each step on the phone, so a kill at any point leaves no alarm that the next sync does not know.
  */
 export async function syncAlarms(
   ports: SyncPorts,
   { armAll, user }: SyncOptions,
 ): Promise<boolean> {
   const { db, clock, scheduler } = ports;
+  // Taken first: the app may be suspended at any `await`, and `user` is only true of this moment.
+  const now = clock.now();
   const { defaultAlert } = await readSettings(db);
   const stored = await readAlarms(db);
   const tasks = await readRemindedTasks(db);
-  const now = clock.now();
-  const hasTravelled = stored.some((record) => isFromAnotherZone(record, now));
-  const pendingIds = new Set(hasTravelled ? await scheduler.pendingIds() : []);
-  const records = stored.map((record) => settle(record, now, pendingIds));
+  const mayHaveRungEarly =
+    armAll || user === 'returning' || stored.some((record) => isFromAnotherZone(record, now));
+  const records = settle(stored, now, mayHaveRungEarly ? await scheduler.pendingIds() : null);
   const plan = planAlarms({ tasks, records, now, limit: scheduler.limit, defaultAlert });
   const steps = syncSteps({ plan, records, tasks, now, armAll });
+  const inState = (alarms: Alarm[], state: AlarmState): AlarmRecord[] =>
+    alarms.map((alarm) => ({ ...alarm, state, zone: now.zone }));
 
-  const stuck = new Set<string>();
-  for (const record of steps.withdraw) {
-    if (!(await succeeds(withdraw(scheduler, record)))) stuck.add(record.id);
-  }
+  // Still marked as armed, one that was cancelled would be taken for one that rang.
+  const cancelled = steps.withdraw.filter((record) => !hasRung(record));
+  await putAlarms(
+    db,
+    cancelled.map((record) => ({ ...record, state: 'arming' })),
+  );
+  const stuck = await refusedOf(steps.withdraw, (record) => withdraw(scheduler, record));
 
-  const recordOf = (alarm: Alarm, state: AlarmRecord['state']): AlarmRecord => ({
-    ...alarm,
-    state,
-    zone: now.zone,
-  });
-  const cleared = steps.withdraw.filter((record) => hasRung(record) && !stuck.has(record.id));
+  const stuckIds = new Set([...stuck].map(({ id }) => id));
+  const cleared = steps.withdraw.filter((record) => hasRung(record) && !stuck.has(record));
+  const heldAs = new Map(
+    records.filter(({ state }) => state === 'armed').map(({ id, request }) => [id, request]),
+  );
+  const isHeld = ({ id, request }: Alarm): boolean => heldAs.get(id) === request;
   await db.transaction(async (tx) => {
     await putAlarms(
       tx,
       records.filter((record, index) => record !== stored[index]),
     );
-    await putAlarms(
-      tx,
-      cleared.map((record) => recordOf(record, 'cleared')),
-    );
+    await putAlarms(tx, inState(cleared, 'cleared'));
     await deleteAlarms(
       tx,
-      steps.forget.filter((id) => !stuck.has(id)),
+      steps.forget.filter((id) => !stuckIds.has(id)),
     );
     await putAlarms(
       tx,
-      steps.arm.map((alarm) => recordOf(alarm, 'arming')),
+      inState(
+        steps.arm.filter((alarm) => !isHeld(alarm)),
+        'arming',
+      ),
     );
-    if (user === 'returning') {
-      const { lastOpen } = await readDeviceState(tx);
-      if (lastOpen) await putMissed(tx, remindersSince(lastOpen, now, tasks, records));
+    if (user === 'away') return;
+    const { lastOpen } = await readDeviceState(tx);
+    // A zone change can jump over reminders even with the app in front.
+    if (lastOpen && (user === 'returning' || lastOpen.zone !== now.zone)) {
+      await putMissed(tx, remindersSince(lastOpen, now, tasks, records));
     }
-    if (user !== 'away')
-      await writeDeviceState(tx, { lastOpen: { epochMs: now.epochMs, zone: now.zone } });
+    await writeDeviceState(tx, { lastOpen: { epochMs: now.epochMs, zone: now.zone } });
   });
 
-  const previous = new Map(records.map((record) => [record.id, record]));
-  const armed: AlarmRecord[] = [];
-  for (const alarm of steps.arm) {
-    if (await succeeds(arm(ports, alarm, previous.get(alarm.id))))
-      armed.push(recordOf(alarm, 'armed'));
-  }
-  await putAlarms(db, armed);
-  return stuck.size === 0 && armed.length === steps.arm.length;
+  const refused = await refusedOf(steps.arm, (alarm) => arm(ports, alarm, isHeld(alarm)));
+  await putAlarms(db, [
+    ...inState(
+      steps.arm.filter((alarm) => !refused.has(alarm)),
+      'armed',
+    ),
+    ...inState([...refused], 'arming'),
+  ]);
+  return stuck.size === 0 && refused.size === 0;
 }
