@@ -8,4 +8,5 @@ import { createCore } from './core';
 /** The real parts, shared by the screens and by the tasks that run with no screen. */
 export const core = createCore({ db: createDatabase(openExpoDriver), clock, scheduler, files });
 
+export { outbox } from '@/device/files/outbox';
 export { picker } from '@/device/files/picker';

@@ -2,6 +2,8 @@ import { AppState } from 'react-native';
 import { MINUTE_MS } from '@/domain/time/localDate';
 import { core } from '@/services/wiring';
 import { watchHolidays } from './holidays';
+import { sweepStrayFiles } from '@/services/attachments/staging';
+import { core, outbox } from '@/services/wiring';
 import { refreshNow, useNow } from './now';
 import { watchReminders } from './reminders';
 import { loadSettings } from './settings';
@@ -43,6 +45,8 @@ export function runLifecycle(): () => void {
   });
   // Before listening, so that a button's sync cannot mark the user present ahead of the missed list.
   if (AppState.currentState !== 'background') cameToFront();
+  void outbox.clear();
+  void sweepStrayFiles(core);
   const stops = [
     () => appState.remove(),
     everyMinute(minutePassed),

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { CalendarScreen } from '@/app/calendar/CalendarScreen';
 import { OrbitScreen } from '@/app/orbit/OrbitScreen';
+import { BinScreen } from '@/app/bin/BinScreen';
 import { RemindersScreen } from '@/app/settings/RemindersScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { StatisticsScreen } from '@/app/statistics/StatisticsScreen';
@@ -20,4 +21,5 @@ export const STACK_SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps
   Settings: SettingsScreen,
   Reminders: RemindersScreen,
   Statistics: StatisticsScreen,
+  Bin: BinScreen,
 };

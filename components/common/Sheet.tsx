@@ -12,20 +12,38 @@ interface SheetProps {
   actions?: ReactNode;
   /** Stays above the bar while the content scrolls. */
   footer?: ReactNode;
+  /** Goes above the content, and takes the rest of the screen. */
+  stage?: ReactNode;
   children: ReactNode;
 }
 
 /** The panel that `openSheet` shows. */
-export function Sheet({ title, onCancel, actions, footer, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onCancel,
+  actions,
+  footer,
+  stage,
+  children,
+}: SheetProps): ReactElement {
   const theme = useTheme();
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={title}
-      style={[styles.panel, { backgroundColor: theme.gradient[1], borderColor: theme.solid }]}
+      style={[
+        styles.panel,
+        !!stage && layout.fill,
+        { backgroundColor: theme.gradient[1], borderColor: theme.solid },
+      ]}
     >
-      <ScrollView contentContainerStyle={layout.stack} keyboardShouldPersistTaps="handled">
+      {stage ? <View style={layout.fill}>{stage}</View> : null}
+      <ScrollView
+        style={styles.content}
+        contentContainerStyle={layout.stack}
+        keyboardShouldPersistTaps="handled"
+      >
         {children}
       </ScrollView>
       {footer}
@@ -37,6 +55,7 @@ export function Sheet({ title, onCancel, actions, footer, children }: SheetProps
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 0 },
   panel: {
     flexShrink: 1,
     marginTop: 'auto',
