@@ -1,6 +1,9 @@
 // Runs the Expo command line with no account, network look-ups or telemetry.
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { prepareOcr } from './copyOcr.mjs';
+
+prepareOcr(process.argv.slice(2));
 
 const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
 const { status } = spawnSync(process.execPath, [cli, ...process.argv.slice(2)], {

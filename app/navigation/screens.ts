@@ -1,7 +1,9 @@
+import { lazy } from 'react';
 import type { ComponentType } from 'react';
 import { CalendarScreen } from '@/app/calendar/CalendarScreen';
 import { OrbitScreen } from '@/app/orbit/OrbitScreen';
 import { BinScreen } from '@/app/bin/BinScreen';
+import { NotesScreen } from '@/app/notes/NotesScreen';
 import { RemindersScreen } from '@/app/settings/RemindersScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { StatisticsScreen } from '@/app/statistics/StatisticsScreen';
@@ -14,10 +16,13 @@ export const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
   Calendar: CalendarScreen,
   Orbit: OrbitScreen,
   Tasks: TasksScreen,
+  Notes: NotesScreen,
 };
 
 export const STACK_SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {
   TaskEditor: TaskEditorScreen,
+  NoteEditor: lazy(() => import('@/app/notes/NoteEditorScreen')),
+  Scan: lazy(() => import('@/app/scan/ScanScreen')),
   Settings: SettingsScreen,
   Reminders: RemindersScreen,
   Statistics: StatisticsScreen,

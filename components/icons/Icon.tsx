@@ -25,6 +25,7 @@ const PATHS = {
   file: 'M6 3h8l4 4v14H6zM14 3v4h4',
   camera: 'M3 7.5h4.5L9 5h6l1.5 2.5H21V19H3zM12 9.5a3.5 3.5 0 100 7 3.5 3.5 0 000-7z',
   share: 'M12 15V3.5M8 7.5l4-4 4 4M5 12v8.5h14V12',
+  italic: 'M10.5 6h7M6.5 18h7M14 6l-4 12',
   bullets: 'M4 6h1.5M9 6h11M4 12h1.5M9 12h11M4 18h1.5M9 18h11',
   checklist: 'M3.5 7l2 2 3.5-4M12 7h8.5M3.5 16l2 2 3.5-4M12 16h8.5',
   lock: 'M5 10.5h14V21H5zM8 10.5V7a4 4 0 018 0v3.5M12 14v3.5',

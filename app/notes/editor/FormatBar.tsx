@@ -24,7 +24,7 @@ const formatsOf = ({ editor, formats }: EditorPage): Format[] => [
     toggle: () => editor.toggleHeading(level),
   })),
   { label: 'Bold', letters: 'B', isOn: formats.isBoldActive, toggle: editor.toggleBold },
-  { label: 'Italic', letters: 'I', isOn: formats.isItalicActive, toggle: editor.toggleItalic },
+  { label: 'Italic', icon: 'italic', isOn: formats.isItalicActive, toggle: editor.toggleItalic },
   {
     label: 'Bullets',
     icon: 'bullets',
