@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { Backdrop } from '@/components/common/Backdrop';
 import { IconButton } from '@/components/common/Button';
 import { layout } from '@/components/common/layout';
@@ -41,6 +42,13 @@ function Header(): ReactElement {
   );
 }
 
+/** A phone detaches the other tabs; a browser only stacks them, and they would show through. */
+const UNSEEN = { visibility: 'hidden' } as ViewStyle;
+
+function Scene({ children }: { children: ReactElement }): ReactElement {
+  return <View style={[styles.scene, !useIsFocused() && UNSEEN]}>{children}</View>;
+}
+
 export function Tabs({ lastTab }: { lastTab: string | null }): ReactElement {
   return (
     <Backdrop>
@@ -49,7 +57,8 @@ export function Tabs({ lastTab }: { lastTab: string | null }): ReactElement {
         initialRouteName={NAMES.find((name) => name === lastTab) ?? 'Tasks'}
         backBehavior="none"
         tabBar={(props) => <TabStrip {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: 'top', sceneStyle: styles.scene }}
+        screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
         // Forgetting the tab is not worth a message.
         screenListeners={({ route }) => ({
           focus: () => rememberTab(core, route.name).catch(() => undefined),
@@ -71,5 +80,5 @@ const styles = StyleSheet.create({
     paddingLeft: PADDING,
     marginBottom: -GAP,
   },
-  scene: { paddingTop: GAP, gap: GAP },
+  scene: { flex: 1, paddingTop: GAP, gap: GAP },
 });
