@@ -1,3 +1,4 @@
+import { newId } from '@/domain/ids';
 import { nextOccurrence } from '@/domain/repeats/occurrences';
 import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
@@ -61,11 +62,11 @@ export function complete(
   return { done, successor };
 }
 
-/** The task as a one-off outside its series. The same input always gives the same result. */
+/** The task as a one-off outside its series. */
 export function detach(task: Task): Task {
   return {
     ...task,
-    seriesId: task.id,
+    seriesId: newId(),
     repeat: null,
     successorId: null,
     pristine: false,

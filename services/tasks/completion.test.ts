@@ -112,6 +112,17 @@ test('reopening keeps an edited successor, and no longer repeats', async () => {
   expect(await summary()).toEqual(['2027-01-04 done once', '2027-01-05 open']);
 });
 
+test('a task that has left one series can start and leave another', async () => {
+  const { id, repeat } = await tablets('2027-01-04');
+  for (let round = 0; round < 2; round++) {
+    await editTask(core, id, { repeat });
+    const { successor } = await completeTask(core, id);
+    await editTask(core, successor.id, { body: 'edited' });
+    await reopenTask(core, id);
+  }
+  expect(await summary()).toEqual(['2027-01-04 open once', '2027-01-05 open', '2027-01-05 open']);
+});
+
 test('reopening takes the rule back from a successor in the Bin', async () => {
   const { id } = await tablets('2027-01-04');
   const { successor } = await completeTask(core, id);
