@@ -26,10 +26,6 @@ export function backupFileName({ epochMs, zone }: Moment): string {
   return `offline-calendar-notes-${minute}${toInstant(epochMs).slice(17, 19)}.json`;
 }
 
-/** A streaming reader would drop U+FEFF from a user's text, taking it for a byte order mark. */
-export const toJson = (value: unknown): string =>
-  JSON.stringify(value).replace(/\uFEFF/g, '\\ufeff');
-
 const paddingOf = (piece: string): number =>
   piece.endsWith('==') ? 2 : Number(piece.endsWith('='));
 

@@ -35,6 +35,17 @@ function orUnreadable<Result>(work: () => Result): Result {
   }
 }
 
+/**
+ * The parser decodes text a run at a time, and its own decoder would drop a U+FEFF at the start of
+ * each run as a byte order mark. It has no option for this; the round-trip test holds it.
+ */
+function keepEveryCharacter(parser: JSONParser): void {
+  parser['tokenizer'].bufferedString.decoder = new TextDecoder('utf-8', {
+    fatal: true,
+    ignoreBOM: true,
+  });
+}
+
 /** Reads a backup whatever its spacing and key order, and keeps no file's contents. */
 export function createBackupReader(): BackupReader {
   const records: Pick<Backup, 'tasks' | 'notes' | 'attachments'> = {
@@ -76,6 +87,7 @@ export function createBackupReader(): BackupReader {
       '$.attachments.*.base64.*',
     ],
   });
+  keepEveryCharacter(parser);
   parser.onValue = ({ value, key, parent, stack }) => {
     bytesSinceValue = 0;
     if (stack.length === 0) envelope = value;

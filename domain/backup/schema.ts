@@ -68,7 +68,7 @@ export const TaskRecord = v.pipe(
     (task) =>
       !offsetError(task.reminderOffsetMin ?? 0) &&
       (!task.dueTime || !!task.dueDate) &&
- (!task.repeat || !!task.occurrenceDate),
+      (!task.repeat || !!task.occurrenceDate),
   ),
 );
 

@@ -9,7 +9,6 @@ import {
   BACKUP_VERSION,
   backupFileName,
   base64Size,
-  toJson,
 } from '@/domain/backup/format';
 import type { Sql } from '@/domain/ports/database';
 import type { Outbox, OutgoingFile } from '@/domain/ports/outbox';
@@ -35,7 +34,7 @@ interface Snapshot {
 }
 
 /** An object's JSON without its closing brace. */
-const opened = (fields: object): string => toJson(fields).slice(0, -1);
+const opened = (fields: object): string => JSON.stringify(fields).slice(0, -1);
 
 /** Gives what goes before each item of a list: nothing for the first, then a comma. */
 function commas(): () => string {
@@ -59,7 +58,7 @@ async function writeRecords(
 
   let comma = commas();
   async function writePage(page: object[]): Promise<void> {
-    await file.write(page.map((record) => `${comma()}\n${toJson(record)}`).join(''));
+    await file.write(page.map((record) => `${comma()}\n${JSON.stringify(record)}`).join(''));
     advance(page.length * RECORD_WEIGHT);
   }
 

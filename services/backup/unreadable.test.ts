@@ -1,0 +1,103 @@
+import { backupOf, everythingIn, restore } from '@/testing/backups';
+import { pickedFile } from '@/testing/memoryFiles';
+import { addTaskWithFiles, repeating, storeNote } from '@/testing/records';
+import { createTestCore } from '@/testing/testCore';
+import { openBackup } from './openBackup';
+
+const MESSAGE = "This backup can't be read.";
+const OTHER_ID = '00000000-0000-4000-8000-000000000000';
+let sound, core, before;
+
+beforeAll(async () => {
+  const old = createTestCore();
+  await addTaskWithFiles(old, { title: 'Tablets', ...repeating('weekly') }, { a: 'abcd', b: '' });
+  await addTaskWithFiles(old, { title: 'Café' });
+  await storeNote(old, 'Ideas', 'text');
+  sound = await backupOf(old);
+  core = createTestCore();
+  await addTaskWithFiles(core, { title: 'Mine' }, { mine: 'mine' });
+  before = await everythingIn(core);
+});
+
+async function expectRefused(content) {
+  await expect(restore(core, content, 'replace', 500)).rejects.toThrow(MESSAGE);
+  expect(await everythingIn(core)).toEqual(before);
+}
+
+function withValue(path, value) {
+  const file = JSON.parse(sound);
+  const keys = path.split('.');
+  keys.slice(0, -1).reduce((parent, key) => parent[key], file)[keys.at(-1)] =
+    typeof value === 'function' ? value(file) : value;
+  return JSON.stringify(file);
+}
+
+test.each([
+  ['format', 'other-backup'],
+  ['format', undefined],
+  ['version', 2],
+  ['version', '1'],
+  ['createdAt', 'yesterday'],
+  ['settings.theme', 'sepia'],
+  ['settings.country', '../x'],
+  ['tasks', {}],
+  ['tasks', (file) => ({ ...file.tasks })],
+  ['notes', undefined],
+  ['tasks.1', null],
+  ['tasks.1.id', 'test'],
+  ['tasks.1.id', (file) => file.tasks[0].id],
+  ['tasks.1.seriesId', `${OTHER_ID}_2027-01-04`],
+  ['tasks.1.seriesId', (file) => file.tasks[0].seriesId],
+  ['tasks.1.title', ''],
+  ['tasks.1.title', 'x'.repeat(201)],
+  ['tasks.1.body', undefined],
+  ['tasks.1.dueTime', '10:00'],
+  ['tasks.1.updatedAt', '2027-02-30T10:00:00.000Z'],
+  ['tasks.1.attachmentIds', [OTHER_ID]],
+  ['tasks.0.dueDate', '2027-02-30'],
+  ['tasks.0.reminderOffsetMin', -1],
+  ['tasks.0.repeat.interval', 0],
+  ['tasks.0.repeat.weekdays', []],
+  ['notes.0.contentJson', '{"type":'],
+  ['notes.0.contentJson', '{"type":"doc","content":[null]}'],
+  ['notes.0.contentJson', '{"type":"doc","content":"text"}'],
+  ['notes.0.pinned', 1],
+  ['attachments.0.base64', ['YWJj!A==']],
+  ['attachments.0.base64', ['YWJjZA']],
+  ['attachments.0.base64', ['YW==ZA==']],
+  ['attachments.0.base64', ['YWJj']],
+  ['attachments.0.base64', [1]],
+  ['attachments.0.base64', 'YWJjZA=='],
+  ['attachments.0.base64', undefined],
+  ['attachments.0.taskId', OTHER_ID],
+  ['attachments.1.localPath', (file) => file.attachments[0].localPath],
+])('%s as %j is refused and changes nothing', (path, value) =>
+  expectRefused(withValue(path, value)),
+);
+
+test('a file cut off at any byte is refused', async () => {
+  const bytes = Buffer.from(sound.trimEnd());
+  for (let length = 0; length < bytes.length; length++) {
+    await expectRefused(bytes.subarray(0, length));
+  }
+});
+
+test('files of other kinds are refused', async () => {
+  const others = ['[]', '12', 'null', '{}', 'title,date\n', sound + sound];
+  for (const content of [...others, Buffer.from(sound, 'latin1')]) await expectRefused(content);
+});
+
+test('a newer version is refused without reading on', async () => {
+  const picked = pickedFile('backup.json', withValue('version', 2), { pieceBytes: 100 });
+  const onProgress = jest.fn();
+  await expect(openBackup(core, picked, onProgress)).rejects.toThrow(MESSAGE);
+  expect(onProgress).not.toHaveBeenCalled();
+  expect(picked.discarded).toBe(true);
+});
+
+test('a name inside the file does not decide where anything is written', async () => {
+  const other = createTestCore();
+  await restore(other, withValue('attachments.0.localPath', '../SQLite/app.db'), 'replace');
+  const madeByTheApp = expect.stringMatching(/^[\da-f-]{36}\.bin$/);
+  expect(await other.files.list()).toEqual([madeByTheApp, madeByTheApp]);
+});

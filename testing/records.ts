@@ -1,0 +1,49 @@
+import { putNotes } from '@/data/notes';
+import { newId } from '@/domain/ids';
+import { documentFromText } from '@/domain/notes/document';
+import type { Note } from '@/domain/notes/note';
+import { anchorRule } from '@/domain/repeats/rule';
+import type { Frequency } from '@/domain/repeats/rule';
+import { newDraft } from '@/domain/tasks/draft';
+import type { TaskDraft } from '@/domain/tasks/draft';
+import { toInstant } from '@/domain/time/moment';
+import { stageFile } from '@/services/attachments/attaching';
+import type { Core } from '@/services/core';
+import { addTask } from '@/services/tasks/editing';
+import { pickedFile } from './memoryFiles';
+
+/** Saves a task with a file for each entry of `files`, a map from name to content. */
+export async function addTaskWithFiles(
+  core: Core,
+  fields: Partial<TaskDraft>,
+  files: Record<string, string | Uint8Array> = {},
+) {
+  const attachments = [];
+  for (const [name, content] of Object.entries(files)) {
+    attachments.push(await stageFile(core, pickedFile(name, content), attachments.length));
+  }
+  return addTask(core, newDraft({ ...fields, attachments }));
+}
+
+export const repeating = (freq: Frequency, dueDate = '2027-01-04'): Partial<TaskDraft> => ({
+  dueDate,
+  dueTime: '20:00',
+  repeat: anchorRule({ freq, interval: 1, weekdays: [], until: null }, dueDate, 1),
+});
+
+export async function storeNote(core: Core, title: string, text = '', fields: Partial<Note> = {}) {
+  const stamp = toInstant(core.clock.now().epochMs);
+  const note: Note = {
+    id: newId(),
+    title,
+    contentJson: JSON.stringify(documentFromText(text)),
+    typeface: 'oxanium',
+    pinned: false,
+    createdAt: stamp,
+    updatedAt: stamp,
+    deletedAt: null,
+    ...fields,
+  };
+  await putNotes(core.db, [note]);
+  return note;
+}
