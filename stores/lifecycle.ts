@@ -1,6 +1,5 @@
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '@/domain/time/localDate';
-import { core } from '@/services/wiring';
 import { watchHolidays } from './holidays';
 import { sweepStrayFiles } from '@/services/attachments/staging';
 import { core, outbox } from '@/services/wiring';
