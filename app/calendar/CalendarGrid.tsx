@@ -14,7 +14,7 @@ import { toDayNumber } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import { counted } from '@/domain/words';
 
-const DOT = 10;
+const DOT = 9;
 const DOTS_PER_ROW = 3;
 const SLIDE = 24;
 /** On a shorter screen the month's rows shrink, to leave room for the day panel. */
@@ -105,7 +105,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    maxWidth: DOT * (DOTS_PER_ROW + 1) - 1,
+    maxWidth: (DOT + 1) * DOTS_PER_ROW + DOT - 2,
+    gap: 1,
   },
   holiday: { alignSelf: 'stretch', textAlign: 'center', fontSize: 10, lineHeight: 12 },
 });

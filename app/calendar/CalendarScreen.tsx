@@ -53,6 +53,11 @@ export function CalendarScreen(): ReactElement {
 
   const step = (direction: 1 | -1): void => setChosen(stepPeriod(view, date, direction, today));
 
+  function changeView(next: CalendarView): void {
+    setView(next);
+    list.current?.scrollToTop();
+  }
+
   const select = useCallback((day: LocalDate) => {
     isPanelWanted.current = true;
     setChosen(day);
@@ -75,22 +80,19 @@ export function CalendarScreen(): ReactElement {
           <CalendarGrid weeks={weeks} selected={date} marks={data?.marks} onSelect={select} />
         </PeriodSwipe>
       )}
-      <PanelHead date={date} title={view === 'day' ? 'On this day' : undefined} />
+      <PanelHead
+        date={date}
+        title={view === 'day' ? 'On this day' : undefined}
+        onToday={() => setChosen(null)}
+      />
     </View>
   );
 
   return (
     <>
-      <View>
-        <Segments label="View" options={VIEWS} value={view} onChange={setView} />
-      </View>
+      <Segments label="View" options={VIEWS} value={view} onChange={changeView} />
       <PeriodSwipe enabled={view === 'day'} onStep={step} style={layout.fill}>
-        <PeriodBar
-          view={view}
-          title={periodTitle(view, date, weekStart, today)}
-          onStep={step}
-          onToday={date === today ? undefined : () => setChosen(null)}
-        />
+        <PeriodBar view={view} title={periodTitle(view, date, weekStart, today)} onStep={step} />
         <FlashList
           ref={list}
           data={items}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/common/Button';
+import { Button, IconButton } from '@/components/common/Button';
 import { layout } from '@/components/common/layout';
 import { Words } from '@/components/common/Words';
 import { NoteRow } from '@/components/notes/NoteRow';
@@ -37,20 +37,28 @@ export const panelItems = ({ holidays, tasks, notes }: Day): PanelItem[] => [
   ...notes.map((note) => ({ kind: 'note' as const, key: note.id, note })),
 ];
 
-export function PanelHead({ date, title }: { date: LocalDate; title?: string }): ReactElement {
+interface PanelHeadProps {
+  date: LocalDate;
+  /** Takes the place of the date, where that is already on show. */
+  title?: string;
+  onToday: () => void;
+}
+
+export function PanelHead({ date, title, onToday }: PanelHeadProps): ReactElement {
   const theme = useTheme();
   const navigation = useNavigation();
-  const day = longDate(date, useToday());
+  const today = useToday();
+  const day = longDate(date, today);
   return (
     <View style={[layout.centredRow, styles.head, { backgroundColor: theme.card }]}>
       <Words role="heading" style={layout.fill}>
         {title ?? day}
       </Words>
+      {date !== today && <Button label="Today" size="small" onPress={onToday} />}
       <IconButton
         icon="plus"
         label={`New task on ${day}`}
         onPress={() => navigation.navigate('TaskEditor', { dueDate: date })}
-        style={styles.add}
       />
     </View>
   );
@@ -94,7 +102,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS,
     borderTopRightRadius: RADIUS,
   },
-  add: { width: 70 },
   row: { paddingHorizontal: GAP, paddingBottom: GAP },
   foot: { minHeight: GAP, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
   empty: { padding: PADDING * 2 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '@/components/common/Button';
+import { IconButton } from '@/components/common/Button';
 import { layout } from '@/components/common/layout';
 import { Words } from '@/components/common/Words';
 import type { CalendarView } from '@/domain/calendar/period';
@@ -9,24 +9,21 @@ interface PeriodBarProps {
   view: CalendarView;
   title: string;
   onStep: (direction: 1 | -1) => void;
-  /** Left out while today is open. */
-  onToday?: () => void;
 }
 
-export function PeriodBar({ view, title, onStep, onToday }: PeriodBarProps): ReactElement {
+export function PeriodBar({ view, title, onStep }: PeriodBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       <IconButton icon="back" label={`Previous ${view}`} look="bare" onPress={() => onStep(-1)} />
       <Words
         role="heading"
         aria-live="polite"
-        size={view === 'month' ? 'large' : 'body'}
+        size="large"
         maxFontSizeMultiplier={1.4}
         style={[layout.fill, layout.centredText]}
       >
         {title}
       </Words>
-      {onToday && <Button label="Today" size="small" onPress={onToday} />}
       <IconButton icon="forward" label={`Next ${view}`} look="bare" onPress={() => onStep(1)} />
     </View>
   );

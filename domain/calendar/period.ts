@@ -1,12 +1,12 @@
-import { dayAndMonth, longDate, monthAndYear } from '@/domain/time/dateWords';
+import { dayAndMonth, longDate, monthAndYear, monthName } from '@/domain/time/dateWords';
 import {
   addDays,
   addMonths,
+  dayOfMonth,
   daysFrom,
   startOfMonth,
   startOfWeek,
   weeksOfMonth,
-  yearOf,
 } from '@/domain/time/localDate';
 import type { LocalDate, Weekday } from '@/domain/time/localDate';
 
@@ -40,7 +40,7 @@ export function stepPeriod(
   return first === startOfMonth(today) ? today : first;
 }
 
-/** "January 2027", "28 Dec – 3 Jan 2027" or "Tuesday 12 January". */
+/** "January 2027", "11 – 17 Jan" or "Tuesday 12 January". */
 export function periodTitle(
   view: CalendarView,
   date: LocalDate,
@@ -51,7 +51,8 @@ export function periodTitle(
   if (view === 'day') return longDate(date, today);
   const first = startOfWeek(date, weekStart);
   const last = addDays(first, 6);
-  return `${dayAndMonth(first)} – ${dayAndMonth(last)} ${yearOf(last)}`;
+  const start = monthName(first) === monthName(last) ? dayOfMonth(first) : dayAndMonth(first);
+  return `${start} – ${dayAndMonth(last, today)}`;
 }
 
 export function rangeOf(weeks: LocalDate[][]): DateRange | null {
