@@ -1,4 +1,4 @@
-import { createWorker, OEM } from 'tesseract.js';
+import { createWorker, OEM, PSM } from 'tesseract.js';
 import type { Worker } from 'tesseract.js';
 import type { TextRecogniser } from '@/domain/ports/textRecogniser';
 
@@ -22,6 +22,8 @@ export const recogniser: TextRecogniser = {
   async recognise(photoUri) {
     const worker = await startWorker();
     try {
+      // The default reads straight across columns.
+      await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
       return (await worker.recognize(photoUri, { rotateAuto: true })).data.text;
     } finally {
       await worker.terminate();

@@ -42,11 +42,12 @@ export function createAutosave(core: Core, opened: NoteDraft, isNew: boolean): A
   function touch(): void {
     revision++;
     clearTimeout(timer);
-    timer = setTimeout(save, QUIET_MS);
+    timer = setTimeout(saveInTurn, QUIET_MS);
     if (!state.isUnsaved) update({ isUnsaved: true });
   }
 
   async function saveOnce(): Promise<void> {
+    clearTimeout(timer);
     const saving = revision;
     const content = await unread?.();
     if (content) update({ draft: { ...state.draft, content } });
@@ -55,11 +56,10 @@ export function createAutosave(core: Core, opened: NoteDraft, isNew: boolean): A
     update({ isUnsaved: saving !== revision, failure: null });
   }
 
-  function save(): Promise<boolean> {
-    clearTimeout(timer);
+  function saveInTurn(): Promise<boolean> {
     lastSave = lastSave.then(async () => {
       try {
-        while (state.isUnsaved) await saveOnce();
+        if (state.isUnsaved) await saveOnce();
         return true;
       } catch (cause) {
         update({ failure: { cause } });
@@ -83,6 +83,9 @@ export function createAutosave(core: Core, opened: NoteDraft, isNew: boolean): A
       unread = read;
       touch();
     },
-    save,
+    async save() {
+      while (await saveInTurn()) if (!state.isUnsaved) return true;
+      return false;
+    },
   };
 }

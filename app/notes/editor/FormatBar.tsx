@@ -50,7 +50,7 @@ export function FormatBar({ page }: { page: EditorPage }): ReactElement {
           aria-label={label}
           aria-checked={isOn}
           look={isOn ? 'solid' : 'outline'}
-          disabled={page.loads === 0}
+          disabled={!page.isLoaded}
           onPress={() => toggle()}
           style={styles.format}
         >

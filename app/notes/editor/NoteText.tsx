@@ -19,24 +19,24 @@ export function NoteText({
 }): ReactElement {
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { editor, loads } = page;
+  const { editor, starts, isLoaded } = page;
   const inject = useEffectEvent((css: string, tag: string) => editor.injectCSS(css, tag));
 
   useEffect(() => {
-    if (loads > 0) inject(pageCss(theme, typeface, fontScale), 'look');
-  }, [loads, theme, typeface, fontScale]);
+    if (starts > 0) inject(pageCss(theme, typeface, fontScale), 'look');
+  }, [starts, theme, typeface, fontScale]);
 
   useEffect(() => {
-    if (loads === 0) return;
+    if (starts === 0) return;
     fontFaceCss(typeface).then(
       (css) => inject(css, typeface),
       () => showToast("Couldn't load the typeface"),
     );
-  }, [loads, typeface]);
+  }, [starts, typeface]);
 
   return (
-    <View style={[styles.frame, { borderColor: theme.solid, backgroundColor: theme.card }]}>
-      <View aria-hidden={loads === 0} style={loads > 0 ? styles.shown : styles.hidden}>
+    <View style={[styles.frame, { borderColor: theme.solid, backgroundColor: theme.gradient[1] }]}>
+      <View aria-hidden={!isLoaded} style={isLoaded ? styles.shown : styles.hidden}>
         <RichText
           key={page.generation}
           editor={editor}

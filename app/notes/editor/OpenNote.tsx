@@ -35,8 +35,7 @@ export function OpenNote({ autosave, isNew, scanned }: OpenNoteProps): ReactElem
   const navigation = useNavigation<ScreenProps<'NoteEditor'>['navigation']>();
   const { draft, isUnsaved, failure } = useSyncExternalStore(autosave.subscribe, autosave.state);
   const page = useEditorPage(autosave);
-  const { editor, append } = page;
-  const isLoaded = page.loads > 0;
+  const { editor, append, isLoaded } = page;
   useSaveOnLeaving(autosave, isUnsaved, editor.blur);
 
   useEffect(() => {

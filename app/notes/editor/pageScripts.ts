@@ -53,3 +53,5 @@ export const loadScript = (noteId: string, content: NoteDocument): string =>
 /** A page that does not hold the note gives no answer, so its blank text is never saved. */
 export const readScript = (noteId: string): string =>
   withEditor(noteId, `if (editor.holdsNote) post('note-content', editor.getJSON());`);
+
+export const SHOW_END_SCRIPT = `document.querySelector('.ProseMirror > :last-child')?.scrollIntoView(false); true;`;

@@ -31,7 +31,10 @@ export function pageCss(theme: Palette, typeface: Typeface, fontScale: number): 
   const line = size * 1.5;
   const itemPadding = Math.max(0, (TARGET - line) / 2);
   return `
-    html { -webkit-text-size-adjust: none; -webkit-tap-highlight-color: transparent; }
+    html {
+      color-scheme: ${theme.scheme}; background: ${theme.gradient[1]};
+      -webkit-text-size-adjust: none; -webkit-tap-highlight-color: transparent;
+    }
     .ProseMirror {
       box-sizing: border-box; padding: ${PADDING}px; color: ${theme.text};
       font: ${size * scale}px/${line}px "${name}", sans-serif; overflow-wrap: anywhere;

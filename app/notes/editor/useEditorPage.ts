@@ -7,7 +7,7 @@ import { withTextAppended } from '@/domain/notes/document';
 import type { NoteDocument } from '@/domain/notes/document';
 import type { Autosave, ReadContent } from '@/services/notes/autosave';
 import { EXTENSIONS } from './extensions';
-import { loadScript, parseMessage, readScript } from './pageScripts';
+import { loadScript, parseMessage, readScript, SHOW_END_SCRIPT } from './pageScripts';
 
 const ANSWER_MS = 10_000;
 const OPTIONS = {
@@ -17,8 +17,9 @@ const OPTIONS = {
 
 export interface EditorPage {
   editor: EditorBridge;
-  /** How often the note has been put into the page. Zero while the page is starting. */
-  loads: number;
+  /** How often the page has started. Each start needs its styles again. */
+  starts: number;
+  isLoaded: boolean;
   isRefused: boolean;
   /** Changes when the web view has to be replaced. */
   generation: number;
@@ -33,7 +34,8 @@ export interface EditorPage {
 /** Connects the page inside the web view to the open note. */
 export function useEditorPage(autosave: Autosave): EditorPage {
   const editor = useEditorBridge(OPTIONS);
-  const [loads, setLoads] = useState(0);
+  const [starts, setStarts] = useState(0);
+  const [isLoaded, setIsLoaded] = useState(false);
   const [isRefused, setIsRefused] = useState(false);
   const [generation, setGeneration] = useState(0);
   const [formats, setFormats] = useState<Partial<BridgeState>>({});
@@ -46,6 +48,12 @@ export function useEditorPage(autosave: Autosave): EditorPage {
     if (!isRunning.current) return;
     webviewRef.current?.injectJavaScript(loadScript(noteId, autosave.state().draft.content));
   }, [autosave, noteId, webviewRef]);
+
+  const stop = useCallback(() => {
+    isRunning.current = false;
+    answer.current?.();
+  }, []);
+  useEffect(() => stop, [stop]);
 
   const read: ReadContent = () =>
     new Promise((resolve, reject) => {
@@ -66,10 +74,12 @@ export function useEditorPage(autosave: Autosave): EditorPage {
     switch (message?.type) {
       // It can come more than once: on iOS tentap loads its page twice.
       case 'editor-ready':
+        stop();
         isRunning.current = true;
+        setStarts((count) => count + 1);
         return load();
       case 'note-loaded':
-        return setLoads((count) => count + 1);
+        return setIsLoaded(true);
       case 'note-refused':
         return setIsRefused(true);
       case 'note-typed':
@@ -81,15 +91,9 @@ export function useEditorPage(autosave: Autosave): EditorPage {
     }
   }
 
-  const stop = useCallback(() => {
-    isRunning.current = false;
-    answer.current?.();
-  }, []);
-  useEffect(() => stop, [stop]);
-
   function restart(): void {
     stop();
-    setLoads(0);
+    setIsLoaded(false);
     setGeneration((count) => count + 1);
   }
 
@@ -97,10 +101,11 @@ export function useEditorPage(autosave: Autosave): EditorPage {
     (text: string) => {
       autosave.change({ content: withTextAppended(autosave.state().draft.content, text) });
       load();
+      webviewRef.current?.injectJavaScript(SHOW_END_SCRIPT);
       void autosave.save();
     },
-    [autosave, load],
+    [autosave, load, webviewRef],
   );
 
-  return { editor, loads, isRefused, generation, formats, onMessage, restart, append };
+  return { editor, starts, isLoaded, isRefused, generation, formats, onMessage, restart, append };
 }
