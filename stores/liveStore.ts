@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { Topic } from '@/services/changes';
@@ -11,9 +11,15 @@ export interface Live<Data> {
   retry: () => void;
 }
 
+/** Unlike focus, stays true for the tab under an editor, so that it is up to date on return. */
+export function useIsCurrentScreen(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(({ routes, index }) => routes[index]?.key === key);
+}
+
 /**
  * A store that holds the answer to a query, and the hook that shows it. It reloads when one of
- * `topics` changes, but only while its screen has focus. A slow answer never replaces a newer one.
+ * `topics` changes, but only while its screen is current. A slow answer never replaces a newer one.
  * A query must be plain JSON.
  */
 export function createLiveStore<Query, Data>(
@@ -33,12 +39,12 @@ export function createLiveStore<Query, Data>(
 
   return function useLive(query) {
     const key = JSON.stringify([query]);
-    const isFocused = useIsFocused();
+    const isCurrent = useIsCurrentScreen();
     useEffect(() => {
-      if (!isFocused) return undefined;
+      if (!isCurrent) return undefined;
       reload(key);
       return core.changes.subscribe(topics, () => reload(key));
-    }, [key, isFocused]);
+    }, [key, isCurrent]);
     return { ...useStore(), retry: () => reload(key) };
   };
 }

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ViewStyle } from 'react-native';
@@ -12,6 +12,7 @@ import { GAP, PADDING, ROW_HEIGHT } from '@/constants/theme';
 import { shortDate } from '@/domain/time/dateWords';
 import { rememberTab } from '@/services/settings';
 import { core } from '@/services/wiring';
+import { useIsCurrentScreen } from '@/stores/liveStore';
 import { useToday } from '@/stores/now';
 import { TAB_SCREENS } from './screens';
 import { TabStrip } from './TabStrip';
@@ -46,7 +47,7 @@ function Header(): ReactElement {
 const UNSEEN = { visibility: 'hidden' } as ViewStyle;
 
 function Scene({ children }: { children: ReactElement }): ReactElement {
-  return <View style={[styles.scene, !useIsFocused() && UNSEEN]}>{children}</View>;
+  return <View style={[styles.scene, !useIsCurrentScreen() && UNSEEN]}>{children}</View>;
 }
 
 export function Tabs({ lastTab }: { lastTab: string | null }): ReactElement {
