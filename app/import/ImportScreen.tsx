@@ -21,7 +21,7 @@ const HINTS: Record<ImportFormat, string> = {
   keep: 'Export Keep at Google Takeout and pick the zip file. Images and recordings are left out.',
 };
 
-export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
+export default function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const stage = useImportStage();
   const [format, setFormat] = useState<ImportFormat>('text');
   useEffect(() => resetImport, []);

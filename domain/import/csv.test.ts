@@ -4,18 +4,31 @@ import { readContents } from './readContents';
 
 const now = momentOf('2027-01-04T10:00', 'Europe/London');
 const read = (content, dateOrder?) =>
-  readContents({ format: 'csv', fileName: 'a.csv', bytes: Buffer.from(content) }, now, undefined, dateOrder);
-const dues = ({ tasks }) => tasks.map((task) => [task.dueDate, task.dueTime].filter(Boolean).join(' '));
+  readContents(
+    { format: 'csv', fileName: 'a.csv', bytes: Buffer.from(content) },
+    now,
+    undefined,
+    dateOrder,
+  );
+const dues = ({ tasks }) =>
+  tasks.map((task) => [task.dueDate, task.dueTime].filter(Boolean).join(' '));
 const column = (...dates) => ['title,due', ...dates.map((date) => `Task,"${date}"`)].join('\n');
 
 describe('the shape of the file', () => {
-  const clean = 'title,date,time,done,notes\nRent,2027-01-25,09:30,no,"Ref 12, flat 3"\nCafé,,,yes,\n';
+  const clean =
+    'title,date,time,done,notes\nRent,2027-01-25,09:30,no,"Ref 12, flat 3"\nCafé,,,yes,\n';
   const withSeparator = (separator) => clean.replace(/,(?! )/g, separator).replaceAll('"', '');
 
   test('a clean file', async () => {
     expect(await read(clean)).toMatchObject({
       tasks: [
-        { title: 'Rent', body: 'Ref 12, flat 3', dueDate: '2027-01-25', dueTime: '09:30', status: 'open' },
+        {
+          title: 'Rent',
+          body: 'Ref 12, flat 3',
+          dueDate: '2027-01-25',
+          dueTime: '09:30',
+          status: 'open',
+        },
         { title: 'Café', body: '', dueDate: null, dueTime: null, status: 'done' },
       ],
       problems: [],
@@ -35,7 +48,10 @@ describe('the shape of the file', () => {
     ['blank rows', clean.replaceAll('\n', '\n\n,,,,\n  \n')],
     ['title lines', `My list, January\nName,Sam\n\n${clean}`],
     ['title lines with commas above semicolons', `Tasks, all, 2027\n${withSeparator(';')}`],
-    ['other headings', clean.replace(/.*/, ' TASK NAME ,Due_Date (ISO),due time,Status,Description')],
+    [
+      'other headings',
+      clean.replace(/.*/, ' TASK NAME ,Due_Date (ISO),due time,Status,Description'),
+    ],
     ['an extra column', clean.replace(/^(?=.)/gm, 'id,')],
     ['the header twice', clean.replace('Café', 'title,date,time,done,notes\nCafé')],
     ['a code fence', `\`\`\`csv\n${clean}\`\`\`\n`],
@@ -52,7 +68,9 @@ describe('the shape of the file', () => {
 
   test('content is the title only when nothing else is', async () => {
     expect((await read('Content\nRent')).tasks).toMatchObject([{ title: 'Rent', body: '' }]);
-    expect((await read('Content,Title\nBy card,Rent')).tasks).toMatchObject([{ title: 'Rent', body: 'By card' }]);
+    expect((await read('Content,Title\nBy card,Rent')).tasks).toMatchObject([
+      { title: 'Rent', body: 'By card' },
+    ]);
   });
 
   test('unquoted commas lose nothing', async () => {
@@ -101,17 +119,25 @@ describe('the shape of the file', () => {
     [Buffer.from('Title\nRent', 'utf16le'), /not UTF-8/],
     [' \n', /is empty/],
     [`Title\n${'a\n'.repeat(100_001)}`, /limit of 100,000 rows/],
-  ])('refusal %# names its cause', (content, message) => expect(read(content)).rejects.toThrow(message));
+  ])('refusal %# names its cause', (content, message) =>
+    expect(read(content)).rejects.toThrow(message),
+  );
 });
 
 describe('done', () => {
-  test.each(['Yes', 'x', 'TRUE', '1', 'Completed', '✓'])('%s is done, on no known day', async (word) => {
-    const { tasks } = await read(`Title,Done\nRent,${word}`);
-    expect(tasks).toMatchObject([{ status: 'done', completedAt: null, completedOn: null }]);
-  });
+  test.each(['Yes', 'x', 'TRUE', '1', 'Completed', '✓'])(
+    '%s is done, on no known day',
+    async (word) => {
+      const { tasks } = await read(`Title,Done\nRent,${word}`);
+      expect(tasks).toMatchObject([{ status: 'done', completedAt: null, completedOn: null }]);
+    },
+  );
 
   test.each(['', 'No', 'false', '0', 'In progress', 'n/a'])('"%s" is open', async (word) => {
-    expect(await read(`Title,Status\nRent,${word}`)).toMatchObject({ tasks: [{ status: 'open' }], problems: [] });
+    expect(await read(`Title,Status\nRent,${word}`)).toMatchObject({
+      tasks: [{ status: 'open' }],
+      problems: [],
+    });
   });
 
   test('a date says when', async () => {
@@ -191,18 +217,36 @@ describe('dates', () => {
 
   test('a time column', async () => {
     const times = ['7:05 pm', '0930', '0.75', '00:00', 'late'];
-    const contents = await read(`Title,Date,Time\n${times.map((time) => `A,5 Mar,${time}\n`).join('')}B,,10:00`);
-    expect(contents.tasks.map((task) => task.dueTime)).toEqual(['19:05', '09:30', '18:00', '00:00', null, null]);
-    expect(contents.problems).toEqual([expect.stringContaining('“late”'), expect.stringContaining('has no date')]);
+    const contents = await read(
+      `Title,Date,Time\n${times.map((time) => `A,5 Mar,${time}\n`).join('')}B,,10:00`,
+    );
+    expect(contents.tasks.map((task) => task.dueTime)).toEqual([
+      '19:05',
+      '09:30',
+      '18:00',
+      '00:00',
+      null,
+      null,
+    ]);
+    expect(contents.problems).toEqual([
+      expect.stringContaining('“late”'),
+      expect.stringContaining('has no date'),
+    ]);
   });
 
   test('a start date counts only when there is no due date column', async () => {
-    expect(dues(await read('Subject,Start Date,Start Time\nA,5 Mar,10:00'))).toEqual(['2027-03-05 10:00']);
-    expect(dues(await read('Task,Start Date,Start Time,Due\nA,5 Mar,10:00,9 Mar'))).toEqual(['2027-03-09']);
+    expect(dues(await read('Subject,Start Date,Start Time\nA,5 Mar,10:00'))).toEqual([
+      '2027-03-05 10:00',
+    ]);
+    expect(dues(await read('Task,Start Date,Start Time,Due\nA,5 Mar,10:00,9 Mar'))).toEqual([
+      '2027-03-09',
+    ]);
   });
 
   test('midnight is a time when other rows have times', async () => {
-    expect(dues(await read(column('2027-03-05 00:00', '2027-03-05 08:00')))[0]).toBe('2027-03-05 00:00');
+    expect(dues(await read(column('2027-03-05 00:00', '2027-03-05 08:00')))[0]).toBe(
+      '2027-03-05 00:00',
+    );
   });
 
   test("an all-day value is its zone's date, and a timed one is the phone's time", async () => {
@@ -212,7 +256,8 @@ describe('dates', () => {
   });
 
   test("with no all-day column, midnight in the row's zone is all day", async () => {
-    const text = 'Title,Due,Time zone\nA,2027-03-04T15:00:00Z,Asia/Tokyo\nB,2027-03-04T16:00:00Z,Asia/Tokyo';
+    const text =
+      'Title,Due,Time zone\nA,2027-03-04T15:00:00Z,Asia/Tokyo\nB,2027-03-04T16:00:00Z,Asia/Tokyo';
     expect(dues(await read(text))).toEqual(['2027-03-05', '2027-03-04 16:00']);
   });
 

@@ -6,13 +6,15 @@ import { documentFromPlainText } from './textDocument';
 
 /** A document in brief: `taskList(x(Milk))`. */
 function sketch(node) {
-  if (node.text) return (node.marks ?? []).reduce((text, { type }) => `${type}(${text})`, node.text);
+  if (node.text)
+    return (node.marks ?? []).reduce((text, { type }) => `${type}(${text})`, node.text);
   if (node.type === 'hardBreak') return '⏎';
   const parts = (node.content ?? []).map(sketch);
   if (node.type === 'paragraph') return parts.join('');
   if (node.type === 'doc') return parts.join(' | ');
   if (node.type === 'heading') return `h${node.attrs.level}(${parts.join('')})`;
-  const name = { taskItem: node.attrs?.checked ? 'x' : 'o', listItem: 'li' }[node.type] ?? node.type;
+  const name =
+    { taskItem: node.attrs?.checked ? 'x' : 'o', listItem: 'li' }[node.type] ?? node.type;
   return `${name}${node.attrs?.start ?? ''}(${parts.join(' ')})`;
 }
 
@@ -26,7 +28,10 @@ test.each([
   ['- \\[x] A\n- [x](y)', 'bulletList(li([x] A) li(x (y)))'],
   ['| a | b |\n|---|---|\n| 1 | 2 |', '| a | b |⏎|---|---|⏎| 1 | 2 |'],
   ['```js\nlet a = *b*;\n\n  c\n```\nand `d`', 'let a = *b*; |  |   c | and d'],
-  ['[Menu](https://example.com/é) <https://example.org>', 'Menu (https://example.com/é) https://example.org'],
+  [
+    '[Menu](https://example.com/é) <https://example.org>',
+    'Menu (https://example.com/é) https://example.org',
+  ],
   ['![Map](map.png)\n\n[1]: https://example.com', 'Map (map.png) | [1]: https://example.com'],
   ['> Quoted\n\n***\n\n~~old~~', 'Quoted | --- | ~~old~~'],
   ['<script>a</script> &amp;', '<script>a</script> &'],
@@ -50,7 +55,8 @@ test.each([
 test.each([documentFromMarkdown, documentFromPlainText])(
   '%p always makes a document that the editor loads, with every word in it',
   (toDocument) => {
-    const pieces = '\n|\n\n|\n  |\t|- |- [ ] |- [x]|1. |# |> |*|**|_|`|\n```\n|---|[|](a)|![|<b>|\\| WORD ';
+    const pieces =
+      '\n|\n\n|\n  |\t|- |- [ ] |- [x]|1. |# |> |*|**|_|`|\n```\n|---|[|](a)|![|<b>|\\| WORD ';
     const source = fc.array(fc.constantFrom(...pieces.split('|')), { size: 'medium' });
     const count = (text) => text.split('WORD').length;
     fc.assert(

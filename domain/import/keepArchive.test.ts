@@ -101,6 +101,8 @@ test('an archive with no notes, or cut short, is refused', async () => {
 test('too many notes are refused before any is read', async () => {
   const files = Object.fromEntries(Array.from({ length: 50_001 }, (_, at) => [`${at}.json`, '']));
   const progress = jest.fn();
-  await expect(readKeepArchive(await zipOf(files, 'STORE'), progress)).rejects.toThrow('limit of 50,000 notes');
+  await expect(readKeepArchive(await zipOf(files, 'STORE'), progress)).rejects.toThrow(
+    'limit of 50,000 notes',
+  );
   expect(progress).not.toHaveBeenCalled();
 });
