@@ -14,6 +14,7 @@ import { applyAppearance } from '@/device/appearance';
 import { runLifecycle } from '@/stores/lifecycle';
 import { useSettings, useTheme } from '@/stores/settings';
 import { startUp, useStartup } from '@/stores/startup';
+import { LockGate } from './lock/LockGate';
 import { Navigation } from './navigation/Navigation';
 import { StartupFailure } from './StartupFailure';
 
@@ -22,10 +23,12 @@ void SplashScreen.preventAutoHideAsync();
 function RunningApp({ lastTab }: { lastTab: string | null }): ReactElement {
   useEffect(() => runLifecycle(), []);
   return (
-    <SheetHost>
-      <RingCards />
-      <Navigation lastTab={lastTab} />
-    </SheetHost>
+    <LockGate>
+      <SheetHost>
+        <RingCards />
+        <Navigation lastTab={lastTab} />
+      </SheetHost>
+    </LockGate>
   );
 }
 

@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { keepOutOfSystemBackup } from '@/device/privacy/systemBackup';
 import { MINUTE_MS } from '@/domain/time/localDate';
 import { watchHolidays } from './holidays';
 import { sweepStrayFiles } from '@/services/attachments/staging';
@@ -46,6 +47,7 @@ export function runLifecycle(): () => void {
   if (AppState.currentState !== 'background') cameToFront();
   void outbox.clear();
   void sweepStrayFiles(core);
+  void attempt("Couldn't keep your data out of iCloud", keepOutOfSystemBackup);
   const stops = [
     () => appState.remove(),
     everyMinute(minutePassed),

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { readDeviceState } from '@/data/preferences';
 import { core } from '@/services/wiring';
+import { loadLock } from './lock';
 import { loadSettings } from './settings';
 
 type Startup =
@@ -10,10 +11,11 @@ type Startup =
 
 export const useStartup = create<Startup>(() => ({ status: 'loading' }));
 
-/** Reads what the first frame depends on, so that nothing is drawn in the wrong theme. */
+/** Reads what the first frame depends on, so that nothing is drawn unlocked or in the wrong theme. */
 export async function startUp(): Promise<void> {
   try {
     await loadSettings();
+    await loadLock();
     const { lastTab } = await readDeviceState(core.db);
     useStartup.setState({ status: 'ready', lastTab }, true);
   } catch (error) {

@@ -4,6 +4,8 @@ import { CalendarScreen } from '@/app/calendar/CalendarScreen';
 import { OrbitScreen } from '@/app/orbit/OrbitScreen';
 import { BinScreen } from '@/app/bin/BinScreen';
 import { NotesScreen } from '@/app/notes/NotesScreen';
+import { PinScreen } from '@/app/lock/PinScreen';
+import { AboutScreen } from '@/app/settings/AboutScreen';
 import { RemindersScreen } from '@/app/settings/RemindersScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { StatisticsScreen } from '@/app/statistics/StatisticsScreen';
@@ -25,6 +27,8 @@ export const STACK_SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps
   Scan: lazy(() => import('@/app/scan/ScanScreen')),
   Settings: SettingsScreen,
   Reminders: RemindersScreen,
+  Pin: PinScreen,
+  About: AboutScreen,
   Statistics: StatisticsScreen,
   Bin: BinScreen,
 };

@@ -14,6 +14,7 @@ import { weekdaysFrom } from '@/domain/time/localDate';
 import { capitalised } from '@/domain/words';
 import { saveSettings, useSettings } from '@/stores/settings';
 import { HolidayRows } from './HolidayRows';
+import { PinRows } from './PinRows';
 
 const THEMES = THEME_CHOICES.map((value) => ({ value, label: capitalised(value) }));
 const WEEK_STARTS = weekdaysFrom(1).map((value) => ({ value, label: weekdayName(value) }));
@@ -44,6 +45,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onChange={(weekStart) => saveSettings({ weekStart })}
         />
         <HolidayRows />
+        <PinRows />
 
         <View style={layout.wrappingRow}>
           {PAGES.map((page) => (
