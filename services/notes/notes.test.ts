@@ -46,7 +46,9 @@ describe('saving', () => {
     const draft = newNoteDraft('safe');
     await saveNote(core, draft, true);
     const save = (content) => saveNote(core, { ...draft, content }, false);
-    await expect(save(documentFromText('é'.repeat(NOTE_MAX_BYTES / 2 + 1)))).rejects.toThrow('5 MB');
+    await expect(save(documentFromText('é'.repeat(NOTE_MAX_BYTES / 2 + 1)))).rejects.toThrow(
+      '5 MB',
+    );
     await expect(save({ type: 'doc', content: [{ type: 'image' }] })).rejects.toThrow('formatting');
     expect(await excerpts()).toEqual(['safe']);
   });

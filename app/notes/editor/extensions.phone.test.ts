@@ -50,7 +50,8 @@ test("the check agrees with the editor's schema on altered documents", () => {
   const verdicts = new Set();
   fc.assert(
     fc.property(fc.nat(nodes.length - 1), replacement, (index, node) => {
-      const swap = (_, value) => (value === nodes[index] ? JSON.parse(JSON.stringify(node)) : value);
+      const swap = (_, value) =>
+        value === nodes[index] ? JSON.parse(JSON.stringify(node)) : value;
       const document = JSON.parse(JSON.stringify(EVERY_FORMAT, swap));
       verdicts.add(schemaAccepts(document));
       expect(isLoadableDocument(document)).toBe(schemaAccepts(document));
@@ -60,15 +61,17 @@ test("the check agrees with the editor's schema on altered documents", () => {
   expect(verdicts.size).toBe(2);
 });
 
-test.each([
-  null,
-  'doc',
-  [],
-  { type: 'doc', content: {} },
-  { type: 'doc', content: [null] },
-  { type: 'doc', content: [{ type: 'paragraph', content: [{ type: 'text', text: 5 }] }] },
-  { type: 'doc', content: [{ type: 'heading', attrs: { level: 4 } }] },
-].map((value) => [value]))('%j does not pass the check', (value) => expect(isLoadableDocument(value)).toBe(false));
+test.each(
+  [
+    null,
+    'doc',
+    [],
+    { type: 'doc', content: {} },
+    { type: 'doc', content: [null] },
+    { type: 'doc', content: [{ type: 'paragraph', content: [{ type: 'text', text: 5 }] }] },
+    { type: 'doc', content: [{ type: 'heading', attrs: { level: 4 } }] },
+  ].map((value) => [value]),
+)('%j does not pass the check', (value) => expect(isLoadableDocument(value)).toBe(false));
 
 test('a list nested past any use is refused without overflowing the stack', () => {
   let content = [{ type: 'paragraph' }];
