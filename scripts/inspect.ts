@@ -10,6 +10,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { newDraft } from '@/domain/tasks/draft';
 import type { TaskSchedule } from '@/domain/tasks/task';
 import { momentOf, toInstant } from '@/domain/time/moment';
+import { inspectImport } from './inspectImport';
 
 type Pattern = Pick<RepeatPattern, 'freq'> & Partial<RepeatPattern>;
 
@@ -60,7 +61,8 @@ const LINE_KINDS: Record<string, (input: Input) => unknown> = {
     })),
 };
 
-async function main([kind = '']: string[]): Promise<void> {
+async function main([kind = '', path]: string[]): Promise<void> {
+  if (kind === 'import' && path) return console.log(JSON.stringify(await inspectImport(path)));
   const answer = LINE_KINDS[kind];
   if (!answer)
     throw new Error('Usage: npm run -s inspect -- phrase | repeat | reminders | import FILE');

@@ -6,6 +6,7 @@ import { BinScreen } from '@/app/bin/BinScreen';
 import { NotesScreen } from '@/app/notes/NotesScreen';
 import { PinScreen } from '@/app/lock/PinScreen';
 import { AboutScreen } from '@/app/settings/AboutScreen';
+import { SearchScreen } from '@/app/search/SearchScreen';
 import { RemindersScreen } from '@/app/settings/RemindersScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { StatisticsScreen } from '@/app/statistics/StatisticsScreen';
@@ -31,4 +32,6 @@ export const STACK_SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps
   About: AboutScreen,
   Statistics: StatisticsScreen,
   Bin: BinScreen,
+  Search: SearchScreen,
+  Import: lazy(() => import('@/app/import/ImportScreen')),
 };
