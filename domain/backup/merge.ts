@@ -1,4 +1,3 @@
-import { newId } from '@/domain/ids';
 import type { LocalDate } from '@/domain/time/localDate';
 import { detach } from '@/domain/tasks/series';
 import { isActive } from '@/domain/tasks/task';
@@ -73,13 +72,11 @@ export function mergeTasks(ours: Task[], theirs: Task[]): TaskMerge {
     const loser = leader === task ? rival : task;
     // Known to both sides, it was ticked or binned on one and has been brought back since.
     const isUntouched = loser.pristine && !(ourIds.has(loser.id) && theirIds.has(loser.id));
-    // Its own id will not do for the new series: a series may already go by that.
-    const oneOff = { ...detach(loser), seriesId: newId() };
     if (!taken.has(loser.id)) {
       if (isUntouched) droppedIds.push(loser.id);
-      else detached.push(oneOff);
+      else detached.push(detach(loser));
     } else if (isUntouched) taken.delete(loser.id);
-    else taken.set(loser.id, oneOff);
+    else taken.set(loser.id, detach(loser));
   }
   return { taken: [...taken.values()], detached, droppedIds };
 }
