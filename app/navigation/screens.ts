@@ -31,6 +31,7 @@ export const STACK_SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps
   Pin: PinScreen,
   About: AboutScreen,
   Statistics: StatisticsScreen,
+  Backup: lazy(() => import('@/app/backup/BackupScreen')),
   Bin: BinScreen,
   Search: SearchScreen,
   Import: lazy(() => import('@/app/import/ImportScreen')),

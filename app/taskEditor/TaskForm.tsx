@@ -26,6 +26,8 @@ import { useNow } from '@/stores/now';
 import { useSettings } from '@/stores/settings';
 import { sendTaskToBin, skipTask } from '@/stores/taskActions';
 import { attempt } from '@/stores/toasts';
+import { useAttaching } from './attachments/useAttaching';
+import { AttachmentsRow } from './AttachmentsRow';
 import { ColorRow } from './ColorRow';
 import { DueRows } from './DueRows';
 import { ReminderRow } from './ReminderRow';
@@ -46,7 +48,8 @@ export function TaskForm({ task, draft: initial }: TaskFormProps): ReactElement 
   const form = useRef<ScrollView>(null);
   const changes = changesBetween(initial, draft);
   const hasChanges = Object.keys(changes).length > 0;
-  const leave = useLeaveGuard(hasChanges);
+  const attaching = useAttaching({ draft, setDraft });
+  const leave = useLeaveGuard(hasChanges || attaching.isBusy);
   const errors = draftErrors(draft);
   const titleError = hasTriedToSave || draft.title !== '' ? errors.title : undefined;
   const row = { draft, errors, setDraft };
@@ -64,7 +67,7 @@ export function TaskForm({ task, draft: initial }: TaskFormProps): ReactElement 
   async function save(): Promise<boolean> {
     setHasTriedToSave(true);
     if (errors.title) form.current?.scrollTo({ y: 0 });
-    if (Object.keys(errors).length > 0) return false;
+    if (attaching.isBusy || Object.keys(errors).length > 0) return false;
     if (task && !hasChanges) return true;
     return attempt("Couldn't save the task", () =>
       task ? editTask(core, task.id, changes) : addTask(core, draft),
@@ -91,7 +94,13 @@ export function TaskForm({ task, draft: initial }: TaskFormProps): ReactElement 
           onPress={() => leaveAfter(() => sendTaskToBin(task))}
         />
       )}
-      <Button label="Save" look="solid" onPress={() => leaveAfter(save)} style={styles.save} />
+      <Button
+        label="Save"
+        look="solid"
+        disabled={attaching.isBusy}
+        onPress={() => leaveAfter(save)}
+        style={styles.save}
+      />
     </>
   );
 
@@ -125,6 +134,11 @@ export function TaskForm({ task, draft: initial }: TaskFormProps): ReactElement 
         />
         {draft.alertStyle !== 'default' && <FieldNote note={systemSettings.alertStyleNote} />}
         <ColorRow {...row} />
+        <AttachmentsRow
+          files={draft.attachments}
+          attaching={attaching}
+          reveal={() => form.current?.scrollToEnd()}
+        />
       </Form>
       <Card>
         <View style={layout.centredRow}>
