@@ -48,5 +48,6 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   // Not `display: none`, with which a phone destroys the native views and the note editor's page.
-  hidden: { opacity: 0, visibility: 'hidden', pointerEvents: 'none' },
+  // Browsers alone know the last property.
+  hidden: { opacity: 0, pointerEvents: 'none', ...{ contentVisibility: 'hidden' } },
 });

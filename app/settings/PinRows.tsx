@@ -1,32 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormRow, ValueButton } from '@/components/common/FormRow';
-import { layout } from '@/components/common/layout';
-import { Segments } from '@/components/common/Segments';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { useLock } from '@/stores/lock';
-
-const OFF_OR_ON = [
-  { value: false, label: 'Off' },
-  { value: true, label: 'On' },
-];
 
 export function PinRows(): ReactElement {
   const navigation = useNavigation();
   const hasPin = useLock((lock) => lock.hasPin);
-  function turn(isOn: boolean): void {
-    if (isOn !== hasPin) navigation.navigate('Pin', { action: isOn ? 'set' : 'remove' });
-  }
   return (
     <>
-      <FormRow label="PIN lock">
-        <Segments
-          label="PIN lock"
-          options={OFF_OR_ON}
-          value={hasPin}
-          onChange={turn}
-          style={[layout.fill, { alignContent: 'stretch' }]}
-        />
-      </FormRow>
+      <SwitchRow
+        label="PIN lock"
+        isOn={hasPin}
+        onPress={() => navigation.navigate('Pin', { action: hasPin ? 'remove' : 'set' })}
+      />
       {hasPin && (
         <FormRow>
           <ValueButton

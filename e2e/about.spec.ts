@@ -1,0 +1,21 @@
+import { version } from '../package.json';
+import { expect, test } from './support/fixtures';
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`About shows the version in the ${colorScheme} theme`, async ({ phone, page }) => {
+    await page.emulateMedia({ colorScheme });
+    await phone.launch();
+    await phone.openSettings('About');
+    await expect(phone.text(version)).toBeVisible();
+    await phone.expectAccessible();
+  });
+}
+
+test('"Send feedback" starts a mail that names the version', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.openSettings('About');
+  const request = page.waitForRequest(/^mailto:/);
+  await phone.button('Send feedback').click();
+  const subject = new URL((await request).url()).searchParams.get('subject');
+  expect(subject).toBe(`Feedback on Offline Calendar Notes ${version}`);
+});
