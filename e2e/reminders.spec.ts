@@ -96,3 +96,18 @@ test('denied permission shows the banner', async ({ page, phone }) => {
   await expect(phone.text(/^Allow notifications in the browser/)).toBeVisible();
   await phone.expectAccessible();
 });
+
+test.describe('in New York', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('08:00 stays 08:00 over the clock change', async ({ page, phone }) => {
+    await phone.launch({ at: '2027-03-14T02:00:00Z' });
+    await expect(phone.text('Sat 13 Mar')).toBeVisible();
+    await phone.quickAdd('tablets 8am');
+    await expectNext(phone, 'tablets, tomorrow at 08:00');
+    await page.clock.pauseAt('2027-03-14T11:59:58Z');
+    expect(await phone.notifications()).toEqual([]);
+    await page.clock.runFor(3000);
+    expect(await phone.notifications()).toHaveLength(1);
+  });
+});

@@ -34,6 +34,10 @@ test('the cached offsets agree with the zone database', () => {
   );
 });
 
+test('a zone that the engine does not know follows its local time', () => {
+  expect(epochMsAt('2027-07-05T08:00', 'Nowhere/Known')).toBe(new Date(2027, 6, 5, 8).getTime());
+});
+
 test('only real dates are dates', () => {
   const texts = ['2028-02-29', '2027-02-29', '2027-04-31', '2027-13-01', '2027-1-1', ''];
   expect(texts.filter(isLocalDate)).toEqual(['2028-02-29']);

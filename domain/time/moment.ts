@@ -1,4 +1,4 @@
-import { IANAZone } from 'luxon';
+import { IANAZone, SystemZone } from 'luxon';
 import { DAY_MS, MINUTE_MS } from './localDate';
 import type { LocalDate, LocalDateTime, LocalTime } from './localDate';
 
@@ -16,8 +16,11 @@ export interface Moment {
 const WEEK_MS = 7 * DAY_MS;
 const weeklyOffsets = new Map<string, Map<number, number>>();
 
-const lookUpOffset = (zone: string, epochMs: number): number =>
-  Math.round(IANAZone.create(zone).offset(epochMs) * MINUTE_MS);
+function lookUpOffset(zone: string, epochMs: number): number {
+  const named = IANAZone.create(zone);
+  // Hermes has been known to refuse names that the phone uses, such as Asia/Kolkata on iOS.
+  return Math.round((named.isValid ? named : SystemZone.instance).offset(epochMs) * MINUTE_MS);
+}
 
 function offsetAtWeek(zone: string, week: number): number {
   let offsets = weeklyOffsets.get(zone);
