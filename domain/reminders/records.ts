@@ -32,7 +32,9 @@ export function isStillWanted(
   const target = alarmTarget(record.id);
   const task = target && tasksBySeries.get(target.seriesId);
   if (!task) return false;
-  if (target.isSnooze) return record.request === task.snoozedUntil;
+  if (target.isSnooze) {
+    return record.request === task.snoozedUntil && target.occurrenceDate === task.occurrenceDate;
+  }
   const due = pendingOccurrence(task, target.occurrenceDate);
   const offsetMin = task.reminderOffsetMin;
   return due !== null && offsetMin !== null && record.request === reminderRequest(due, offsetMin);
