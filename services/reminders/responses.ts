@@ -3,7 +3,7 @@ import { claimResponse } from '@/data/reminderHistory';
 import { findActiveInSeries, putTasks } from '@/data/tasks';
 import { SNOOZE_MINUTES } from '@/constants/reminders';
 import type { ReminderResponse } from '@/domain/ports/reminderScheduler';
-import { alarmTarget } from '@/domain/reminders/alarm';
+import { alarmId, alarmTarget } from '@/domain/reminders/alarm';
 import { hasRung } from '@/domain/reminders/records';
 import { MINUTE_MS } from '@/domain/time/localDate';
 import { toInstant } from '@/domain/time/moment';
@@ -20,11 +20,14 @@ export type ResponseOutcome =
 
 const NOTHING: ResponseOutcome = { kind: 'nothing' };
 
-/** After travel an alarm rings at a time other than its own, and only a sync finds that out. */
-async function rangOffTime({ db, clock }: Core, alarmId: string): Promise<boolean> {
-  const [record] = await readAlarms(db, alarmId);
-  const now = clock.now();
-  return !!record && !hasRung(record) && (record.zone !== now.zone || record.fireAt > now.epochMs);
+/** After travel today's reminder may have rung ahead of its time, and only a sync finds that out. */
+async function mayHaveRungEarly({ db, clock }: Core, seriesId: string): Promise<boolean> {
+  const { date, zone, epochMs } = clock.now();
+  const [today] = await readAlarms(
+    db,
+    alarmId({ seriesId, occurrenceDate: date, isSnooze: false }),
+  );
+  return !!today && !hasRung(today) && (today.zone !== zone || today.fireAt > epochMs);
 }
 
 /** Acts on a tap or a button once, however often the system delivers it. Needs no screen. */
@@ -32,11 +35,13 @@ export async function respondToReminder(
   core: Core,
   response: ReminderResponse,
 ): Promise<ResponseOutcome> {
-  const { alarmId, action, deliveredAt } = response;
-  const target = alarmTarget(alarmId);
-  if (action === 'done' && (await rangOffTime(core, alarmId))) await core.reminders.sync();
+  const { alarmId: id, action, deliveredAt } = response;
+  const target = alarmTarget(id);
+  if (target && action === 'done' && (await mayHaveRungEarly(core, target.seriesId))) {
+    await core.reminders.sync();
+  }
   const outcome = await commit(core, ['tasks'], async (tx, now): Promise<ResponseOutcome> => {
-    const isFirst = await claimResponse(tx, `${alarmId} ${action} ${deliveredAt}`, now.epochMs);
+    const isFirst = await claimResponse(tx, `${id} ${action} ${deliveredAt}`, now.epochMs);
     const task = isFirst && target && (await findActiveInSeries(tx, target.seriesId));
     if (!task) return NOTHING;
     if (action === 'open') return { kind: 'open', taskId: task.id };
@@ -51,6 +56,6 @@ export async function respondToReminder(
   // The system may stop a background task as soon as it returns, so this sync is waited for.
   await core.reminders.sync();
   // Android leaves a notification on show after one of its buttons is pressed.
-  await core.scheduler.dismiss(alarmId).catch(() => undefined);
+  await core.scheduler.dismiss(id).catch(() => undefined);
   return outcome;
 }

@@ -1,0 +1,154 @@
+import { createDatabase } from '@/data/database';
+import { createPhoneScheduler, toReminderResponse } from '@/device/reminders/phoneScheduler';
+import { remembered } from '@/domain/remembered';
+import { momentAt } from '@/domain/time/moment';
+import { createCore } from '@/services/core';
+import type { Core, Ports } from '@/services/core';
+import { respondToReminder } from '@/services/reminders/responses';
+import type { ResponseOutcome } from '@/services/reminders/responses';
+import { createMemoryFiles } from '@/testing/memoryFiles';
+import { sqliteDriver } from '@/testing/sqliteDriver';
+import { fakeNotifications, responseTo, TAP } from './fakeNotifications';
+import type { FakePhone, Ring } from './FakePhone';
+
+export type Button = 'done' | 'snooze' | typeof TAP;
+
+const never = () => new Promise<never>(() => {});
+
+/** The real services, SQLite and phone adapter on a fake phone, wired as the app wires them. */
+export class InstalledApp {
+  driver = sqliteDriver();
+  /** Null while the app has no process. */
+  core: Core | null = null;
+  outcomes: ResponseOutcome[] = [];
+  /** Runs ahead of each call to the library. Throwing fails the call. */
+  onLibraryCall: (name: string) => unknown = () => {};
+  private notifications: ReturnType<typeof fakeNotifications>;
+  private isListening = false;
+  private work: Promise<unknown>[] = [];
+  private stepsToLive = Infinity;
+  private died: Promise<void>;
+  private announceDeath = () => {};
+
+  /** `tamper` replaces ports, to break the app on purpose. */
+  constructor(
+    readonly phone: FakePhone,
+    private tamper = (ports: Ports) => ports,
+  ) {
+    // A simulated life runs the same few statements thousands of times.
+    const { raw } = this.driver;
+    raw.prepare = remembered(raw.prepare.bind(raw)) as typeof raw.prepare;
+  }
+
+  get isInFront() {
+    return this.phone.askApp !== null;
+  }
+
+  /** Starts a process with no screen, unless there is one. */
+  start() {
+    if (this.core) return;
+    const { phone, driver } = this;
+    // A dead process makes no more calls: each of them waits for ever.
+    const step = () => {
+      if (this.core === core && this.stepsToLive-- <= 0) this.kill();
+      return this.core === core ? undefined : never();
+    };
+    const mortal = (call) => (text, params) => step() ?? call(text, params);
+    const connection = {
+      ...driver,
+      run: mortal(driver.run),
+      all: mortal(driver.all),
+      script: mortal(driver.script),
+    };
+    this.notifications = fakeNotifications(phone, (name) => step() ?? this.onLibraryCall(name));
+    const core = createCore(
+      this.tamper({
+        db: createDatabase(async () => connection),
+        clock: { now: () => momentAt(phone.epochMs, phone.zone) },
+        scheduler: createPhoneScheduler({
+          platform: phone.platform,
+          library: this.notifications.library,
+        }),
+        files: createMemoryFiles(),
+      }),
+    );
+    const { sync } = core.reminders;
+    core.reminders.sync = () => (this.core === core ? this.track(sync()) : never());
+    this.work = [];
+    this.isListening = false;
+    this.core = core;
+    this.died = new Promise((resolve) => (this.announceDeath = resolve));
+    phone.isForceStopped = false;
+  }
+
+  kill() {
+    if (this.driver.raw.inTransaction) this.driver.raw.exec('ROLLBACK');
+    this.core = this.phone.askApp = null;
+    this.stepsToLive = Infinity;
+    this.announceDeath();
+  }
+
+  /** Kills the process after this many more calls to SQLite or the library. */
+  killAfter(steps: number) {
+    this.stepsToLive = steps;
+  }
+
+  private track<Result>(work: Promise<Result>) {
+    this.work.push(work);
+    return work;
+  }
+
+  /** Waits for `action` and all that the app does because of it, or for the app's death. */
+  async finish(action?: Promise<unknown>) {
+    this.track(action);
+    while (this.core && this.work.length > 0) {
+      await Promise.race([Promise.all(this.work.splice(0)), this.died]);
+    }
+    this.stepsToLive = Infinity;
+  }
+
+  async open() {
+    this.start();
+    const { core } = this;
+    this.phone.askApp = this.notifications.ringInFront;
+    this.track(core.reminders.opened());
+    if (!this.isListening) {
+      this.isListening = true;
+      core.scheduler.listen({
+        onRing: () => {},
+        onResponse: (response) => this.respond(response),
+      });
+    }
+    await this.finish();
+  }
+
+  leave() {
+    this.phone.askApp = null;
+    this.core?.reminders.closed();
+  }
+
+  private respond(response) {
+    this.track(
+      respondToReminder(this.core, response).then((outcome) => this.outcomes.push(outcome)),
+    );
+  }
+
+  /** Delivers a press as ExpoHandlingDelegate.kt and EmitterModule.swift do. */
+  async press(ring: Ring, button: Button) {
+    const { phone } = this;
+    const action = phone.categories
+      .get(ring.category)
+      ?.find(({ identifier }) => identifier === button);
+    if (button !== TAP && !action) throw new Error(`The notification has no ${button} button`);
+    if (button === TAP || phone.platform === 'ios') phone.shown.delete(ring.id);
+    const response = responseTo(phone, ring, button);
+    this.start();
+    // Android runs the background task and tells the listeners, or the next ones to be added.
+    if (phone.platform === 'android' && button !== TAP && !this.isInFront) {
+      this.respond(toReminderResponse(response as never));
+    }
+    this.notifications.emitResponse(response);
+    const opensApp = button === TAP || action.options.opensAppToForeground;
+    await (opensApp && !this.isInFront ? this.open() : this.finish());
+  }
+}
