@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { remembered } from '@/domain/remembered';
 
 /** `YYYY-MM-DD`, with no zone. Dates sort as text. */
 export type LocalDate = string;
@@ -16,10 +17,11 @@ export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 export const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
 /** Days since 1970-01-01. */
-export const toDayNumber = (date: LocalDate): number => Date.parse(date) / DAY_MS;
+export const toDayNumber = remembered((date: LocalDate): number => Date.parse(date) / DAY_MS);
 
-export const fromDayNumber = (day: number): LocalDate =>
-  new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const fromDayNumber = remembered((day: number): LocalDate =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10),
+);
 
 export const addDays = (date: LocalDate, days: number): LocalDate =>
   fromDayNumber(toDayNumber(date) + days);
@@ -27,7 +29,7 @@ export const addDays = (date: LocalDate, days: number): LocalDate =>
 export const daysBetween = (from: LocalDate, to: LocalDate): number =>
   toDayNumber(to) - toDayNumber(from);
 
-export const weekdayOf = (date: LocalDate): Weekday => new Date(date).getUTCDay();
+export const weekdayOf = remembered((date: LocalDate): Weekday => new Date(date).getUTCDay());
 
 export const daysIntoWeek = (weekday: Weekday, weekStart: Weekday): number =>
   (weekday - weekStart + 7) % 7;

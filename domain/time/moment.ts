@@ -1,5 +1,6 @@
 import { IANAZone, SystemZone } from 'luxon';
-import { DAY_MS, MINUTE_MS } from './localDate';
+import { remembered } from '@/domain/remembered';
+import { DAY_MS, fromDayNumber, MINUTE_MS, toDayNumber, twoDigits } from './localDate';
 import type { LocalDate, LocalDateTime, LocalTime } from './localDate';
 
 /** An instant as stored: ISO 8601 in UTC with milliseconds, so instants sort as text. */
@@ -14,7 +15,6 @@ export interface Moment {
 }
 
 const WEEK_MS = 7 * DAY_MS;
-const weeklyOffsets = new Map<string, Map<number, number>>();
 
 function lookUpOffset(zone: string, epochMs: number): number {
   const named = IANAZone.create(zone);
@@ -22,26 +22,35 @@ function lookUpOffset(zone: string, epochMs: number): number {
   return Math.round((named.isValid ? named : SystemZone.instance).offset(epochMs) * MINUTE_MS);
 }
 
-function offsetAtWeek(zone: string, week: number): number {
-  let offsets = weeklyOffsets.get(zone);
-  if (!offsets) weeklyOffsets.set(zone, (offsets = new Map()));
-  let offset = offsets.get(week);
-  if (offset === undefined) offsets.set(week, (offset = lookUpOffset(zone, week * WEEK_MS)));
-  return offset;
-}
+/** Asking Intl is slow, so it is asked once for each week, and a clock change is searched for once. */
+const weeksIn = remembered((zone: string) => {
+  const lookUp = remembered((epochMs: number) => lookUpOffset(zone, epochMs));
+  return remembered((week: number) => {
+    let [unchangedAt, changedAt] = [week * WEEK_MS, (week + 1) * WEEK_MS];
+    const [before, after] = [lookUp(unchangedAt), lookUp(changedAt)];
+    while (before !== after && changedAt - unchangedAt > MINUTE_MS) {
+      const middle = Math.floor((unchangedAt + changedAt) / 2 / MINUTE_MS) * MINUTE_MS;
+      if (lookUp(middle) === before) unchangedAt = middle;
+      else changedAt = middle;
+    }
+    return { before, changedAt, after };
+  });
+});
 
-/** Asking Intl is slow, so only a week that holds a clock change is asked about more closely. */
 function offsetAt(zone: string, epochMs: number): number {
-  const week = Math.floor(epochMs / WEEK_MS);
-  const offset = offsetAtWeek(zone, week);
-  return offset === offsetAtWeek(zone, week + 1) ? offset : lookUpOffset(zone, epochMs);
+  const { before, changedAt, after } = weeksIn(zone)(Math.floor(epochMs / WEEK_MS));
+  return epochMs < changedAt ? before : after;
 }
 
 export const toInstant = (epochMs: number): Instant => new Date(epochMs).toISOString();
 
 /** The zone is always explicit, because Hermes keeps using the zone it started in. */
-export const wallClockAt = (epochMs: number, zone: string): LocalDateTime =>
-  toInstant(epochMs + offsetAt(zone, epochMs)).slice(0, 16);
+export function wallClockAt(epochMs: number, zone: string): LocalDateTime {
+  const localMs = epochMs + offsetAt(zone, epochMs);
+  const day = Math.floor(localMs / DAY_MS);
+  const minutes = Math.floor((localMs - day * DAY_MS) / MINUTE_MS);
+  return `${fromDayNumber(day)}T${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+}
 
 export function momentAt(epochMs: number, zone: string): Moment {
   const wallClock = wallClockAt(epochMs, zone);
