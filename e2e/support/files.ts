@@ -7,14 +7,17 @@ export interface Upload {
   buffer: Buffer;
 }
 
+/** Contents, or paths. */
+type Picks = Upload[] | string[];
+
 /** Presses a button that opens the picker, and picks `files` in it. */
-export async function pickWith(phone: Phone, button: string, files: Upload[] | string) {
+export async function pickWith(phone: Phone, button: string, files: Picks) {
   const chooser = phone.page.waitForEvent('filechooser');
   await phone.button(button).click();
   await (await chooser).setFiles(files);
 }
 
-export async function attach(phone: Phone, files: Upload[], source = 'Choose files') {
+export async function attach(phone: Phone, files: Picks, source = 'Choose files') {
   await phone.button('Attach a photo or file').click();
   await pickWith(phone, source, files);
 }

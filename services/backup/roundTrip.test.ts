@@ -32,7 +32,7 @@ const WORDS = [
 ];
 
 /** Does `steps` things that a user might, through the real services. */
-async function useAtRandom(core, random, steps) {
+async function actAtRandom(core, random, steps) {
   const text = () => `x${random.pick(WORDS)}${random.pick(WORDS)}x`;
   const bytes = () =>
     Uint8Array.from({ length: random.between(0, 9) }, () => random.between(0, 255));
@@ -88,8 +88,8 @@ test('backup and Replace all give back exactly what was there', async () => {
   for (const seed of seeds(30)) {
     const random = seededRandom(seed);
     const [old, other] = [quietCore(), quietCore()];
-    await useAtRandom(old, random, random.between(0, 40));
-    await useAtRandom(other, random, 10);
+    await actAtRandom(old, random, random.between(0, 40));
+    await actAtRandom(other, random, 10);
     await restore(other, await backupOf(old), 'replace', random.pick([1, 7, 100, 100_000]));
     expect({ seed, ...(await everythingIn(other)) }).toEqual({
       seed,
@@ -102,11 +102,11 @@ test('merging twice equals merging once, and keeps every newer edit', async () =
   for (const seed of seeds(80)) {
     const random = seededRandom(seed);
     const [phone, tablet] = [quietCore(), quietCore()];
-    await useAtRandom(phone, random, 6);
+    await actAtRandom(phone, random, 6);
     await restore(tablet, await backupOf(phone), 'replace');
     tablet.clock.epochMs = phone.clock.epochMs + 60_000;
-    await useAtRandom(phone, random, random.between(0, 12));
-    await useAtRandom(tablet, random, random.between(0, 12));
+    await actAtRandom(phone, random, random.between(0, 12));
+    await actAtRandom(tablet, random, random.between(0, 12));
     const [ours, theirs] = [await everythingIn(phone), await everythingIn(tablet)];
     const backup = await backupOf(tablet);
 
@@ -157,7 +157,7 @@ test('a year of a daily task holds its file once, on disk, in a backup and after
 
 test('a backup that was reformatted on its way gives the same result', async () => {
   const core = quietCore();
-  await useAtRandom(core, seededRandom('reformatted'), 30);
+  await actAtRandom(core, seededRandom('reformatted'), 30);
   const backwards = (_, value) =>
     value && typeof value === 'object' && !Array.isArray(value)
       ? Object.fromEntries(Object.entries(value).reverse())
