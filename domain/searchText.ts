@@ -3,7 +3,7 @@
  * draw nothing. Other marks, such as Hindi's and Thai's vowel signs, are letters of the word.
  */
 const IGNORED =
-  /[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\u0483-\u0489\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06dc\u093c\u09bc\u0a3c\u0abc\u0b3c\u0cbc\u3099\u309a\ufe00-\ufe0f\u0640\u00ad\u200b-\u200f]/g;
+  /[\0\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\u0483-\u0489\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06dc\u093c\u09bc\u0a3c\u0abc\u0b3c\u0cbc\u3099\u309a\ufe00-\ufe0f\u0640\u00ad\u200b-\u200f]/g;
 
 /** What Unicode does not take apart, and the curly quotes that phone keyboards type. */
 const PLAIN_FORMS: Record<string, string> = {

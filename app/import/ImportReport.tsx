@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { FieldNote } from '@/components/common/FormRow';
+import { layout } from '@/components/common/layout';
 import { Segments } from '@/components/common/Segments';
 import { Card, SectionHeading } from '@/components/common/states';
 import { Words } from '@/components/common/Words';
@@ -54,7 +55,8 @@ function Problems({ problems }: Pick<ImportContents, 'problems'>): ReactElement 
   const [limit, setLimit] = useState(PROBLEMS_PER_PAGE);
   if (problems.length === 0) return null;
   return (
-    <>
+    // Focusable, so that a keyboard can scroll it.
+    <View tabIndex={0} style={layout.stack}>
       <SectionHeading>{`Skipped or changed (${problems.length})`}</SectionHeading>
       {problems.slice(0, limit).map((problem, index) => (
         <Card key={index}>
@@ -64,7 +66,7 @@ function Problems({ problems }: Pick<ImportContents, 'problems'>): ReactElement 
       {problems.length > limit && (
         <Button label="Show more" onPress={() => setLimit(limit + PROBLEMS_PER_PAGE)} />
       )}
-    </>
+    </View>
   );
 }
 

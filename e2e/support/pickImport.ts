@@ -1,0 +1,16 @@
+import type { Phone } from './Phone';
+
+/** On the Import screen, chooses a format and picks a file with this name and content. */
+export async function pickImport(
+  phone: Phone,
+  format: string,
+  name: string,
+  content: string | Buffer,
+) {
+  await phone.button(/^Format: /).click();
+  await phone.option(format).click();
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.button('Pick a file').click();
+  const buffer = Buffer.from(content);
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
