@@ -1,5 +1,6 @@
 import { EVERY_FORMAT, storeNote } from '@/testing/notes';
 import { test as base, expect } from './support/fixtures';
+import { enter, leaveFor, PIN, setVisibility, turnLockOn } from './support/lock';
 import { NotesTab } from './support/NotesTab';
 
 const test = base.extend<{ notes: NotesTab }>({
@@ -46,6 +47,7 @@ test('text typed just before leaving is saved', async ({ page, notes }) => {
 
 test('a note saves itself after a pause, and on going to the background', async ({
   page,
+  phone,
   notes,
 }) => {
   await notes.launch();
@@ -58,14 +60,25 @@ test('a note saves itself after a pause, and on going to the background', async 
   await notes.text.click();
   await page.clock.pauseAt(new Date('2027-01-04T10:30:00Z'));
   await page.keyboard.type(' and hidden');
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
+  await setVisibility(phone, 'hidden');
   await page.waitForTimeout(2000);
   await page.reload();
   await page.clock.resume();
   await expect(notes.row('Paused and hidden')).toBeVisible();
+});
+
+test('the lock covers an open note and loses none of it', async ({ page, phone, notes }) => {
+  await notes.launch();
+  await turnLockOn(phone);
+  await notes.back();
+  await notes.add('New note');
+  await page.keyboard.type('Safe code');
+  await leaveFor(phone, 61_000);
+  await enter(phone, PIN);
+  await notes.text.click();
+  await page.keyboard.type(' 77');
+  await notes.back();
+  await expect(notes.row('Safe code 77')).toBeVisible();
 });
 
 test('markup in a note stays text', async ({ page, phone, notes }) => {
@@ -231,7 +244,10 @@ test('pinned notes come first, an empty new note goes, and delete can be undone'
   await expect(notes.row('Newest')).toBeVisible();
 });
 
-test('the list reaches its oldest note', async ({ page, notes }) => {
+test('the list reaches its oldest note, and keeps its place under the editor', async ({
+  page,
+  notes,
+}) => {
   await notes.launch({
     seed: async (core) => {
       for (let number = 1; number <= 150; number++) {
@@ -245,6 +261,10 @@ test('the list reaches its oldest note', async ({ page, notes }) => {
     await page.mouse.wheel(0, 4000);
     await expect(notes.row('Note 1')).toBeInViewport({ timeout: 500 });
   }).toPass();
+  await notes.open('Note 1');
+  await notes.back();
+  await expect(notes.row('Note 1')).toBeInViewport();
+  expect(await page.getByRole('button', { name: /^Open Note/ }).count()).toBeLessThan(60);
 });
 
 test('the editor, its fonts and the recogniser are not loaded at start-up', async ({

@@ -5,6 +5,7 @@ import { findBrowser } from '@/scripts/browser';
 import { storeNote } from '@/testing/notes';
 import { cameraArguments, printPage } from './support/fakeCamera';
 import { test as base, expect } from './support/fixtures';
+import { enter, leaveFor, PIN, turnLockOn } from './support/lock';
 import { NotesTab } from './support/NotesTab';
 
 const CAMERA_FILE = join(tmpdir(), `printed-page-${process.pid}.mjpeg`);
@@ -61,6 +62,24 @@ test('corrected text is added to the open note', async ({ page, phone, notes }) 
   await notes.back();
   await notes.open('Flat 4');
   await expect(notes.text.locator('p')).toHaveText(lines);
+});
+
+test('the lock stops the camera and keeps the scanned text', async ({ page, phone, notes }) => {
+  await notes.launch();
+  await turnLockOn(phone);
+  await notes.back();
+  await notes.add('Scan page');
+  await expect(page.locator('video')).toHaveCount(1);
+  await leaveFor(phone, 61_000);
+  await expect(page.locator('video')).toHaveCount(0);
+  await enter(phone, PIN);
+
+  await capture(phone);
+  await phone.field('Scanned text').fill('Corrected');
+  await leaveFor(phone, 61_000);
+  await enter(phone, PIN);
+  await phone.button('Insert').click();
+  await expect(notes.text).toHaveText('Corrected');
 });
 
 test('a blank page asks for more light', async ({ phone, notes }) => {

@@ -12,11 +12,13 @@ import { RADIUS } from '@/constants/theme';
 import { recogniser } from '@/device/scan/recogniser';
 import { Refusal } from '@/domain/errors';
 import { readPage } from '@/services/scan/readPage';
+import { useLock } from '@/stores/lock';
 import { useTheme } from '@/stores/settings';
 
 export function Viewfinder({ onText }: { onText: (text: string) => void }): ReactElement {
   const theme = useTheme();
   const isFocused = useIsFocused();
+  const isLocked = useLock((lock) => lock.isLocked);
   const camera = useRef<CameraView>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'reading' | 'broken'>('starting');
   const [problem, setProblem] = useState<string>();
@@ -59,7 +61,7 @@ export function Viewfinder({ onText }: { onText: (text: string) => void }): Reac
         aria-label="Viewfinder"
         style={[styles.frame, { borderColor: theme.solid, backgroundColor: theme.card }]}
       >
-        {isFocused && (
+        {isFocused && !isLocked && (
           <CameraView
             ref={camera}
             facing="back"
