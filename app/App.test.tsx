@@ -1,6 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 import { core } from '@/services/wiring';
 import { App } from './App';
 
@@ -11,21 +10,21 @@ jest.mock('@/data/expoDriver', () => ({
     return require('@/testing/sqliteDriver').sqliteDriver();
   },
 }));
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
-  getPermissionsAsync: async () => ({ status: 'granted' }),
-  getNotificationChannelsAsync: async () => [],
-  getAllScheduledNotificationsAsync: async () => [],
-  getLastNotificationResponse: () => null,
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationCategoryAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-}));
+jest.mock('expo-notifications', () => {
+  const { FakePhone } = require('@/testing/phone/FakePhone');
+  const { fakeNotifications } = require('@/testing/phone/fakeNotifications');
+  const phone = new FakePhone(
+    require('react-native').Platform.OS,
+    Date.parse('2027-01-04T10:00Z'),
+    'Europe/London',
+  );
+  return { ...fakeNotifications(phone).library, phone };
+});
 jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Europe/London' }],
   getLocales: () => [{ regionCode: 'GB' }],
 }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 jest.mock(
   'react-native-safe-area-context',
@@ -65,18 +64,17 @@ test('a database that cannot be opened is reported, and can be tried again', asy
 test('a typed task is armed on the phone, and a tick cancels it', async () => {
   render(<App />);
   await type('gym tomorrow 7pm');
-  await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalled());
-  const [{ identifier, content, trigger }] = Notifications.scheduleNotificationAsync.mock.calls[0];
-  expect(content).toMatchObject({ title: 'gym', body: 'Due Tue 5 Jan at 19:00' });
-  expect(trigger).toMatchObject(
-    Platform.OS === 'ios'
-      ? { type: 'calendar', day: 5, hour: 19 }
-      : { type: 'date', date: Date.parse('2027-01-05T19:00Z') },
+  const { phone } = jest.requireMock('expo-notifications');
+  await waitFor(() =>
+    expect([...phone.pending.values()]).toMatchObject([
+      {
+        at: Date.parse('2027-01-05T19:00Z'),
+        content: { title: 'gym', body: 'Due Tue 5 Jan at 19:00' },
+      },
+    ]),
   );
   await press('checkbox', 'gym');
-  await waitFor(() =>
-    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(identifier),
-  );
+  await waitFor(() => expect(phone.pending.size).toBe(0));
 });
 
 test('a failed write is shown and loses no typed text', async () => {
