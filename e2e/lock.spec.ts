@@ -1,44 +1,21 @@
 import { expect, test } from './support/fixtures';
+import {
+  enter,
+  leaveFor,
+  LOCK,
+  PIN,
+  pinField,
+  pinSwitch,
+  setVisibility,
+  turnLockOn,
+} from './support/lock';
 import type { Phone } from './support/Phone';
-
-const PIN = '4829';
-const LOCK = 'Enter your PIN';
-
-const pinField = (phone: Phone, label = LOCK) => phone.page.getByLabel(label, { exact: true });
-
-const pinSwitch = ({ page }: Phone) => page.getByRole('switch', { name: 'PIN lock' });
-
-async function enter(phone: Phone, pin: string, label = LOCK) {
-  await pinField(phone, label).fill(pin);
-  await pinField(phone, label).press('Enter');
-}
 
 async function enterWrong(phone: Phone, times: number, label = LOCK) {
   for (let entry = 0; entry < times; entry++) {
     await enter(phone, '0000', label);
     await expect(phone.text(/^Wrong PIN|^Too many wrong PINs/)).toBeVisible();
   }
-}
-
-/** Goes from a tab to Settings, and stays there. */
-async function turnLockOn(phone: Phone) {
-  await phone.openSettings();
-  await pinSwitch(phone).click();
-  await enter(phone, PIN, 'New PIN');
-  await enter(phone, PIN, 'Repeat the new PIN');
-  await expect(pinSwitch(phone)).toBeChecked();
-}
-
-const setVisibility = ({ page }: Phone, value: string) =>
-  page.evaluate((state) => {
-    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, value);
-
-async function leaveFor(phone: Phone, ms: number) {
-  await setVisibility(phone, 'hidden');
-  await phone.page.clock.fastForward(ms);
-  await setVisibility(phone, 'visible');
 }
 
 /** Holds the time still, so that a wait can be read to the second. Timers go on. */

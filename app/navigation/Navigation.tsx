@@ -6,11 +6,13 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useEffect, useState } from 'react';
 import type { ComponentType, ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Backdrop } from '@/components/common/Backdrop';
 import { dismissSheets } from '@/components/common/sheets';
 import type { Routes } from '@/components/routes';
 import { MOTION_MS } from '@/constants/theme';
 import { useReminders } from '@/stores/reminders';
+import { Layer } from './Layer';
 import { STACK_SCREENS } from './screens';
 import { Tabs } from './Tabs';
 
@@ -21,8 +23,19 @@ const SEE_THROUGH = {
   colors: { ...DefaultTheme.colors, background: 'transparent' },
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animation: 'fade',
+  animationDuration: MOTION_MS,
+  // In a browser a card takes the screen below out of the layout. A list there would measure its
+  // rows as flat, draw all of them and lose its place.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+
 const whileLoading = ({ children }: { children: ReactElement }): ReactElement => (
-  <Suspense fallback={<Backdrop>{null}</Backdrop>}>{children}</Suspense>
+  <Layer>
+    <Suspense fallback={<Backdrop>{null}</Backdrop>}>{children}</Suspense>
+  </Layer>
 );
 
 export function Navigation({ lastTab }: { lastTab: string | null }): ReactElement {
@@ -44,10 +57,7 @@ export function Navigation({ lastTab }: { lastTab: string | null }): ReactElemen
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: 'fade', animationDuration: MOTION_MS }}
-        screenLayout={whileLoading}
-      >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={whileLoading}>
         <Stack.Screen name="Tabs">{() => <Tabs lastTab={lastTab} />}</Stack.Screen>
         {Object.entries(STACK_SCREENS).map(([name, screen]) => (
           <Stack.Screen

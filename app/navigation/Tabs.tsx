@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ViewStyle } from 'react-native';
 import { Backdrop } from '@/components/common/Backdrop';
 import { IconButton } from '@/components/common/Button';
 import { layout } from '@/components/common/layout';
@@ -12,8 +11,8 @@ import { GAP, PADDING, ROW_HEIGHT } from '@/constants/theme';
 import { shortDate } from '@/domain/time/dateWords';
 import { rememberTab } from '@/services/settings';
 import { core } from '@/services/wiring';
-import { useIsCurrentScreen } from '@/stores/liveStore';
 import { useToday } from '@/stores/now';
+import { Layer } from './Layer';
 import { TAB_SCREENS } from './screens';
 import { TabStrip } from './TabStrip';
 
@@ -43,13 +42,6 @@ function Header(): ReactElement {
   );
 }
 
-/** A phone detaches the other tabs; a browser only stacks them, and they would show through. */
-const UNSEEN = { visibility: 'hidden' } as ViewStyle;
-
-function Scene({ children }: { children: ReactElement }): ReactElement {
-  return <View style={[styles.scene, !useIsCurrentScreen() && UNSEEN]}>{children}</View>;
-}
-
 export function Tabs({ lastTab }: { lastTab: string | null }): ReactElement {
   return (
     <Backdrop>
@@ -59,7 +51,7 @@ export function Tabs({ lastTab }: { lastTab: string | null }): ReactElement {
         backBehavior="none"
         tabBar={(props) => <TabStrip {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
-        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        screenLayout={({ children }) => <Layer style={styles.scene}>{children}</Layer>}
         // Forgetting the tab is not worth a message.
         screenListeners={({ route }) => ({
           focus: () => rememberTab(core, route.name).catch(() => undefined),
@@ -81,5 +73,5 @@ const styles = StyleSheet.create({
     paddingLeft: PADDING,
     marginBottom: -GAP,
   },
-  scene: { flex: 1, paddingTop: GAP, gap: GAP },
+  scene: { paddingTop: GAP, gap: GAP },
 });
