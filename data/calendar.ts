@@ -1,4 +1,4 @@
-import type { ColorCount, Series } from '@/domain/calendar/days';
+import type { ColorCount } from '@/domain/calendar/days';
 import type { DateRange } from '@/domain/calendar/period';
 import type { NoteSummary } from '@/domain/notes/note';
 import type { Sql } from '@/domain/ports/database';
@@ -7,9 +7,7 @@ import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import { epochMsAt, toInstant } from '@/domain/time/moment';
 import { selectNoteSummaries } from './notes';
-import { ACTIVE, parseRepeat, selectTasks } from './tasks';
-
-const REPEATING_BEFORE = `WHERE ${ACTIVE} AND repeat IS NOT NULL AND occurrenceDate < ?`;
+import { ACTIVE, selectTasks } from './tasks';
 
 /** Colours with open tasks come first, since a full cell cannot show them all. */
 export const countDueByColor = (sql: Sql, { from, to }: DateRange): Promise<ColorCount[]> =>
@@ -20,18 +18,9 @@ export const countDueByColor = (sql: Sql, { from, to }: DateRange): Promise<Colo
     [from, to],
   );
 
-/** The schedules of the open repeats that can fall again by `date`. */
-export async function seriesBefore(sql: Sql, date: LocalDate): Promise<Series[]> {
-  const rows = await sql.all<Omit<Series, 'repeat'> & { repeat: string }>(
-    `SELECT color, dueDate, dueTime, occurrenceDate, occurrenceTime, reminderOffsetMin, repeat
-     FROM tasks ${REPEATING_BEFORE}`,
-    [date],
-  );
-  return rows.map((row) => ({ ...row, repeat: parseRepeat(row.repeat) }));
-}
-
-export const repeatingTasksBefore = (sql: Sql, date: LocalDate): Promise<Task[]> =>
-  selectTasks(sql, REPEATING_BEFORE, [date]);
+/** The open repeats that can fall again by `date`. */
+export const tasksRepeatingBy = (sql: Sql, date: LocalDate): Promise<Task[]> =>
+  selectTasks(sql, `WHERE ${ACTIVE} AND repeat IS NOT NULL AND occurrenceDate < ?`, [date]);
 
 export const tasksDueOn = (sql: Sql, date: LocalDate): Promise<Task[]> =>
   selectTasks(sql, 'WHERE deletedAt IS NULL AND dueDate = ?', [date]);

@@ -1,50 +1,46 @@
-import {
-  countDueByColor,
-  notesCreatedOn,
-  repeatingTasksBefore,
-  seriesBefore,
-  tasksDueOn,
-} from '@/data/calendar';
+import { countDueByColor, notesCreatedOn, tasksDueOn, tasksRepeatingBy } from '@/data/calendar';
 import { holidaysIn } from '@/data/holidays';
 import { markDays, tasksOfDay } from '@/domain/calendar/days';
 import type { DayMarks, DayTask } from '@/domain/calendar/days';
-import type { DateRange } from '@/domain/calendar/period';
+import { weeksOnShow } from '@/domain/calendar/period';
+import type { Period } from '@/domain/calendar/period';
 import type { Holiday } from '@/domain/holidays/holiday';
 import type { NoteSummary } from '@/domain/notes/note';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Core } from './core';
 
-export interface Day {
-  date: LocalDate;
+/** A period's grid, and what the panel lists for the day that is open. */
+export interface CalendarPage extends Period {
+  weeks: LocalDate[][];
+  marks: Map<LocalDate, DayMarks>;
   holidays: Holiday[];
   tasks: DayTask[];
   notes: NoteSummary[];
 }
 
-/** The dots and holiday labels of a grid. `country` is null when holidays are off. */
-export async function loadMarks(
-  { db }: Core,
-  range: DateRange,
-  country: string | null,
-): Promise<Map<LocalDate, DayMarks>> {
-  const [due, repeating, holidays] = await Promise.all([
-    countDueByColor(db, range),
-    seriesBefore(db, range.to),
-    holidaysIn(db, country, range),
-  ]);
-  return markDays(range, due, repeating, holidays);
-}
-
-export async function loadDay(
+/** `country` is null when holidays are off. */
+export async function loadCalendar(
   { db, clock }: Core,
-  date: LocalDate,
+  period: Period,
   country: string | null,
-): Promise<Day> {
-  const [holidays, due, repeating, notes] = await Promise.all([
-    holidaysIn(db, country, { from: date, to: date }),
+): Promise<CalendarPage> {
+  const { date } = period;
+  const weeks = weeksOnShow(period);
+  const range = { from: weeks[0]?.[0] ?? date, to: weeks.at(-1)?.at(-1) ?? date };
+  const [counts, repeating, holidays, due, notes] = await Promise.all([
+    countDueByColor(db, range),
+    tasksRepeatingBy(db, range.to),
+    holidaysIn(db, country, range),
     tasksDueOn(db, date),
-    repeatingTasksBefore(db, date),
     notesCreatedOn(db, date, clock.now().zone),
   ]);
-  return { date, holidays, tasks: tasksOfDay(date, due, repeating), notes };
+  const marks = markDays(range, counts, repeating, holidays);
+  return {
+    ...period,
+    weeks,
+    marks,
+    holidays: marks.get(date)?.holidays ?? [],
+    tasks: tasksOfDay(date, due, repeating),
+    notes,
+  };
 }

@@ -3,7 +3,7 @@ import { createHolidaySource } from '@/device/holidaySource';
 import { findCountries } from '@/domain/holidays/holiday';
 import { json, startHolidayServer, status, v3List } from '@/testing/holidayServer';
 import { createTestCore } from '@/testing/testCore';
-import { loadDay } from './calendar';
+import { loadCalendar } from './calendar';
 import { refreshHolidays, refreshHolidaysIfDue, turnHolidaysOff } from './holidays';
 import { changeSettings } from './settings';
 
@@ -20,13 +20,15 @@ const cached = async () =>
   (await core.db.all('SELECT countryCode, year, count(*) AS n FROM holidays GROUP BY 1, 2')).map(
     ({ countryCode, year, n }) => `${countryCode} ${year}: ${n}`,
   );
+const shownOn = async (date, country) =>
+  (await loadCalendar(core, { view: 'month', date, weekStart: 1 }, country)).holidays;
 const BOTH_YEARS = ['GB 2027: 3', 'GB 2028: 3'];
 
 test("this year and next are stored for the phone's region, once each", async () => {
   expect(await refreshHolidays(core, ports)).toBe('updated');
   await refreshHolidays(core, ports);
   expect(await cached()).toEqual(BOTH_YEARS);
-  expect((await loadDay(core, '2027-01-12', 'GB')).holidays).toMatchObject([
+  expect(await shownOn('2027-01-12', 'GB')).toMatchObject([
     { name: 'Harbour Day', regional: true },
   ]);
 });
@@ -87,7 +89,7 @@ test.each([
 test("a new country takes the old one's place, and never shows its days", async () => {
   await refreshHolidays(core, ports);
   await changeSettings(core, { country: 'DE' });
-  expect((await loadDay(core, '2027-01-01', 'DE')).holidays).toEqual([]);
+  expect(await shownOn('2027-01-01', 'DE')).toEqual([]);
   expect(await refreshHolidaysIfDue(core, ports)).toBe('updated');
   expect(await cached()).toEqual(['DE 2027: 3', 'DE 2028: 3']);
 });

@@ -2,7 +2,7 @@ import { forEachPlace } from '@/domain/orbit/rings';
 import { addDays } from '@/domain/time/localDate';
 import { addDue } from '@/testing/dueTasks';
 import { createTestClock, createTestCore } from '@/testing/testCore';
-import { loadCrowd, loadOrbit } from './orbit';
+import { loadOrbit, loadPlace } from './orbit';
 import { changeSettings } from './settings';
 import { binTask } from './tasks/binning';
 import { completeTask, undoCompletion } from './tasks/completion';
@@ -56,8 +56,8 @@ test('done and binned tasks leave, a repeat moves out, and Undo brings it back',
 test('a crowded place counts all of its tasks and loads the soonest', async () => {
   const core = createTestCore();
   for (let days = 40; days > 7; days--) await addDue(core, `${days}`, addDays('2027-01-04', days));
-  expect(await loadCrowd(core, 'later', 2)).toMatchObject({
-    total: 33,
-    tasks: [{ title: '8' }, { title: '9' }],
-  });
+  const { later } = (await loadOrbit(core)).crowds;
+  expect(later.total).toBe(33);
+  expect(later.tasks.slice(0, 2)).toMatchObject([{ title: '8' }, { title: '9' }]);
+  expect(await loadPlace(core, 'later', 2)).toEqual(later.tasks.slice(0, 2));
 });

@@ -1,6 +1,6 @@
 import type { Place } from '@/domain/orbit/rings';
 import type { LocalDate } from '@/domain/time/localDate';
-import { loadCrowd, loadOrbit } from '@/services/orbit';
+import { loadOrbit, loadPlace } from '@/services/orbit';
 import { core } from '@/services/wiring';
 import { createLiveStore } from './liveStore';
 
@@ -8,10 +8,10 @@ import { createLiveStore } from './liveStore';
 
 export const useOrbit = createLiveStore(['tasks'], (_today: LocalDate) => loadOrbit(core));
 
-export const useCrowd = createLiveStore(
+export const usePlace = createLiveStore(
   ['tasks'],
   async ({ place, limit }: { place: Place; limit: number; today: LocalDate }) => ({
     place,
-    ...(await loadCrowd(core, place, limit)),
+    tasks: await loadPlace(core, place, limit),
   }),
 );

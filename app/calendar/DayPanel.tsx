@@ -14,7 +14,7 @@ import type { Holiday } from '@/domain/holidays/holiday';
 import type { NoteSummary } from '@/domain/notes/note';
 import { longDate } from '@/domain/time/dateWords';
 import type { LocalDate } from '@/domain/time/localDate';
-import type { Day } from '@/services/calendar';
+import type { CalendarPage } from '@/services/calendar';
 import { useToday } from '@/stores/now';
 import { useTheme } from '@/stores/settings';
 
@@ -26,7 +26,7 @@ export type PanelItem = { key: string } & (
   | { kind: 'note'; note: NoteSummary }
 );
 
-export const panelItems = ({ holidays, tasks, notes }: Day): PanelItem[] => [
+export const panelItems = ({ holidays, tasks, notes }: CalendarPage): PanelItem[] => [
   ...holidays.map((holiday) => ({ kind: 'holiday' as const, key: holiday.id, holiday })),
   // A task moved once can share its day with a later occurrence of itself.
   ...tasks.map((entry) => ({

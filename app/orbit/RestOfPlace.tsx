@@ -13,7 +13,7 @@ import { captureBack } from '@/device/backButton';
 import { PLACE_NAMES } from '@/domain/orbit/rings';
 import type { Place } from '@/domain/orbit/rings';
 import { useToday } from '@/stores/now';
-import { useCrowd } from '@/stores/orbit';
+import { usePlace } from '@/stores/orbit';
 
 const PAGE = 50;
 
@@ -30,7 +30,7 @@ export function RestOfPlace({
   onClose,
 }: Rest & { onClose: () => void }): ReactElement {
   const [limit, setLimit] = useState(PAGE);
-  const { data, hasFailed, retry } = useCrowd({ place, limit, today: useToday() });
+  const { data, hasFailed, retry } = usePlace({ place, limit, today: useToday() });
   useFocusEffect(useCallback(() => captureBack(onClose), [onClose]));
 
   function content(): ReactElement | null {
@@ -47,7 +47,7 @@ export function RestOfPlace({
             <TaskRow task={item} />
           </View>
         )}
-        onEndReached={() => data.total > limit && setLimit(data.tasks.length + PAGE)}
+        onEndReached={() => data.tasks.length >= limit && setLimit(limit + PAGE)}
       />
     );
   }

@@ -1,7 +1,7 @@
 import type { Holiday } from '@/domain/holidays/holiday';
 import { laterOccurrences } from '@/domain/tasks/schedule';
 import type { Occurrence } from '@/domain/tasks/schedule';
-import type { Task, TaskColor, TaskSchedule } from '@/domain/tasks/task';
+import type { Task, TaskColor } from '@/domain/tasks/task';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { DateRange } from './period';
 
@@ -11,8 +11,6 @@ export interface ColorCount {
   color: TaskColor;
   count: number;
 }
-
-export type Series = TaskSchedule & Pick<Task, 'color'>;
 
 /** What a cell of the grid shows. */
 export interface DayMarks {
@@ -27,7 +25,7 @@ export interface DayTask {
   isUpcoming: boolean;
 }
 
-function laterIn(series: TaskSchedule, { from, to }: DateRange): Occurrence[] {
+function laterIn(series: Task, { from, to }: DateRange): Occurrence[] {
   const found: Occurrence[] = [];
   for (const occurrence of laterOccurrences(series, from)) {
     if (occurrence.dueDate > to) break;
@@ -40,7 +38,7 @@ function laterIn(series: TaskSchedule, { from, to }: DateRange): Occurrence[] {
 export function markDays(
   range: DateRange,
   due: ColorCount[],
-  repeating: Series[],
+  repeating: Task[],
   holidays: Holiday[],
 ): Map<LocalDate, DayMarks> {
   const days = new Map<LocalDate, DayMarks>();

@@ -1,6 +1,6 @@
 import type { DateRange } from '@/domain/calendar/period';
 import type { Task } from '@/domain/tasks/task';
-import { addDays } from '@/domain/time/localDate';
+import { addDays, daysBetween } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 
 /** From the centre out. */
@@ -39,6 +39,12 @@ export function datesOnRing(ring: Ring, today: LocalDate): DateRange {
     from: first === null ? '0000-01-01' : addDays(today, first),
     to: last === null ? '9999-12-31' : addDays(today, last),
   };
+}
+
+export function placeOf(dueDate: LocalDate | null, today: LocalDate): Place {
+  if (!dueDate) return 'tray';
+  const days = daysBetween(today, dueDate);
+  return RINGS.find((ring) => days <= (SPANS[ring][1] ?? Infinity)) ?? 'later';
 }
 
 export const forEachPlace = <Value>(valueOf: (place: Place) => Value): Record<Place, Value> =>
