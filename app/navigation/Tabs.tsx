@@ -58,7 +58,7 @@ export function Tabs({ lastTab }: { lastTab: string | null }): ReactElement {
         })}
       >
         {NAMES.map((name) => (
-          <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]!} />
+          <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
         ))}
       </Tab.Navigator>
     </Backdrop>

@@ -1,12 +1,12 @@
 import { lazy } from 'react';
 import type { ComponentType } from 'react';
-import { CalendarScreen } from '@/app/calendar/CalendarScreen';
-import { OrbitScreen } from '@/app/orbit/OrbitScreen';
 import { BinScreen } from '@/app/bin/BinScreen';
-import { NotesScreen } from '@/app/notes/NotesScreen';
+import { CalendarScreen } from '@/app/calendar/CalendarScreen';
 import { PinScreen } from '@/app/lock/PinScreen';
-import { AboutScreen } from '@/app/settings/AboutScreen';
+import { NotesScreen } from '@/app/notes/NotesScreen';
+import { OrbitScreen } from '@/app/orbit/OrbitScreen';
 import { SearchScreen } from '@/app/search/SearchScreen';
+import { AboutScreen } from '@/app/settings/AboutScreen';
 import { RemindersScreen } from '@/app/settings/RemindersScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { StatisticsScreen } from '@/app/statistics/StatisticsScreen';
@@ -15,24 +15,27 @@ import { TasksScreen } from '@/app/tasks/TasksScreen';
 import type { Routes, ScreenProps, TabRoutes } from '@/components/routes';
 
 /** In the order of the tab bar. */
-export const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
+export const TAB_SCREENS: Record<keyof TabRoutes, ComponentType> = {
   Calendar: CalendarScreen,
   Orbit: OrbitScreen,
   Tasks: TasksScreen,
   Notes: NotesScreen,
 };
 
-export const STACK_SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {
+type StackScreens = { [Name in Exclude<keyof Routes, 'Tabs'>]: ComponentType<ScreenProps<Name>> };
+
+export const STACK_SCREENS: StackScreens = {
   TaskEditor: TaskEditorScreen,
-  NoteEditor: lazy(() => import('@/app/notes/NoteEditorScreen')),
-  Scan: lazy(() => import('@/app/scan/ScanScreen')),
+  Search: SearchScreen,
   Settings: SettingsScreen,
   Reminders: RemindersScreen,
+  Statistics: StatisticsScreen,
+  Bin: BinScreen,
   Pin: PinScreen,
   About: AboutScreen,
-  Statistics: StatisticsScreen,
-  Backup: lazy(() => import('@/app/backup/BackupScreen')),
-  Bin: BinScreen,
-  Search: SearchScreen,
+  // These load on first use, so that their libraries do not run at start-up.
+  NoteEditor: lazy(() => import('@/app/notes/NoteEditorScreen')),
+  Scan: lazy(() => import('@/app/scan/ScanScreen')),
   Import: lazy(() => import('@/app/import/ImportScreen')),
+  Backup: lazy(() => import('@/app/backup/BackupScreen')),
 };

@@ -112,7 +112,12 @@ export function TaskForm({ task, draft: initial }: TaskFormProps): ReactElement 
           value={draft.title}
           invalid={!!titleError}
           autoFocus={!task}
-          onChangeText={(title) => set({ title })}
+          // Wraps, so that all of a long title shows, but stays one line of text.
+          multiline
+          submitBehavior="blurAndSubmit"
+          blurOnSubmit
+          returnKeyType="done"
+          onChangeText={(title) => set({ title: title.replace(/[\r\n]+/g, ' ') })}
           style={styles.title}
         />
         <FieldNote error={titleError} />
@@ -155,7 +160,7 @@ export function TaskForm({ task, draft: initial }: TaskFormProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  title: { fontSize: FONT_SIZES.large },
+  title: { fontSize: FONT_SIZES.large, paddingTop: 13, paddingBottom: 13 },
   notes: { minHeight: 84, maxHeight: 168 },
   save: { minWidth: 72 },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/Icon';
 import { GAP, PADDING, RADIUS, ROW_HEIGHT } from '@/constants/theme';
 import { useTheme } from '@/stores/settings';
 import { layout } from './layout';
+import { SectionHeading } from './states';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './Tappable';
 import { Words } from './Words';
@@ -16,9 +17,20 @@ interface FormRowProps {
   children: ReactNode;
 }
 
-/** A tinted label cell of about a third, then the value cells. */
+const NARROWEST_FOR_TWO_CELLS = 310;
+
+/** A tinted label cell of about a third, then the value cells. With large text the label goes above. */
 export function FormRow({ label, children }: FormRowProps): ReactElement {
   const theme = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < NARROWEST_FOR_TWO_CELLS) {
+    return (
+      <View>
+        {label ? <SectionHeading>{label}</SectionHeading> : null}
+        <View style={layout.row}>{children}</View>
+      </View>
+    );
+  }
   return (
     <View style={layout.row}>
       <View

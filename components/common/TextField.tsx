@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import type { TextInputProps } from 'react-native';
+import type { TextInputProps, TextStyle } from 'react-native';
 import { FONT_SIZES, FONTS, PADDING, RADIUS, ROW_HEIGHT } from '@/constants/theme';
 import { useTheme } from '@/stores/settings';
 
@@ -11,10 +11,14 @@ interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** A phone's field grows with its text by itself; a browser's has to be told. */
+const GROWS = { fieldSizing: 'content' } as TextStyle;
+
 export function TextField({ label, invalid, style, ...rest }: TextFieldProps): ReactElement {
   const theme = useTheme();
   const colours = {
     color: theme.text,
+    outlineColor: theme.text,
     backgroundColor: theme.field,
     borderColor: invalid ? theme.error : theme.solid,
   };
@@ -26,7 +30,7 @@ export function TextField({ label, invalid, style, ...rest }: TextFieldProps): R
       cursorColor={theme.text}
       textAlignVertical={rest.multiline ? 'top' : 'center'}
       {...rest}
-      style={[styles.field, colours, style]}
+      style={[styles.field, rest.multiline && GROWS, colours, style]}
     />
   );
 }

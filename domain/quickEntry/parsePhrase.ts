@@ -18,8 +18,6 @@ export interface ParsedPhrase {
   dueDate: LocalDate | null;
   dueTime: LocalTime | null;
   repeat: RepeatRule | null;
-  /** Where the recognised words are in the phrase. */
-  spans: Span[];
 }
 
 /** No title is this long, so a longer paste is not searched. */
@@ -64,6 +62,5 @@ export function parsePhrase(phrase: string, context: PhraseContext): ParsedPhras
     dueDate,
     dueTime: meaning.time ?? null,
     repeat: rule && { ...rule, monthDay: meaning.repeat?.monthDay ?? rule.monthDay },
-    spans: parts.map(({ start, end }) => ({ start, end })),
   };
 }
