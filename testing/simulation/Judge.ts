@@ -80,9 +80,8 @@ export class Judge {
   private isPastNotice({ series, at }: Reminder) {
     const soFar = [...this.places.values()].filter((place) => place.at <= at);
     const hasRunOut =
-      soFar.length > ALARM_LIMITS[this.phone.platform] ||
-      soFar.filter((place) => place.series === series).length > ARMED_AHEAD_PER_TASK ||
-      (soFar.length === ALARM_LIMITS[this.phone.platform] && this.isNoticeAccountedFor);
+      soFar.length >= ALARM_LIMITS[this.phone.platform] ||
+      soFar.filter((place) => place.series === series).length > ARMED_AHEAD_PER_TASK;
     return this.isNoticeAccountedFor && hasRunOut;
   }
 
@@ -160,7 +159,7 @@ export class Judge {
   /** The user changed when a series rings. A time that they come back to may ring again. */
   rescheduled(series: Series) {
     const { epochMs, zone } = this.phone;
-    return remindersBetween(series, epochMs, epochMs + WIDEST_JUMP, zone)
+    remindersBetween(series, epochMs, epochMs + WIDEST_JUMP, zone)
       .filter((reminder) => this.fateOf(reminder) === 'rung')
       .forEach((reminder) => this.fates.set(nameOf(reminder), 'excused'));
   }

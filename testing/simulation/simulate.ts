@@ -59,7 +59,7 @@ const IN_THE_APP: Event[] = [
   [2, 'stay in front', (world) => world.wait(minutes(world, 1, 90))],
 ];
 
-async function useTheApp(world: World) {
+async function visitTheApp(world: World) {
   await world.open();
   for (let left = world.random.between(0, 3); left > 0; left--) await happen(world, IN_THE_APP);
 }
@@ -80,7 +80,7 @@ async function forceStop(world: World) {
 /** Mostly, but not always, so that mishaps also overlap. */
 async function comeBackSoon(world: World) {
   await world.wait(minutes(world, 0, world.random.pick([10, 600])));
-  if (world.random.chance(0.7)) await useTheApp(world);
+  if (world.random.chance(0.7)) await visitTheApp(world);
 }
 
 async function fly(world: World) {
@@ -100,7 +100,7 @@ async function refreshInBackground(world: World) {
 }
 
 const IN_DAILY_LIFE: Event[] = [
-  [30, 'open', useTheApp],
+  [30, 'open', visitTheApp],
   [10, 'Done', onAnyNotification('done')],
   [6, 'Snooze', onAnyNotification('snooze')],
   [2, 'tap', onAnyNotification(TAP)],

@@ -1,0 +1,52 @@
+// The real JavaScript of expo-notifications, to see what reaches its native code.
+import nativeScheduler from 'expo-notifications/build/NotificationScheduler';
+import { Platform } from 'react-native';
+import { scheduler } from './scheduler';
+
+jest.mock('expo-notifications/build/NotificationScheduler', () => ({
+  __esModule: true,
+  default: { scheduleNotificationAsync: jest.fn() },
+}));
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
+  setNotificationChannelAsync: jest.fn(),
+}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-notifications/build/setNotificationCategoryAsync');
+// Warns on import that it could not reach the push service, which this app never uses.
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
+
+const AT = Date.UTC(2027, 0, 31, 8);
+
+const EXPECTED = {
+  ios: [
+    { sound: 'silence.wav', interruptionLevel: 'timeSensitive' },
+    {
+      type: 'calendar',
+      year: 2027,
+      month: 1,
+      day: 31,
+      hour: 8,
+      minute: 0,
+      second: 0,
+      repeats: false,
+    },
+  ],
+  android: [
+    { sound: false, vibrate: [0, 400, 200, 400], priority: 'high' },
+    { type: 'date', timestamp: AT, channelId: 'reminders-vibration-v1' },
+  ],
+};
+
+test('a reminder that only vibrates reaches native code whole', async () => {
+  const [alert, trigger] = EXPECTED[Platform.OS];
+  await scheduler.schedule('a', AT, 'vibration', {
+    title: 'Rent',
+    body: 'Due',
+    wallClock: '2027-01-31T08:00',
+  });
+  expect(nativeScheduler.scheduleNotificationAsync).toHaveBeenCalledWith(
+    'a',
+    { title: 'Rent', body: 'Due', categoryIdentifier: 'reminder', ...alert },
+    trigger,
+  );
+});
