@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import type { TextInput } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { layout } from '@/components/common/layout';
 import { TextField } from '@/components/common/TextField';
 import { Words } from '@/components/common/Words';
+import { Icon } from '@/components/icons/Icon';
 import { FONT_SIZES, GAP, PADDING, ROW_HEIGHT } from '@/constants/theme';
 import { isPin, PIN_MAX_DIGITS, PIN_RULE } from '@/domain/lock/pin';
 import { explain } from '@/stores/toasts';
@@ -64,9 +65,12 @@ export function PinPrompt({
       contentContainerStyle={styles.prompt}
       keyboardShouldPersistTaps="always"
     >
-      <Words role="heading" size="large">
-        {label}
-      </Words>
+      <View style={layout.centredRow}>
+        <Icon name="lock" />
+        <Words role="heading" size="large" style={layout.fill}>
+          {label}
+        </Words>
+      </View>
       <TextField
         ref={field}
         label={label}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/common/Page';
 import type { ScreenProps } from '@/components/routes';
-import { PIN_RULE } from '@/domain/lock/pin';
 import { removePin, setPin } from '@/stores/lock';
 import { showToast } from '@/stores/toasts';
 import { PinCheck } from './PinCheck';
@@ -28,7 +27,7 @@ function NewPin({ onChosen }: { onChosen: (pin: string) => Promise<void> }): Rea
   return first === null ? (
     <PinPrompt
       label="New PIN"
-      note={`${PIN_RULE} ${WARNING}`}
+      note={`Choose 4 to 6 digits. ${WARNING}`}
       action="Continue"
       onSubmit={submit}
     />
