@@ -1,3 +1,4 @@
+import { storeNote } from '@/testing/notes';
 import { expect, test } from './support/fixtures';
 import {
   enter,
@@ -9,6 +10,7 @@ import {
   setVisibility,
   turnLockOn,
 } from './support/lock';
+import { NotesTab } from './support/NotesTab';
 import type { Phone } from './support/Phone';
 
 async function enterWrong(phone: Phone, times: number, label = LOCK) {
@@ -120,6 +122,28 @@ test('locks after 60 s away, and returns to the unsaved work', async ({ phone, p
   await enter(phone, PIN);
   await sheet.getByRole('button', { name: 'Cancel' }).click();
   await expect(phone.field('Title')).toHaveValue('Call the clinic about results');
+});
+
+test('notes are hidden too, and the open one takes no typing meant for the lock', async ({
+  phone,
+  page,
+}) => {
+  const notes = new NotesTab(phone);
+  await notes.launch({ seed: (core) => storeNote(core, 'Safe code is', { title: 'Safe' }) });
+  await turnLockOn(phone);
+  await phone.button('Back').click();
+  await leaveFor(phone, 60_000);
+  await expectHidden(phone, /Safe/);
+  await enter(phone, PIN);
+
+  await notes.open('Safe');
+  await notes.text.click();
+  await page.keyboard.type(' behind the clock');
+  await leaveFor(phone, 60_000);
+  await expectHidden(phone, /Safe|Note editor/);
+  await page.keyboard.type(`${PIN}\n`);
+  await expect(phone.button('Menu')).toBeVisible();
+  await expect(notes.text).toHaveText('Safe code is behind the clock');
 });
 
 test('a reminder rings while locked, and its task opens only after the PIN', async ({
