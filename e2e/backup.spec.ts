@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { backupOf } from '@/testing/backups';
-import { addTaskWithFiles, storeNote } from '@/testing/records';
+import { storeNote } from '@/testing/notes';
+import { addTaskWithFiles } from '@/testing/records';
 import { createTestCore } from '@/testing/testCore';
 import { attach, downloadWith, pickWith, storedSizes } from './support/files';
 import { expect, test } from './support/fixtures';
@@ -35,7 +36,7 @@ test('acceptance 8: backup and restore', async ({ phone, page }) => {
       await addTaskWithFiles(core, { title: 'Tablets', dueDate: '2027-01-04', dueTime: '11:00' });
       await addTaskWithFiles(core, { title: 'Rent', dueDate: '2027-01-31' });
       await addTaskWithFiles(core, { title: 'Read' });
-      for (const title of notes) await storeNote(core, title, 'Some text');
+      for (const title of notes) await storeNote(core, 'Some text', { title });
     },
   });
   await phone.openSettings('Backup');

@@ -1,13 +1,14 @@
 import { binNote } from '@/services/notes/binning';
 import { binTask } from '@/services/tasks/binning';
-import { addTaskWithFiles, storeNote } from '@/testing/records';
+import { storeNote } from '@/testing/notes';
+import { addTaskWithFiles } from '@/testing/records';
 import { attach, storedSizes } from './support/files';
 import { expect, test } from './support/fixtures';
 
 async function fillBin(core) {
   const fields = { title: 'Tablets', dueDate: '2027-01-04', dueTime: '10:30' };
   const task = await addTaskWithFiles(core, fields);
-  const note = await storeNote(core, '', 'Ideas for the garden\nPlant beans');
+  const note = await storeNote(core, 'Ideas for the garden\nPlant beans');
   await binTask(core, task.id);
   core.clock.set('2025-12-24T10:00');
   await binNote(core, note.id);

@@ -1,6 +1,7 @@
 import { readBin } from '@/data/bin';
 import { everythingIn } from '@/testing/backups';
-import { addTaskWithFiles, repeating, storeNote } from '@/testing/records';
+import { storeNote } from '@/testing/notes';
+import { addTaskWithFiles, repeating } from '@/testing/records';
 import { createTestCore } from '@/testing/testCore';
 import { deleteForever, emptyBin, restoreFromBin } from './bin';
 import { binNote } from './notes/binning';
@@ -10,7 +11,7 @@ import { completeTask } from './tasks/completion';
 test('the Bin lists tasks and notes, latest deleted first, and restores either', async () => {
   const core = createTestCore();
   const task = await addTaskWithFiles(core, { title: 'Rent', dueDate: '2027-01-31' });
-  const note = await storeNote(core, '', 'First line\nSecond');
+  const note = await storeNote(core, 'First line\nSecond');
   await binTask(core, task.id);
   core.clock.set('2027-01-05T09:00');
   await binNote(core, note.id);

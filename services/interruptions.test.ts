@@ -1,7 +1,8 @@
 import { selectTasks } from '@/data/tasks';
 import { backupOf, createMemoryOutbox, everythingIn, restore } from '@/testing/backups';
 import { createMemoryFiles, pickedFile } from '@/testing/memoryFiles';
-import { addTaskWithFiles, repeating, storeNote } from '@/testing/records';
+import { storeNote } from '@/testing/notes';
+import { addTaskWithFiles, repeating } from '@/testing/records';
 import { sqliteDriver } from '@/testing/sqliteDriver';
 import { createTestCore } from '@/testing/testCore';
 import { stageFile } from './attachments/attaching';

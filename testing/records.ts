@@ -1,12 +1,7 @@
-import { putNotes } from '@/data/notes';
-import { newId } from '@/domain/ids';
-import { documentFromText } from '@/domain/notes/document';
-import type { Note } from '@/domain/notes/note';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { Frequency } from '@/domain/repeats/rule';
 import { newDraft } from '@/domain/tasks/draft';
 import type { TaskDraft } from '@/domain/tasks/draft';
-import { toInstant } from '@/domain/time/moment';
 import { stageFile } from '@/services/attachments/attaching';
 import type { Core } from '@/services/core';
 import { addTask } from '@/services/tasks/editing';
@@ -30,20 +25,3 @@ export const repeating = (freq: Frequency, dueDate = '2027-01-04'): Partial<Task
   dueTime: '20:00',
   repeat: anchorRule({ freq, interval: 1, weekdays: [], until: null }, dueDate, 1),
 });
-
-export async function storeNote(core: Core, title: string, text = '', fields: Partial<Note> = {}) {
-  const stamp = toInstant(core.clock.now().epochMs);
-  const note: Note = {
-    id: newId(),
-    title,
-    contentJson: JSON.stringify(documentFromText(text)),
-    typeface: 'oxanium',
-    pinned: false,
-    createdAt: stamp,
-    updatedAt: stamp,
-    deletedAt: null,
-    ...fields,
-  };
-  await putNotes(core.db, [note]);
-  return note;
-}

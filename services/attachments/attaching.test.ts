@@ -65,6 +65,7 @@ test("the sweep removes an earlier run's strays, and spares an edit under way", 
   const earlier = createTestCore();
   await addTaskWithFiles(earlier, { title: 'Saved' }, { a: 'saved' });
   await stageFile(earlier, pickedFile('b', 'abandoned'), 0);
+  await earlier.reminders.sync();
 
   const core = createTestCore(earlier);
   const file = await stageFile(core, pickedFile('c', 'in the editor'), 0);

@@ -14,7 +14,8 @@ import { completeTask, reopenTask, skipOccurrence } from '@/services/tasks/compl
 import { editTask } from '@/services/tasks/editing';
 import { backupOf, createMemoryOutbox, everythingIn, restore } from '@/testing/backups';
 import { pickedFile } from '@/testing/memoryFiles';
-import { addTaskWithFiles, repeating, storeNote } from '@/testing/records';
+import { storeNote } from '@/testing/notes';
+import { addTaskWithFiles, repeating } from '@/testing/records';
 import { seededRandom } from '@/testing/seededRandom';
 import { createTestCore } from '@/testing/testCore';
 import { createBackup } from './createBackup';
@@ -68,7 +69,8 @@ async function actAtRandom(core, random, steps) {
         const added = await stageFile(core, pickedFile(text(), bytes()), kept.length);
         await editTask(core, task.id, { attachments: [...kept, added] });
       },
-      () => storeNote(core, text(), text(), { typeface: random.pick(TYPEFACES), pinned: true }),
+      () =>
+        storeNote(core, text(), { title: text(), typeface: random.pick(TYPEFACES), pinned: true }),
       () => note && binNote(core, note.id),
       () => changeSettings(core, { weekStart: random.between(0, 6), theme: 'dark' }),
     ];

@@ -1,6 +1,7 @@
 import { backupOf, everythingIn, restore } from '@/testing/backups';
 import { pickedFile } from '@/testing/memoryFiles';
-import { addTaskWithFiles, repeating, storeNote } from '@/testing/records';
+import { storeNote } from '@/testing/notes';
+import { addTaskWithFiles, repeating } from '@/testing/records';
 import { createTestCore } from '@/testing/testCore';
 import { openBackup } from './openBackup';
 
@@ -12,7 +13,7 @@ beforeAll(async () => {
   const old = createTestCore();
   await addTaskWithFiles(old, { title: 'Tablets', ...repeating('weekly') }, { a: 'abcd', b: '' });
   await addTaskWithFiles(old, { title: 'Café' });
-  await storeNote(old, 'Ideas', 'text');
+  await storeNote(old, 'Ideas');
   sound = await backupOf(old);
   core = createTestCore();
   await addTaskWithFiles(core, { title: 'Mine' }, { mine: 'mine' });
