@@ -112,7 +112,7 @@ export class InstalledApp {
     const { core } = this;
     this.phone.askApp = this.notifications.ringInFront;
     this.track(core.reminders.opened());
-    if (!this.isListening) {
+    if (this.core && !this.isListening) {
       this.isListening = true;
       core.scheduler.listen({
         onRing: () => {},
