@@ -27,9 +27,13 @@ export function createHolidaySource(
   timeOutMs = TIME_OUT_MS,
 ): HolidaySource {
   return {
-    async fetch(country, year) {
+    fetch(country, year) {
       const deadline = new AbortController();
       const timer = setTimeout(() => deadline.abort(), timeOutMs);
+      // On Android, Expo's fetch never settles a body that is cut off, even after an abort.
+      const timedOut = new Promise<never>((_, reject) =>
+        deadline.signal.addEventListener('abort', () => reject(new Error('Timed out'))),
+      );
 
       async function ask(url: string): ReturnType<HolidaySource['fetch']> {
         // No cookies, so that the service cannot tell one request's phone from another's.
@@ -38,15 +42,12 @@ export function createHolidaySource(
         return readHolidayReply(await response.json(), country, year);
       }
 
-      try {
-        return await ask(`${addresses.v3}/PublicHolidays/${year}/${country}`);
-      } catch (error) {
+      const answer = ask(`${addresses.v3}/PublicHolidays/${year}/${country}`).catch((error) => {
         const hasMoved = isGone(error) || clock.now().date > V3_ENDS;
         if (deadline.signal.aborted || !hasMoved) throw error;
-        return await ask(`${addresses.v4}/Holidays/${country}/${year}`);
-      } finally {
-        clearTimeout(timer);
-      }
+        return ask(`${addresses.v4}/Holidays/${country}/${year}`);
+      });
+      return Promise.race([answer, timedOut]).finally(() => clearTimeout(timer));
     },
   };
 }

@@ -15,8 +15,8 @@ export interface HolidayPorts {
 /** `unwanted`: the toggle is off, or it or the country changed while the reply was on its way. */
 export type RefreshOutcome = 'updated' | 'failed' | 'unwanted';
 
-const wantedCountry = (settings: Settings, ports: HolidayPorts): string | null =>
-  settings.holidaysEnabled ? holidayCountry(settings.country, ports.region()) : null;
+export const wantedCountry = (settings: Settings, ports: HolidayPorts): string | null =>
+  settings.holidaysEnabled ? holidayCountry(settings.country, ports.region) : null;
 
 export const turnHolidaysOff = (core: Core): Promise<void> =>
   commit(core, ['settings', 'holidays'], async (tx) => {

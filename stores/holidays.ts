@@ -2,7 +2,12 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { cachedYears } from '@/data/holidays';
 import { holidayCountry } from '@/domain/holidays/holiday';
-import { refreshHolidays, refreshHolidaysIfDue, turnHolidaysOff } from '@/services/holidays';
+import {
+  refreshHolidays,
+  refreshHolidaysIfDue,
+  turnHolidaysOff,
+  wantedCountry,
+} from '@/services/holidays';
 import { holidayPorts } from '@/services/holidayWiring';
 import { core } from '@/services/wiring';
 import { createLiveStore } from './liveStore';
@@ -18,12 +23,13 @@ export const useCachedYears = createLiveStore(['holidays'], (country: string | n
   cachedYears(core.db, country),
 );
 
-/** The country that holidays are, or would be, shown for. */
+/** The country that the toggle downloads for, whether or not it is on. */
 export const useHolidayCountry = (): string | null =>
-  holidayCountry(
-    useSettings((settings) => settings.country),
-    holidayPorts.region(),
-  );
+  useSettings(({ country }) => holidayCountry(country, holidayPorts.region));
+
+/** Null while holidays are off. */
+export const useShownCountry = (): string | null =>
+  useSettings((settings) => wantedCountry(settings, holidayPorts));
 
 let hasToldOfFailure = false;
 

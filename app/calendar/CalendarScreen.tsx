@@ -8,7 +8,7 @@ import { periodTitle, stepPeriod } from '@/domain/calendar/period';
 import type { CalendarView } from '@/domain/calendar/period';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useCalendar } from '@/stores/calendar';
-import { useHolidayCountry } from '@/stores/holidays';
+import { useShownCountry } from '@/stores/holidays';
 import { useToday } from '@/stores/now';
 import { useSettings } from '@/stores/settings';
 import { PageList } from './PageList';
@@ -24,13 +24,12 @@ const VIEWS = [
 export function CalendarScreen(): ReactElement {
   const today = useToday();
   const weekStart = useSettings((settings) => settings.weekStart);
-  const hasHolidays = useSettings((settings) => settings.holidaysEnabled);
-  const country = useHolidayCountry();
+  const country = useShownCountry();
   const [view, setView] = useState<CalendarView>('month');
   // Null follows today, over midnight too.
   const [chosen, setChosen] = useState<LocalDate | null>(null);
   const period = { view, date: chosen ?? today, weekStart };
-  const { data, hasFailed, retry } = useCalendar({ period, country: hasHolidays ? country : null });
+  const { data, hasFailed, retry } = useCalendar({ period, country });
 
   // Stays the same over a step, so that the grid is drawn once, when its dots have arrived.
   const step = useCallback(

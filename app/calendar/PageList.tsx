@@ -33,7 +33,7 @@ export const PageList = memo(function PageList({
   const items = useMemo(() => panelItems(page), [page]);
   const list = useRef<FlashListRef<PanelItem>>(null);
   const tapped = useRef<LocalDate | null>(null);
-  useEffect(() => list.current?.scrollToTop(), [page.view]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [page.view]);
 
   function revealPanel(): void {
     if (!list.current || tapped.current !== page.date) return;
@@ -41,7 +41,7 @@ export const PageList = memo(function PageList({
     const offset =
       list.current.getFirstItemOffset() + PANEL_PEEK - list.current.getWindowSize().height;
     if (offset > list.current.getAbsoluteLastScrollOffset()) {
-      list.current.scrollToOffset({ offset, animated: true, skipFirstItemOffset: true });
+      list.current.scrollToOffset({ offset, animated: true });
     }
   }
 

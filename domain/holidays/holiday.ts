@@ -17,8 +17,8 @@ export interface Holiday {
 }
 
 /** The user's choice, or else the phone's region if there are holidays for it. */
-export function holidayCountry(chosen: string | null, region: string | null): string | null {
-  const country = chosen ?? region;
+export function holidayCountry(chosen: string | null, region: () => string | null): string | null {
+  const country = chosen ?? region();
   return country !== null && Object.hasOwn(COUNTRIES, country) ? country : null;
 }
 
