@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { IconButton } from '@/components/common/Button';
 import { ask } from '@/components/common/dialogs';
 import { layout } from '@/components/common/layout';
@@ -16,9 +17,12 @@ import { useNotes } from '@/stores/notes';
 const FIRST_PAGE = 60;
 const ADD_SIZE = 56;
 
+/** Each reload brings new objects, also for the notes that did not change. */
+const Row = memo(NoteRow, (before, after) => shallow(before.note, after.note));
+
 const renderNote = ({ item }: { item: NoteSummary }): ReactElement => (
   <View style={styles.row}>
-    <NoteRow note={item} />
+    <Row note={item} />
   </View>
 );
 
