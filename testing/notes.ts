@@ -1,11 +1,27 @@
-import { paragraph } from '@/domain/notes/document';
+import { putNotes } from '@/data/notes';
+import { newId } from '@/domain/ids';
+import { documentFromText, paragraph } from '@/domain/notes/document';
 import type { Note } from '@/domain/notes/note';
+import { toInstant } from '@/domain/time/moment';
 import type { Core } from '@/services/core';
-import { storeNote as storeTitled } from './records';
 
-/** Stores a note that is untitled unless `fields` says otherwise. */
-export const storeNote = (core: Core, text: string, fields: Partial<Note> = {}) =>
-  storeTitled(core, '', text, fields);
+/** Stores a note as it is given, with none of the editor's checks. */
+export async function storeNote(core: Core, text: string, fields: Partial<Note> = {}) {
+  const stamp = toInstant(core.clock.now().epochMs);
+  const note: Note = {
+    id: newId(),
+    title: '',
+    contentJson: JSON.stringify(documentFromText(text)),
+    typeface: 'oxanium',
+    pinned: false,
+    createdAt: stamp,
+    updatedAt: stamp,
+    deletedAt: null,
+    ...fields,
+  };
+  await putNotes(core.db, [note]);
+  return note;
+}
 
 const item = (text: string) => ({ type: 'listItem', content: [paragraph(text)] });
 const tick = (text: string, checked: boolean, ...nested) => ({
