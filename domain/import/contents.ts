@@ -38,6 +38,8 @@ export const inThousands = (count: number): string => count.toLocaleString('en')
 
 export const OVER_NOTE_LIMIT = `is over the limit of ${inMegabytes(NOTE_MAX_BYTES)} for one note`;
 
+export const onOneLine = (title: string): string => title.replace(/[\r\n]\s*/g, ' ').trim();
+
 const QUOTED_LENGTH = 40;
 
 /** A value from the file, short enough for a message. */

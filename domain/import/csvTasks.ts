@@ -1,7 +1,7 @@
 import { TITLE_MAX_LENGTH } from '@/constants/limits';
 import { epochMsAt, toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
-import { quoted } from './contents';
+import { onOneLine, quoted } from './contents';
 import type { DateOrder, ImportContents, ImportedTask, Progress } from './contents';
 import { usedColumns } from './csvColumns';
 import { readFileDates } from './csvDates';
@@ -29,11 +29,13 @@ function valueIn({ cells }: CsvRow, [index = -1]: number[]): string {
   return NOTHING.test(cell) ? '' : cell;
 }
 
-const paragraphs = (parts: string[]): string => parts.filter(Boolean).join('\n\n');
+/** Not `join`, which would copy a task's whole body again for each note row under it. */
+const paragraphs = (parts: string[]): string =>
+  parts.reduce((text, part) => (text && part ? `${text}\n\n${part}` : text || part), '');
 
 /** A title is one line of limited length. */
 function splitTitle(cell: string): [title: string, rest: string] {
-  const line = cell.replace(/\s*\n\s*/g, ' ');
+  const line = onOneLine(cell);
   if (line.length <= TITLE_MAX_LENGTH) return [line, ''];
   const title = [...line.slice(0, TITLE_MAX_LENGTH * 2)].slice(0, TITLE_MAX_LENGTH).join('');
   return [title.trimEnd(), line.slice(title.length).trimStart()];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { plainText } from '@/domain/notes/document';
 import { isLoadableDocument } from '@/domain/notes/documentCheck';
 import { documentFromMarkdown } from './markdownDocument';

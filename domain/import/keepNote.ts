@@ -4,7 +4,7 @@ import type { NoteNode } from '@/domain/notes/document';
 import { toInstant } from '@/domain/time/moment';
 import type { Instant } from '@/domain/time/moment';
 import { checklistItem } from './checklist';
-import { quoted } from './contents';
+import { onOneLine, quoted } from './contents';
 import type { ImportedNote } from './contents';
 
 const OWN_KEYS = ['textContent', 'listContent', 'userEditedTimestampUsec', 'createdTimestampUsec'];
@@ -16,7 +16,7 @@ const Microseconds = v.nullish(v.union([v.number(), v.string()]), 0);
 const listOf = <Entries extends v.ObjectEntries>(entries: Entries) =>
   v.nullish(v.array(v.object(entries)), []);
 
-const KeepNote = v.object({
+const KEEP_NOTE = v.object({
   title: Text,
   textContent: Text,
   listContent: listOf({ text: Text, isChecked: Flag }),
@@ -28,7 +28,7 @@ const KeepNote = v.object({
   annotations: listOf({ url: Text }),
   attachments: listOf({ filePath: Text, mimetype: Text }),
 });
-type KeepNote = v.InferOutput<typeof KeepNote>;
+type KeepNote = v.InferOutput<typeof KEEP_NOTE>;
 
 /** A Takeout archive can hold other products' JSON as well. */
 export const isKeepJson = (json: unknown): boolean =>
@@ -69,14 +69,14 @@ export function readKeepNote(
   json: unknown,
   fileName: string,
 ): { note?: ImportedNote; problems: string[] } {
-  const parsed = v.safeParse(KeepNote, json, { abortEarly: true });
+  const parsed = v.safeParse(KEEP_NOTE, json, { abortEarly: true });
   if (!parsed.success) {
     const field = quoted(v.getDotPath(parsed.issues[0]) ?? '');
     return { problems: [`${fileName}: skipped, because its ${field} is not as Keep writes it.`] };
   }
 
   const keep = parsed.output;
-  const title = keep.title.replace(/\s*[\r\n]\s*/g, ' ').trim();
+  const title = onOneLine(keep.title);
   const problems = keep.attachments.map(
     ({ filePath, mimetype }) =>
       `${title ? quoted(title) : fileName}: the ${mediaName(mimetype)} ${quoted(filePath)} was left out.`,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { foldText } from '@/domain/searchText';
 import { excerptFor, markMatches, searchWords } from './matches';
 
