@@ -25,7 +25,7 @@ function floorRules(floor, index) {
   };
 }
 
-const SOURCE = FLOORS.map((floor) => `${floor}/**/*.{ts,tsx}`);
+const SOURCE = ['index.ts', ...FLOORS.map((floor) => `${floor}/**/*.{ts,tsx}`)];
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const BROWSER_ONLY = ['window', 'document', 'navigator', 'localStorage', 'Notification'];
 const NOT_IN_HERMES = [
@@ -36,10 +36,27 @@ const NOT_IN_HERMES = [
   'Segmenter',
   'Locale',
 ];
-const noNetwork = NETWORK.map((name) => ({
-  name,
-  message: 'Only the holiday source may use the network.',
-}));
+const message = 'Only the holiday source may use the network.';
+const noNetwork = NETWORK.map((name) => ({ name, message }));
+/** The libraries' ways onto the network. */
+const TRANSFERS = [
+  'sendBeacon',
+  'downloadAsync',
+  'downloadFileAsync',
+  'createDownloadResumable',
+  'createDownloadTask',
+  'uploadAsync',
+  'createUploadTask',
+  'getExpoPushTokenAsync',
+  'getDevicePushTokenAsync',
+];
+const oneOf = (names) => `/^(${names.join('|')})$/`;
+const noTransfers = [
+  `Identifier[name=${oneOf(TRANSFERS)}]`,
+  `ImportSpecifier[imported.name=${oneOf(NETWORK)}]`,
+  `MemberExpression[object.name=/^(globalThis|global|window|self|.*BlobUtil)$/][property.name=${oneOf(NETWORK)}]`,
+  'Literal[value="expo/fetch"]',
+].map((selector) => ({ selector, message }));
 const noBrowser = BROWSER_ONLY.map((name) => ({
   name,
   message: 'Phones lack it: use a .web twin.',
@@ -58,25 +75,13 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       'no-restricted-globals': ['error', ...noNetwork, ...noBrowser],
+      'no-restricted-syntax': ['error', ...noTransfers],
       'no-restricted-properties': [
         'error',
         ...NOT_IN_HERMES.map((property) => ({
           object: 'Intl',
           property,
           message: 'Hermes lacks it.',
-        })),
-        ...['globalThis', 'global', 'window', 'self'].flatMap((object) =>
-          NETWORK.map((property) => ({ object, property })),
-        ),
-        ...[
-          'sendBeacon',
-          'downloadFileAsync',
-          'downloadAsync',
-          'getExpoPushTokenAsync',
-          'getDevicePushTokenAsync',
-        ].map((property) => ({
-          property,
-          message: 'Only the holiday source may use the network.',
         })),
         { object: 'Alert', property: 'alert', message: 'Does nothing in a browser: use a sheet.' },
       ],
@@ -94,4 +99,17 @@ module.exports = defineConfig([
   },
   // Playwright's fixtures call a function named `use`, which is not React's.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['e2e/*.spec.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@playwright/test',
+          importNames: ['test', 'default'],
+          message: 'Use the one in support/fixtures, which fails on requests that leave the app.',
+        },
+      ],
+    },
+  },
 ]);

@@ -2,12 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { FieldNote, FormRow, ValueButton } from '@/components/common/FormRow';
-import { layout } from '@/components/common/layout';
-import { Tappable } from '@/components/common/Tappable';
-import { Words } from '@/components/common/Words';
-import { Hexagon } from '@/components/icons/Hexagon';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { COUNTRIES } from '@/constants/countries';
-import { PADDING } from '@/constants/theme';
 import { onDay } from '@/domain/time/dateWords';
 import { momentAt } from '@/domain/time/moment';
 import {
@@ -18,7 +14,7 @@ import {
   useHolidayUpdates,
 } from '@/stores/holidays';
 import { useNow } from '@/stores/now';
-import { saveSettings, useSettings, useTheme } from '@/stores/settings';
+import { saveSettings, useSettings } from '@/stores/settings';
 import { pickCountry } from './CountrySheet';
 
 function RefreshRow({ country }: { country: string }): ReactElement {
@@ -46,7 +42,6 @@ function RefreshRow({ country }: { country: string }): ReactElement {
 
 /** The toggle, the country and Refresh. The country can be chosen before anything is asked for. */
 export function HolidayRows(): ReactElement {
-  const theme = useTheme();
   const isOn = useSettings((settings) => settings.holidaysEnabled);
   const country = useHolidayCountry();
 
@@ -62,18 +57,7 @@ export function HolidayRows(): ReactElement {
 
   return (
     <>
-      <FormRow label="Holidays">
-        <Tappable
-          role="switch"
-          aria-label="Holidays"
-          aria-checked={isOn}
-          onPress={isOn ? switchHolidaysOff : turnOn}
-          style={[layout.centredRow, styles.toggle]}
-        >
-          <Words style={layout.fill}>{isOn ? 'On' : 'Off'}</Words>
-          <Hexagon size={20} fill={isOn ? theme.solid : undefined} />
-        </Tappable>
-      </FormRow>
+      <SwitchRow label="Holidays" isOn={isOn} onPress={isOn ? switchHolidaysOff : turnOn} />
       <FormRow label="Country">
         <ValueButton
           label="Country"
@@ -93,6 +77,5 @@ export function HolidayRows(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toggle: { flex: 1, paddingHorizontal: PADDING },
   status: { flex: 1, justifyContent: 'center' },
 });

@@ -29,6 +29,9 @@ export const test = base.extend<Fixtures, { site: string }>({
       const url = request.url();
       if (isForeign(new URL(url)) && !expectedRequests?.test(url)) faults.push(`Request to ${url}`);
     });
+    context.on('page', (page) =>
+      page.on('websocket', (socket) => faults.push(`Socket to ${socket.url()}`)),
+    );
     context.on('weberror', (error) => faults.push(String(error.error().stack)));
     await use(context);
     expect(faults).toEqual([]);
