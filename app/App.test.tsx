@@ -125,3 +125,20 @@ test('every tab and settings page draws', async () => {
     await press('button', 'Back');
   }
 });
+
+test('a screen reader can step the calendar, and edit or complete a task in the orbit', async () => {
+  render(<App />);
+  await press('tab', 'Tasks');
+  await type('boiler 12 Feb');
+  await press('tab', 'Calendar');
+  await press('button', 'Next month');
+  expect(await screen.findByRole('button', { name: /^Friday 12 February, \d task/ })).toBeTruthy();
+
+  await press('tab', 'Orbit');
+  const seat = () => screen.findByRole('button', { name: 'boiler, Fri 12 Feb' });
+  fireEvent(await seat(), 'accessibilityAction', { nativeEvent: { actionName: 'edit' } });
+  expect(await screen.findByDisplayValue('boiler')).toBeOnTheScreen();
+  await press('button', 'Back');
+  fireEvent.press(await seat());
+  expect(await screen.findByText('Done · boiler')).toBeOnTheScreen();
+});
