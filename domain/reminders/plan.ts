@@ -9,7 +9,7 @@ import type { Alarm, AlarmRecord, RemindedTask } from './alarm';
 import { hasRung, WIDEST_ZONE_GAP_MS } from './records';
 import { remindersAfter } from './taskReminders';
 
-export const NOTICE_TEXT = 'Open the app to keep your reminders coming';
+const NOTICE_TEXT = 'Open the app to keep your reminders coming';
 
 export interface PlanInput {
   /** Open tasks outside the Bin. */
