@@ -8,7 +8,7 @@ import { SectionHeading } from '@/components/common/states';
 import { Words } from '@/components/common/Words';
 import { NoteRow } from '@/components/notes/NoteRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
-import { GAP } from '@/constants/theme';
+import { GAP, ROW_HEIGHT } from '@/constants/theme';
 import { noteHeading } from '@/domain/notes/note';
 import type { NoteSummary } from '@/domain/notes/note';
 import type { Task } from '@/domain/tasks/task';
@@ -35,7 +35,7 @@ function rowsOf(results: SearchResults): Row[] {
 }
 
 interface SearchResultListProps {
-  results: SearchResults;
+  results: SearchResults | undefined;
   onMore: (group: Group) => void;
 }
 
@@ -44,7 +44,7 @@ export const SearchResultList = memo(function SearchResultList({
   results,
   onMore,
 }: SearchResultListProps): ReactElement {
-  const { words } = results;
+  const words = results?.words ?? [];
   const list = useRef<FlashListRef<Row>>(null);
   const phrase = words.join(' ');
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [phrase]);
@@ -80,7 +80,8 @@ export const SearchResultList = memo(function SearchResultList({
   return (
     <FlashList
       ref={list}
-      data={rowsOf(results)}
+      data={results ? rowsOf(results) : []}
+      drawDistance={ROW_HEIGHT * 2}
       keyExtractor={(row) => `${row.kind} ${'item' in row ? row.item.id : row.group}`}
       getItemType={(row) => row.kind}
       renderItem={({ item }) => (

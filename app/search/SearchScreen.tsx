@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
 import { layout } from '@/components/common/layout';
 import { Page } from '@/components/common/Page';
@@ -21,20 +21,22 @@ export function SearchScreen(): ReactElement {
     setQuery(({ text, limits }) => ({ text, limits: { ...limits, [group]: limits[group] * 3 } }));
   }, []);
 
-  function results(): ReactElement {
+  const results = !hasFailed && query.text.trim() && data?.words.length ? data : undefined;
+
+  function notice(): ReactElement | null {
     if (hasFailed) return <LoadFailure what="your tasks and notes" retry={retry} />;
-    if (!query.text.trim() || !data?.words.length) {
-      return <EmptyState message="Type to search your tasks and notes" />;
-    }
-    if (data.tasks.hits.length + data.notes.hits.length === 0) {
-      return <EmptyState message="Nothing found — try fewer or shorter words" />;
-    }
-    return <SearchResultList results={data} onMore={showMore} />;
+    if (!results) return <EmptyState message="Type to search your tasks and notes" />;
+    if (results.tasks.hits.length + results.notes.hits.length > 0) return null;
+    return <EmptyState message="Nothing found — try fewer or shorter words" />;
   }
 
   return (
     <Page title="Search">
-      <View style={[layout.fill, { overflow: 'hidden' }]}>{results()}</View>
+      <View style={layout.fill}>
+        {/* Mounted while empty too, so that the first keystroke does not pay for setting it up. */}
+        <SearchResultList results={results} onMore={showMore} />
+        <View style={styles.notice}>{notice()}</View>
+      </View>
       <View style={layout.row}>
         <TextField
           label="Search"
@@ -53,3 +55,15 @@ export function SearchScreen(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+});
