@@ -8,6 +8,7 @@ const PRAGMAS = `
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY;
 `;
 
 async function prepare(driver: SqlDriver): Promise<SqlDriver> {
