@@ -7,6 +7,7 @@ import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardRoom } from '@/components/common/KeyboardRoom';
 import { layout } from '@/components/common/layout';
 import { SheetHost } from '@/components/common/SheetHost';
 import { RingCards } from '@/components/reminders/RingCards';
@@ -23,12 +24,14 @@ void SplashScreen.preventAutoHideAsync();
 function RunningApp({ lastTab }: { lastTab: string | null }): ReactElement {
   useEffect(() => runLifecycle(), []);
   return (
-    <LockGate>
-      <SheetHost>
-        <RingCards />
-        <Navigation lastTab={lastTab} />
-      </SheetHost>
-    </LockGate>
+    <KeyboardRoom>
+      <LockGate>
+        <SheetHost>
+          <RingCards />
+          <Navigation lastTab={lastTab} />
+        </SheetHost>
+      </LockGate>
+    </KeyboardRoom>
   );
 }
 

@@ -91,6 +91,8 @@ test('the manual order is set by dragging or by buttons, and is kept', async ({ 
   await phone.launch({ seed: abc });
   await phone.button('Sort: Due date').click();
   await phone.option('Manual').click();
+  await phone.button('Move b').click({ delay: 200 });
+  await phone.button('Cancel').click();
   await drag(page, phone.button('Move a'), 0, 130);
   await expect.poll(() => titles(page)).toEqual(['b', 'c', 'a']);
   await page.waitForTimeout(1000);

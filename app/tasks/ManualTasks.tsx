@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ViewStyle } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import type { RenderItemParams } from 'react-native-draggable-flatlist';
+import type { DraggableFlatListProps, RenderItemParams } from 'react-native-draggable-flatlist';
 import { IconButton } from '@/components/common/Button';
 import { ask } from '@/components/common/dialogs';
 import { layout } from '@/components/common/layout';
@@ -15,6 +15,8 @@ import { attempt } from '@/stores/toasts';
 import type { TaskListProps } from './SortedTasks';
 import { SwipeableTask } from './SwipeableTask';
 
+type DragState = Parameters<NonNullable<DraggableFlatListProps<Task>['onAnimValInit']>>[0];
+
 const STEPS = [
   { name: 'up', label: 'Move up', value: -1 },
   { name: 'down', label: 'Move down', value: 1 },
@@ -25,6 +27,8 @@ export function ManualTasks({ page, header, empty, onEndReached }: TaskListProps
   const [dropped, setDropped] = useState<{ of: Task[]; tasks: Task[] }>();
   const tasks = dropped?.of === page.tasks ? dropped.tasks : page.tasks;
 
+  const dragState = useRef<DragState>(null);
+
   async function move(from: number, to: number): Promise<void> {
     const task = tasks[from];
     if (!task || !tasks[to] || from === to) return;
@@ -33,6 +37,13 @@ export function ManualTasks({ page, header, empty, onEndReached }: TaskListProps
     setDropped({ of: page.tasks, tasks: [...others.slice(0, to), task, ...others.slice(to)] });
     if (!(await attempt("Couldn't move the task", () => moveTask(core, task.id, neighbours))))
       setDropped(undefined);
+  }
+
+  // The library forgets a drag only when the order changes; otherwise it goes on auto-scrolling.
+  function forgetDrag(): void {
+    dragState.current?.activeIndexAnim.set(-1);
+    dragState.current?.spacerIndexAnim.set(-1);
+    dragState.current?.touchTranslate.set(0);
   }
 
   function renderItem({ item, drag }: RenderItemParams<Task>): ReactElement {
@@ -59,7 +70,8 @@ export function ManualTasks({ page, header, empty, onEndReached }: TaskListProps
       data={tasks}
       renderItem={renderItem}
       keyExtractor={(task) => task.id}
-      onDragEnd={({ from, to }) => move(from, to)}
+      onAnimValInit={(state) => (dragState.current = state)}
+      onDragEnd={({ from, to }) => (from === to ? forgetDrag() : move(from, to))}
       // Leaves sideways movement to the rows' swipes.
       activationDistance={10}
       ListHeaderComponent={header}

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '@/components/icons/Icon';
 import { TaskRow } from '@/components/tasks/TaskRow';
-import { GAP, MOTION_MS, RADIUS } from '@/constants/theme';
+import { GAP, MOTION_MS, RADIUS, TARGET } from '@/constants/theme';
 import type { Task } from '@/domain/tasks/task';
 import { useTheme } from '@/stores/settings';
 import { sendTaskToBin, toggleTask } from '@/stores/taskActions';
@@ -28,6 +28,8 @@ export const SwipeableTask = memo(function SwipeableTask(props: SwipeableTaskPro
     (distance > 0 ? toggleTask : sendTaskToBin)(props.task);
 
   const swipe = Gesture.Pan()
+    // A swipe that began on the handle would cancel its drag, and the list would never let go.
+    .hitSlop({ right: props.handle ? -TARGET : 0 })
     .activeOffsetX([-STARTS_AT, STARTS_AT])
     .failOffsetY([-STARTS_AT, STARTS_AT])
     .onUpdate(({ translationX }) => shift.set(translationX))

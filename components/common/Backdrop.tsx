@@ -1,12 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP } from '@/constants/theme';
 import { useTheme } from '@/stores/settings';
 import { layout } from './layout';
 
-/** Keeps its content inside the gutters and clear of the system bars and the keyboard. */
+/** Keeps its content inside the gutters and clear of the system bars. */
 export function ClearArea({ children }: { children: ReactNode }): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const padding = {
@@ -15,17 +15,7 @@ export function ClearArea({ children }: { children: ReactNode }): ReactElement {
     paddingLeft: left + GAP,
     paddingRight: right + GAP,
   };
-  // Android draws edge to edge and no longer resizes the window, so both platforms pad. The
-  // offset gives back the home bar's room, which the keyboard covers.
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={styles.passThrough}
-    >
-      <View style={[styles.passThrough, layout.stack, padding]}>{children}</View>
-    </KeyboardAvoidingView>
-  );
+  return <View style={[styles.passThrough, layout.stack, padding]}>{children}</View>;
 }
 
 /** The page's gradient, with a clear area on it. */

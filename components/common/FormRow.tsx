@@ -8,6 +8,7 @@ import { layout } from './layout';
 import { SectionHeading } from './states';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './Tappable';
+import { useSpokenChange } from './useSpokenChange';
 import { Words } from './Words';
 import type { WordsProps } from './Words';
 
@@ -72,6 +73,7 @@ export function ValueButton({
 
 /** The error or remark that belongs to the field above it. */
 export function FieldNote({ error, note }: { error?: string; note?: string }): ReactElement | null {
+  useSpokenChange(error);
   if (!error && !note) return null;
   return (
     <Words

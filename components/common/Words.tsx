@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 import type { TextProps } from 'react-native';
 import { FONT_SIZES, FONTS } from '@/constants/theme';
 import { useTheme } from '@/stores/settings';
+import { useSpokenChange } from './useSpokenChange';
 
 export interface WordsProps extends TextProps {
   size?: keyof typeof FONT_SIZES;
@@ -19,6 +20,9 @@ export function Words({
   ...rest
 }: WordsProps): ReactElement {
   const theme = useTheme();
+  useSpokenChange(
+    rest['aria-live'] && typeof rest.children === 'string' ? rest.children : undefined,
+  );
   const fontSize = FONT_SIZES[size];
   const fontFamily = bold ? FONTS.bold : FONTS.regular;
   const lineHeight = Math.round(fontSize * 1.25);

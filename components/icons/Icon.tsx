@@ -10,7 +10,6 @@ const PATHS = {
   backTwice: 'M12 5l-7 7 7 7M19 5l-7 7 7 7',
   forwardTwice: 'M5 5l7 7-7 7M12 5l7 7-7 7',
   plus: 'M12 4v16M4 12h16',
-  minus: 'M4 12h16',
   close: 'M6 6l12 12M18 6L6 18',
   check: 'M5 12.5l4.5 4.5L19 7.5',
   search: 'M10.5 4a6.5 6.5 0 100 13 6.5 6.5 0 000-13zM15.3 15.3L20.5 20.5',
@@ -22,15 +21,12 @@ const PATHS = {
   grip: 'M5 8h14M5 12h14M5 16h14',
   more: 'M12 4.5v2M12 11v2M12 17.5v2',
   pin: 'M8 3.5h8M9.5 3.5v6L6.5 14h11l-3-4.5v-6M12 14v6.5',
-  file: 'M6 3h8l4 4v14H6zM14 3v4h4',
   camera: 'M3 7.5h4.5L9 5h6l1.5 2.5H21V19H3zM12 9.5a3.5 3.5 0 100 7 3.5 3.5 0 000-7z',
   share: 'M12 15V3.5M8 7.5l4-4 4 4M5 12v8.5h14V12',
   italic: 'M10.5 6h7M6.5 18h7M14 6l-4 12',
   bullets: 'M4 6h1.5M9 6h11M4 12h1.5M9 12h11M4 18h1.5M9 18h11',
   checklist: 'M3.5 7l2 2 3.5-4M12 7h8.5M3.5 16l2 2 3.5-4M12 16h8.5',
   lock: 'M5 10.5h14V21H5zM8 10.5V7a4 4 0 018 0v3.5M12 14v3.5',
-  erase: 'M21 5.5H8.5L3 12l5.5 6.5H21zM11.5 9l6 6M17.5 9l-6 6',
-  warning: 'M12 3.5l9.5 16.5h-19zM12 9.5v5M12 16.5v1.2',
 } as const;
 
 export type IconName = keyof typeof PATHS;

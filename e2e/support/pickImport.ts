@@ -1,3 +1,4 @@
+import { pickWith } from './files';
 import type { Phone } from './Phone';
 
 /** On the Import screen, chooses a format and picks a file with this name and content. */
@@ -9,8 +10,6 @@ export async function pickImport(
 ) {
   await phone.button(/^Format: /).click();
   await phone.option(format).click();
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.button('Pick a file').click();
   const buffer = Buffer.from(content);
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+  await pickWith(phone, 'Pick a file', [{ name, mimeType: 'application/octet-stream', buffer }]);
 }
