@@ -51,11 +51,15 @@ export async function refreshHolidaysIfDue(
   core: Core,
   ports: HolidayPorts,
 ): Promise<RefreshOutcome | 'fresh'> {
-  const isDue = await core.db.transaction(async (tx) => {
+  const cache = await core.db.transaction(async (tx) => {
     const settings = await readSettings(tx);
-    if (!settings.holidaysEnabled) await deleteHolidays(tx);
+    if (!settings.holidaysEnabled) {
+      // Going on would download twice if the toggle were turned on meanwhile.
+      await deleteHolidays(tx);
+      return 'unwanted';
+    }
     const years = await cachedYears(tx, wantedCountry(settings, ports));
-    return isRefreshDue(settings.holidaysFetchedAt, years, core.clock.now());
+    return isRefreshDue(settings.holidaysFetchedAt, years, core.clock.now()) ? 'due' : 'fresh';
   });
-  return isDue ? refreshHolidays(core, ports) : 'fresh';
+  return cache === 'due' ? refreshHolidays(core, ports) : cache;
 }
