@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { momentOf } from '@/domain/time/moment';
 import cases from './cases.json';
 import { parsePhrase } from './parsePhrase';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { RRule } from 'rrule';
 import { addDays, weekdayOf } from '@/domain/time/localDate';
 import cases from './cases.json';

@@ -1,6 +1,6 @@
 import { IANAZone, SystemZone } from 'luxon';
 import { remembered } from '@/domain/remembered';
-import { DAY_MS, fromDayNumber, MINUTE_MS, toDayNumber, twoDigits } from './localDate';
+import { DAY_MS, fromDayNumber, MINUTE_MS, twoDigits } from './localDate';
 import type { LocalDate, LocalDateTime, LocalTime } from './localDate';
 
 /** An instant as stored: ISO 8601 in UTC with milliseconds, so instants sort as text. */

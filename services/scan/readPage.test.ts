@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { plainText, withTextAppended } from '@/domain/notes/document';
 import { isLoadableDocument } from '@/domain/notes/documentCheck';
 import { newNoteDraft } from '@/domain/notes/draft';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { attachmentsOf } from '@/data/attachments';
 import { findTask, selectTasks } from '@/data/tasks';
 import { changesBetween, withDate, withDateOnce, withTime } from '@/domain/tasks/draft';

@@ -1,5 +1,5 @@
 import { getSchema } from '@tiptap/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isLoadableDocument } from '@/domain/notes/documentCheck';
 import { EVERY_FORMAT } from '@/testing/notes';
 import { EXTENSIONS } from './extensions';
