@@ -5,7 +5,7 @@ import { addTaskWithFiles } from '@/testing/records';
 import { createTestCore } from '@/testing/testCore';
 import { attach, downloadWith, pickWith, storedSizes } from './support/files';
 import { expect, test } from './support/fixtures';
-import { Phone } from './support/Phone';
+import type { Phone } from './support/Phone';
 
 const asUpload = (text: string) => ({
   name: 'backup.json',
@@ -74,7 +74,10 @@ test('acceptance 8: backup and restore', async ({ phone, page }) => {
   for (const title of tasks) await expect(phone.checkbox(title).last()).toBeVisible();
 });
 
-test('an empty profile gets the same bytes and an armed reminder', async ({ phone, browser }) => {
+test('an empty profile gets the same bytes and an armed reminder', async ({
+  phone,
+  anotherPhone,
+}) => {
   const scan = { name: 'scan.zip', mimeType: 'application/zip', buffer: randomBytes(3_000_001) };
   await phone.launch();
   await phone.quickAdd('Dentist today 11am');
@@ -84,8 +87,7 @@ test('an empty profile gets the same bytes and an armed reminder', async ({ phon
   await phone.openSettings('Backup');
   const file = await downloadWith(phone, 'Create backup');
 
-  const profile = await browser.newContext();
-  const newPhone = new Phone(await profile.newPage());
+  const newPhone = await anotherPhone();
   await newPhone.launch();
   await newPhone.openSettings('Backup');
   await pickWith(newPhone, 'Restore', [file]);
@@ -96,7 +98,6 @@ test('an empty profile gets the same bytes and an armed reminder', async ({ phon
   await newPhone.taskRow('Dentist').last().click();
   await newPhone.button(/^scan\.zip/).click();
   expect((await downloadWith(newPhone, 'Share')).buffer.equals(scan.buffer)).toBe(true);
-  await profile.close();
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { attach, downloadWith, pickWith } from './support/files';
 import { expect, test } from './support/fixtures';
-import { Phone } from './support/Phone';
+import type { Phone } from './support/Phone';
 import { pickImport } from './support/pickImport';
 
 const PHOTO = {
@@ -28,7 +28,7 @@ async function pressDone(phone: Phone) {
 }
 
 test('a fortnight of tablets, bins and rent, with a flight and a new phone', async ({
-  browser,
+  anotherPhone,
   page,
   phone,
 }) => {
@@ -70,8 +70,7 @@ test('a fortnight of tablets, bins and rent, with a flight and a new phone', asy
   await phone.openSettings('Backup');
   const backup = await downloadWith(phone, 'Create backup');
 
-  const abroad = await browser.newContext({ timezoneId: 'America/New_York' });
-  const newPhone = new Phone(await abroad.newPage());
+  const newPhone = await anotherPhone({ timezoneId: 'America/New_York' });
   await page.close();
   await newPhone.launch({ at: '2027-01-24T20:00:00Z' });
   await newPhone.openSettings('Backup');
@@ -95,5 +94,4 @@ test('a fortnight of tablets, bins and rent, with a flight and a new phone', asy
   await expect(newPhone.taskRow('rent')).toContainText('Sun 28 Feb');
   await expect(newPhone.taskRow('bins')).toContainText('Tue 2 Feb 07:00');
   await expect(newPhone.taskRow('passport')).toHaveAccessibleName(/has files/);
-  await abroad.close();
 });

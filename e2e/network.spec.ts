@@ -1,11 +1,15 @@
-import { serve } from '../scripts/serve';
-import { test } from './support/fixtures';
+import { serve } from '@/scripts/serve';
+import { expect, test } from './support/fixtures';
+import { watchContext } from './support/watchContext';
 
-test('expected to fail: a test whose page asks another origin', async ({ phone, page }) => {
-  await phone.launch();
+test('the watch on every test sees a request to another origin', async ({ browser, site }) => {
+  const context = await browser.newContext();
+  const faults = await watchContext(context, site, null);
+  const page = await context.newPage();
   const other = await serve();
+  await page.goto('/');
   await page.evaluate((url) => fetch(url).catch(() => undefined), other.url);
+  await context.close();
   other.close();
-  // Nothing after this line can fail but the fixture's own check.
-  test.fail();
+  expect(faults).toEqual([`Request to ${other.url}/`]);
 });

@@ -1,9 +1,13 @@
 import { test as base, expect } from '@playwright/test';
+import type { BrowserContext, BrowserContextOptions } from '@playwright/test';
 import { serve } from '../../scripts/serve';
 import { Phone } from './Phone';
+import { watchContext } from './watchContext';
 
 interface Fixtures {
   phone: Phone;
+  /** One more phone, with nothing on it. */
+  anotherPhone: (options?: BrowserContextOptions) => Promise<Phone>;
   /** Addresses outside the app that a test expects to be asked for. It must route them itself. */
   expectedRequests: RegExp | null;
 }
@@ -22,18 +26,19 @@ export const test = base.extend<Fixtures, { site: string }>({
   baseURL: ({ site }, use) => use(site),
   expectedRequests: [null, { option: true }],
   context: async ({ context, site, expectedRequests }, use) => {
-    const faults: string[] = [];
-    const isForeign = (url: URL) => /^(http|ws)/.test(url.protocol) && url.origin !== site;
-    await context.route(isForeign, (route) => route.abort('internetdisconnected'));
-    context.on('request', (request) => {
-      const url = request.url();
-      if (isForeign(new URL(url)) && !expectedRequests?.test(url)) faults.push(`Request to ${url}`);
-    });
-    context.on('page', (page) =>
-      page.on('websocket', (socket) => faults.push(`Socket to ${socket.url()}`)),
-    );
-    context.on('weberror', (error) => faults.push(String(error.error().stack)));
+    const faults = await watchContext(context, site, expectedRequests);
     await use(context);
+    expect(faults).toEqual([]);
+  },
+  anotherPhone: async ({ browser, site }, use) => {
+    let context: BrowserContext | undefined;
+    let faults: string[] = [];
+    await use(async (options) => {
+      context = await browser.newContext(options);
+      faults = await watchContext(context, site, null);
+      return new Phone(await context.newPage());
+    });
+    await context?.close();
     expect(faults).toEqual([]);
   },
   phone: ({ page }, use) => use(new Phone(page)),
