@@ -10,7 +10,7 @@ import { Words } from '@/components/common/Words';
 import { Icon } from '@/components/icons/Icon';
 import { GAP, PADDING, ROW_HEIGHT } from '@/constants/theme';
 import { parsePhrase } from '@/domain/quickEntry/parsePhrase';
-import { previewOf } from '@/domain/quickEntry/preview';
+import { previewOf, willRing } from '@/domain/quickEntry/preview';
 import { newDraft } from '@/domain/tasks/draft';
 import type { TaskDraft } from '@/domain/tasks/draft';
 import { isOverdue } from '@/domain/tasks/schedule';
@@ -92,7 +92,7 @@ export function QuickEntry({ onAdded }: { onAdded: () => void }): ReactElement {
           >
             {previewOf(draft, now)}
           </Words>
-          {!isPlain && <Icon name="bell" size={14} />}
+          {willRing(draft, now) && <Icon name="bell" size={14} />}
           <Words size="small" tone="secondText" style={styles.switch}>
             {isPlain ? 'Read the date' : 'Keep as text'}
           </Words>

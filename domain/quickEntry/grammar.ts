@@ -1,7 +1,16 @@
 import { REPEAT_MAX_INTERVAL } from '@/constants/limits';
 import { LAST_DAY_OF_MONTH } from '@/domain/repeats/rule';
 import type { Frequency, RepeatPattern } from '@/domain/repeats/rule';
-import { addDays, addMonths, daysIntoWeek, MINUTE_MS, startOfWeek } from '@/domain/time/localDate';
+import {
+  addDays,
+  addMonths,
+  daysIntoWeek,
+  firstOnMonthDay,
+  MINUTE_MS,
+  startOfWeek,
+  weekdayOf,
+  weekdaysFrom,
+} from '@/domain/time/localDate';
 import type { LocalDate, LocalTime, Weekday } from '@/domain/time/localDate';
 import { momentAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
@@ -18,6 +27,7 @@ export interface Meaning {
   weekday?: Weekday;
   time?: LocalTime;
   repeat?: RepeatPattern & { monthDay?: number };
+  until?: Pick<Meaning, 'date' | 'weekday'>;
   /** Could be ordinary words, so it counts only at the end or beside another part. */
   isDoubtful?: boolean;
 }
@@ -25,7 +35,11 @@ export interface Meaning {
 export interface Form {
   pattern: RegExp;
   /** Null leaves the words in the title. `lead` is the "on", "at", "by" or "due" before them. */
-  read(groups: (string | undefined)[], lead: string, context: PhraseContext): Meaning | null;
+  read(
+    groups: (string | undefined)[],
+    lead: string,
+    context: PhraseContext & { text: string },
+  ): Meaning | null;
 }
 
 const DAY =
@@ -82,9 +96,16 @@ const dated = (date: LocalDate | null, isDoubtful = false): Meaning | null =>
 const timed = (time: LocalTime | null, isDoubtful = false): Meaning | null =>
   time ? { time, isDoubtful } : null;
 
-/** After "at", nobody means the small hours by 1 to 6. */
-const spokenTime = (hour: string, minute: string): LocalTime | null =>
-  readTime(`${hour}:${minute}${/^[1-6]$/.test(hour) ? 'pm' : ''}`);
+/** A time with no am or pm. "Tonight" or "morning" elsewhere in the phrase settles which. */
+function spokenTime(hour: string, minute: string, lead: string, text: string): LocalTime | null {
+  const isEarly = /^[1-6]$/.test(hour);
+  const saysMorning = (/^[1-3]$/.test(hour) ? /\bin the morning\b/ : /\bmorning\b/).test(text);
+  const saysLate =
+    /^(?:[1-9]|1[01])$/.test(hour) && /\b(?:afternoon|evening|(?:to)?night)\b/.test(text);
+  // After "at", nobody means the small hours by 1 to 6.
+  const isPm = !saysMorning && (saysLate || (isEarly && lead === 'at'));
+  return readTime(`${hour}:${minute}${isPm ? 'pm' : ''}`);
+}
 
 /** Matches whole words only: nothing but closing punctuation may follow. */
 const form = (source: string, read: Form['read']): Form => ({
@@ -94,6 +115,29 @@ const form = (source: string, read: Form['read']): Form => ({
 
 /** Tried in this order, on lower-case text. */
 export const FORMS: Form[] = [
+  // "The first Monday of every month" is a rule that the app does not have.
+  form(
+    `(?:every\\s+)?(?:first|second|third|fourth|last|[1-4](?:st|nd|rd|th))\\s+${DAY}\\s+of\\s+(?:the|each|every)\\s+month`,
+    () => null,
+  ),
+  form(
+    '(?:the\\s+)?(?:last\\s+day|(\\d\\d?)(?:st|nd|rd|th))\\s+of\\s+(?:each|every)\\s+month',
+    ([day]) => repeating('monthly', undefined, [], day ? Number(day) : LAST_DAY_OF_MONTH),
+  ),
+  form(`every\\s+day\\s+except\\s+(${DAYS})`, ([days]) =>
+    repeating(
+      'weekly',
+      undefined,
+      weekdaysFrom(0).filter((day) => !weekdaysIn(days).includes(day)),
+    ),
+  ),
+  form(
+    `every\\s+(${DAY})(?:\\s+(?:to|through)\\s+|\\s*[-–]\\s*)(${DAY})`,
+    ([first = '', last = '']) => {
+      const week = weekdaysFrom(weekdayNamed(first));
+      return repeating('weekly', undefined, week.slice(0, week.indexOf(weekdayNamed(last)) + 1));
+    },
+  ),
   form(`every\\s+(?:(${OTHER}|\\d+)\\s+)?weeks?\\s+(?:on\\s+)?(${DAYS})`, ([count, days]) =>
     repeating('weekly', count, weekdaysIn(days)),
   ),
@@ -105,10 +149,8 @@ export const FORMS: Form[] = [
     repeating(FREQUENCY_OF[unit] ?? 'daily', count, []),
   ),
   form('every\\s+weekday', () => repeating('weekly', undefined, [1, 2, 3, 4, 5])),
-  // "Every second Tuesday of the month" is a rule that the app does not have.
-  form(
-    `every\\s+(?:(${OTHER})\\s+)?(${DAYS})(\\s+of\\s+(?:the|each|every)\\s+month)?`,
-    ([count, days, ofMonth]) => (ofMonth ? null : repeating('weekly', count, weekdaysIn(days))),
+  form(`every\\s+(?:(${OTHER})\\s+)?(${DAYS})`, ([count, days]) =>
+    repeating('weekly', count, weekdaysIn(days)),
   ),
   form(
     'in\\s+(\\d{1,4}|an?)\\s*(min|minute|hr|hour|day|week|month)s?',
@@ -133,11 +175,17 @@ export const FORMS: Form[] = [
       );
     },
   ),
-  form(`next\\s+(${DAY})`, ([day = ''], _, { now, weekStart }) =>
-    dated(
-      addDays(startOfWeek(now.date, weekStart), 7 + daysIntoWeek(weekdayNamed(day), weekStart)),
-    ),
+  form(
+    `next\\s+(?:week\\s+(?:on\\s+)?)?(${DAY})|(${DAY})\\s+next\\s+week`,
+    ([after, day = after ?? ''], _, { now, weekStart }) =>
+      dated(
+        addDays(startOfWeek(now.date, weekStart), 7 + daysIntoWeek(weekdayNamed(day), weekStart)),
+      ),
   ),
+  form(`(${DAY})\\s+(?:the\\s+)?(\\d\\d?)(?:st|nd|rd|th)`, ([day = '', nth], _, { now }) => {
+    const date = firstOnMonthDay(Number(nth) || 1, now.date);
+    return dated(weekdayOf(date) === weekdayNamed(day) ? date : null);
+  }),
   form(`(?:this\\s+)?(${DAY})`, ([day = ''], lead) => ({
     weekday: weekdayNamed(day),
     isDoubtful: WORDS_TOO.test(day) && (!lead || lead === 'at'),
@@ -146,10 +194,12 @@ export const FORMS: Form[] = [
     timed(readTime(`${clock.replace('.', ':')}${half}m`)),
   ),
   form('(?:12\\s+)?(noon|midday)', () => timed(readTime('noon'))),
-  form('(\\d\\d?):(\\d\\d)', ([hour = '', minute = ''], lead) =>
-    timed(lead === 'at' ? spokenTime(hour, minute) : readTime(`${hour}:${minute}`)),
+  form('(\\d\\d?):(\\d\\d)', ([hour = '', minute = ''], lead, { text }) =>
+    timed(spokenTime(hour, minute, lead, text)),
   ),
-  form("(\\d\\d?)(?:\\.(\\d\\d)|\\s+o['’]clock)?", ([hour = '', minute = '00'], lead) =>
-    lead === 'at' ? timed(spokenTime(hour, minute), true) : null,
+  form(
+    "(\\d\\d?)(?:\\.(\\d\\d)|\\s+o['’]clock)?(?=(\\s+(?:tonight|at night|(?:in the|this) (?:morning|afternoon|evening))\\b)|)",
+    ([hour = '', minute = '00', half], lead, { text }) =>
+      lead === 'at' ? timed(spokenTime(hour, minute, lead, text), !half) : null,
   ),
 ];

@@ -1,13 +1,7 @@
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import {
-  addDays,
-  dayInMonth,
-  daysIntoWeek,
-  toMonthNumber,
-  weekdayOf,
-} from '@/domain/time/localDate';
-import type { LocalDate, LocalTime, Weekday } from '@/domain/time/localDate';
+import { addDays, firstOn, firstOnMonthDay } from '@/domain/time/localDate';
+import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import type { Meaning, PhraseContext } from './grammar';
 import { findParts } from './parts';
@@ -23,21 +17,18 @@ export interface ParsedPhrase {
 /** No title is this long, so a longer paste is not searched. */
 const LONGEST_PHRASE = 1000;
 
-const firstOn = (weekdays: Weekday[], from: LocalDate): LocalDate =>
-  addDays(from, Math.min(...weekdays.map((weekday) => daysIntoWeek(weekday, weekdayOf(from)))));
-
 function dueDateOf({ date, weekday, time, repeat }: Meaning, now: Moment): LocalDate | null {
   if (date) return date;
   const todayCounts = time ? time > now.time : repeat !== undefined;
   const from = todayCounts ? now.date : addDays(now.date, 1);
   if (weekday !== undefined) return firstOn([weekday], from);
   if (repeat?.weekdays.length) return firstOn(repeat.weekdays, from);
-  if (repeat?.monthDay) {
-    const thisMonth = dayInMonth(toMonthNumber(from), repeat.monthDay);
-    return thisMonth >= from ? thisMonth : dayInMonth(toMonthNumber(from) + 1, repeat.monthDay);
-  }
+  if (repeat?.monthDay) return firstOnMonthDay(repeat.monthDay, from);
   return time || repeat ? from : null;
 }
+
+const untilOf = ({ until }: Meaning, startDate: LocalDate): LocalDate | null =>
+  until?.date ?? (until?.weekday === undefined ? null : firstOn([until.weekday], startDate));
 
 /** The phrase without its parts, nor the commas and brackets that set them apart. */
 function titleWithout(phrase: string, spans: Span[]): string {
@@ -58,9 +49,17 @@ export function parsePhrase(phrase: string, context: PhraseContext): ParsedPhras
   const rule =
     meaning.repeat && dueDate ? anchorRule(meaning.repeat, dueDate, context.weekStart) : null;
   return {
-    title: titleWithout(phrase, parts) || phrase.trim(),
+    title:
+      titleWithout(
+        phrase,
+        parts.filter((part) => !part.staysInTitle),
+      ) || phrase.trim(),
     dueDate,
     dueTime: meaning.time ?? null,
-    repeat: rule && { ...rule, monthDay: meaning.repeat?.monthDay ?? rule.monthDay },
+    repeat: rule && {
+      ...rule,
+      monthDay: meaning.repeat?.monthDay ?? rule.monthDay,
+      until: untilOf(meaning, rule.startDate),
+    },
   };
 }

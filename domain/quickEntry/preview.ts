@@ -1,3 +1,4 @@
+import { nextReminder } from '@/domain/reminders/taskReminders';
 import { repeatInWords } from '@/domain/repeats/repeatWords';
 import { isOverdue } from '@/domain/tasks/schedule';
 import type { TaskFields } from '@/domain/tasks/task';
@@ -12,6 +13,14 @@ function dayInBrief(date: LocalDate, today: LocalDate): string {
   return days > 0 && days < 7 ? shortWeekdayName(weekdayOf(date)) : shortDate(date, today);
 }
 
+export const willRing = (task: TaskFields, now: Moment): boolean =>
+  nextReminder(task, now.epochMs, now.zone) !== null;
+
+function warning(task: TaskFields, now: Moment): string | null {
+  if (isOverdue(task, now)) return 'already passed';
+  return task.dueDate && !willRing(task, now) ? 'add a time to be reminded' : null;
+}
+
 /** "gym · Tue 19:00" */
 export function previewOf(task: TaskFields, now: Moment): string {
   const { title, dueDate, dueTime, repeat } = task;
@@ -19,7 +28,7 @@ export function previewOf(task: TaskFields, now: Moment): string {
     title,
     dueDate && `${dayInBrief(dueDate, now.date)} ${dueTime ?? ''}`.trim(),
     repeat && repeatInWords(repeat, now.date),
-    isOverdue(task, now) && 'already passed',
+    warning(task, now),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -37,6 +37,16 @@ export const daysIntoWeek = (weekday: Weekday, weekStart: Weekday): number =>
 export const startOfWeek = (date: LocalDate, weekStart: Weekday): LocalDate =>
   addDays(date, -daysIntoWeek(weekdayOf(date), weekStart));
 
+/** The first day on one of `weekdays`, `from` included. */
+export const firstOn = (weekdays: Weekday[], from: LocalDate): LocalDate =>
+  addDays(from, Math.min(...weekdays.map((weekday) => daysIntoWeek(weekday, weekdayOf(from)))));
+
+/** The first date that is this day of its month, or the last day of a shorter one. */
+export function firstOnMonthDay(monthDay: number, from: LocalDate): LocalDate {
+  const thisMonth = dayInMonth(toMonthNumber(from), monthDay);
+  return thisMonth >= from ? thisMonth : dayInMonth(toMonthNumber(from) + 1, monthDay);
+}
+
 export const weekdaysFrom = (weekStart: Weekday): Weekday[] =>
   Array.from({ length: 7 }, (_, index) => (weekStart + index) % 7);
 
