@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/domain/time/localDate';
+import { fieldsOf } from '@/domain/tasks/draft';
 import { detach } from '@/domain/tasks/series';
 import { isActive } from '@/domain/tasks/task';
 import type { Attachment, Task } from '@/domain/tasks/task';
@@ -40,6 +41,17 @@ function leaderOf(one: Task, other: Task, doneDate: LocalDate = ''): Task {
   return later.pristine && earlier.updatedAt > later.createdAt ? earlier : later;
 }
 
+/** Whether an untouched occurrence adds nothing, because `tasks` has its twin done or in the Bin. */
+function settledIn(tasks: Task[]): (task: Task) => boolean {
+  const key = (task: Task, status: Task['status']): string =>
+    JSON.stringify([task.seriesId, fieldsOf(task), task.attachmentIds.length, status]);
+  const settled = new Set(
+    tasks.filter((task) => !isActive(task)).map((task) => key(task, task.status)),
+  );
+  return (task) =>
+    task.pristine && (settled.has(key(task, 'done')) || settled.has(key(task, task.status)));
+}
+
 export interface TaskMerge {
   /** The backup's tasks to write, each with the backup's attachments. */
   taken: Task[];
@@ -55,10 +67,12 @@ export interface TaskMerge {
  * a one-off. No `updatedAt` moves, so merging again changes nothing.
  */
 export function mergeTasks(ours: Task[], theirs: Task[]): TaskMerge {
-  const taken = new Map(newerThan(ours, theirs).map((task) => [task.id, task]));
-  const merged = [...ours.filter((task) => !taken.has(task.id)), ...taken.values()];
   const ourIds = new Set(ours.map((task) => task.id));
   const theirIds = new Set(theirs.map((task) => task.id));
+  const isSettled = settledIn(ours.filter((task) => !theirIds.has(task.id)));
+  const news = newerThan(ours, theirs).filter((task) => ourIds.has(task.id) || !isSettled(task));
+  const taken = new Map(news.map((task) => [task.id, task]));
+  const merged = [...ours.filter((task) => !taken.has(task.id)), ...taken.values()];
   const doneDates = doneThrough(merged);
   const leaders = new Map<string, Task>();
   const detached: Task[] = [];

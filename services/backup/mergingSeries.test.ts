@@ -15,6 +15,7 @@ const STEPS = {
   tick: async (core) => completeTask(core, (await openTask(core)).id),
   untick: async (core) => reopenTask(core, (await doneTask(core)).id),
   edit: async (core, side) => editTask(core, (await openTask(core)).id, { title: `Rent ${side}` }),
+  bin: async (core) => binTask(core, (await openTask(core)).id),
   async purge(core) {
     const { id } = await doneTask(core);
     await binTask(core, id);
@@ -23,7 +24,7 @@ const STEPS = {
 };
 
 /** Two phones start with January's rent, and each step is a minute after the one before. */
-async function mergedAfter(story, into) {
+async function phoneAfter(story, into) {
   const clock = createTestClock();
   const phones = { A: createTestCore({ clock }), B: createTestCore({ clock }) };
   await addTaskWithFiles(phones.A, { title: 'Rent', ...repeating('monthly') }, { lease: 'text' });
@@ -33,7 +34,11 @@ async function mergedAfter(story, into) {
     await STEPS[step](phones[side], side);
   }
   await restore(phones[into], await backupOf(phones[into === 'A' ? 'B' : 'A']), 'merge');
-  return (await openTasks(phones[into])).map(
+  return phones[into];
+}
+
+async function mergedAfter(story, into) {
+  return (await openTasks(await phoneAfter(story, into))).map(
     (task) =>
       `${task.title} ${task.dueDate.slice(5, 7)}${task.repeat ? '' : ' once'}, ` +
       `${task.attachmentIds.length} file`,
@@ -56,4 +61,18 @@ test.each([
   const withFiles = expected.map((task) => `${task}, 1 file`);
   expect(await mergedAfter(story, 'A')).toEqual(withFiles);
   expect(await mergedAfter(story, 'B')).toEqual(withFiles);
+});
+
+test('a month ticked on both phones is done once', async () => {
+  const { db } = await phoneAfter('A tick, A tick, B tick, B tick', 'A');
+  const tasks = await selectTasks(db, 'ORDER BY dueDate');
+  expect(tasks.map(({ dueDate, status }) => `${dueDate.slice(5, 7)} ${status}`)).toEqual([
+    '01 done',
+    '02 done',
+    '03 open',
+  ]);
+});
+
+test('a series ended in the Bin is not revived by its untouched twin', async () => {
+  expect(await mergedAfter('B tick, A tick, A bin', 'A')).toEqual([]);
 });
