@@ -22,7 +22,8 @@ export function RepeatRow({
 }: RowProps & { onSkip?: () => void }): ReactElement {
   const today = useToday();
   const weekStart = useSettings((settings) => settings.weekStart);
-  const dueDate = draft.dueDate ?? today;
+  // The series' own date, which a move of this occurrence alone has not changed.
+  const dueDate = draft.occurrenceDate ?? today;
 
   async function firstRule(): Promise<RepeatRule | undefined> {
     const freq = await choose('Repeat', FREQUENCY_OPTIONS, undefined);

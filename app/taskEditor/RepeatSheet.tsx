@@ -18,7 +18,7 @@ import { repeatError, withRepeat } from '@/domain/tasks/draft';
 import type { TaskDraft } from '@/domain/tasks/draft';
 import { nextDatesInWords } from '@/domain/tasks/taskWords';
 import { shortDate, shortWeekdayName, weekdayName } from '@/domain/time/dateWords';
-import { dayOfMonth, weekdaysFrom } from '@/domain/time/localDate';
+import { dayOfMonth, firstOn, weekdaysFrom } from '@/domain/time/localDate';
 import type { LocalDate, Weekday } from '@/domain/time/localDate';
 import { capitalised, readWholeNumber } from '@/domain/words';
 import { useToday } from '@/stores/now';
@@ -70,7 +70,7 @@ export function RepeatSheet({ draft, dueDate, initial, close }: RepeatSheetProps
   const rule = reviseRule(
     draft.repeat,
     { ...edited, interval: readWholeNumber(intervalText) },
-    dueDate,
+    !draft.dueDate && edited.weekdays.length > 0 ? firstOn(edited.weekdays, dueDate) : dueDate,
     weekStart,
   );
   const result = withRepeat(draft, rule);

@@ -20,7 +20,7 @@ import { changesBetween, draftErrors } from '@/domain/tasks/draft';
 import type { TaskDraft } from '@/domain/tasks/draft';
 import type { AlertStyle, Task } from '@/domain/tasks/task';
 import { ringInWords } from '@/domain/tasks/taskWords';
-import { addTask, editTask } from '@/services/tasks/editing';
+import { addTask, saveEdits } from '@/services/tasks/editing';
 import { core } from '@/services/wiring';
 import { useNow } from '@/stores/now';
 import { useSettings } from '@/stores/settings';
@@ -70,7 +70,7 @@ export function TaskForm({ task, draft: initial }: TaskFormProps): ReactElement 
     if (attaching.isBusy || Object.keys(errors).length > 0) return false;
     if (task && !hasChanges) return true;
     return attempt("Couldn't save the task", () =>
-      task ? editTask(core, task.id, changes) : addTask(core, draft),
+      task ? saveEdits(core, task, changes) : addTask(core, draft),
     );
   }
 

@@ -68,6 +68,7 @@ test('restarting takes a single weekday along and keeps "last day" where it fits
   ]);
   const lastDay = ruleFrom('2027-01-31', { freq: 'monthly' });
   expect(restartRule(lastDay, '2027-04-30').monthDay).toBe(31);
+  expect(restartRule({ ...lastDay, freq: 'yearly' }, '2027-04-30').monthDay).toBe(30);
   expect(restartRule(lastDay, '2027-04-29').monthDay).toBe(29);
 });
 

@@ -46,7 +46,10 @@ export function anchorRule(
 export function restartRule(rule: RepeatRule, startDate: LocalDate): RepeatRule {
   const weekdays = rule.weekdays.length > 1 ? rule.weekdays : [];
   const restarted = anchorRule({ ...rule, weekdays }, startDate, rule.weekStart);
-  const staysLast = rule.monthDay === LAST_DAY_OF_MONTH && startDate === endOfMonth(startDate);
+  const staysLast =
+    rule.freq === 'monthly' &&
+    rule.monthDay === LAST_DAY_OF_MONTH &&
+    startDate === endOfMonth(startDate);
   return staysLast ? { ...restarted, monthDay: LAST_DAY_OF_MONTH } : restarted;
 }
 

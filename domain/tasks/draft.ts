@@ -109,7 +109,7 @@ export function withTime(draft: TaskDraft, time: LocalTime | null): TaskDraft {
 export function withRepeat(draft: TaskDraft, repeat: RepeatRule | null): TaskDraft {
   const isSameSeries =
     repeat && JSON.stringify({ ...draft.repeat, until: repeat.until }) === JSON.stringify(repeat);
-  if (isSameSeries) return { ...draft, repeat };
+  if (isSameSeries || repeat?.startDate === draft.occurrenceDate) return { ...draft, repeat };
   return { ...withDate(draft, repeat?.startDate ?? draft.dueDate), repeat };
 }
 

@@ -52,6 +52,10 @@ export function complete(
   const done: Task = {
     ...task,
     ...covered,
+    // Moved past the occurrences that it covers, it keeps the date it was moved to.
+    ...(covered &&
+      task.dueDate &&
+      task.dueDate > covered.dueDate && { dueDate: task.dueDate, dueTime: task.dueTime }),
     status: 'done',
     completedAt: toInstant(now.epochMs),
     completedOn: now.date,

@@ -1,13 +1,14 @@
 import * as fc from 'fast-check';
 import { attachmentsOf } from '@/data/attachments';
 import { findTask, selectTasks } from '@/data/tasks';
-import { changesBetween, withDate, withDateOnce, withTime } from '@/domain/tasks/draft';
+import { reviseRule } from '@/domain/repeats/rule';
+import { changesBetween, withDate, withDateOnce, withRepeat, withTime } from '@/domain/tasks/draft';
 import { isActive } from '@/domain/tasks/task';
 import { add, repeating } from '@/testing/sampleTasks';
 import { createTestCore } from '@/testing/testCore';
 import { binTask, restoreTask } from './binning';
 import { completeTask, reopenTask, skipOccurrence, undoCompletion } from './completion';
-import { editTask, loadTask } from './editing';
+import { editTask, loadTask, saveEdits } from './editing';
 
 let core;
 beforeEach(() => {
@@ -162,6 +163,46 @@ test('"Only this time" leaves later dates and times alone', async () => {
     { dueDate: '2027-01-06', dueTime: '18:00' },
     { dueDate: '2027-01-12', dueTime: '07:00' },
   ]);
+});
+
+test('skipping an overdue dose leaves today’s', async () => {
+  await skipOccurrence(core, (await tablets('2027-01-03')).id);
+  expect(await summary()).toEqual(['2027-01-04 open']);
+});
+
+test('a task moved past its next date and ticked on the day is on time', async () => {
+  const { id } = await add(core, { title: 'Bins', ...repeating('weekly', '2027-01-04') });
+  await edit(id, (draft, task) => withDateOnce(draft, '2027-01-13', task));
+  core.clock.set('2027-01-13T10:00');
+  await completeTask(core, id);
+  expect(await summary()).toEqual(['2027-01-13 done', '2027-01-18 open']);
+});
+
+test('changing the rule keeps a move of one occurrence to itself', async () => {
+  const { id } = await add(core, {
+    title: 'Bins',
+    ...repeating('weekly', '2027-01-05'),
+    dueTime: '07:00',
+  });
+  await edit(id, (draft, task) => withDateOnce(withTime(draft, '20:00'), '2027-01-06', task));
+  await edit(id, (draft) =>
+    withRepeat(
+      draft,
+      reviseRule(draft.repeat, { ...draft.repeat, weekdays: [2, 5] }, draft.occurrenceDate, 1),
+    ),
+  );
+  await completeTask(core, id);
+  expect((await everything()).map((task) => `${task.dueDate} ${task.dueTime}`)).toEqual([
+    '2027-01-06 20:00',
+    '2027-01-08 07:00',
+  ]);
+});
+
+test('an edit follows a series that was ticked while the editor was open', async () => {
+  const task = await tablets('2027-01-04');
+  await completeTask(core, task.id);
+  await saveEdits(core, task, { dueTime: '09:30', occurrenceTime: '09:30' });
+  expect((await everything()).map(({ dueTime }) => dueTime)).toEqual(['08:00', '09:30']);
 });
 
 test('"From now on" moves the series', async () => {

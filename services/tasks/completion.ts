@@ -5,6 +5,7 @@ import { Refusal } from '@/domain/errors';
 import type { Sql } from '@/domain/ports/database';
 import { alarmId } from '@/domain/reminders/alarm';
 import { hasRung, indexBySeries, isStillWanted } from '@/domain/reminders/records';
+import { ownOccurrence } from '@/domain/tasks/schedule';
 import type { Occurrence } from '@/domain/tasks/schedule';
 import { complete, coveredOccurrence, occurrenceAfter, reopen } from '@/domain/tasks/series';
 import { isActive } from '@/domain/tasks/task';
@@ -84,7 +85,7 @@ export const skipOccurrence = (core: Core, id: string): Promise<Occurrence> =>
   commit(core, ['tasks'], async (tx, now) => {
     const task = await requireTask(tx, id);
     if (!isActive(task)) throw new Refusal('This task is no longer open.');
-    const next = occurrenceAfter(task, await covered(tx, task, now));
+    const next = occurrenceAfter(task, ownOccurrence(task));
     if (!next) throw new Refusal('This is the last one, so there is nothing to skip to.');
     const updatedAt = stampAfter(task.updatedAt, now);
     await putTasks(tx, [{ ...task, ...next, pristine: false, snoozedUntil: null, updatedAt }]);

@@ -1,6 +1,6 @@
 import { attachmentsOf, deleteAttachments, putAttachments } from '@/data/attachments';
 import { topOrder } from '@/data/taskOrder';
-import { findTask, putTasks } from '@/data/tasks';
+import { findActiveInSeries, findTask, putTasks } from '@/data/tasks';
 import { Refusal } from '@/domain/errors';
 import { newId } from '@/domain/ids';
 import type { Sql } from '@/domain/ports/database';
@@ -84,4 +84,15 @@ export async function editTask(core: Core, id: string, changes: Partial<TaskDraf
     removed.map((file) => file.localPath),
   );
   if (typeof changes.reminderOffsetMin === 'number') void core.reminders.askPermissionOnce();
+}
+
+/** Saves an editor's changes. If a notification's Done moved the series on meanwhile, they follow it. */
+export async function saveEdits(
+  core: Core,
+  opened: Task,
+  changes: Partial<TaskDraft>,
+): Promise<void> {
+  const isForSeries = opened.status === 'open' && (!changes.dueDate || !!changes.occurrenceDate);
+  const current = isForSeries ? await findActiveInSeries(core.db, opened.seriesId) : null;
+  await editTask(core, (current ?? opened).id, changes);
 }

@@ -26,9 +26,8 @@ function possibleTicks({ phone, judge, today }: World, series: Series) {
 }
 
 /** Moves the series on as a tick or skip should have, and returns the occurrence that it covered. */
-async function expectMovedOn(world: World, series: Series) {
+async function expectMovedOn(world: World, series: Series, ticks = possibleTicks(world, series)) {
   const dueDate = (await world.openTask(series))?.dueDate ?? null;
-  const ticks = possibleTicks(world, series);
   const matching = ticks.find(({ next }) => dateText(next?.day ?? null) === dueDate);
   if (!matching) world.judge.fault('wrongDate', `${series.title} is due ${dueDate}`);
   const { covered, next } = matching ?? ticks[0];
@@ -52,15 +51,17 @@ export async function tick(world: World, series: Series) {
     judge.checkShown();
     await world.wait(random.between(1, 20) * MINUTE);
     await world.change((core) => reopenTask(core, id));
-    Object.assign(series, { state: 'open', own: covered });
+    const own = before.own.day > covered.day ? { ...before.own, slot: covered.slot } : covered;
+    Object.assign(series, { state: 'open', own });
   }
 }
 
 export async function skip(world: World, series: Series) {
-  if (possibleTicks(world, series).some(({ next }) => !next)) return;
+  const next = dueAfter(series, series.own);
+  if (!next) return;
   const { id } = await world.openTask(series);
   await world.change((core) => skipOccurrence(core, id));
-  await expectMovedOn(world, series);
+  await expectMovedOn(world, series, [{ covered: series.own, next }]);
 }
 
 const binnedTaskIds = new WeakMap<Series, string>();
