@@ -44,12 +44,15 @@ function leaderOf(one: Task, other: Task, doneDate: LocalDate = ''): Task {
 /** Whether an untouched occurrence adds nothing, because `tasks` has its twin done or in the Bin. */
 function settledIn(tasks: Task[]): (task: Task) => boolean {
   const key = (task: Task, status: Task['status']): string =>
-    JSON.stringify([task.seriesId, fieldsOf(task), task.attachmentIds.length, status]);
+    JSON.stringify([task.seriesId, fieldsOf(task), status]);
   const settled = new Set(
     tasks.filter((task) => !isActive(task)).map((task) => key(task, task.status)),
   );
   return (task) =>
-    task.pristine && (settled.has(key(task, 'done')) || settled.has(key(task, task.status)));
+    task.pristine &&
+    // A done one may hold the last record of a file.
+    (isActive(task) || task.attachmentIds.length === 0) &&
+    (settled.has(key(task, 'done')) || settled.has(key(task, task.status)));
 }
 
 export interface TaskMerge {

@@ -24,10 +24,10 @@ const STEPS = {
 };
 
 /** Two phones start with January's rent, and each step is a minute after the one before. */
-async function phoneAfter(story, into) {
+async function phoneAfter(story, into, files = { lease: 'text' }) {
   const clock = createTestClock();
   const phones = { A: createTestCore({ clock }), B: createTestCore({ clock }) };
-  await addTaskWithFiles(phones.A, { title: 'Rent', ...repeating('monthly') }, { lease: 'text' });
+  await addTaskWithFiles(phones.A, { title: 'Rent', ...repeating('monthly') }, files);
   await restore(phones.B, await backupOf(phones.A), 'replace');
   for (const [side, step] of story.split(', ').map((words) => words.split(' '))) {
     clock.epochMs += 60_000;
@@ -64,7 +64,7 @@ test.each([
 });
 
 test('a month ticked on both phones is done once', async () => {
-  const { db } = await phoneAfter('A tick, A tick, B tick, B tick', 'A');
+  const { db } = await phoneAfter('A tick, A tick, B tick, B tick', 'A', {});
   const tasks = await selectTasks(db, 'ORDER BY dueDate');
   expect(tasks.map(({ dueDate, status }) => `${dueDate.slice(5, 7)} ${status}`)).toEqual([
     '01 done',
