@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { PALETTES } from '@/constants/theme';
 import type { Palette } from '@/constants/theme';
@@ -18,8 +18,13 @@ export async function loadSettings(): Promise<void> {
 export const saveSettings = (changes: Partial<Settings>): Promise<boolean> =>
   attempt("Couldn't save the setting", () => changeSettings(core, changes));
 
+// One listener for the whole app: react-native-web's `useColorScheme` subscribes anew on every
+// render of every caller, and misses changes while it does.
+const useSystemScheme = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ colorScheme }));
+
 export function useTheme(): Palette {
   const choice = useSettings((settings) => settings.theme);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystemScheme(({ colorScheme }) => (colorScheme === 'dark' ? 'dark' : 'light'));
   return PALETTES[choice === 'system' ? system : choice];
 }
