@@ -1,4 +1,3 @@
-import { anchorRule } from '@/domain/repeats/rule';
 import type { Frequency } from '@/domain/repeats/rule';
 import { newDraft } from '@/domain/tasks/draft';
 import type { TaskDraft } from '@/domain/tasks/draft';
@@ -6,6 +5,7 @@ import { stageFile } from '@/services/attachments/attaching';
 import type { Core } from '@/services/core';
 import { addTask } from '@/services/tasks/editing';
 import { pickedFile } from './memoryFiles';
+import { repeating as repeatingFrom } from './sampleTasks';
 
 /** Saves a task with a file for each entry of `files`, a map from name to content. */
 export async function addTaskWithFiles(
@@ -21,7 +21,6 @@ export async function addTaskWithFiles(
 }
 
 export const repeating = (freq: Frequency, dueDate = '2027-01-04'): Partial<TaskDraft> => ({
-  dueDate,
+  ...repeatingFrom(freq, dueDate),
   dueTime: '20:00',
-  repeat: anchorRule({ freq, interval: 1, weekdays: [], until: null }, dueDate, 1),
 });
