@@ -18,8 +18,10 @@ export class Phone {
       const core = createTestCore();
       core.clock.epochMs = Date.parse(at);
       await seed(core);
-      await core.db.run('SELECT 1');
       await core.reminders.sync();
+      // They were armed on another scheduler. Taken for this one's, one whose time a test jumps
+      // over while the app is still arming would count as having rung.
+      await core.db.run('DELETE FROM alarms');
       await installDatabase(this.page, core.driver.raw.serialize());
     }
     await this.page.goto('/');
