@@ -58,6 +58,7 @@ const config: ExpoConfig = {
         icon: './assets/notification-icon.png',
         color: ACCENT,
         sounds: ['./assets/silence.wav'],
+        enableRemoteNotifications: false,
       },
     ],
     'expo-background-task',

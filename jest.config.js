@@ -23,14 +23,13 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx', '**/*.phone.test.ts'],
   testPathIgnorePatterns: ignored,
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: ['<rootDir>/testing/phoneSetup.ts'],
   transformIgnorePatterns,
   moduleNameMapper: {
     ...alias,
+    // The entry that Metro gives to phones, and that the patch changes.
     '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
 });
 

@@ -1,4 +1,4 @@
-import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 import type { ConfigPlugin } from 'expo/config-plugins';
 
 /** Through this service ML Kit finds where to send usage figures and an install identifier. */
@@ -27,9 +27,9 @@ function removing<Entry extends { $: { 'android:name': string } }>(
   return [...others, { $: { 'android:name': name, 'tools:node': 'remove' } }];
 }
 
-/** Stops the libraries from talking to Google and Apple. Reminders are local and need no push. */
-const withoutVendorServices: ConfigPlugin = (config) => {
-  const withoutGoogle = withAndroidManifest(config, (mod) => {
+/** Stops the libraries from talking to Google. Reminders are local and need no push. */
+const withoutVendorServices: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     for (const [name, value] of Object.entries(SWITCHES)) {
       AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, name, value);
@@ -38,10 +38,5 @@ const withoutVendorServices: ConfigPlugin = (config) => {
     application['meta-data'] = removing(application['meta-data'], MODEL_DOWNLOAD);
     return mod;
   });
-  return withEntitlementsPlist(withoutGoogle, (mod) => {
-    delete mod.modResults['aps-environment'];
-    return mod;
-  });
-};
 
 export default withoutVendorServices;

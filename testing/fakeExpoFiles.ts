@@ -1,22 +1,31 @@
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
+import { PathUtilities } from '../node_modules/expo-file-system/src/pathUtilities';
 
 /**
  * A stand-in for expo-file-system and its legacy interface, written from their Kotlin and Swift.
- * `disk` maps an address to a file's bytes, or to null for a folder.
+ * Addresses are joined by the library's own code. `disk` maps an address to a file's bytes, or to null for a folder.
  */
 export const disk = new Map<string, Buffer | null>();
 
 const isContent = (uri: string) => uri.startsWith('content:');
 const below = (uri: string) => [...disk.keys()].filter((other) => other.startsWith(`${uri}/`));
 
+/** What `java.net.URI` refuses in a path. JavaFile.kt gives it every `file:` address. */
+const ILLEGAL_IN_JAVA = /[[\]^|`{}<>"\\\p{Cc}\p{Z}]|%(?![\da-f]{2})/iu;
+const NAME_MAX_BYTES = 255;
+
+const { setImmediate } = jest.requireActual('node:timers');
+/** The library's asynchronous calls run on another thread, and take effect later. */
+const offThread = () => new Promise((resolve) => setImmediate(resolve));
+
 class Entry {
   uri: string;
 
-  constructor(base: string | Entry, name?: string) {
-    const uri = typeof base === 'string' ? base : base.uri;
-    if (name === undefined) this.uri = uri;
-    else if (isContent(uri)) this.uri = `${uri}/${encodeURIComponent(name)}`;
-    else this.uri = pathToFileURL(`${fileURLToPath(uri)}/${name}`).href;
+  constructor(...parts: (string | Entry)[]) {
+    this.uri = PathUtilities.join(...parts);
+    if (Platform.OS === 'android' && !isContent(this.uri) && ILLEGAL_IN_JAVA.test(this.uri)) {
+      throw new Error(`Illegal character in path: ${this.uri}`);
+    }
   }
 
   get name() {
@@ -34,6 +43,7 @@ class Entry {
 
   protected make(content: Buffer | null, intermediates = false) {
     if (this.exists) throw new Error('It already exists');
+    if (Buffer.byteLength(this.name) > NAME_MAX_BYTES) throw new Error('File name too long');
     const parent = new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
     if (!parent.exists && !intermediates) throw new Error('The folder does not exist');
     parent.create({ idempotent: true, intermediates });
@@ -54,20 +64,25 @@ export class Directory extends Entry {
   }
 }
 
+/** The system's preview, or another app. It rejects a type that it cannot show. */
+export const viewer = jest.fn();
+
 export class File extends Entry {
   get size() {
     return disk.get(this.uri)?.length ?? 0;
   }
 
-  get contentUri() {
-    return this.uri.replace('file://', 'content://provider');
+  async preview(options) {
+    if (!this.exists) throw new Error('It does not exist');
+    await viewer(this.uri, options);
   }
 
   create({ intermediates = false } = {}) {
     this.make(Buffer.alloc(0), intermediates);
   }
 
-  write(content: string | Uint8Array, { append = false, encoding = 'utf8' as const } = {}) {
+  async write(content: string | Uint8Array, { append = false, encoding = 'utf8' as const } = {}) {
+    await offThread();
     const bytes = typeof content === 'string' ? Buffer.from(content, encoding) : content;
     disk.set(this.uri, Buffer.concat(append ? [disk.get(this.uri)!, bytes] : [bytes]));
   }
@@ -85,7 +100,8 @@ export class File extends Entry {
   open() {
     let rest = isContent(this.uri) ? Buffer.alloc(0) : disk.get(this.uri)!;
     return {
-      readBytes(length: number) {
+      async readBytes(length: number) {
+        await offThread();
         const piece = new Uint8Array(rest.subarray(0, length));
         rest = rest.subarray(length);
         return piece;

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
-import type { TextInput } from 'react-native';
+import type { TextInputInstance } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { layout } from '@/components/common/layout';
 import { TextField } from '@/components/common/TextField';
@@ -29,7 +29,7 @@ export function PinPrompt({
   onSubmit,
   obstacle,
 }: PinPromptProps): ReactElement {
-  const field = useRef<TextInput>(null);
+  const field = useRef<TextInputInstance>(null);
   const isBusy = useRef(false);
   const [pin, setPin] = useState('');
   const [error, setError] = useState<string>();

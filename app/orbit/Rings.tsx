@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ViewInstance } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Tappable } from '@/components/common/Tappable';
 import { Words } from '@/components/common/Words';
@@ -33,7 +34,7 @@ interface RingsProps {
   doneToday: number;
   actions: SeatActions;
   /** A point with no size at the very centre, which `children` are placed from. */
-  originRef: Ref<View>;
+  originRef: Ref<ViewInstance>;
   children: ReactNode;
 }
 

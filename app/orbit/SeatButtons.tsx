@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ViewInstance } from 'react-native';
 import { Tappable } from '@/components/common/Tappable';
 import type { TappableProps } from '@/components/common/Tappable';
 import { PLACE_NAMES } from '@/domain/orbit/rings';
@@ -14,7 +15,7 @@ import { useNow, useToday } from '@/stores/now';
 /** What the rings and the tray can ask of the screen. */
 export interface SeatActions {
   /** `hexagon` is where the spiral starts. */
-  complete: (task: Task, hexagon: View | null) => void;
+  complete: (task: Task, hexagon: ViewInstance | null) => void;
   listRest: (place: Place) => void;
 }
 
@@ -34,7 +35,7 @@ export function TaskButton({
   ...rest
 }: TaskButtonProps): ReactElement {
   const navigation = useNavigation();
-  const start = useRef<View>(null);
+  const start = useRef<ViewInstance>(null);
   const isLate = useNow((now) => isOverdue(task, now));
   const schedule = scheduleInBrief(task, useToday(), true) || 'no date';
   const edit = (): void => navigation.navigate('TaskEditor', { taskId: task.id });

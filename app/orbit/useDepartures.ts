@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { RefObject } from 'react';
-import type { View } from 'react-native';
+import type { ViewInstance } from 'react-native';
 import type { Point } from '@/domain/orbit/geometry';
 import type { Task, TaskColor } from '@/domain/tasks/task';
 import { toggleTask } from '@/stores/taskActions';
@@ -17,14 +17,14 @@ interface Departure {
 }
 
 interface Departures {
-  originRef: RefObject<View | null>;
+  originRef: RefObject<ViewInstance | null>;
   leaving: Departure[];
   /** True for a while after each tap. */
   isHolding: boolean;
-  complete: (task: Task, hexagon: View | null) => void;
+  complete: (task: Task, hexagon: ViewInstance | null) => void;
 }
 
-const middleOf = (view: View | null): Promise<Point> =>
+const middleOf = (view: ViewInstance | null): Promise<Point> =>
   new Promise((resolve) =>
     view?.measureInWindow((x, y, width, height) =>
       resolve({ x: x + width / 2, y: y + height / 2 }),
@@ -33,7 +33,7 @@ const middleOf = (view: View | null): Promise<Point> =>
 
 /** Completes tapped tasks, and keeps track of those that are on their way to the centre. */
 export function useDepartures(): Departures {
-  const originRef = useRef<View>(null);
+  const originRef = useRef<ViewInstance>(null);
   const [leaving, setLeaving] = useState<Departure[]>([]);
   const [tapsHeld, setTapsHeld] = useState(0);
 
@@ -43,7 +43,10 @@ export function useDepartures(): Departures {
     return () => clearTimeout(timer);
   }, [tapsHeld]);
 
-  async function complete({ id, color, status }: Task, hexagon: View | null): Promise<void> {
+  async function complete(
+    { id, color, status }: Task,
+    hexagon: ViewInstance | null,
+  ): Promise<void> {
     setTapsHeld((taps) => taps + 1);
     // Stored at once: the spiral only shows it.
     const stored = toggleTask({ id, status });

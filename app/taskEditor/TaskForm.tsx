@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ScrollView } from 'react-native';
+import type { ScrollViewInstance } from 'react-native';
 import { Button, IconButton } from '@/components/common/Button';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { FieldNote } from '@/components/common/FormRow';
@@ -45,7 +45,7 @@ export function TaskForm({ task, draft: initial }: TaskFormProps): ReactElement 
   const [draft, setDraft] = useState(initial);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const isBusy = useRef(false);
-  const form = useRef<ScrollView>(null);
+  const form = useRef<ScrollViewInstance>(null);
   const changes = changesBetween(initial, draft);
   const hasChanges = Object.keys(changes).length > 0;
   const attaching = useAttaching({ draft, setDraft });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ScrollViewInstance } from 'react-native';
 import { GAP } from '@/constants/theme';
 import { ActionBar } from './ActionBar';
 import { Backdrop } from './Backdrop';
@@ -38,7 +39,7 @@ export function Form({
   ref,
 }: {
   children: ReactNode;
-  ref?: Ref<ScrollView>;
+  ref?: Ref<ScrollViewInstance>;
 }): ReactElement {
   return (
     <ScrollView

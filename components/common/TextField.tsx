@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import type { TextInputProps, TextStyle } from 'react-native';
+import type { TextInputInstance, TextInputProps, TextStyle } from 'react-native';
 import { FONT_SIZES, FONTS, PADDING, RADIUS, ROW_HEIGHT } from '@/constants/theme';
 import { useTheme } from '@/stores/settings';
 
@@ -8,7 +8,7 @@ interface TextFieldProps extends TextInputProps {
   /** For screen readers, and the placeholder unless another is given. */
   label: string;
   invalid?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInputInstance>;
 }
 
 /** A phone's field grows with its text by itself; a browser's has to be told. */

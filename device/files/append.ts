@@ -8,7 +8,11 @@ const SPARE_BYTES = 16 * 1024 * 1024;
  * Checks for room first, because on a full disk an append raises an Objective-C exception on iOS
  * and can be cut short in silence on Android.
  */
-export function append(file: File, piece: string | Uint8Array, encoding?: 'base64'): void {
+export async function append(
+  file: File,
+  piece: string | Uint8Array,
+  encoding?: 'base64',
+): Promise<void> {
   if (Paths.availableDiskSpace < piece.length + SPARE_BYTES) throw new Error('The disk is full.');
-  file.write(piece, { append: true, encoding: encoding ?? 'utf8' });
+  await file.write(piece, { append: true, encoding: encoding ?? 'utf8' });
 }

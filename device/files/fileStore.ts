@@ -17,8 +17,8 @@ export const files: FileStore = {
     const file = stored(name);
     file.create({ intermediates: true });
     return {
-      write: async (bytes) => append(file, bytes),
-      writeBase64: async (base64) => append(file, base64, 'base64'),
+      write: (bytes) => append(file, bytes),
+      writeBase64: (base64) => append(file, base64, 'base64'),
       close: async () => {},
     };
   },

@@ -1,11 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import * as fc from 'fast-check';
 import { Platform } from 'react-native';
-import BlobUtil from 'react-native-blob-util';
-import { Directory, disk, filesOnDisk, Paths, resetDisk } from '@/testing/fakeExpoFiles';
+import { Directory, disk, filesOnDisk, Paths, resetDisk, viewer } from '@/testing/fakeExpoFiles';
 import { files } from './fileStore';
 import { outbox } from './outbox';
 import { picker } from './picker';
@@ -14,8 +13,6 @@ jest.mock('expo-file-system', () => require('@/testing/fakeExpoFiles'));
 jest.mock('expo-file-system/legacy', () => require('@/testing/fakeExpoFiles'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
-jest.mock('react-native-blob-util', () => ({ ios: { openDocument: jest.fn() } }));
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -112,20 +109,49 @@ describe('the outbox', () => {
   });
 
   test('opens a file in a viewer, or in the share sheet if there is none', async () => {
-    const viewer = isAndroid ? startActivityAsync : BlobUtil.ios.openDocument;
     await storeLease();
     await outbox.open(lease);
-    const intent = { data: copy.replace('file://', 'content://provider'), type: lease.mime };
-    expect(viewer.mock.calls).toEqual([
-      isAndroid
-        ? ['android.intent.action.VIEW', { ...intent, flags: 1 }]
-        : ['/app/cache/transit/x.bin/a_b 100% é.pdf'],
-    ]);
+    expect(viewer.mock.calls).toEqual([[copy, { mimeType: 'application/pdf' }]]);
     expect(shareAsync).not.toHaveBeenCalled();
 
     viewer.mockRejectedValue(new Error('No activity found'));
     await outbox.open(lease);
     expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  /** Opens the file under `fileName`, and gives the name that the viewer found it under. */
+  async function nameInViewer(fileName) {
+    viewer.mockClear();
+    await outbox.open({ ...lease, fileName });
+    const [uri] = viewer.mock.lastCall;
+    expect(content.equals(disk.get(uri))).toBe(true);
+    return decodeURIComponent(uri.replace('file:///app/cache/transit/x.bin/', ''));
+  }
+
+  test.each([
+    ['lease [signed].pdf', 'lease [signed].pdf'],
+    ['a^b {c} `d` #1 100%.pdf', 'a^b {c} `d` #1 100%.pdf'],
+    ['%5B%2e%2e%2F.pdf', '%5B%2e%2e%2F.pdf'],
+    ['Screenshot 9.41\u202fAM.png', 'Screenshot 9.41\u202fAM.png'],
+    ['../../up.pdf', '_.._up.pdf'],
+    ['..', 'File'],
+    ['', 'File'],
+    [`${'🧾'.repeat(200)}.pdf`, `${'🧾'.repeat(60)}.pdf`],
+  ])('opens a file named %j', async (fileName, shown) => {
+    await storeLease();
+    expect(await nameInViewer(fileName)).toBe(shown);
+  });
+
+  test('opens a file of any name from its own folder', async () => {
+    await storeLease();
+    const codeUnit = fc.nat(0xffff).map((code) => String.fromCharCode(code));
+    const names = ['binary-ascii', 'binary', codeUnit].map((unit) =>
+      fc.string({ unit, maxLength: 300, size: 'max' }),
+    );
+    const opens = fc.asyncProperty(fc.oneof(...names), async (name) => {
+      expect(await nameInViewer(name)).toMatch(/^[^./][^/]*$/);
+    });
+    await fc.assert(opens, { seed: 58, numRuns: 300 });
   });
 
   test('keeps only the latest backup, and offers a folder on Android alone', async () => {

@@ -6,8 +6,6 @@ import type { Outbox } from '@/domain/ports/outbox';
 import type { AttachedFile } from '@/domain/tasks/task';
 import { append } from './append';
 import { attachmentsFolder, discardCopy, ensured, removeIfPresent, transitFolder } from './folders';
-import { openFile } from './openFile';
-import { createPause } from './pause';
 
 function emptiedFolder(name: string): Directory {
   const folder = new Directory(transitFolder(), name);
@@ -17,7 +15,9 @@ function emptiedFolder(name: string): Directory {
 
 /** Other apps get a copy, under the name that the user knows. */
 async function namedCopy({ localPath, fileName }: AttachedFile): Promise<File> {
-  const copy = new File(emptiedFolder(localPath), safeFileName(fileName));
+  // Given a name, the library leaves `[`, `]` and `^` in the address, and Android refuses those.
+  const name = encodeURIComponent(safeFileName(fileName));
+  const copy = new File(`${emptiedFolder(localPath).uri}/${name}`);
   await new File(attachmentsFolder(), localPath).copy(copy);
   return copy;
 }
@@ -44,12 +44,8 @@ export const outbox: Outbox = {
   async create(fileName, mimeType) {
     const file = new File(emptiedFolder('outgoing'), fileName);
     file.create();
-    const pause = createPause();
     return {
-      async write(text) {
-        append(file, text);
-        await pause();
-      },
+      write: (text) => append(file, text),
       close: async () => {},
       share: () => shareAsync(file.uri, { mimeType }),
       ...(Platform.OS === 'android' && { saveToFolder: () => saveToFolder(file) }),
@@ -59,8 +55,9 @@ export const outbox: Outbox = {
 
   async open(file) {
     const copy = await namedCopy(file);
+    const type = { mimeType: file.mime };
     // With no app for the type, the share sheet can still save or send it.
-    await openFile(copy, file.mime).catch(() => shareAsync(copy.uri, { mimeType: file.mime }));
+    await copy.preview(type).catch(() => shareAsync(copy.uri, type));
   },
 
   share: async (file) => shareAsync((await namedCopy(file)).uri, { mimeType: file.mime }),

@@ -4,7 +4,6 @@ import { newId } from '@/domain/ids';
 import type { PickedFile } from '@/domain/ports/filePicker';
 import { PIECE_BYTES } from '@/domain/ports/fileStore';
 import { discardCopy, ensured, transitFolder } from './folders';
-import { createPause } from './pause';
 
 type Contents = Pick<PickedFile, 'read' | 'discard'>;
 
@@ -14,15 +13,13 @@ export function contentsOf({ uri }: { uri: string; file?: Blob }): Contents {
   const local = needsCopy ? new File(ensured(transitFolder()), newId()) : new File(uri);
   return {
     async read(take) {
-      // A provider's document may be a pipe, which both a handle and `File.copy` read as empty.
+      // A provider's document may be a pipe, which a handle reads as empty.
       if (needsCopy) await copyAsync({ from: uri, to: local.uri });
       needsCopy = false;
       const handle = local.open(FileMode.ReadOnly);
-      const pause = createPause();
       try {
-        for (let piece; (piece = handle.readBytes(PIECE_BYTES)).length > 0; await pause()) {
-          await take(piece);
-        }
+        let piece: Uint8Array;
+        while ((piece = await handle.readBytes(PIECE_BYTES)).length > 0) await take(piece);
       } finally {
         handle.close();
       }

@@ -39,7 +39,7 @@ async function startedBySystem() {
 
 test('a button has done all its work by the time its task returns', async () => {
   const { phone, app, ring, run, ringsUntil } = await startedBySystem();
-  await run(Notifications, responseTo(phone, ring, 'snooze'));
+  await run(Notifications, responseTo(ring, 'snooze'));
   app.kill();
   expect(phone.shown.size).toBe(0);
   expect(await ringsUntil('2027-01-05T12:00')).toEqual(['05 08:11']);

@@ -41,7 +41,7 @@ describe.each(['ios', 'android'])('%s', (platform) => {
   test('the response that launched the app is delivered to the first listener only', async () => {
     const { phone, notifications, scheduler } = setUp(platform);
     await scheduler.schedule('a', NOON, 'both', DETAILS);
-    notifications.emitResponse(responseTo(phone, (await phone.passTimeTo(NOON))[0], 'snooze'));
+    notifications.emitResponse(responseTo((await phone.passTimeTo(NOON))[0], 'snooze'));
     const listener = { onResponse: jest.fn(), onRing: jest.fn() };
     scheduler.listen(listener)();
     scheduler.listen(listener);

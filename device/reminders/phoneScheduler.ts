@@ -90,8 +90,7 @@ export function createPhoneScheduler(phone: Phone): ReminderScheduler {
     isSetUp = true;
   }
 
-  // Without a handler nothing shows while the app is in front. `shouldPlaySound: false` would
-  // also stop the vibration.
+  // For a ring with the app in front. `shouldPlaySound: false` would also stop the vibration.
   library.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,

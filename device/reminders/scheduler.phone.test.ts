@@ -10,6 +10,9 @@ jest.mock('expo-notifications/build/NotificationScheduler', () => ({
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
   setNotificationChannelAsync: jest.fn(),
 }));
+jest.mock('expo-notifications/build/NotificationsHandlerModule', () => ({
+  addListener: () => ({ remove() {} }),
+}));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/setNotificationCategoryAsync');
 // Warns on import that it could not reach the push service, which this app never uses.

@@ -141,7 +141,7 @@ export class InstalledApp {
       ?.find(({ identifier }) => identifier === button);
     if (button !== TAP && !action) throw new Error(`The notification has no ${button} button`);
     if (button === TAP || phone.platform === 'ios') phone.shown.delete(ring.id);
-    const response = responseTo(phone, ring, button);
+    const response = responseTo(ring, button);
     this.start();
     // Android runs the background task and tells the listeners, or the next ones to be added.
     if (phone.platform === 'android' && button !== TAP && !this.isInFront) {

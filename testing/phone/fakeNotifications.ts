@@ -39,16 +39,20 @@ function scheduleOnIos(phone: FakePhone, { identifier, content, trigger }) {
   phone.pending.delete(latest.identifier);
 }
 
-/** iOS gives the date in seconds, and Android in milliseconds. */
-const notificationOf = (phone: FakePhone, { id, at, title, body }: Ring) => ({
-  date: phone.platform === 'ios' ? at / 1000 : at,
+const notificationOf = ({ id, at, title, body }: Ring) => ({
+  date: at,
   request: { identifier: id, content: { title, body } },
 });
 
-export const responseTo = (phone: FakePhone, ring: Ring, actionIdentifier: string) => ({
+export const responseTo = (ring: Ring, actionIdentifier: string) => ({
   actionIdentifier,
-  notification: notificationOf(phone, ring),
+  notification: notificationOf(ring),
 });
+
+/** As NotificationsHandler.ts, until the app sets another. */
+const DEFAULT_HANDLER = {
+  handleNotification: async () => ({ shouldShowBanner: true, shouldPlaySound: true }),
+};
 
 function subscribe(listeners: Set<unknown>, listener: unknown) {
   listeners.add(listener);
@@ -65,7 +69,7 @@ export function fakeNotifications(
 ) {
   const receivedListeners = new Set<(notification: unknown) => void>();
   const responseListeners = new Set<(response: unknown) => void>();
-  let handler = null;
+  let handler = DEFAULT_HANDLER;
   let lastResponse = null;
 
   const nativeCalls = {
@@ -103,9 +107,9 @@ export function fakeNotifications(
       getLastNotificationResponse: () => lastResponse,
       clearLastNotificationResponse: () => void (lastResponse = null),
     },
-    /** For `phone.askApp`. With no handler set, nothing is presented. */
+    /** For `phone.askApp`. With the handler taken away, nothing is presented. */
     async ringInFront(ring: Ring) {
-      const notification = notificationOf(phone, ring);
+      const notification = notificationOf(ring);
       receivedListeners.forEach((listener) => listener(notification));
       return handler?.handleNotification(notification);
     },

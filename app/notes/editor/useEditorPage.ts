@@ -12,7 +12,8 @@ import { loadScript, parseMessage, readScript, SHOW_END_SCRIPT } from './pageScr
 const ANSWER_MS = 10_000;
 const OPTIONS = {
   bridgeExtensions: EXTENSIONS,
-  theme: { webview: { backgroundColor: 'transparent' } },
+  // The library's type for a theme is too deep for the compiler to check a style against.
+  theme: { webview: { backgroundColor: 'transparent' } } as object,
 };
 
 export interface EditorPage {
