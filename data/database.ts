@@ -1,5 +1,8 @@
 import type { Database, SqlDriver } from '@/domain/ports/database';
-import { migrate } from './migrations';
+import { migrate } from './migrations/migrate';
+import type { Migration } from './migrations/migrate';
+import { MIGRATIONS } from './migrations/versions';
+import { inTransaction } from './transaction';
 
 // expo-sqlite sets none of these. FULL makes a commit survive a flat battery.
 const PRAGMAS = `
@@ -11,10 +14,10 @@ const PRAGMAS = `
   PRAGMA temp_store = MEMORY;
 `;
 
-async function prepare(driver: SqlDriver): Promise<SqlDriver> {
+async function prepare(driver: SqlDriver, migrations: Migration[]): Promise<SqlDriver> {
   try {
     await driver.script(PRAGMAS);
-    await migrate(driver);
+    await migrate(driver, migrations);
     return driver;
   } catch (error) {
     await driver.close();
@@ -26,12 +29,17 @@ async function prepare(driver: SqlDriver): Promise<SqlDriver> {
  * One connection behind a queue, so that no query lands inside someone else's transaction.
  * It opens on first use; if that fails, the file is left as it is and the next use tries again.
  */
-export function createDatabase(open: () => Promise<SqlDriver>): Database {
+export function createDatabase(
+  open: () => Promise<SqlDriver>,
+  migrations: Migration[] = MIGRATIONS,
+): Database {
   let connection: SqlDriver | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
   function enqueue<Result>(work: (driver: SqlDriver) => Promise<Result>): Promise<Result> {
-    const result = queue.then(async () => work((connection ??= await prepare(await open()))));
+    const result = queue.then(async () =>
+      work((connection ??= await prepare(await open(), migrations))),
+    );
     queue = result.catch(() => undefined);
     return result;
   }
@@ -39,18 +47,6 @@ export function createDatabase(open: () => Promise<SqlDriver>): Database {
   return {
     run: (statement, params) => enqueue((driver) => driver.run(statement, params)),
     all: (query, params) => enqueue((driver) => driver.all(query, params)),
-    transaction: (work) =>
-      enqueue(async (driver) => {
-        await driver.script('BEGIN IMMEDIATE');
-        try {
-          const result = await work(driver);
-          await driver.script('COMMIT');
-          return result;
-        } catch (error) {
-          // On a full disk SQLite has already rolled back, and the first error is the one to tell.
-          await driver.script('ROLLBACK').catch(() => undefined);
-          throw error;
-        }
-      }),
+    transaction: (work) => enqueue((driver) => inTransaction(driver, work)),
   };
 }

@@ -1,9 +1,4 @@
-import { Refusal } from '@/domain/errors';
-import type { SqlDriver } from '@/domain/ports/database';
-
-/** Entry N takes a database from version N to N + 1. A released entry is never edited. */
-const MIGRATIONS = [
-  `
+export const VERSION_1 = `
   CREATE TABLE tasks (
     id TEXT PRIMARY KEY NOT NULL,
     seriesId TEXT NOT NULL,
@@ -99,19 +94,4 @@ const MIGRATIONS = [
     fireAt INTEGER NOT NULL
   );
   CREATE TABLE handled_responses (key TEXT PRIMARY KEY NOT NULL, handledAt INTEGER NOT NULL);
-  `,
-];
-
-export async function migrate(driver: SqlDriver): Promise<void> {
-  const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version');
-  const version = row?.user_version ?? 0;
-  if (version > MIGRATIONS.length) {
-    throw new Refusal('It was written by a newer version of the app. Update the app to open it.');
-  }
-  for (const [index, statements] of MIGRATIONS.entries()) {
-    if (index < version) continue;
-    await driver.script(
-      `BEGIN IMMEDIATE; ${statements} PRAGMA user_version = ${index + 1}; COMMIT;`,
-    );
-  }
-}
+`;
