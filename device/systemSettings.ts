@@ -5,20 +5,20 @@ import { Platform } from 'react-native';
 import type { SystemSettings } from '@/domain/ports/systemSettings';
 
 const appId = Constants.expoConfig?.android?.package;
+/** Exact alarms can be switched off at these API levels only: later ones honour USE_EXACT_ALARM. */
+const ANDROID_12 = [31, 32];
 
 const ANDROID: SystemSettings = {
   openNotifications: () =>
     startActivityAsync(ActivityAction.APP_NOTIFICATION_SETTINGS, {
       extra: { 'android.provider.extra.APP_PACKAGE': appId },
     }),
-  // Exact alarms have had a page since Android 12.
-  openAlarms:
-    Number(Platform.Version) >= 31
-      ? () =>
-          startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-            data: `package:${appId}`,
-          })
-      : undefined,
+  openAlarms: ANDROID_12.includes(Number(Platform.Version))
+    ? () =>
+        startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+          data: `package:${appId}`,
+        })
+    : undefined,
   openBattery: () => startActivityAsync(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS),
   reminderAdvice:
     'After a flight, a force-stop or a battery saver closing the app, open it once to set your reminders again.',

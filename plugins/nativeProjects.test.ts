@@ -127,10 +127,10 @@ describe('Android', () => {
     expect(text('android/app/build.gradle')).not.toContain('google-services');
   });
 
-  test('builds the camera without its barcode scanner', () => {
-    expect(text('android/gradle.properties')).toContain(
-      'expo.camera.barcode-scanner-enabled=false',
-    );
+  test('builds the camera without its barcode and document scanners', () => {
+    const properties = text('android/gradle.properties');
+    expect(properties).toContain('expo.camera.barcode-scanner-enabled=false');
+    expect(properties).toContain('expo.camera.document-scanner-enabled=false');
     expect(linked.configuration.buildFromSource).toEqual(['expo-camera']);
   });
 
@@ -153,6 +153,15 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  test('has the scene life cycle, without which iOS 27 stops the app at launch', () => {
+    const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+    ]);
+    expect(text(`${IOS}/SceneDelegate.swift`)).toContain('SceneDelegate: ExpoAppSceneDelegate');
+    expect(text(`${IOS}.xcodeproj/project.pbxproj`)).toContain('SceneDelegate.swift in Sources');
+  });
+
   test('has the time-sensitive entitlement, and no push or iCloud', () => {
     expect(readPlist('OfflineCalendarNotes.entitlements')).toEqual({
       'com.apple.developer.usernotifications.time-sensitive': true,

@@ -1,4 +1,4 @@
-import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
 import type { ConfigPlugin } from 'expo/config-plugins';
 
 /** Through this service ML Kit finds where to send usage figures and an install identifier. */
@@ -27,8 +27,7 @@ function removing<Entry extends { $: { 'android:name': string } }>(
   return [...others, { $: { 'android:name': name, 'tools:node': 'remove' } }];
 }
 
-/** Stops the libraries from talking to Google. Reminders are local and need no push. */
-const withoutVendorServices: ConfigPlugin = (config) =>
+const withoutReporting: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     for (const [name, value] of Object.entries(SWITCHES)) {
@@ -38,5 +37,17 @@ const withoutVendorServices: ConfigPlugin = (config) =>
     application['meta-data'] = removing(application['meta-data'], MODEL_DOWNLOAD);
     return mod;
   });
+
+/** expo-camera links Google's document scanner, and its own plugin has no option against that. */
+const withoutDocumentScanner: ConfigPlugin = (config) =>
+  withGradleProperties(config, (mod) => {
+    const { updateAndroidBuildProperty } = AndroidConfig.BuildProperties;
+    updateAndroidBuildProperty(mod.modResults, 'expo.camera.document-scanner-enabled', 'false');
+    return mod;
+  });
+
+/** Stops the libraries from talking to Google. Reminders are local and need no push. */
+const withoutVendorServices: ConfigPlugin = (config) =>
+  withoutDocumentScanner(withoutReporting(config));
 
 export default withoutVendorServices;

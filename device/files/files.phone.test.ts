@@ -99,7 +99,10 @@ describe('the outbox', () => {
     await storeLease();
     await outbox.share(lease);
     await outbox.share(lease);
-    expect(shareAsync).toHaveBeenLastCalledWith(copy, { mimeType: 'application/pdf' });
+    expect(shareAsync).toHaveBeenLastCalledWith(
+      copy,
+      isAndroid ? { mimeType: 'application/pdf' } : {},
+    );
     expect(content.equals(disk.get(copy))).toBe(true);
 
     disk.set('file:///app/cache/ImagePicker', null);

@@ -22,6 +22,10 @@ async function namedCopy({ localPath, fileName }: AttachedFile): Promise<File> {
   return copy;
 }
 
+/** Told a type, iOS adds its own extension for it: "meter.jpg" would go out as "meter.jpg.jpeg". */
+const share = ({ uri }: File, mimeType: string): Promise<void> =>
+  shareAsync(uri, Platform.OS === 'android' ? { mimeType } : {});
+
 async function saveToFolder(file: File): Promise<boolean> {
   const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
     if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
@@ -47,7 +51,7 @@ export const outbox: Outbox = {
     return {
       write: (text) => append(file, text),
       close: async () => {},
-      share: () => shareAsync(file.uri, { mimeType }),
+      share: () => share(file, mimeType),
       ...(Platform.OS === 'android' && { saveToFolder: () => saveToFolder(file) }),
       discard: async () => discardCopy(file),
     };
@@ -55,12 +59,11 @@ export const outbox: Outbox = {
 
   async open(file) {
     const copy = await namedCopy(file);
-    const type = { mimeType: file.mime };
     // With no app for the type, the share sheet can still save or send it.
-    await copy.preview(type).catch(() => shareAsync(copy.uri, type));
+    await copy.preview({ mimeType: file.mime }).catch(() => share(copy, file.mime));
   },
 
-  share: async (file) => shareAsync((await namedCopy(file)).uri, { mimeType: file.mime }),
+  share: async (file) => share(await namedCopy(file), file.mime),
 
   clear: async () =>
     [transitFolder(), new Directory(Paths.cache, 'ImagePicker')].forEach(discardCopy),
