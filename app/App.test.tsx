@@ -1,62 +1,11 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
-import { core } from '@/services/wiring';
-import { App } from './App';
-
-let mockOpenFailure = null;
-jest.mock('@/data/expoDriver', () => ({
-  async openExpoDriver() {
-    if (mockOpenFailure) throw mockOpenFailure;
-    return require('@/testing/sqliteDriver').sqliteDriver();
-  },
-}));
-jest.mock('expo-notifications', () => {
-  const { FakePhone } = require('@/testing/phone/FakePhone');
-  const { fakeNotifications } = require('@/testing/phone/fakeNotifications');
-  const phone = new FakePhone(
-    require('react-native').Platform.OS,
-    Date.parse('2027-01-04T10:00Z'),
-    'Europe/London',
-  );
-  return { ...fakeNotifications(phone).library, phone };
-});
-jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ timeZone: 'Europe/London' }],
-  getLocales: () => [{ regionCode: 'GB' }],
-}));
-jest.mock('expo-intent-launcher', () => ({}));
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
-
-const backListeners = new Set();
-beforeAll(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-04T10:00:00Z') });
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
-    backListeners.add(listener);
-    return { remove: () => backListeners.delete(listener) };
-  });
-});
-afterEach(() => act(() => core.reminders.sync()));
-
-const pressBack = () =>
-  act(async () => [...backListeners].reverse().some((listener) => listener()));
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-
-async function type(phrase) {
-  const field = await screen.findByLabelText('Add a task');
-  fireEvent.changeText(field, phrase);
-  await act(async () => fireEvent(field, 'submitEditing'));
-}
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { App, core, press, pressBack, type } from '@/testing/wholeApp';
 
 test('a database that cannot be opened is reported, and can be tried again', async () => {
-  mockOpenFailure = new Error('disk I/O error');
+  const { openExpoDriver } = jest.requireMock('@/data/expoDriver');
+  openExpoDriver.mockRejectedValueOnce(new Error('disk I/O error'));
   render(<App />);
-  expect(await screen.findByText('disk I/O error')).toBeOnTheScreen();
-  mockOpenFailure = null;
+  expect(await screen.findByText(/storage could not be read or written/)).toBeOnTheScreen();
   await press('button', 'Try again');
   expect(await screen.findByText('No tasks yet — type one above')).toBeOnTheScreen();
 });
@@ -79,11 +28,13 @@ test('a typed task is armed on the phone, and a tick cancels it', async () => {
 
 test('a failed write is shown and loses no typed text', async () => {
   await core.db.run(
-    "CREATE TRIGGER full BEFORE INSERT ON tasks BEGIN SELECT RAISE(FAIL, 'disk full'); END",
+    "CREATE TRIGGER full BEFORE INSERT ON tasks BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END",
   );
   render(<App />);
   await type('pay rent');
-  expect(await screen.findByText(/Couldn't save the task/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Couldn't save the task. The phone is out of storage space/),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Add a task')).toHaveDisplayValue('pay rent');
 
   fireEvent.changeText(screen.getByLabelText('Add a task'), '');
@@ -141,4 +92,19 @@ test('a screen reader can step the calendar, and edit or complete a task in the 
   await press('button', 'Back');
   fireEvent.press(await seat());
   expect(await screen.findByText('Done · boiler')).toBeOnTheScreen();
+});
+
+test('the manual order can be changed', async () => {
+  const titles = () => screen.getAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
+  render(<App />);
+  await press('tab', 'Tasks');
+  await type('second');
+  await type('first');
+  await press('button', 'Sort: Due date');
+  await press('radio', 'Manual');
+  await press('button', 'Move first');
+  await press('button', 'Move down');
+  await waitFor(() => expect(titles().slice(0, 2)).toEqual(['second', 'first']));
+  const stored = "SELECT title FROM tasks WHERE status = 'open' ORDER BY manualOrder LIMIT 2";
+  expect(await core.db.all(stored)).toEqual([{ title: 'second' }, { title: 'first' }]);
 });

@@ -16,6 +16,7 @@ import { runLifecycle } from '@/stores/lifecycle';
 import { useSettings, useTheme } from '@/stores/settings';
 import { startUp, useStartup } from '@/stores/startup';
 import { LockGate } from './lock/LockGate';
+import { CrashBoundary } from './navigation/CrashBoundary';
 import { Navigation } from './navigation/Navigation';
 import { StartupFailure } from './StartupFailure';
 
@@ -26,10 +27,13 @@ function RunningApp({ lastTab }: { lastTab: string | null }): ReactElement {
   return (
     <KeyboardRoom>
       <LockGate>
-        <SheetHost>
-          <RingCards />
-          <Navigation lastTab={lastTab} />
-        </SheetHost>
+        {/* Inside the lock, since an error's words can quote the user's. */}
+        <CrashBoundary>
+          <SheetHost>
+            <RingCards />
+            <Navigation lastTab={lastTab} />
+          </SheetHost>
+        </CrashBoundary>
       </LockGate>
     </KeyboardRoom>
   );

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TaskEdit } from '@/domain/tasks/edit';
 import type { LocalDate } from '@/domain/time/localDate';
 
 export type TabRoutes = {
@@ -11,7 +12,8 @@ export type TabRoutes = {
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  TaskEditor: { taskId?: string; dueDate?: LocalDate };
+  /** `resumed` is an edit that the app was ended in. */
+  TaskEditor: { taskId?: string; dueDate?: LocalDate; resumed?: TaskEdit };
   /** `scanned` is text that Scan hands back to the open note. */
   NoteEditor: { noteId?: string; scanned?: string };
   Scan: { into: 'newNote' | 'openNote' };
@@ -24,6 +26,7 @@ export type Routes = {
   Bin: undefined;
   Pin: { action: 'set' | 'change' | 'remove' };
   About: undefined;
+  ErrorLog: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -2,6 +2,7 @@ import type { Sql } from '@/domain/ports/database';
 import type { LastOpen } from '@/domain/reminders/missed';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { Settings } from '@/domain/settings';
+import type { TaskEdit } from '@/domain/tasks/edit';
 import { upsertRows } from './rows';
 
 /** Belongs to this installation, and never goes into a backup. */
@@ -12,6 +13,8 @@ export interface DeviceState {
   hasAskedToNotify: boolean;
   /** Absent after a reinstall, which is how a PIN left in the iOS Keychain is recognised. */
   installMarker: string | null;
+  /** A migration that changes what a task holds has to convert this too. */
+  interruptedEdit: TaskEdit | null;
 }
 
 const FRESH_DEVICE: DeviceState = {
@@ -19,6 +22,7 @@ const FRESH_DEVICE: DeviceState = {
   lastOpen: null,
   hasAskedToNotify: false,
   installMarker: null,
+  interruptedEdit: null,
 };
 
 async function readValues<Values>(sql: Sql, table: string, defaults: Values): Promise<Values> {

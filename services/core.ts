@@ -1,10 +1,13 @@
 import type { Clock } from '@/domain/ports/clock';
 import type { Database, Sql } from '@/domain/ports/database';
 import type { FileStore } from '@/domain/ports/fileStore';
+import type { LogFile } from '@/domain/ports/logFile';
 import type { ReminderScheduler } from '@/domain/ports/reminderScheduler';
 import type { Moment } from '@/domain/time/moment';
 import { createChanges } from './changes';
 import type { Changes, Topic } from './changes';
+import { createFailures } from './failures';
+import type { Failures } from './failures';
 import { createReminderSync } from './reminders/reminderSync';
 import type { ReminderSync } from './reminders/reminderSync';
 
@@ -13,17 +16,20 @@ export interface Ports {
   clock: Clock;
   scheduler: ReminderScheduler;
   files: FileStore;
+  logFile: LogFile;
 }
 
 /** What services take as their first argument. */
 export interface Core extends Ports {
   changes: Changes;
+  failures: Failures;
   reminders: ReminderSync;
 }
 
 export function createCore(ports: Ports): Core {
-  const changes = createChanges();
-  return { ...ports, changes, reminders: createReminderSync({ ...ports, changes }) };
+  const failures = createFailures(ports.logFile, ports.clock);
+  const parts = { ...ports, changes: createChanges(), failures };
+  return { ...parts, reminders: createReminderSync(parts) };
 }
 
 /** One transaction, then the announcement, then one reminder sync that nobody waits for. */

@@ -7,6 +7,8 @@ import { toInstant } from '@/domain/time/moment';
 import { commit } from './core';
 import type { Core } from './core';
 
+export const HOLIDAYS_FAILURE = "Couldn't update holidays";
+
 export interface HolidayPorts {
   source: HolidaySource;
   region: () => string | null;
@@ -34,13 +36,15 @@ export async function refreshHolidays(core: Core, ports: HolidayPorts): Promise<
       holidays: await ports.source.fetch(country, year),
     })),
   );
+  const failed = replies.find((reply) => reply.status === 'rejected');
+  if (failed) core.failures.report(HOLIDAYS_FAILURE, failed.reason);
   return commit(core, ['settings', 'holidays'], async (tx, now) => {
     if (wantedCountry(await readSettings(tx), ports) !== country) return 'unwanted';
     for (const reply of replies) {
       if (reply.status === 'rejected') continue;
       await replaceYear(tx, country, reply.value.year, reply.value.holidays);
     }
-    if (replies.some((reply) => reply.status === 'rejected')) return 'failed';
+    if (failed) return 'failed';
     await writeSettings(tx, { holidaysFetchedAt: toInstant(now.epochMs) });
     return 'updated';
   });

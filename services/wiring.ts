@@ -2,13 +2,20 @@ import { createDatabase } from '@/data/database';
 import { openExpoDriver } from '@/data/expoDriver';
 import { clock } from '@/device/clock';
 import { files } from '@/device/files/fileStore';
+import { logFile } from '@/device/files/logFile';
 import { secrets } from '@/device/privacy/secrets';
 import { scheduler } from '@/device/reminders/scheduler';
 import { createCore } from './core';
 import { createPinLock } from './lock/pinLock';
 
 /** The real parts, shared by the screens and by the tasks that run with no screen. */
-export const core = createCore({ db: createDatabase(openExpoDriver), clock, scheduler, files });
+export const core = createCore({
+  db: createDatabase(openExpoDriver),
+  clock,
+  scheduler,
+  files,
+  logFile,
+});
 
 export const pinLock = createPinLock(core, secrets);
 

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { cachedYears } from '@/data/holidays';
 import { holidayCountry } from '@/domain/holidays/holiday';
 import {
+  HOLIDAYS_FAILURE,
   refreshHolidays,
   refreshHolidaysIfDue,
   turnHolidaysOff,
@@ -14,8 +15,6 @@ import { createLiveStore } from './liveStore';
 import { useNow } from './now';
 import { useSettings } from './settings';
 import { attempt, showToast } from './toasts';
-
-const FAILURE = "Couldn't update holidays";
 
 export const useHolidayUpdates = create(() => ({ underWay: 0 }));
 
@@ -36,9 +35,12 @@ let hasToldOfFailure = false;
 /** A user who stays offline is told once, and not each time that the app comes to the front. */
 async function update(refresh: typeof refreshHolidaysIfDue, isAskedFor: boolean): Promise<void> {
   useHolidayUpdates.setState(({ underWay }) => ({ underWay: underWay + 1 }));
-  const outcome = await refresh(core, holidayPorts).catch(() => 'failed');
+  const outcome = await refresh(core, holidayPorts).catch((error) => {
+    core.failures.report(HOLIDAYS_FAILURE, error);
+    return 'failed';
+  });
   useHolidayUpdates.setState(({ underWay }) => ({ underWay: underWay - 1 }));
-  if (outcome === 'failed' && (isAskedFor || !hasToldOfFailure)) showToast(FAILURE);
+  if (outcome === 'failed' && (isAskedFor || !hasToldOfFailure)) showToast(HOLIDAYS_FAILURE);
   hasToldOfFailure = outcome === 'failed';
 }
 

@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { Refusal } from '@/domain/errors';
 import type { DateOrder, ImportContents } from '@/domain/import/contents';
 import type { ImportFormat } from '@/domain/import/formats';
 import { readContents } from '@/domain/import/readContents';
@@ -7,7 +6,6 @@ import type { ImportSource } from '@/domain/import/readContents';
 import { loadSource } from '@/services/import/loadSource';
 import { saveImport } from '@/services/import/saveImport';
 import { core, picker } from '@/services/wiring';
-import { explain } from './toasts';
 
 const REDRAW_EVERY_MS = 80;
 
@@ -49,8 +47,7 @@ async function preview(load: () => Promise<ImportSource>, dateOrder?: DateOrder)
     if (currentReading === reading) show({ name: 'preview', source, contents });
   } catch (error) {
     if (currentReading !== reading) return;
-    const unreadable = "Couldn't read the file. Check that it is on the phone, then try again.";
-    show({ name: 'choosing', error: error instanceof Refusal ? error.message : unreadable });
+    show({ name: 'choosing', error: core.failures.report("Couldn't read the file", error) });
   }
 }
 
@@ -61,7 +58,7 @@ export async function pickImportFile(format: ImportFormat): Promise<void> {
     show({ name: 'reading', fraction: 0 });
     await preview(() => loadSource(format, file));
   } catch (error) {
-    show({ name: 'choosing', error: explain("Couldn't open the file", error) });
+    show({ name: 'choosing', error: core.failures.report("Couldn't open the file", error) });
   }
 }
 
@@ -77,6 +74,6 @@ export async function confirmImport(): Promise<void> {
     await saveImport(core, stage.contents, (fraction) => show({ name: 'saving', fraction }));
     show({ name: 'summary', fileName: stage.source.fileName, contents: stage.contents });
   } catch (error) {
-    show({ ...stage, error: explain('Nothing was imported', error) });
+    show({ ...stage, error: core.failures.report('Nothing was imported', error) });
   }
 }

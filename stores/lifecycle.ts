@@ -1,13 +1,15 @@
 import { AppState } from 'react-native';
 import { keepOutOfSystemBackup } from '@/device/privacy/systemBackup';
 import { MINUTE_MS } from '@/domain/time/localDate';
-import { watchHolidays } from './holidays';
 import { sweepStrayFiles } from '@/services/attachments/staging';
-import { core, outbox } from '@/services/wiring';
+import { resumeEdit } from '@/services/tasks/interruptedEdit';
+import { core, outbox, picker } from '@/services/wiring';
+import { watchHolidays } from './holidays';
 import { refreshNow, useNow } from './now';
 import { watchReminders } from './reminders';
+import { requestScreen } from './screenRequests';
 import { loadSettings } from './settings';
-import { attempt } from './toasts';
+import { attempt, showToast } from './toasts';
 
 function cameToFront(): void {
   refreshNow();
@@ -19,7 +21,7 @@ function minutePassed(): void {
   refreshNow();
   const now = useNow.getState();
   const hasClockMoved = now.zone !== before.zone || now.date !== before.date;
-  if (hasClockMoved || core.reminders.health().hasFailed) void core.reminders.sync();
+  if (hasClockMoved || core.reminders.health().failure) void core.reminders.sync();
 }
 
 function everyMinute(action: () => void): () => void {
@@ -37,6 +39,20 @@ function everyMinute(action: () => void): () => void {
   return () => clearTimeout(timer);
 }
 
+/** In this order, because the files of an interrupted edit are among what the last run left. */
+async function resumeAndTidy(): Promise<void> {
+  const resumed = await resumeEdit(core, picker);
+  if (resumed) {
+    requestScreen({ name: 'TaskEditor', params: { resumed: resumed.edit } });
+    showToast(resumed.problems[0] ?? 'The app was closed. This is the task you were editing.');
+  }
+  await outbox.clear();
+  await sweepStrayFiles(
+    core,
+    resumed?.edit.draft.attachments.map(({ localPath }) => localPath),
+  );
+}
+
 /** Keeps the stores and the reminders in step with the clock and the app's comings and goings. */
 export function runLifecycle(): () => void {
   const appState = AppState.addEventListener('change', (state) => {
@@ -45,8 +61,7 @@ export function runLifecycle(): () => void {
   });
   // Before listening, so that a button's sync cannot mark the user present ahead of the missed list.
   if (AppState.currentState !== 'background') cameToFront();
-  void outbox.clear();
-  void sweepStrayFiles(core);
+  void attempt("Couldn't go back to your edit", resumeAndTidy);
   void attempt("Couldn't keep your data out of iCloud", keepOutOfSystemBackup);
   const stops = [
     () => appState.remove(),

@@ -1,13 +1,15 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { causeInWords } from '@/domain/failures/cause';
 import type { Topic } from '@/services/changes';
 import { core } from '@/services/wiring';
 
 export interface Live<Data> {
   /** Undefined until the first answer. While a new query loads, the previous answer stays. */
   data: Data | undefined;
-  hasFailed: boolean;
+  /** The cause, if the latest query failed. */
+  failure: string | null;
   retry: () => void;
 }
 
@@ -23,17 +25,20 @@ export function useIsCurrentScreen(): boolean {
  * A query must be plain JSON.
  */
 export function createLiveStore<Query, Data>(
-  topics: Topic[],
+  topics: [Topic, ...Topic[]],
   load: (query: Query) => Promise<Data>,
 ): (query: Query) => Live<Data> {
-  const useStore = create<Omit<Live<Data>, 'retry'>>(() => ({ data: undefined, hasFailed: false }));
+  const useStore = create<Omit<Live<Data>, 'retry'>>(() => ({ data: undefined, failure: null }));
   let latest = 0;
 
   function reload(key: string): void {
     const ticket = ++latest;
     load(JSON.parse(key)[0]).then(
-      (data) => ticket === latest && useStore.setState({ data, hasFailed: false }),
-      () => ticket === latest && useStore.setState({ hasFailed: true }),
+      (data) => ticket === latest && useStore.setState({ data, failure: null }),
+      (error) => {
+        core.failures.report(`Couldn't read the ${topics[0]}`, error);
+        if (ticket === latest) useStore.setState({ failure: causeInWords(error) });
+      },
     );
   }
 

@@ -5,6 +5,7 @@ import type { AlarmDetails, ReminderResponse } from '@/domain/ports/reminderSche
 import type { ReminderHealth } from '@/services/reminders/reminderSync';
 import { respondToReminder } from '@/services/reminders/responses';
 import { core } from '@/services/wiring';
+import { requestScreen } from './screenRequests';
 import { offerToUndoCompletion } from './taskActions';
 import { attempt, showToast } from './toasts';
 
@@ -16,14 +17,11 @@ export interface Ring extends Pick<AlarmDetails, 'title' | 'body'> {
 interface Reminders extends ReminderHealth {
   /** The latest reminders that rang with the app in front, one for each alarm. */
   rings: Ring[];
-  /** The task whose notification was tapped, until the navigation has opened it. */
-  taskToOpen: string | null;
 }
 
 export const useReminders = create<Reminders>(() => ({
   ...core.reminders.health(),
   rings: [],
-  taskToOpen: null,
 }));
 
 export const closeRing = (alarmId: string): void =>
@@ -35,7 +33,9 @@ export const answerReminder = (response: ReminderResponse): Promise<boolean> =>
   attempt("Couldn't update the task", async () => {
     const outcome = await respondToReminder(core, response);
     closeRing(response.alarmId);
-    if (outcome.kind === 'open') useReminders.setState({ taskToOpen: outcome.taskId });
+    if (outcome.kind === 'open') {
+      requestScreen({ name: 'TaskEditor', params: { taskId: outcome.taskId } });
+    }
     if (outcome.kind === 'done') offerToUndoCompletion(outcome.completion);
     if (outcome.kind === 'snoozed') showToast(`Snoozed for ${SNOOZE_MINUTES} minutes`);
   });

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { readDeviceState } from '@/data/preferences';
+import { causeInWords } from '@/domain/failures/cause';
 import { core } from '@/services/wiring';
 import { loadLock } from './lock';
 import { loadSettings } from './settings';
@@ -19,7 +20,7 @@ export async function startUp(): Promise<void> {
     const { lastTab } = await readDeviceState(core.db);
     useStartup.setState({ status: 'ready', lastTab }, true);
   } catch (error) {
-    const reason = error instanceof Error ? error.message : String(error);
-    useStartup.setState({ status: 'failed', reason }, true);
+    core.failures.report("Couldn't open the data", error);
+    useStartup.setState({ status: 'failed', reason: causeInWords(error) }, true);
   }
 }

@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
-import { Refusal } from '@/domain/errors';
+import type { FixedWords } from '@/domain/failures/logLines';
+import { core } from '@/services/wiring';
 
 const SHOWN_MS = 5000;
 
@@ -45,19 +46,16 @@ export async function undoLast(): Promise<void> {
   if (last) await attempt("Couldn't undo", last.undo);
 }
 
-/** A refusal in its own words; any other failure as `failure` and what to do about it. */
-export const explain = (failure: string, error: unknown): string =>
-  error instanceof Refusal
-    ? error.message
-    : `${failure}. Check that the phone has free space, then try again.`;
-
 /** Runs an action, shows its failure if it has one, and says whether it worked. */
-export async function attempt(failure: string, action: () => Promise<unknown>): Promise<boolean> {
+export async function attempt<Text extends string>(
+  failure: FixedWords<Text>,
+  action: () => Promise<unknown>,
+): Promise<boolean> {
   try {
     await action();
     return true;
   } catch (error) {
-    showToast(explain(failure, error));
+    showToast(core.failures.report(failure, error));
     return false;
   }
 }

@@ -81,8 +81,17 @@ export class File extends Entry {
     this.make(Buffer.alloc(0), intermediates);
   }
 
-  async write(content: string | Uint8Array, { append = false, encoding = 'utf8' as const } = {}) {
+  textSync() {
+    return disk.get(this.uri)!.toString();
+  }
+
+  async write(...args: Parameters<File['writeSync']>) {
     await offThread();
+    this.writeSync(...args);
+  }
+
+  writeSync(content: string | Uint8Array, { append = false, encoding = 'utf8' as const } = {}) {
+    if (!this.exists) this.create();
     const bytes = typeof content === 'string' ? Buffer.from(content, encoding) : content;
     disk.set(this.uri, Buffer.concat(append ? [disk.get(this.uri)!, bytes] : [bytes]));
   }

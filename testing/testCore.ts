@@ -3,6 +3,7 @@ import { createMemoryScheduler } from '@/device/reminders/memoryScheduler';
 import { epochMsAt, momentAt } from '@/domain/time/moment';
 import { createCore } from '@/services/core';
 import { createMemoryFiles } from './memoryFiles';
+import { createMemoryLogFile } from './memoryLogFile';
 import { sqliteDriver } from './sqliteDriver';
 
 export function createTestClock(wallClock = '2027-01-04T10:00', zone = 'Europe/London') {
@@ -26,7 +27,14 @@ export function createTestCore({
   clock = createTestClock(),
   scheduler = createMemoryScheduler(200),
   files = createMemoryFiles(),
+  logFile = createMemoryLogFile(),
 } = {}) {
   const db = createDatabase(async () => driver);
-  return { ...createCore({ db, clock, scheduler, files }), driver, clock, scheduler, files };
+  return {
+    ...createCore({ db, clock, scheduler, files, logFile }),
+    driver,
+    clock,
+    scheduler,
+    files,
+  };
 }

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { Refusal } from '@/domain/errors';
+import type { FixedWords } from '@/domain/failures/logLines';
 import type { OnProgress } from '@/services/backup/progress';
-import { explain } from '@/stores/toasts';
+import { core } from '@/services/wiring';
 
 /** Starts showing a step of the work, and gives the way to report its progress. */
 export type BeginStep = (label: string) => OnProgress;
@@ -12,7 +13,10 @@ export interface Job {
   /** How the last job ended. It stays until the next, unlike a toast. */
   outcome: { message: string; isError: boolean } | null;
   /** `work` gives what to tell the user, if anything. */
-  run(failure: string, work: (beginStep: BeginStep) => Promise<string | null>): Promise<void>;
+  run<Text extends string>(
+    failure: FixedWords<Text>,
+    work: (beginStep: BeginStep) => Promise<string | null>,
+  ): Promise<void>;
   cancel(): void;
 }
 
@@ -44,7 +48,7 @@ export function useJob(): Job {
       const message = await work(beginStep);
       if (message) setOutcome({ message, isError: false });
     } catch (error) {
-      setOutcome({ message: explain(failure, error), isError: !isCancelled.current });
+      setOutcome({ message: core.failures.report(failure, error), isError: !isCancelled.current });
     }
     setProgress(null);
     setIsRunning(false);

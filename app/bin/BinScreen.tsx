@@ -23,13 +23,13 @@ async function confirmEmptying(total: number): Promise<void> {
 
 export function BinScreen(): ReactElement {
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const { data, hasFailed, retry } = useBin(limit);
+  const { data, failure, retry } = useBin(limit);
 
-  if (hasFailed || !data?.total) {
+  if (failure || !data?.total) {
     return (
       <Page title="Bin">
-        {hasFailed ? (
-          <LoadFailure what="the Bin" retry={retry} />
+        {failure ? (
+          <LoadFailure what="the Bin" cause={failure} retry={retry} />
         ) : (
           data && <EmptyState message="Bin is empty" />
         )}

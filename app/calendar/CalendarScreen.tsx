@@ -29,7 +29,7 @@ export function CalendarScreen(): ReactElement {
   // Null follows today, over midnight too.
   const [chosen, setChosen] = useState<LocalDate | null>(null);
   const period = { view, date: chosen ?? today, weekStart };
-  const { data, hasFailed, retry } = useCalendar({ period, country });
+  const { data, failure, retry } = useCalendar({ period, country });
 
   // Stays the same over a step, so that the grid is drawn once, when its dots have arrived.
   const step = useCallback(
@@ -43,8 +43,8 @@ export function CalendarScreen(): ReactElement {
       <Segments label="View" options={VIEWS} value={view} onChange={setView} />
       <PeriodSwipe enabled={view === 'day'} onStep={step} style={layout.fill}>
         <PeriodBar view={view} title={periodTitle(period, today)} onStep={step} />
-        {hasFailed ? (
-          <LoadFailure what="the calendar" retry={retry} />
+        {failure ? (
+          <LoadFailure what="the calendar" cause={failure} retry={retry} />
         ) : (
           data && <PageList page={data} onOpen={setChosen} onStep={step} />
         )}

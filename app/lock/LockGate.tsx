@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { CrashBoundary } from '@/app/navigation/CrashBoundary';
 import { Backdrop } from '@/components/common/Backdrop';
 import { Concealed } from '@/components/common/Concealed';
 import { layout } from '@/components/common/layout';
@@ -30,16 +31,18 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
       </View>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>
-          <Backdrop>
-            {isLocked && (
-              <PinCheck
-                label="Enter your PIN"
-                note="Your tasks and notes are locked. Reminders still ring."
-                action="Unlock"
-                onAccepted={unlock}
-              />
-            )}
-          </Backdrop>
+          <CrashBoundary>
+            <Backdrop>
+              {isLocked && (
+                <PinCheck
+                  label="Enter your PIN"
+                  note="Your tasks and notes are locked. Reminders still ring."
+                  action="Unlock"
+                  onAccepted={unlock}
+                />
+              )}
+            </Backdrop>
+          </CrashBoundary>
         </View>
       )}
     </View>

@@ -9,7 +9,7 @@ import { Words } from '@/components/common/Words';
 import { Icon } from '@/components/icons/Icon';
 import { FONT_SIZES, GAP, PADDING, ROW_HEIGHT } from '@/constants/theme';
 import { isPin, PIN_MAX_DIGITS, PIN_RULE } from '@/domain/lock/pin';
-import { explain } from '@/stores/toasts';
+import { core } from '@/services/wiring';
 
 export interface PinPromptProps {
   label: string;
@@ -45,7 +45,9 @@ export function PinPrompt({
     let fault: string | void = PIN_RULE;
     if (isPin(pin)) {
       setPin('');
-      fault = await onSubmit(pin).catch((cause) => explain("Couldn't reach the stored PIN", cause));
+      fault = await onSubmit(pin).catch((cause) =>
+        core.failures.report("Couldn't reach the stored PIN", cause),
+      );
     }
     isBusy.current = false;
     setError(fault ?? undefined);

@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
@@ -11,7 +12,8 @@ import { Backdrop } from '@/components/common/Backdrop';
 import { dismissSheets } from '@/components/common/sheets';
 import type { Routes } from '@/components/routes';
 import { MOTION_MS } from '@/constants/theme';
-import { useReminders } from '@/stores/reminders';
+import { takeScreenRequests, useScreenRequests } from '@/stores/screenRequests';
+import { CrashBoundary } from './CrashBoundary';
 import { Layer } from './Layer';
 import { STACK_SCREENS } from './screens';
 import { Tabs } from './Tabs';
@@ -32,23 +34,32 @@ const SCREEN_OPTIONS = {
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
 } as const;
 
-const whileLoading = ({ children }: { children: ReactElement }): ReactElement => (
+const aroundEachScreen = ({ children }: { children: ReactElement }): ReactElement => (
   <Layer>
-    <Suspense fallback={<Backdrop>{null}</Backdrop>}>{children}</Suspense>
+    <CrashBoundary>
+      <Suspense fallback={<Backdrop>{null}</Backdrop>}>{children}</Suspense>
+    </CrashBoundary>
   </Layer>
 );
+
+/** An editor that is asked for opens over the one in use, not in its place. */
+function editorId({ params = {} }: { params?: object }): string | undefined {
+  const { taskId, resumed }: Routes['TaskEditor'] = params;
+  return resumed ? 'resumed' : taskId;
+}
 
 export function Navigation({ lastTab }: { lastTab: string | null }): ReactElement {
   const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
-  const taskId = useReminders((state) => state.taskToOpen);
+  const hasRequests = useScreenRequests(({ waiting }) => waiting.length > 0);
 
   useEffect(() => {
-    if (!isReady || !taskId) return;
+    if (!isReady || !hasRequests) return;
     dismissSheets();
-    navigation.navigate('TaskEditor', { taskId });
-    useReminders.setState({ taskToOpen: null });
-  }, [isReady, taskId, navigation]);
+    for (const { name, params } of takeScreenRequests()) {
+      navigation.dispatch(CommonActions.navigate(name, params));
+    }
+  }, [isReady, hasRequests, navigation]);
 
   return (
     <NavigationContainer
@@ -57,15 +68,14 @@ export function Navigation({ lastTab }: { lastTab: string | null }): ReactElemen
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={whileLoading}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={aroundEachScreen}>
         <Stack.Screen name="Tabs">{() => <Tabs lastTab={lastTab} />}</Stack.Screen>
         {Object.entries(STACK_SCREENS).map(([name, screen]) => (
           <Stack.Screen
             key={name}
             name={name as keyof Routes}
             component={screen as ComponentType}
-            // A notification's task opens over the one being edited, not in its place.
-            getId={({ params }) => (params && 'taskId' in params ? params.taskId : undefined)}
+            getId={editorId}
           />
         ))}
       </Stack.Navigator>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Backdrop } from '@/components/common/Backdrop';
@@ -12,6 +13,7 @@ import { shortDate } from '@/domain/time/dateWords';
 import { rememberTab } from '@/services/settings';
 import { core } from '@/services/wiring';
 import { useToday } from '@/stores/now';
+import { CrashBoundary } from './CrashBoundary';
 import { Layer } from './Layer';
 import { TAB_SCREENS } from './screens';
 import { TabStrip } from './TabStrip';
@@ -51,7 +53,11 @@ export function Tabs({ lastTab }: { lastTab: string | null }): ReactElement {
         backBehavior="none"
         tabBar={(props) => <TabStrip {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
-        screenLayout={({ children }) => <Layer style={styles.scene}>{children}</Layer>}
+        screenLayout={({ children }) => (
+          <Layer style={styles.scene}>
+            <CrashBoundary frame={Fragment}>{children}</CrashBoundary>
+          </Layer>
+        )}
         // Forgetting the tab is not worth a message.
         screenListeners={({ route }) => ({
           focus: () => rememberTab(core, route.name).catch(() => undefined),

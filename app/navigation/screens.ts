@@ -7,6 +7,7 @@ import { NotesScreen } from '@/app/notes/NotesScreen';
 import { OrbitScreen } from '@/app/orbit/OrbitScreen';
 import { SearchScreen } from '@/app/search/SearchScreen';
 import { AboutScreen } from '@/app/settings/AboutScreen';
+import { ErrorLogScreen } from '@/app/settings/ErrorLogScreen';
 import { RemindersScreen } from '@/app/settings/RemindersScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { StatisticsScreen } from '@/app/statistics/StatisticsScreen';
@@ -33,6 +34,7 @@ export const STACK_SCREENS: StackScreens = {
   Bin: BinScreen,
   Pin: PinScreen,
   About: AboutScreen,
+  ErrorLog: ErrorLogScreen,
   // These load on first use, so that their libraries do not run at start-up.
   NoteEditor: lazy(() => import('@/app/notes/NoteEditorScreen')),
   Scan: lazy(() => import('@/app/scan/ScanScreen')),

@@ -4,6 +4,7 @@ import { Page } from '@/components/common/Page';
 import { EmptyState, LoadFailure } from '@/components/common/states';
 import type { ScreenProps } from '@/components/routes';
 import { Refusal } from '@/domain/errors';
+import { causeInWords } from '@/domain/failures/cause';
 import { newNoteDraft } from '@/domain/notes/draft';
 import { createAutosave } from '@/services/notes/autosave';
 import type { Autosave } from '@/services/notes/autosave';
@@ -24,7 +25,10 @@ function StoredNote({ id, scanned }: { id: string; scanned?: string }): ReactEle
     if (outcome) return;
     openNote(core, id).then(
       (draft) => setOutcome({ autosave: createAutosave(core, draft, false) }),
-      (error: unknown) => setOutcome({ error }),
+      (error: unknown) => {
+        core.failures.report("Couldn't read the note", error);
+        setOutcome({ error });
+      },
     );
   }, [id, outcome]);
 
@@ -37,7 +41,11 @@ function StoredNote({ id, scanned }: { id: string; scanned?: string }): ReactEle
       {outcome.error instanceof Refusal ? (
         <EmptyState message={outcome.error.message} />
       ) : (
-        <LoadFailure what="the note" retry={() => setOutcome(undefined)} />
+        <LoadFailure
+          what="the note"
+          cause={causeInWords(outcome.error)}
+          retry={() => setOutcome(undefined)}
+        />
       )}
     </ClosedNote>
   );

@@ -28,8 +28,8 @@ const renderNote = ({ item }: { item: NoteSummary }): ReactElement => (
 
 function NoteList(): ReactElement | null {
   const [limit, setLimit] = useState(FIRST_PAGE);
-  const { data: notes, hasFailed, retry } = useNotes(limit);
-  if (hasFailed) return <LoadFailure what="your notes" retry={retry} />;
+  const { data: notes, failure, retry } = useNotes(limit);
+  if (failure) return <LoadFailure what="your notes" cause={failure} retry={retry} />;
   if (!notes) return null;
   if (notes.length === 0) return <EmptyState message="No notes yet" />;
   return (

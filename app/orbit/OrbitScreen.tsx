@@ -77,8 +77,8 @@ function Sky({ crowds, doneToday }: Orbit): ReactElement {
 }
 
 export function OrbitScreen(): ReactElement | null {
-  const { data, hasFailed, retry } = useOrbit(useToday());
-  if (hasFailed) return <LoadFailure what="your tasks" retry={retry} />;
+  const { data, failure, retry } = useOrbit(useToday());
+  if (failure) return <LoadFailure what="your tasks" cause={failure} retry={retry} />;
   return data ? <Sky {...data} /> : null;
 }
 

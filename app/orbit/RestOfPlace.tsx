@@ -30,11 +30,11 @@ export function RestOfPlace({
   onClose,
 }: Rest & { onClose: () => void }): ReactElement {
   const [limit, setLimit] = useState(PAGE);
-  const { data, hasFailed, retry } = usePlace({ place, limit, today: useToday() });
+  const { data, failure, retry } = usePlace({ place, limit, today: useToday() });
   useFocusEffect(useCallback(() => captureBack(onClose), [onClose]));
 
   function content(): ReactElement | null {
-    if (hasFailed) return <LoadFailure what="your tasks" retry={retry} />;
+    if (failure) return <LoadFailure what="your tasks" cause={failure} retry={retry} />;
     if (data?.place !== place) return null;
     const rest = data.tasks.filter((task) => !seatedIds.includes(task.id));
     if (rest.length === 0) return <EmptyState message="No more tasks here" />;

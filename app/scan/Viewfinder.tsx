@@ -10,8 +10,8 @@ import { Card, EmptyState } from '@/components/common/states';
 import { Words } from '@/components/common/Words';
 import { RADIUS } from '@/constants/theme';
 import { recogniser } from '@/device/scan/recogniser';
-import { Refusal } from '@/domain/errors';
 import { readPage } from '@/services/scan/readPage';
+import { core } from '@/services/wiring';
 import { useLock } from '@/stores/lock';
 import { useTheme } from '@/stores/settings';
 
@@ -30,7 +30,7 @@ export function Viewfinder({ onText }: { onText: (text: string) => void }): Reac
       const photo = await camera.current!.takePictureAsync({ quality: 0.9 });
       onText(await readPage(recogniser, photo.uri));
     } catch (error) {
-      const words = error instanceof Refusal ? error.message : "Couldn't read the page. Try again.";
+      const words = core.failures.report("Couldn't read the page", error);
       setProblem(words);
       AccessibilityInfo.announceForAccessibility(words);
       setStatus('ready');
@@ -66,7 +66,10 @@ export function Viewfinder({ onText }: { onText: (text: string) => void }): Reac
             ref={camera}
             facing="back"
             onCameraReady={() => setStatus((now) => (now === 'starting' ? 'ready' : now))}
-            onMountError={() => setStatus('broken')}
+            onMountError={(error) => {
+              core.failures.report("Couldn't start the camera", error);
+              setStatus('broken');
+            }}
             style={layout.fill}
           />
         )}

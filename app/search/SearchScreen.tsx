@@ -15,16 +15,16 @@ const QUERY_MAX_LENGTH = 200;
 
 export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState({ text: '', limits: FIRST_PAGE });
-  const { data, hasFailed, retry } = useSearch(query);
+  const { data, failure, retry } = useSearch(query);
   const type = (text: string): void => setQuery({ text, limits: FIRST_PAGE });
   const showMore = useCallback((group: Group) => {
     setQuery(({ text, limits }) => ({ text, limits: { ...limits, [group]: limits[group] * 3 } }));
   }, []);
 
-  const results = !hasFailed && query.text.trim() && data?.words.length ? data : undefined;
+  const results = !failure && query.text.trim() && data?.words.length ? data : undefined;
 
   function notice(): ReactElement | null {
-    if (hasFailed) return <LoadFailure what="your tasks and notes" retry={retry} />;
+    if (failure) return <LoadFailure what="your tasks and notes" cause={failure} retry={retry} />;
     if (!results) return <EmptyState message="Type to search your tasks and notes" />;
     if (results.tasks.hits.length + results.notes.hits.length > 0) return null;
     return <EmptyState message="Nothing found — try fewer or shorter words" />;

@@ -1,20 +1,38 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { FormRow } from '@/components/common/FormRow';
+import { ask } from '@/components/common/dialogs';
+import { FormRow, ValueButton } from '@/components/common/FormRow';
 import { Form, Page } from '@/components/common/Page';
 import { Card } from '@/components/common/states';
 import { Words } from '@/components/common/Words';
+import type { ScreenProps } from '@/components/routes';
 import { PADDING, ROW_HEIGHT } from '@/constants/theme';
 import { appName, appVersion, composeFeedback } from '@/device/feedback';
+import { core } from '@/services/wiring';
 import { showToast } from '@/stores/toasts';
 
-const sendFeedback = (): Promise<void> =>
-  composeFeedback().catch(() =>
+const askAboutLog = (): Promise<boolean | undefined> =>
+  ask({
+    title: 'Send feedback',
+    message:
+      'The error log can help to find a fault. It has no titles, text or file names, and you see it in the mail before you send it.',
+    answers: [
+      { value: true, label: 'Add the error log' },
+      { value: false, label: 'Leave it out' },
+    ],
+  });
+
+async function sendFeedback(): Promise<void> {
+  const log = core.failures.log();
+  const addsLog = log.length > 0 && (await askAboutLog());
+  if (addsLog === undefined) return;
+  await composeFeedback(addsLog ? `\n\nError log\n${log.join('\n')}` : undefined).catch(() =>
     showToast('No mail app is set up on this phone. Add one, then try again.'),
   );
+}
 
-export function AboutScreen(): ReactElement {
+export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   return (
     <Page title="About">
       <Form>
@@ -32,7 +50,13 @@ export function AboutScreen(): ReactElement {
             {appVersion}
           </Words>
         </FormRow>
-        <Button label="Send feedback" onPress={sendFeedback} style={styles.feedback} />
+        <ValueButton
+          value="Error log"
+          icon="forward"
+          onPress={() => navigation.navigate('ErrorLog')}
+          style={styles.button}
+        />
+        <Button label="Send feedback" onPress={sendFeedback} style={styles.button} />
       </Form>
     </Page>
   );
@@ -40,5 +64,5 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   version: { alignSelf: 'center', paddingHorizontal: PADDING },
-  feedback: { minHeight: ROW_HEIGHT },
+  button: { flexGrow: 0, minHeight: ROW_HEIGHT },
 });

@@ -31,7 +31,7 @@ async function sendTest(): Promise<void> {
 
 export function RemindersScreen(): ReactElement {
   const now = useNow();
-  const { data, hasFailed, retry } = useReminderOverview();
+  const { data, failure, retry } = useReminderOverview();
   const when = ({ fireAt }: AlarmRecord): string => onDayAt(momentAt(fireAt, now.zone), now.date);
   const fact = (label: string, value: string): ReactElement => (
     <FormRow label={label}>
@@ -43,7 +43,7 @@ export function RemindersScreen(): ReactElement {
     <Page title="Reminders">
       <Form>
         <ReminderBanner />
-        {hasFailed && <LoadFailure what="your reminders" retry={retry} />}
+        {failure && <LoadFailure what="your reminders" cause={failure} retry={retry} />}
         {data &&
           fact('Next', data.next ? `${data.next.title}, ${when(data.next)}` : 'No reminder is set')}
         {data?.furthest &&

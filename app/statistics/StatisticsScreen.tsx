@@ -69,11 +69,11 @@ function Figures({ statistics }: { statistics: Statistics }): ReactElement {
 
 export function StatisticsScreen(): ReactElement {
   const weekStart = useSettings((settings) => settings.weekStart);
-  const { data, hasFailed, retry } = useStatistics({ weekStart, today: useToday() });
+  const { data, failure, retry } = useStatistics({ weekStart, today: useToday() });
   return (
     <Page title="Statistics">
-      {hasFailed ? (
-        <LoadFailure what="the statistics" retry={retry} />
+      {failure ? (
+        <LoadFailure what="the statistics" cause={failure} retry={retry} />
       ) : (
         data && <Figures statistics={data} />
       )}

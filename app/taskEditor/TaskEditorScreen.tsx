@@ -4,26 +4,26 @@ import { Page } from '@/components/common/Page';
 import { EmptyState } from '@/components/common/states';
 import type { ScreenProps } from '@/components/routes';
 import { newDraft } from '@/domain/tasks/draft';
+import { beginEdit } from '@/domain/tasks/edit';
 import { loadTask } from '@/services/tasks/editing';
 import { core } from '@/services/wiring';
-import { explain } from '@/stores/toasts';
 import { TaskForm } from './TaskForm';
-import type { TaskFormProps } from './TaskForm';
 
 export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactElement {
-  const { taskId, dueDate = null } = route.params;
-  const [loaded, setLoaded] = useState<TaskFormProps | null>(
-    taskId ? null : { task: null, draft: newDraft({ dueDate }) },
+  const { taskId, dueDate = null, resumed } = route.params;
+  const [edit, setEdit] = useState(
+    taskId ? null : (resumed ?? beginEdit(null, newDraft({ dueDate }))),
   );
   const [failure, setFailure] = useState<string>();
 
   useEffect(() => {
     if (!taskId) return;
-    loadTask(core, taskId).then(setLoaded, (error) =>
-      setFailure(explain("Couldn't open the task", error)),
+    loadTask(core, taskId).then(
+      ({ task, draft }) => setEdit(beginEdit(task, draft)),
+      (error) => setFailure(core.failures.report("Couldn't open the task", error)),
     );
   }, [taskId]);
 
-  if (loaded) return <TaskForm {...loaded} />;
+  if (edit) return <TaskForm edit={edit} isResumed={!!resumed} />;
   return <Page title="Edit task">{failure ? <EmptyState message={failure} /> : null}</Page>;
 }

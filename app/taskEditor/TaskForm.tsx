@@ -18,7 +18,8 @@ import { systemSettings } from '@/device/systemSettings';
 import { RING_STYLE_NAMES } from '@/domain/reminders/reminderWords';
 import { changesBetween, draftErrors } from '@/domain/tasks/draft';
 import type { TaskDraft } from '@/domain/tasks/draft';
-import type { AlertStyle, Task } from '@/domain/tasks/task';
+import type { TaskEdit } from '@/domain/tasks/edit';
+import type { AlertStyle } from '@/domain/tasks/task';
 import { ringInWords } from '@/domain/tasks/taskWords';
 import { addTask, saveEdits } from '@/services/tasks/editing';
 import { core } from '@/services/wiring';
@@ -33,22 +34,22 @@ import { DueRows } from './DueRows';
 import { ReminderRow } from './ReminderRow';
 import { RepeatRow } from './RepeatRow';
 
-export interface TaskFormProps {
-  /** Null for a new task. */
-  task: Task | null;
-  draft: TaskDraft;
+interface TaskFormProps {
+  edit: TaskEdit;
+  isResumed: boolean;
 }
 
-export function TaskForm({ task, draft: initial }: TaskFormProps): ReactElement {
+export function TaskForm({ edit, isResumed }: TaskFormProps): ReactElement {
+  const { task, initial } = edit;
   const now = useNow();
   const defaultAlert = useSettings((settings) => settings.defaultAlert);
-  const [draft, setDraft] = useState(initial);
+  const [draft, setDraft] = useState(edit.draft);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const isBusy = useRef(false);
   const form = useRef<ScrollViewInstance>(null);
   const changes = changesBetween(initial, draft);
   const hasChanges = Object.keys(changes).length > 0;
-  const attaching = useAttaching({ draft, setDraft });
+  const attaching = useAttaching({ ...edit, draft }, setDraft, isResumed);
   const leave = useLeaveGuard(hasChanges || attaching.isBusy);
   const errors = draftErrors(draft);
   const titleError = hasTriedToSave || draft.title !== '' ? errors.title : undefined;

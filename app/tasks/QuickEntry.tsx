@@ -19,7 +19,6 @@ import { addTask } from '@/services/tasks/editing';
 import { core } from '@/services/wiring';
 import { useNow } from '@/stores/now';
 import { useSettings } from '@/stores/settings';
-import { explain } from '@/stores/toasts';
 
 export function QuickEntry({ onAdded }: { onAdded: () => void }): ReactElement {
   const navigation = useNavigation();
@@ -53,7 +52,7 @@ export function QuickEntry({ onAdded }: { onAdded: () => void }): ReactElement {
       setIsPlain(false);
       onAdded();
     } catch (cause) {
-      setError(explain("Couldn't save the task", cause));
+      setError(core.failures.report("Couldn't save the task", cause));
     }
     isSaving.current = false;
   }

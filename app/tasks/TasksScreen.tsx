@@ -42,7 +42,7 @@ const HEADER = (
 export function TasksScreen(): ReactElement {
   const sort = useSettings((settings) => settings.taskSort);
   const [{ filter, limit }, setView] = useState({ filter: 'open' as TaskFilter, limit: PAGE_SIZE });
-  const { data: page, hasFailed, retry } = useTaskList({ filter, sort, limit });
+  const { data: page, failure, retry } = useTaskList({ filter, sort, limit });
   const show = (next: TaskFilter): void => setView({ filter: next, limit: PAGE_SIZE });
 
   async function pickSort(): Promise<void> {
@@ -51,7 +51,7 @@ export function TasksScreen(): ReactElement {
   }
 
   function list(): ReactElement | null {
-    if (hasFailed) return <LoadFailure what="your tasks" retry={retry} />;
+    if (failure) return <LoadFailure what="your tasks" cause={failure} retry={retry} />;
     if (!page) return null;
     const List = page.sort === 'manual' ? ManualTasks : SortedTasks;
     return (

@@ -44,12 +44,40 @@ export function EmptyState({
   );
 }
 
-/** For a live store whose query failed. */
-export function LoadFailure({ what, retry }: { what: string; retry: () => void }): ReactElement {
+/** An empty state that says what went wrong, and under that why. */
+export function FailureState({
+  message,
+  cause,
+  children,
+}: {
+  message: string;
+  cause: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
-    <EmptyState message={`Couldn't read ${what}.`}>
-      <Button label="Try again" onPress={retry} />
+    <EmptyState message={message}>
+      <Words role="alert" size="small" tone="error" selectable style={layout.centredText}>
+        {cause}
+      </Words>
+      {children}
     </EmptyState>
+  );
+}
+
+/** For a live store whose query failed. */
+export function LoadFailure({
+  what,
+  cause,
+  retry,
+}: {
+  what: string;
+  cause: string;
+  retry: () => void;
+}): ReactElement {
+  return (
+    <FailureState message={`Couldn't read ${what}.`} cause={cause}>
+      <Button label="Try again" onPress={retry} />
+    </FailureState>
   );
 }
 

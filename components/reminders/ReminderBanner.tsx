@@ -17,22 +17,18 @@ type Trouble = [message: string, remedy: string, onPress: () => unknown];
 const openSettings = (): Promise<boolean> =>
   attempt("Couldn't open the settings", systemSettings.openNotifications);
 
-function troubleOf(
-  { permission, hasFailed }: ReminderHealth,
-  hasReminders: boolean,
-): Trouble | null {
+function troubleOf({ permission, failure }: ReminderHealth, hasReminders: boolean): Trouble | null {
   if (permission === 'denied')
     return ["Notifications are off, so reminders can't ring.", 'Open settings', openSettings];
   // Reminders that came by import or restore, with no save to prompt the question.
-  if (permission === 'undetermined' && (hasReminders || hasFailed)) {
+  if (permission === 'undetermined' && (hasReminders || failure)) {
     return [
       'Reminders need your permission to ring.',
       'Allow',
       () => core.reminders.askPermissionOnce(),
     ];
   }
-  if (hasFailed)
-    return ["Some reminders couldn't be set.", 'Try again', () => core.reminders.sync()];
+  if (failure) return [failure, 'Try again', () => core.reminders.sync()];
   if (permission === 'muted')
     return ['Reminders are muted, so you may miss them.', 'Open settings', openSettings];
   return null;

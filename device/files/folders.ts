@@ -7,6 +7,11 @@ export const attachmentsFolder = (): Directory => new Directory(Paths.document, 
 /** For copies on their way in from a picker or out to another app. */
 export const transitFolder = (): Directory => new Directory(Paths.cache, 'transit');
 
+/** Where expo-image-picker puts its copies, and has the camera write. */
+export const photosFolder = (): Directory => new Directory(Paths.cache, 'ImagePicker');
+
+export const logFolder = (): Directory => new Directory(Paths.document, 'log');
+
 export function ensured(folder: Directory): Directory {
   folder.create({ idempotent: true, intermediates: true });
   return folder;

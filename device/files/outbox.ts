@@ -1,11 +1,18 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { safeFileName } from '@/domain/attachments/files';
 import type { Outbox } from '@/domain/ports/outbox';
 import type { AttachedFile } from '@/domain/tasks/task';
 import { append } from './append';
-import { attachmentsFolder, discardCopy, ensured, removeIfPresent, transitFolder } from './folders';
+import {
+  attachmentsFolder,
+  discardCopy,
+  ensured,
+  photosFolder,
+  removeIfPresent,
+  transitFolder,
+} from './folders';
 
 function emptiedFolder(name: string): Directory {
   const folder = new Directory(transitFolder(), name);
@@ -65,6 +72,5 @@ export const outbox: Outbox = {
 
   share: async (file) => share(await namedCopy(file), file.mime),
 
-  clear: async () =>
-    [transitFolder(), new Directory(Paths.cache, 'ImagePicker')].forEach(discardCopy),
+  clear: async () => [transitFolder(), photosFolder()].forEach(discardCopy),
 };

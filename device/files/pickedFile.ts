@@ -3,7 +3,7 @@ import { copyAsync } from 'expo-file-system/legacy';
 import { newId } from '@/domain/ids';
 import type { PickedFile } from '@/domain/ports/filePicker';
 import { PIECE_BYTES } from '@/domain/ports/fileStore';
-import { discardCopy, ensured, transitFolder } from './folders';
+import { discardCopy, ensured, photosFolder, transitFolder } from './folders';
 
 type Contents = Pick<PickedFile, 'read' | 'discard'>;
 
@@ -27,3 +27,11 @@ export function contentsOf({ uri }: { uri: string; file?: Blob }): Contents {
     discard: async () => discardCopy(local),
   };
 }
+
+/** The addresses of photos that the camera wrote and the app never took in. */
+export const unclaimedPhotos = (): string[] =>
+  ensured(photosFolder())
+    .list()
+    // The picker makes the file, empty, before the camera opens.
+    .filter((entry) => entry.size)
+    .map((entry) => entry.uri);

@@ -8,3 +8,5 @@ export const contentsOf = ({ uri, file }: { uri: string; file: Blob }): Contents
   read: (take) => readBlob(file, take),
   discard: async () => URL.revokeObjectURL(uri),
 });
+
+export const unclaimedPhotos = (): string[] => [];

@@ -1,23 +1,25 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import type { ImagePickerOptions, ImagePickerResult } from 'expo-image-picker';
+import type { ImagePickerAsset, ImagePickerOptions, ImagePickerResult } from 'expo-image-picker';
 import { ATTACHMENTS_PER_TASK } from '@/constants/limits';
 import type { FilePicker, PickedFile } from '@/domain/ports/filePicker';
-import { contentsOf } from './pickedFile';
+import { contentsOf, unclaimedPhotos } from './pickedFile';
 
 const PHOTOS: ImagePickerOptions = { mediaTypes: ['images'] };
 
-const photosIn = ({ assets }: ImagePickerResult): PickedFile[] =>
-  (assets ?? []).map((asset) => ({
-    name: asset.fileName || 'Photo.jpg',
-    mime: asset.mimeType || 'image/jpeg',
-    sizeBytes: asset.fileSize ?? null,
-    ...contentsOf(asset),
-  }));
+const toPhoto = (asset: Omit<ImagePickerAsset, 'width' | 'height'>): PickedFile => ({
+  name: asset.fileName || 'Photo.jpg',
+  mime: asset.mimeType || 'image/jpeg',
+  sizeBytes: asset.fileSize ?? null,
+  ...contentsOf(asset),
+});
+
+const photosIn = ({ assets }: ImagePickerResult): PickedFile[] => (assets ?? []).map(toPhoto);
 
 export const picker: FilePicker = {
   async pickFiles({ multiple }) {
@@ -43,5 +45,12 @@ export const picker: FilePicker = {
   async takePhoto() {
     const { granted } = await requestCameraPermissionsAsync();
     return granted ? photosIn(await launchCameraAsync(PHOTOS)) : 'denied';
+  },
+
+  async recoverPhotos() {
+    const result = await getPendingResultAsync();
+    if (result && 'assets' in result) return photosIn(result);
+    // The library remembers its request only if its activity was destroyed, which a kill skips.
+    return unclaimedPhotos().map((uri) => toPhoto({ uri }));
   },
 };

@@ -33,7 +33,7 @@ test('hashes with SHA-256, and salts with 16 random bytes', async () => {
   expect(secrets.newSalt()).not.toBe(secrets.newSalt());
 });
 
-test('iOS alone is told to keep the database and attachments out of its backup', async () => {
+test('iOS alone is told to keep the database, attachments and log out of its backup', async () => {
   resetDisk();
   const excluded = [];
   BlobUtil.ios.excludeFromBackupKey.mockImplementation(async (path) => {
@@ -41,6 +41,6 @@ test('iOS alone is told to keep the database and attachments out of its backup',
     excluded.push(`file://${path}`);
   });
   await keepOutOfSystemBackup();
-  const folders = ['SQLite', 'attachments'].map((name) => `${Paths.document.uri}/${name}`);
+  const folders = ['SQLite', 'attachments', 'log'].map((name) => `${Paths.document.uri}/${name}`);
   expect(excluded).toEqual(Platform.OS === 'ios' ? folders : []);
 });

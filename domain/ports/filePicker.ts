@@ -17,4 +17,6 @@ export interface FilePicker {
   pickFiles(options: { multiple: boolean }): Promise<PickedFile[]>;
   pickPhotos(): Promise<PickedFile[]>;
   takePhoto(): Promise<PickedFile[] | 'denied'>;
+  /** What was taken or picked for a run of the app that Android ended meanwhile. */
+  recoverPhotos(): Promise<PickedFile[]>;
 }

@@ -42,3 +42,28 @@ export async function stageFile(
     await picked.discard();
   }
 }
+
+/** Stages what `pick` gives, handing each file to `add`. Gives the reasons for any left out. */
+export async function stageFiles(
+  core: Core,
+  pick: () => Promise<PickedFile[]>,
+  count: number,
+  add: (file: AttachedFile) => void,
+): Promise<string[]> {
+  const problems = new Set<string>();
+  const picks = await pick().catch((error) => {
+    problems.add(core.failures.report("Couldn't get the file", error));
+    return [];
+  });
+  let total = count;
+  for (const picked of picks) {
+    try {
+      add(await stageFile(core, picked, total));
+      total += 1;
+    } catch (error) {
+      const problem = core.failures.report("Couldn't attach the file", error);
+      problems.add(error instanceof Refusal ? problem : `${picked.name}: ${problem}`);
+    }
+  }
+  return [...problems];
+}

@@ -45,11 +45,14 @@ export function createStaging(core: Core): Staging {
   };
 }
 
-/** Removes what a kill or a failure left behind. Safe while an edit or a restore is under way. */
-export async function sweepStrayFiles(core: Core): Promise<void> {
+/**
+ * Removes what a kill or a failure left behind, except for the `spared` files. Safe while an edit
+ * or a restore is under way.
+ */
+export async function sweepStrayFiles(core: Core, spared: string[] = []): Promise<void> {
   const names = await core.files.list().catch(() => []);
   await releaseFiles(
     core,
-    names.filter((name) => !madeThisRun.get(core)?.has(name)),
+    names.filter((name) => !madeThisRun.get(core)?.has(name) && !spared.includes(name)),
   );
 }

@@ -8,8 +8,8 @@ const QUIET_MS = 1000;
 export interface AutosaveState {
   draft: NoteDraft;
   isUnsaved: boolean;
-  /** Set from a failed save until one works. */
-  failure: { cause: unknown } | null;
+  /** What to tell the user, from a failed save until one works. */
+  failure: string | null;
 }
 
 /** Fetches the text from the editor. Undefined if the editor has been restarted from the draft. */
@@ -61,8 +61,8 @@ export function createAutosave(core: Core, opened: NoteDraft, isNew: boolean): A
       try {
         if (state.isUnsaved) await saveOnce();
         return true;
-      } catch (cause) {
-        update({ failure: { cause } });
+      } catch (error) {
+        update({ failure: core.failures.report("Couldn't save the note", error) });
         return false;
       }
     });

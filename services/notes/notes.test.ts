@@ -125,7 +125,10 @@ describe('autosave', () => {
     await core.db.run('PRAGMA query_only = 1');
     autosave.typed(holding('rent is due'));
     expect(await autosave.save()).toBe(false);
-    expect(autosave.state()).toMatchObject({ isUnsaved: true, failure: expect.anything() });
+    expect(autosave.state()).toMatchObject({
+      isUnsaved: true,
+      failure: expect.stringMatching(/^Couldn't save the note/),
+    });
     expect(plainText(autosave.state().draft.content)).toBe('rent is due');
 
     await core.db.run('PRAGMA query_only = 0');

@@ -13,19 +13,19 @@ describe.each(PLATFORMS)('%s', (platform) => {
     await tools.add({ title: 'No date' });
     expect(tools.app.core.reminders.health()).toEqual({
       permission: 'undetermined',
-      hasFailed: false,
+      failure: null,
     });
     expect(tools.phone.questionsShown).toBe(0);
-    expect(await saveReminder(tools)).toEqual({ permission: 'granted', hasFailed: false });
+    expect(await saveReminder(tools)).toEqual({ permission: 'granted', failure: null });
     expect(await tools.ringsUntil('2027-01-06T00:00')).toEqual(['05 08:00']);
   });
 
   test('a refusal is shown as one, also after a restart, and is not asked about again', async () => {
     const tools = await openPhone(platform, { permission: 'unasked', willAllow: false });
-    expect(await saveReminder(tools)).toEqual({ permission: 'denied', hasFailed: false });
+    expect(await saveReminder(tools)).toEqual({ permission: 'denied', failure: null });
     tools.app.kill();
     await tools.app.open();
-    expect(await saveReminder(tools)).toEqual({ permission: 'denied', hasFailed: false });
+    expect(await saveReminder(tools)).toEqual({ permission: 'denied', failure: null });
     expect(tools.phone.questionsShown).toBe(1);
   });
 
@@ -34,7 +34,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
     await saveReminder(tools);
     tools.phone.permission = 'allowed';
     await tools.app.open();
-    expect(tools.app.core.reminders.health()).toEqual({ permission: 'granted', hasFailed: false });
+    expect(tools.app.core.reminders.health()).toEqual({ permission: 'granted', failure: null });
     expect(await tools.ringsUntil('2027-01-06T00:00')).toEqual(['05 08:00']);
   });
 

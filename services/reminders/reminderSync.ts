@@ -1,13 +1,14 @@
 import { readDeviceState, writeDeviceState } from '@/data/preferences';
 import type { ReminderPermission } from '@/domain/ports/reminderScheduler';
 import type { Changes } from '@/services/changes';
+import type { Failures } from '@/services/failures';
 import { syncAlarms } from './syncAlarms';
 import type { SyncOptions, SyncPorts } from './syncAlarms';
 
 export interface ReminderHealth {
   permission: ReminderPermission;
-  /** The last sync could not arm or withdraw everything, and a refusal by the user is not why. */
-  hasFailed: boolean;
+  /** Why the last sync could not arm or withdraw everything, unless the user's refusal is why. */
+  failure: string | null;
 }
 
 /** None of these reject: a failure shows in `health` and is tried again. */
@@ -23,20 +24,26 @@ export interface ReminderSync {
   health(): ReminderHealth;
 }
 
-/** The alarms are synced whether or not the permission could be read. */
-const keepLastKnown = (): void => undefined;
-
 /** Runs one sync at a time. Calls that arrive during one share a single sync after it. */
-export function createReminderSync(ports: SyncPorts & { changes: Changes }): ReminderSync {
-  const { db, scheduler, changes } = ports;
+export function createReminderSync(
+  ports: SyncPorts & { changes: Changes; failures: Failures },
+): ReminderSync {
+  const { db, scheduler, changes, failures } = ports;
   let permission: ReminderPermission = 'undetermined';
   let hasAsked = false;
-  let hasFailed = false;
+  let failure: string | null = null;
   let owesArmAll = true;
   let isInFront = false;
   let owesMissedList = false;
   let running: Promise<void> = Promise.resolve();
   let waiting: Promise<void> | null = null;
+
+  const isDenied = (): boolean =>
+    permission === 'denied' || (permission === 'undetermined' && hasAsked);
+
+  /** The alarms are synced whether or not the permission could be read. */
+  const keepLastKnown = (error: unknown): void =>
+    void failures.report("Couldn't check the permission to notify", error);
 
   async function run(): Promise<void> {
     waiting = null;
@@ -46,13 +53,14 @@ export function createReminderSync(ports: SyncPorts & { changes: Changes }): Rem
       user: owesMissedList ? 'returning' : presence,
     };
     owesArmAll = owesMissedList = false;
-    try {
-      hasFailed = !(await syncAlarms(ports, options));
-    } catch {
-      hasFailed = true;
+    const errors = await syncAlarms(ports, options).catch((error: unknown) => {
       owesArmAll ||= options.armAll;
       owesMissedList ||= options.user === 'returning';
-    }
+      return [error];
+    });
+    // iOS refuses every alarm once the user has said no, which is not a fault.
+    const hasFailed = errors.length > 0 && !isDenied();
+    failure = hasFailed ? failures.report("Some reminders couldn't be set", errors[0]) : null;
     changes.announce('reminders');
   }
 
@@ -78,8 +86,7 @@ export function createReminderSync(ports: SyncPorts & { changes: Changes }): Rem
   }
 
   function health(): ReminderHealth {
-    const isDenied = permission === 'denied' || (permission === 'undetermined' && hasAsked);
-    return isDenied ? { permission: 'denied', hasFailed: false } : { permission, hasFailed };
+    return isDenied() ? { permission: 'denied', failure: null } : { permission, failure };
   }
 
   return {

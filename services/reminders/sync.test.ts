@@ -144,10 +144,13 @@ describe.each(PLATFORMS)('%s', (platform) => {
     app.onLibraryCall = failing(call);
     await add({ ...DENTIST, dueTime: '09:00' });
     await app.finish(binTask(app.core, id));
-    expect(app.core.reminders.health().hasFailed).toBe(true);
+    expect(app.core.reminders.health().failure).toMatch(
+      /^Some reminders couldn't be set. .*“Refused”/,
+    );
+    expect(app.logFile.text).toMatch(/^2027-01-04 10:00 Some reminders couldn't be set/);
     app.onLibraryCall = () => {};
     await app.core.reminders.sync();
-    expect(app.core.reminders.health().hasFailed).toBe(false);
+    expect(app.core.reminders.health().failure).toBeNull();
     expect(await ringsUntil('2027-01-06T00:00')).toEqual(['05 09:00']);
   });
 

@@ -26,13 +26,13 @@ export interface SyncOptions {
 /** Android deletes, and iOS refuses, an alarm whose time passes before it is handed over. */
 const HANDOVER_MS = 2000;
 
-/** Calls the phone for each in turn, and returns those it refused. */
+/** Calls the phone for each in turn, and returns those it refused, each with its error. */
 async function refusedOf<Item>(
   items: Item[],
   call: (item: Item) => Promise<void>,
-): Promise<Set<Item>> {
-  const refused = new Set<Item>();
-  for (const item of items) await call(item).catch(() => refused.add(item));
+): Promise<Map<Item, unknown>> {
+  const refused = new Map<Item, unknown>();
+  for (const item of items) await call(item).catch((error) => refused.set(item, error));
   return refused;
 }
 
@@ -51,13 +51,13 @@ async function arm({ scheduler, clock }: SyncPorts, alarm: Alarm, isHeld: boolea
 }
 
 /**
- * Makes the phone match the plan, and says whether all of it worked. The record is written before
- * each step on the phone, so a kill at any point leaves no alarm that the next sync does not know.
+ * Makes the phone match the plan, and gives the errors of the calls that it refused. The record is
+ * written before each step on the phone, so a kill leaves no alarm that the next sync does not know.
  */
 export async function syncAlarms(
   ports: SyncPorts,
   { armAll, user }: SyncOptions,
-): Promise<boolean> {
+): Promise<unknown[]> {
   const { db, clock, scheduler } = ports;
   // Taken first: the app may be suspended at any `await`, and `user` is only true of this moment.
   const now = clock.now();
@@ -80,7 +80,7 @@ export async function syncAlarms(
   );
   const stuck = await refusedOf(steps.withdraw, (record) => withdraw(scheduler, record));
 
-  const stuckIds = new Set([...stuck].map(({ id }) => id));
+  const stuckIds = new Set([...stuck.keys()].map(({ id }) => id));
   const cleared = steps.withdraw.filter((record) => hasRung(record) && !stuck.has(record));
   const heldAs = new Map(
     records.filter(({ state }) => state === 'armed').map(({ id, request }) => [id, request]),
@@ -118,7 +118,7 @@ export async function syncAlarms(
       steps.arm.filter((alarm) => !refused.has(alarm)),
       'armed',
     ),
-    ...inState([...refused], 'arming'),
+    ...inState([...refused.keys()], 'arming'),
   ]);
-  return stuck.size === 0 && refused.size === 0;
+  return [...stuck.values(), ...refused.values()];
 }

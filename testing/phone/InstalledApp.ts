@@ -7,6 +7,7 @@ import type { Core, Ports } from '@/services/core';
 import { respondToReminder } from '@/services/reminders/responses';
 import type { ResponseOutcome } from '@/services/reminders/responses';
 import { createMemoryFiles } from '@/testing/memoryFiles';
+import { createMemoryLogFile } from '@/testing/memoryLogFile';
 import { sqliteDriver } from '@/testing/sqliteDriver';
 import { fakeNotifications, responseTo, TAP } from './fakeNotifications';
 import type { FakePhone, Ring } from './FakePhone';
@@ -18,6 +19,7 @@ const never = () => new Promise<never>(() => {});
 /** The real services, SQLite and phone adapter on a fake phone, wired as the app wires them. */
 export class InstalledApp {
   driver = sqliteDriver();
+  logFile = createMemoryLogFile();
   /** Null while the app has no process. */
   core: Core | null = null;
   outcomes: ResponseOutcome[] = [];
@@ -70,6 +72,7 @@ export class InstalledApp {
           library: this.notifications.library,
         }),
         files: createMemoryFiles(),
+        logFile: this.logFile,
       }),
     );
     const { sync } = core.reminders;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import type { Typeface } from '@/domain/notes/note';
+import { core } from '@/services/wiring';
 import { useTheme } from '@/stores/settings';
 import { showToast } from '@/stores/toasts';
 import { fontFaceCss, pageCss } from './pageStyle';
@@ -30,7 +31,7 @@ export function NoteText({
     if (starts === 0) return;
     fontFaceCss(typeface).then(
       (css) => inject(css, typeface),
-      () => showToast("Couldn't load the typeface"),
+      (error) => showToast(core.failures.report("Couldn't load the typeface", error)),
     );
   }, [starts, typeface]);
 

@@ -17,7 +17,6 @@ import { FONT_SIZES, GAP, ROW_HEIGHT } from '@/constants/theme';
 import type { Autosave } from '@/services/notes/autosave';
 import { UNLOADABLE } from '@/services/notes/editing';
 import { sendNoteToBin } from '@/stores/notes';
-import { explain } from '@/stores/toasts';
 import { chooseTypeface } from './chooseTypeface';
 import { ClosedNote } from './ClosedNote';
 import { FormatBar } from './FormatBar';
@@ -108,7 +107,7 @@ export function OpenNote({ autosave, isNew, scanned }: OpenNoteProps): ReactElem
       {failure && (
         <View role="alert" style={layout.centredRow}>
           <Words size="small" tone="error" style={styles.failure}>
-            {explain("Couldn't save the note", failure.cause)}
+            {failure}
           </Words>
           <Button label="Try again" onPress={autosave.save} />
         </View>

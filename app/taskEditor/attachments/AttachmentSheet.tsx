@@ -10,8 +10,7 @@ import { Words } from '@/components/common/Words';
 import { ROW_HEIGHT } from '@/constants/theme';
 import { isImage, sizeInWords } from '@/domain/attachments/files';
 import type { AttachedFile } from '@/domain/tasks/task';
-import { outbox } from '@/services/wiring';
-import { explain } from '@/stores/toasts';
+import { core, outbox } from '@/services/wiring';
 import { Picture } from './Picture';
 
 interface AttachmentSheetProps {
@@ -28,7 +27,7 @@ export function AttachmentSheet({ file, close }: AttachmentSheetProps): ReactEle
     setFailure(undefined);
     setIsHandingOver(true);
     await outbox[action](file).catch((error) =>
-      setFailure(explain(`Couldn't ${action} the file`, error)),
+      setFailure(core.failures.report(`Couldn't ${action} the file`, error)),
     );
     setIsHandingOver(false);
   }

@@ -1,11 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import type { RowProps } from '@/app/taskEditor/rowProps';
 import type { PickedFile } from '@/domain/ports/filePicker';
+import type { TaskEdit } from '@/domain/tasks/edit';
 import type { AttachedFile } from '@/domain/tasks/task';
-import { stageFile } from '@/services/attachments/attaching';
-import { releaseFiles } from '@/services/attachments/releaseFiles';
+import { createEditKeeper } from '@/services/tasks/interruptedEdit';
 import { core } from '@/services/wiring';
-import { explain } from '@/stores/toasts';
 
 export interface Attaching {
   /** From the picker's opening until its last file is in the draft. Saving then would miss one. */
@@ -16,44 +16,29 @@ export interface Attaching {
   remove(file: AttachedFile): void;
 }
 
-/** Copies picked files into a draft. When the editor closes, those that were not saved go. */
-export function useAttaching({ draft, setDraft }: Omit<RowProps, 'errors'>): Attaching {
+/** Copies picked files into a draft. When the user closes the editor, those not saved go. */
+export function useAttaching(
+  edit: TaskEdit,
+  setDraft: RowProps['setDraft'],
+  isResumed: boolean,
+): Attaching {
   const [isBusy, setIsBusy] = useState(false);
   const [problems, setProblems] = useState<string[]>([]);
-  const edit = useRef({ isOpen: true, staged: [] as string[] });
+  const [keeper] = useState(() => createEditKeeper(core, isResumed ? edit : null));
 
   useEffect(() => {
-    const current = edit.current;
-    current.isOpen = true;
-    return () => {
-      current.isOpen = false;
-      void releaseFiles(core, current.staged);
-    };
-  }, []);
-
-  const note = (problem: string): void =>
-    setProblems((current) => [...new Set([...current, problem])]);
+    keeper.open();
+    // Out of sight, it is Android that closes the editor, along with the app's window.
+    return () => void keeper.close(AppState.currentState === 'background' ? 'system' : 'user');
+  }, [keeper]);
 
   async function attach(pick: () => Promise<PickedFile[]>): Promise<void> {
     setIsBusy(true);
     setProblems([]);
-    let count = draft.attachments.length;
-    const picks = await pick().catch(() => {
-      note("Couldn't get the file. If it is stored online, download it first.");
-      return [];
-    });
-    for (const picked of picks) {
-      try {
-        const file = await stageFile(core, picked, count);
-        count += 1;
-        edit.current.staged.push(file.localPath);
-        setDraft((current) => ({ ...current, attachments: [...current.attachments, file] }));
-      } catch (error) {
-        note(explain(`Couldn't attach ${picked.name}`, error));
-      }
-    }
+    const add = (file: AttachedFile): void =>
+      setDraft((current) => ({ ...current, attachments: [...current.attachments, file] }));
+    setProblems(await keeper.attach(edit, pick, add));
     setIsBusy(false);
-    if (!edit.current.isOpen) await releaseFiles(core, edit.current.staged);
   }
 
   function remove({ localPath }: AttachedFile): void {
