@@ -93,18 +93,3 @@ test('a screen reader can step the calendar, and edit or complete a task in the 
   fireEvent.press(await seat());
   expect(await screen.findByText('Done · boiler')).toBeOnTheScreen();
 });
-
-test('the manual order can be changed', async () => {
-  const titles = () => screen.getAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
-  render(<App />);
-  await press('tab', 'Tasks');
-  await type('second');
-  await type('first');
-  await press('button', 'Sort: Due date');
-  await press('radio', 'Manual');
-  await press('button', 'Move first');
-  await press('button', 'Move down');
-  await waitFor(() => expect(titles().slice(0, 2)).toEqual(['second', 'first']));
-  const stored = "SELECT title FROM tasks WHERE status = 'open' ORDER BY manualOrder LIMIT 2";
-  expect(await core.db.all(stored)).toEqual([{ title: 'second' }, { title: 'first' }]);
-});

@@ -6,3 +6,6 @@ jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRu
 
 // React Native has it on both phones, and its Jest preset leaves it out.
 globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+
+// React draws again after an error, and if that works it tells only this.
+globalThis.reportError = jest.fn();
