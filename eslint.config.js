@@ -26,6 +26,7 @@ function floorRules(floor, index) {
 }
 
 const SOURCE = ['index.ts', ...FLOORS.map((floor) => `${floor}/**/*.{ts,tsx}`)];
+const RELEASED_FORMATS = ['data/migrations/version1.ts', 'domain/backup/version1.ts'];
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const BROWSER_ONLY = ['window', 'document', 'navigator', 'localStorage', 'Notification'];
 const NOT_IN_HERMES = [
@@ -91,6 +92,22 @@ module.exports = defineConfig([
   {
     files: ['device/holidaySource.ts'],
     rules: { 'no-restricted-globals': ['error', ...noBrowser] },
+  },
+  {
+    files: RELEASED_FORMATS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(?!(valibot|@/domain/(json|steps))$)',
+              message: "A released format must not follow today's types and rules.",
+            },
+          ],
+        },
+      ],
+    },
   },
   {
     files: ['*.js', ...TESTS, ...TOOLING.map((folder) => `${folder}/**`)],

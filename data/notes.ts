@@ -1,7 +1,8 @@
-import { plainText } from '@/domain/notes/document';
-import type { Note, NoteSummary } from '@/domain/notes/note';
+import type { Note, NoteSummary, NoteWithText } from '@/domain/notes/note';
 import type { Sql, SqlValue } from '@/domain/ports/database';
-import { foldText } from '@/domain/searchText';
+import { searchTextOf } from '@/domain/searchText';
+import { stepThrough } from '@/domain/steps';
+import type { Progress } from '@/domain/steps';
 import { upsertRows } from './rows';
 
 const EXCERPT_LENGTH = 200;
@@ -59,15 +60,19 @@ export async function setBinned(
   ]);
 }
 
-export function putNotes(sql: Sql, notes: Note[]): Promise<void> {
-  const rows = notes.map((note) => {
-    const text = plainText(JSON.parse(note.contentJson));
-    return {
+export async function putNotes(
+  sql: Sql,
+  notes: NoteWithText[],
+  progress?: Progress,
+): Promise<void> {
+  const rows = [];
+  for (const note of notes) {
+    rows.push({
       ...note,
       pinned: Number(note.pinned),
-      excerpt: text.trimStart().slice(0, EXCERPT_LENGTH),
-      searchText: foldText(`${note.title}\n${text}`),
-    };
-  });
-  return upsertRows(sql, 'notes', [...COLUMNS, 'excerpt', 'searchText', 'contentJson'], rows);
+      excerpt: note.text.trimStart().slice(0, EXCERPT_LENGTH),
+      searchText: await stepThrough(searchTextOf(note.title, note.text), progress),
+    });
+  }
+  await upsertRows(sql, 'notes', [...COLUMNS, 'excerpt', 'searchText', 'contentJson'], rows);
 }

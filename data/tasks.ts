@@ -1,6 +1,8 @@
 import type { Sql, SqlValue } from '@/domain/ports/database';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { foldText } from '@/domain/searchText';
+import { searchTextOf } from '@/domain/searchText';
+import { stepThrough } from '@/domain/steps';
+import type { Progress } from '@/domain/steps';
 import type { Task } from '@/domain/tasks/task';
 import { deleteRows, upsertRows } from './rows';
 
@@ -69,14 +71,17 @@ export async function findActiveInSeries(sql: Sql, seriesId: string): Promise<Ta
 }
 
 /** Writes in order, and fails if a series would have two open tasks at any step. */
-export function putTasks(sql: Sql, tasks: Task[]): Promise<void> {
-  const rows = tasks.map((task) => ({
-    ...task,
-    pristine: Number(task.pristine),
-    repeat: task.repeat && JSON.stringify(task.repeat),
-    searchText: foldText(`${task.title}\n${task.body}`),
-  }));
-  return upsertRows(sql, 'tasks', [...COLUMNS, 'searchText'], rows);
+export async function putTasks(sql: Sql, tasks: Task[], progress?: Progress): Promise<void> {
+  const rows = [];
+  for (const task of tasks) {
+    rows.push({
+      ...task,
+      pristine: Number(task.pristine),
+      repeat: task.repeat && JSON.stringify(task.repeat),
+      searchText: await stepThrough(searchTextOf(task.title, task.body), progress),
+    });
+  }
+  await upsertRows(sql, 'tasks', [...COLUMNS, 'searchText'], rows);
 }
 
 /** Their attachment records go with them; the files are the caller's to release. */

@@ -1,3 +1,6 @@
+import { mapText } from './steps';
+import type { Steps } from './steps';
+
 /**
  * Accents of Latin, Greek, Cyrillic, Hebrew, Arabic and kana, the Indic nukta, and characters that
  * draw nothing. Other marks, such as Hindi's and Thai's vowel signs, are letters of the word.
@@ -33,3 +36,6 @@ export const foldText = (text: string): string =>
     .toLowerCase()
     .replace(IGNORED, '')
     .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] ?? letter);
+
+export const searchTextOf = (title: string, text: string): Steps<string> =>
+  mapText(`${title}\n${text}`, foldText);

@@ -1,8 +1,7 @@
-import { putNotes } from '@/data/notes';
-import { documentFromText } from '@/domain/notes/document';
 import { changeSettings } from '@/services/settings';
 import { addDue } from '@/testing/dueTasks';
 import { fillWithLoad } from '@/testing/load';
+import { storeNote } from '@/testing/notes';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
@@ -94,12 +93,14 @@ test("the panel shows later occurrences without a checkbox, and the day's notes"
   phone,
 }) => {
   const stamp = '2026-12-30T09:00:00.000Z';
-  const note = { id: 'n', title: 'Plans', typeface: 'inter', pinned: false, deletedAt: null };
-  const contentJson = JSON.stringify(documentFromText('Paint the hall'));
   await openCalendar(phone, {
     seed: async (core) => {
       await addDue(core, 'Bins', '2027-01-05', { every: 'weekly' });
-      await putNotes(core.db, [{ ...note, contentJson, createdAt: stamp, updatedAt: stamp }]);
+      await storeNote(core, 'Paint the hall', {
+        title: 'Plans',
+        createdAt: stamp,
+        updatedAt: stamp,
+      });
     },
   });
   await day(phone, 'Tuesday 19 January').click();

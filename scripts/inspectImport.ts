@@ -2,7 +2,6 @@ import { createReadStream, statSync } from 'node:fs';
 import { basename } from 'node:path';
 import { usualFormat } from '@/domain/import/formats';
 import { readContents } from '@/domain/import/readContents';
-import { plainText } from '@/domain/notes/document';
 import { momentAt } from '@/domain/time/moment';
 import { loadSource } from '@/services/import/loadSource';
 
@@ -19,9 +18,6 @@ export async function inspectImport(path: string): Promise<unknown> {
   });
   const now = momentAt(Date.now(), Intl.DateTimeFormat().resolvedOptions().timeZone);
   const contents = await readContents(source, now);
-  const notes = contents.notes.map(({ contentJson, ...note }) => ({
-    ...note,
-    text: plainText(JSON.parse(contentJson)),
-  }));
+  const notes = contents.notes.map(({ contentJson: _, ...note }) => note);
   return { ...contents, notes };
 }

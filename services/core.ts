@@ -17,6 +17,8 @@ export interface Ports {
   scheduler: ReminderScheduler;
   files: FileStore;
   logFile: LogFile;
+  /** Resolves once the screen has had the thread. */
+  nextTurn: () => Promise<void>;
 }
 
 /** What services take as their first argument. */

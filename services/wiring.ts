@@ -3,6 +3,7 @@ import { openExpoDriver } from '@/data/expoDriver';
 import { clock } from '@/device/clock';
 import { files } from '@/device/files/fileStore';
 import { logFile } from '@/device/files/logFile';
+import { nextTurn } from '@/device/nextTurn';
 import { secrets } from '@/device/privacy/secrets';
 import { scheduler } from '@/device/reminders/scheduler';
 import { createCore } from './core';
@@ -15,6 +16,7 @@ export const core = createCore({
   scheduler,
   files,
   logFile,
+  nextTurn,
 });
 
 export const pinLock = createPinLock(core, secrets);

@@ -3,11 +3,11 @@ import type { DateOrder, ImportContents } from '@/domain/import/contents';
 import type { ImportFormat } from '@/domain/import/formats';
 import { readContents } from '@/domain/import/readContents';
 import type { ImportSource } from '@/domain/import/readContents';
+import type { Progress } from '@/domain/steps';
 import { loadSource } from '@/services/import/loadSource';
 import { saveImport } from '@/services/import/saveImport';
+import { paced } from '@/services/progress';
 import { core, picker } from '@/services/wiring';
-
-const REDRAW_EVERY_MS = 80;
 
 export type ImportStage =
   | { name: 'choosing'; error?: string }
@@ -29,20 +29,26 @@ export function resetImport(): void {
   show({ name: 'choosing' });
 }
 
-async function preview(load: () => Promise<ImportSource>, dateOrder?: DateOrder): Promise<void> {
-  const reading = (currentReading = {});
-  let drawnAt = performance.now();
+/** Redraws only for a new percentage. */
+function showProgress(name: 'reading' | 'saving', fraction: number): void {
+  const stage = useImportStage.getState();
+  const shown = Math.floor(fraction * 100) / 100;
+  if (stage.name !== name || stage.fraction !== shown) show({ name, fraction: shown });
+}
 
-  async function progress(fraction: number): Promise<void> {
+async function preview(
+  load: (progress: Progress) => Promise<ImportSource>,
+  dateOrder?: DateOrder,
+): Promise<void> {
+  const reading = (currentReading = {});
+  const progress = paced(core, (fraction) => {
     if (currentReading !== reading) throw new Error('Cancelled');
-    if (performance.now() - drawnAt < REDRAW_EVERY_MS) return;
-    show({ name: 'reading', fraction });
-    await new Promise((resolve) => setTimeout(resolve));
-    drawnAt = performance.now();
-  }
+    // A short file is read again, for another date order, with its preview still on show.
+    if (fraction > 0) showProgress('reading', fraction);
+  });
 
   try {
-    const source = await load();
+    const source = await load(progress);
     const contents = await readContents(source, core.clock.now(), progress, dateOrder);
     if (currentReading === reading) show({ name: 'preview', source, contents });
   } catch (error) {
@@ -56,7 +62,7 @@ export async function pickImportFile(format: ImportFormat): Promise<void> {
     const [file] = await picker.pickFiles({ multiple: false });
     if (!file) return;
     show({ name: 'reading', fraction: 0 });
-    await preview(() => loadSource(format, file));
+    await preview((progress) => loadSource(format, file, progress));
   } catch (error) {
     show({ name: 'choosing', error: core.failures.report("Couldn't open the file", error) });
   }
@@ -71,7 +77,7 @@ export async function confirmImport(): Promise<void> {
   if (stage.name !== 'preview') return;
   show({ name: 'saving', fraction: 0 });
   try {
-    await saveImport(core, stage.contents, (fraction) => show({ name: 'saving', fraction }));
+    await saveImport(core, stage.contents, (fraction) => showProgress('saving', fraction));
     show({ name: 'summary', fileName: stage.source.fileName, contents: stage.contents });
   } catch (error) {
     show({ ...stage, error: core.failures.report('Nothing was imported', error) });

@@ -21,8 +21,9 @@ export function csvOfRows(count: number) {
 }
 
 /** Notes of 2 KB, a quarter of them lists, each with the page that Takeout puts beside it. */
-export function archiveOfNotes(count: number) {
+export function archiveOfNotes(count: number, compression?: 'STORE', photoCount = 0) {
   const random = seededRandom(3);
+  const photo = new Uint8Array(3 * 2 ** 20);
   const files = {};
   for (let index = 0; index < count; index++) {
     const lines = Array.from({ length: 20 }, () => words(random, 15));
@@ -31,8 +32,9 @@ export function archiveOfNotes(count: number) {
       : { textContent: lines.join('\n') };
     files[`Takeout/Keep/${index}.json`] = keepNote({ title: words(random, 3), ...content });
     files[`Takeout/Keep/${index}.html`] = '<html></html>';
+    if (index < photoCount) files[`Takeout/Keep/${index}.jpg`] = photo;
   }
-  return zipOf(files);
+  return zipOf(files, compression);
 }
 
 export function markdownOfSize(bytes: number) {
@@ -40,4 +42,14 @@ export function markdownOfSize(bytes: number) {
   const section = () =>
     `## ${words(random, 3)}\n\n${words(random, 40)} **${words(random, 2)}**\n\n- [x] ${words(random, 5)}\n  - [ ] ${words(random, 5)}\n\n`;
   return Buffer.from(Array.from({ length: bytes / section().length }, section).join(''));
+}
+
+/** Lines that each have `start` and then that many words. */
+export function linesOfSize(bytes: number, start: string, wordCount: number) {
+  const random = seededRandom(5);
+  const lines: string[] = [];
+  for (let size = 0; size < bytes; size += lines.at(-1).length + 1) {
+    lines.push(start + words(random, wordCount));
+  }
+  return lines.join('\n');
 }

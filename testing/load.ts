@@ -68,6 +68,7 @@ export async function fillWithLoad(core: Core, taskCount: number, seed = 1) {
       id: newId(),
       title: sentence(3),
       contentJson: JSON.stringify(documentFromText(text)),
+      text,
       typeface: random.pick(TYPEFACES),
       pinned: random.chance(0.005),
       createdAt: stamp,

@@ -1,6 +1,6 @@
 import { putNotes } from '@/data/notes';
 import { newId } from '@/domain/ids';
-import { documentFromText, paragraph } from '@/domain/notes/document';
+import { documentFromText, paragraph, plainText } from '@/domain/notes/document';
 import type { Note } from '@/domain/notes/note';
 import { toInstant } from '@/domain/time/moment';
 import type { Core } from '@/services/core';
@@ -19,7 +19,7 @@ export async function storeNote(core: Core, text: string, fields: Partial<Note> 
     deletedAt: null,
     ...fields,
   };
-  await putNotes(core.db, [note]);
+  await putNotes(core.db, [{ ...note, text: plainText(JSON.parse(note.contentJson)) }]);
   return note;
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createDatabase } from '@/data/database';
 import { createMemoryScheduler } from '@/device/reminders/memoryScheduler';
 import { epochMsAt, momentAt } from '@/domain/time/moment';
@@ -28,10 +29,11 @@ export function createTestCore({
   scheduler = createMemoryScheduler(200),
   files = createMemoryFiles(),
   logFile = createMemoryLogFile(),
+  nextTurn = () => setImmediate(),
 } = {}) {
   const db = createDatabase(async () => driver);
   return {
-    ...createCore({ db, clock, scheduler, files, logFile }),
+    ...createCore({ db, clock, scheduler, files, logFile, nextTurn }),
     driver,
     clock,
     scheduler,

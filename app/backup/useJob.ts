@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Refusal } from '@/domain/errors';
 import type { FixedWords } from '@/domain/failures/logLines';
-import type { OnProgress } from '@/services/backup/progress';
+import type { OnProgress } from '@/services/progress';
 import { core } from '@/services/wiring';
 
 /** Starts showing a step of the work, and gives the way to report its progress. */

@@ -1,5 +1,5 @@
 import { Refusal } from '@/domain/errors';
-import type { Note } from '@/domain/notes/note';
+import type { NoteWithText } from '@/domain/notes/note';
 import type { Settings } from '@/domain/settings';
 import type { Attachment, Task } from '@/domain/tasks/task';
 import { toInstant, wallClockAt } from '@/domain/time/moment';
@@ -14,7 +14,7 @@ export interface Backup {
   createdAt: Instant;
   settings: Settings;
   tasks: Task[];
-  notes: Note[];
+  notes: NoteWithText[];
   attachments: Attachment[];
 }
 

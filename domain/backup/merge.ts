@@ -1,4 +1,6 @@
 import type { LocalDate } from '@/domain/time/localDate';
+import { filter, forEach, keyed, map } from '@/domain/steps';
+import type { Steps } from '@/domain/steps';
 import { fieldsOf } from '@/domain/tasks/draft';
 import { detach } from '@/domain/tasks/series';
 import { isActive } from '@/domain/tasks/task';
@@ -10,20 +12,22 @@ interface Stamped {
   updatedAt: Instant;
 }
 
+const idOf = ({ id }: { id: string }): string => id;
+
 /** Those of `theirs` that the phone lacks or has an older version of. */
-export function newerThan<Item extends Stamped>(ours: Stamped[], theirs: Item[]): Item[] {
-  const stamps = new Map(ours.map(({ id, updatedAt }) => [id, updatedAt]));
-  return theirs.filter(({ id, updatedAt }) => updatedAt > (stamps.get(id) ?? ''));
+export function* newerThan<Item extends Stamped>(ours: Stamped[], theirs: Item[]): Steps<Item[]> {
+  const known = yield* keyed(ours, idOf);
+  return yield* filter(theirs, ({ id, updatedAt }) => updatedAt > (known.get(id)?.updatedAt ?? ''));
 }
 
 /** For each series, the latest occurrence that is done. */
-function doneThrough(tasks: Task[]): Map<string, LocalDate> {
+function* doneThrough(tasks: Task[]): Steps<Map<string, LocalDate>> {
   const latest = new Map<string, LocalDate>();
-  for (const { status, seriesId, occurrenceDate } of tasks) {
+  yield* forEach(tasks, ({ status, seriesId, occurrenceDate }) => {
     if (status === 'done' && occurrenceDate && occurrenceDate > (latest.get(seriesId) ?? '')) {
       latest.set(seriesId, occurrenceDate);
     }
-  }
+  });
   return latest;
 }
 
@@ -42,12 +46,11 @@ function leaderOf(one: Task, other: Task, doneDate: LocalDate = ''): Task {
 }
 
 /** Whether an untouched occurrence adds nothing, because `tasks` has its twin done or in the Bin. */
-function settledIn(tasks: Task[]): (task: Task) => boolean {
+function* settledIn(tasks: Task[]): Steps<(task: Task) => boolean> {
   const key = (task: Task, status: Task['status']): string =>
     JSON.stringify([task.seriesId, fieldsOf(task), status]);
-  const settled = new Set(
-    tasks.filter((task) => !isActive(task)).map((task) => key(task, task.status)),
-  );
+  const closed = yield* filter(tasks, (task) => !isActive(task));
+  const settled = yield* keyed(closed, (task) => key(task, task.status));
   return (task) =>
     task.pristine &&
     // A done one may hold the last record of a file.
@@ -56,8 +59,8 @@ function settledIn(tasks: Task[]): (task: Task) => boolean {
 }
 
 export interface TaskMerge {
-  /** The backup's tasks to write, each with the backup's attachments. */
-  taken: Task[];
+  /** The backup's tasks to write, by id, each with the backup's attachments. */
+  taken: Map<string, Task>;
   /** The phone's tasks that leave their series. */
   detached: Task[];
   /** The phone's untouched successors that the backup made redundant. */
@@ -69,23 +72,24 @@ export interface TaskMerge {
  * carries it on. The other goes if the app made it and nobody touched it, and otherwise stays as
  * a one-off. No `updatedAt` moves, so merging again changes nothing.
  */
-export function mergeTasks(ours: Task[], theirs: Task[]): TaskMerge {
-  const ourIds = new Set(ours.map((task) => task.id));
-  const theirIds = new Set(theirs.map((task) => task.id));
-  const isSettled = settledIn(ours.filter((task) => !theirIds.has(task.id)));
-  const news = newerThan(ours, theirs).filter((task) => ourIds.has(task.id) || !isSettled(task));
-  const taken = new Map(news.map((task) => [task.id, task]));
-  const merged = [...ours.filter((task) => !taken.has(task.id)), ...taken.values()];
-  const doneDates = doneThrough(merged);
+export function* mergeTasks(ours: Task[], theirs: Task[]): Steps<TaskMerge> {
+  const ourIds = yield* keyed(ours, idOf);
+  const theirIds = yield* keyed(theirs, idOf);
+  const isSettled = yield* settledIn(yield* filter(ours, (task) => !theirIds.has(task.id)));
+  const newer = yield* newerThan(ours, theirs);
+  const news = yield* filter(newer, (task) => ourIds.has(task.id) || !isSettled(task));
+  const taken = yield* keyed(news, idOf);
+  const merged = (yield* filter(ours, (task) => !taken.has(task.id))).concat(news);
+  const doneDates = yield* doneThrough(merged);
   const leaders = new Map<string, Task>();
   const detached: Task[] = [];
   const droppedIds: string[] = [];
 
-  for (const task of merged.filter(isActive)) {
+  yield* forEach(yield* filter(merged, isActive), (task) => {
     const rival = leaders.get(task.seriesId);
     const leader = rival ? leaderOf(task, rival, doneDates.get(task.seriesId)) : task;
     leaders.set(task.seriesId, leader);
-    if (!rival) continue;
+    if (!rival) return;
     const loser = leader === task ? rival : task;
     // Known to both sides, it was ticked or binned on one and has been brought back since.
     const isUntouched = loser.pristine && !(ourIds.has(loser.id) && theirIds.has(loser.id));
@@ -94,22 +98,22 @@ export function mergeTasks(ours: Task[], theirs: Task[]): TaskMerge {
       else detached.push(detach(loser));
     } else if (isUntouched) taken.delete(loser.id);
     else taken.set(loser.id, detach(loser));
-  }
-  return { taken: [...taken.values()], detached, droppedIds };
+  });
+  return { taken, detached, droppedIds };
 }
 
 /**
  * Points the backup's records at the phone's copy of a file wherever the two sides have a record
  * of it in common, so that a series still keeps one copy. A record's file never changes.
  */
-export function reuseFiles(ours: Attachment[], theirs: Attachment[]): Attachment[] {
-  const ourFiles = new Map(ours.map(({ id, localPath }) => [id, localPath]));
+export function* reuseFiles(ours: Attachment[], theirs: Attachment[]): Steps<Attachment[]> {
+  const ourRecords = yield* keyed(ours, idOf);
   const sameFiles = new Map<string, string>();
-  for (const { id, localPath } of theirs) {
-    const ourFile = ourFiles.get(id);
+  yield* forEach(theirs, ({ id, localPath }) => {
+    const ourFile = ourRecords.get(id)?.localPath;
     if (ourFile) sameFiles.set(localPath, ourFile);
-  }
-  return theirs.map((record) => ({
+  });
+  return yield* map(theirs, (record) => ({
     ...record,
     localPath: sameFiles.get(record.localPath) ?? record.localPath,
   }));

@@ -1,10 +1,19 @@
-import { JSONParser } from '@streamparser/json';
 import * as v from 'valibot';
-import { ATTACHMENT_MAX_BYTES } from '@/constants/limits';
-import { isConsistent } from './consistency';
+import { createJsonParser, JSON_PER_STEP } from '@/domain/json';
+import { map } from '@/domain/steps';
+import type { Steps } from '@/domain/steps';
 import { base64Size, isBase64, unreadableBackup } from './format';
 import type { Backup } from './format';
-import { AttachmentRecord, Envelope, NoteRecord, TaskRecord } from './schema';
+import { upgradeVersion1 } from './upgrade';
+import {
+  AttachmentRecord,
+  Envelope,
+  FILE_MAX_BYTES,
+  isConsistent,
+  NoteRecord,
+  TaskRecord,
+} from './version1';
+import type { Records } from './version1';
 
 /** More than any record takes. It keeps a large file of other JSON from filling the memory. */
 const RECORD_MAX_BYTES = 64 * 1024 * 1024;
@@ -18,41 +27,26 @@ export interface FilePiece {
 /** Both throw `unreadableBackup` as soon as the file is seen to be unsound. */
 export interface BackupReader {
   /** Gives the pieces of attached files that these bytes completed. */
-  write(bytes: Uint8Array): FilePiece[];
+  write(bytes: Uint8Array): Steps<FilePiece[]>;
   /** `storedNames` has a name for each file, and those are the names the records get. */
-  end(storedNames: string[]): Backup;
+  end(storedNames: string[]): Steps<Backup>;
 }
 
 function must(isSound: boolean): asserts isSound {
   if (!isSound) throw unreadableBackup();
 }
 
-function orUnreadable<Result>(work: () => Result): Result {
+function* orUnreadable<Result>(steps: Steps<Result>): Steps<Result> {
   try {
-    return work();
+    return yield* steps;
   } catch {
     throw unreadableBackup();
   }
 }
 
-/**
- * The parser decodes text a run at a time, and its own decoder would drop a U+FEFF at the start of
- * each run as a byte order mark. It has no option for this; the round-trip test holds it.
- */
-function keepEveryCharacter(parser: JSONParser): void {
-  parser['tokenizer'].bufferedString.decoder = new TextDecoder('utf-8', {
-    fatal: true,
-    ignoreBOM: true,
-  });
-}
-
 /** Reads a backup whatever its spacing and key order, and keeps no file's contents. */
 export function createBackupReader(): BackupReader {
-  const records: Pick<Backup, 'tasks' | 'notes' | 'attachments'> = {
-    tasks: [],
-    notes: [],
-    attachments: [],
-  };
+  const records: Records = { tasks: [], notes: [], attachments: [] };
   const files = new Map<string, { file: number; sizeBytes: number }>();
   let envelope: unknown;
   let pieces: FilePiece[] = [];
@@ -62,7 +56,7 @@ export function createBackupReader(): BackupReader {
   function takePiece(base64: unknown): void {
     must(isBase64(base64));
     fileBytes = (fileBytes ?? 0) + base64Size(base64);
-    must(fileBytes <= ATTACHMENT_MAX_BYTES);
+    must(fileBytes <= FILE_MAX_BYTES);
     pieces.push({ file: files.size, base64 });
   }
 
@@ -76,18 +70,15 @@ export function createBackupReader(): BackupReader {
     fileBytes = null;
   }
 
-  const parser = new JSONParser({
-    paths: [
-      '$',
-      '$.format',
-      '$.version',
-      '$.tasks.*',
-      '$.notes.*',
-      '$.attachments.*',
-      '$.attachments.*.base64.*',
-    ],
-  });
-  keepEveryCharacter(parser);
+  const parser = createJsonParser([
+    '$',
+    '$.format',
+    '$.version',
+    '$.tasks.*',
+    '$.notes.*',
+    '$.attachments.*',
+    '$.attachments.*.base64.*',
+  ]);
   parser.onValue = ({ value, key, parent, stack }) => {
     bytesSinceValue = 0;
     if (stack.length === 0) envelope = value;
@@ -103,29 +94,32 @@ export function createBackupReader(): BackupReader {
     }
   };
 
-  return {
-    write: (bytes) =>
-      orUnreadable(() => {
-        pieces = [];
-        bytesSinceValue += bytes.length;
-        parser.write(bytes);
-        must(bytesSinceValue <= RECORD_MAX_BYTES);
-        return pieces;
-      }),
+  function* write(bytes: Uint8Array): Steps<FilePiece[]> {
+    pieces = [];
+    bytesSinceValue += bytes.length;
+    for (let start = 0; start < bytes.length; start += JSON_PER_STEP) {
+      parser.write(bytes.subarray(start, start + JSON_PER_STEP));
+      yield;
+    }
+    must(bytesSinceValue <= RECORD_MAX_BYTES);
+    return pieces;
+  }
 
-    end: (storedNames) =>
-      orUnreadable(() => {
-        if (!parser.isEnded) parser.end();
-        const { createdAt, settings } = v.parse(Envelope, envelope);
-        const attachments = records.attachments.map((attachment) => {
-          const contents = files.get(attachment.localPath);
-          const localPath = contents && storedNames[contents.file];
-          must(localPath !== undefined && contents?.sizeBytes === attachment.sizeBytes);
-          return { ...attachment, localPath };
-        });
-        const backup = { ...records, attachments, createdAt, settings };
-        must(isConsistent(backup));
-        return backup;
-      }),
+  function* end(storedNames: string[]): Steps<Backup> {
+    if (!parser.isEnded) parser.end();
+    const { createdAt, settings } = v.parse(Envelope, envelope);
+    must(yield* isConsistent(records));
+    const attachments = yield* map(records.attachments, (attachment) => {
+      const contents = files.get(attachment.localPath);
+      const localPath = contents && storedNames[contents.file];
+      must(localPath !== undefined && contents?.sizeBytes === attachment.sizeBytes);
+      return { ...attachment, localPath };
+    });
+    return yield* upgradeVersion1({ ...records, attachments, createdAt, settings });
+  }
+
+  return {
+    write: (bytes) => orUnreadable(write(bytes)),
+    end: (storedNames) => orUnreadable(end(storedNames)),
   };
 }

@@ -1,5 +1,5 @@
 import { NOTE_MAX_BYTES } from '@/constants/limits';
-import type { Note } from '@/domain/notes/note';
+import type { NoteWithText } from '@/domain/notes/note';
 import type { Task } from '@/domain/tasks/task';
 import type { Instant } from '@/domain/time/moment';
 
@@ -8,7 +8,10 @@ export type ImportedTask = Pick<
   'title' | 'body' | 'dueDate' | 'dueTime' | 'status' | 'completedAt' | 'completedOn'
 >;
 
-export interface ImportedNote extends Pick<Note, 'title' | 'contentJson' | 'pinned'> {
+export interface ImportedNote extends Pick<
+  NoteWithText,
+  'title' | 'contentJson' | 'text' | 'pinned'
+> {
   binned: boolean;
   /** Null when the file does not say. */
   createdAt: Instant | null;
@@ -28,9 +31,6 @@ export interface ImportContents {
   /** The headings of the CSV columns that hold something and are not read. */
   unusedColumns?: string[];
 }
-
-/** Told how far a long job is, from 0 to 1. The job waits for it, so the screen can be drawn. */
-export type Progress = (fraction: number) => void | Promise<void>;
 
 export const inMegabytes = (bytes: number): string => `${bytes / 2 ** 20} MB`;
 

@@ -1,4 +1,6 @@
 import { IANAZone } from 'luxon';
+import { forEach } from '@/domain/steps';
+import type { Steps } from '@/domain/steps';
 import { isLocalDate, MINUTE_MS, twoDigits, yearOf } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import { momentAt } from '@/domain/time/moment';
@@ -59,15 +61,15 @@ function toLocalDate(
 }
 
 /** The order that the dates settle; or, if they allow both or need both, one that is in doubt. */
-function settleOrder(
+function* settleOrder(
   dates: [cell: string, date: WrittenDate][],
   today: LocalDate,
-): { order: DateOrder } | { example: string | undefined } {
+): Steps<{ order: DateOrder } | { example: string | undefined }> {
   const needed = new Set<DateOrder>();
   let example: string | undefined;
   let monthFirstExample: string | undefined;
-  for (const [cell, date] of dates) {
-    if (!date.isNumeric || date.day === date.month) continue;
+  yield* forEach(dates, ([cell, date]) => {
+    if (!date.isNumeric || date.day === date.month) return;
     const dayFirst = toLocalDate(date, 'dayFirst', today);
     const monthFirst = toLocalDate(date, 'monthFirst', today);
     if (dayFirst && monthFirst) example ??= cell;
@@ -76,7 +78,7 @@ function settleOrder(
       needed.add('monthFirst');
       monthFirstExample ??= cell;
     }
-  }
+  });
   const [order] = needed;
   return order && needed.size === 1 ? { order } : { example: example ?? monthFirstExample };
 }
@@ -91,22 +93,26 @@ function inZone(
   return isLocalDate(moment.date) ? moment : { date, time };
 }
 
-export function readFileDates(
+export function* readFileDates(
   cells: { due: string[]; other: string[] },
   now: Moment,
   chosenOrder: DateOrder = 'dayFirst',
-): FileDates {
+): Steps<FileDates> {
   const written = remembering(readDate);
   const writtenTime = remembering(readTime);
   const isZone = remembering((name) => name !== '' && IANAZone.isValidZone(name));
-  const datesIn = (column: string[]): [string, WrittenDate][] =>
-    [...new Set(column)].flatMap((cell) => {
-      const date = written(cell);
-      return date ? [[cell, date]] : [];
-    });
 
-  const dueDates = datesIn(cells.due);
-  const settled = settleOrder([...dueDates, ...datesIn(cells.other)], now.date);
+  function* datesIn(column: string[]): Steps<[string, WrittenDate][]> {
+    const dates = new Map<string, WrittenDate>();
+    yield* forEach(column, (cell) => {
+      const date = written(cell);
+      if (date) dates.set(cell, date);
+    });
+    return [...dates];
+  }
+
+  const dueDates = yield* datesIn(cells.due);
+  const settled = yield* settleOrder(dueDates.concat(yield* datesIn(cells.other)), now.date);
   const order = 'order' in settled ? settled.order : chosenOrder;
   const example = 'example' in settled ? settled.example : undefined;
   // Spreadsheets and databases write a column of plain dates with a midnight after each.

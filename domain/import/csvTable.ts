@@ -1,20 +1,17 @@
-import Papa from 'papaparse';
 import { IMPORT_MAX_ROWS } from '@/constants/limits';
 import { Refusal } from '@/domain/errors';
+import type { Steps } from '@/domain/steps';
 import { inThousands, quoted } from './contents';
 import { columnsOf, usedColumns } from './csvColumns';
 import type { Columns } from './csvColumns';
+import { eachRow } from './csvRows';
+import type { CsvRow } from './csvRows';
+import { withPlainEndings } from './lines';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Left around a table that was copied out of a chat or a web page. */
-const CLOSING_FENCE = /\n```\s*$/;
+const CLOSING_FENCE = '\n```';
 const HEADER_SEARCH = { rows: 30, characters: 32_000 };
-
-export interface CsvRow {
-  /** As a spreadsheet numbers it. */
-  number: number;
-  cells: string[];
-}
 
 export interface CsvTable {
   headings: string[];
@@ -30,39 +27,17 @@ interface Header {
   columns: Columns;
 }
 
-/** Calls `take` with each row that is not blank, until it returns false. */
-function eachRow(
-  text: string,
-  separator: string,
-  take: (row: CsvRow, hasStrayQuote: boolean) => boolean,
-): void {
-  // People type a space after the separator, and papaparse then takes the quotes for text.
-  const quotedCell = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
-  let number = 0;
-  Papa.parse<string[]>(text.includes(' "') ? text.replace(quotedCell, '$1$2') : text, {
-    delimiter: separator,
-    newline: '\n',
-    // The fast mode splits the whole file before the row limit can stop it.
-    fastMode: false,
-    step({ data, errors }, parser) {
-      number += 1;
-      const cells = data.map((cell) => cell.trim());
-      if (cells.some(Boolean) && !take({ number, cells }, errors.length > 0)) parser.abort();
-    },
-  });
-}
-
 /**
  * Title lines and commas inside cells mislead papaparse's own guess at the separator. The header
  * is the first row, under any separator, that names the most columns.
  */
-function findHeader(text: string): Header | undefined {
+function* findHeader(text: string): Steps<Header | undefined> {
   const known = (header: Header): number => usedColumns(header.columns).length;
   const filled = (header: Header): number => header.headings.filter(Boolean).length;
   const candidates: Header[] = [];
   for (const separator of SEPARATORS) {
     let seen = 0;
-    eachRow(text.slice(0, HEADER_SEARCH.characters), separator, ({ number, cells }) => {
+    yield* eachRow(text.slice(0, HEADER_SEARCH.characters), separator, ({ number, cells }) => {
       const columns = columnsOf(cells);
       if (columns) candidates.push({ separator, number, headings: cells, columns });
       // A row that names two columns is the header, whatever the tasks below it are called.
@@ -74,11 +49,16 @@ function findHeader(text: string): Header | undefined {
   )[0];
 }
 
-export function readTable(source: string): CsvTable {
-  const text = source.replace(/\r\n?/g, '\n').replace(CLOSING_FENCE, '');
-  const header = findHeader(text);
+function withoutClosingFence(text: string): string {
+  const trimmed = text.trimEnd();
+  return trimmed.endsWith(CLOSING_FENCE) ? trimmed.slice(0, -CLOSING_FENCE.length) : text;
+}
+
+export function* readTable(source: string): Steps<CsvTable> {
+  const text = withoutClosingFence(yield* withPlainEndings(source));
+  const header = yield* findHeader(text);
   if (!header) {
-    const firstLine = /\S.*/.exec(text)?.[0] ?? '';
+    const firstLine = /\S.{0,200}/.exec(text)?.[0] ?? '';
     throw new Refusal(
       `This file has no title column: it starts with ${quoted(firstLine)}. ` +
         'Name one column Title, Task, Name or Subject.',
@@ -88,7 +68,7 @@ export function readTable(source: string): CsvTable {
   const { separator, headings, columns } = header;
   const rows: CsvRow[] = [];
   let refusal: string | undefined;
-  eachRow(text, separator, ({ number, cells }, hasStrayQuote) => {
+  yield* eachRow(text, separator, ({ number, cells }, hasStrayQuote) => {
     if (hasStrayQuote) {
       // The rows after it would be swallowed into one cell.
       refusal = `Row ${number} has a quotation mark that is not closed at the end of its cell. Fix it and pick the file again.`;

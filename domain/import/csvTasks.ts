@@ -1,14 +1,17 @@
 import { TITLE_MAX_LENGTH } from '@/constants/limits';
+import { forEach } from '@/domain/steps';
+import type { Steps } from '@/domain/steps';
 import { epochMsAt, toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { onOneLine, quoted } from './contents';
-import type { DateOrder, ImportContents, ImportedTask, Progress } from './contents';
+import type { DateOrder, ImportContents, ImportedTask } from './contents';
 import { usedColumns } from './csvColumns';
 import { readFileDates } from './csvDates';
 import type { FileDates } from './csvDates';
-import type { CsvRow, CsvTable } from './csvTable';
+import type { CsvRow } from './csvRows';
+import type { CsvTable } from './csvTable';
 
-const ROWS_PER_REPORT = 500;
+const ROWS_PER_STEP = 100;
 
 const words = (list: string): Set<string> => new Set(list.split(/, ?/));
 /** TickTick writes 2 for a task that is done and archived. */
@@ -68,29 +71,26 @@ function completionOf(
   return { status: isDone ? 'done' : 'open', completedAt: null, completedOn: null };
 }
 
-function unusedHeadings({ headings, columns, rows }: CsvTable): string[] {
+function* unusedHeadings({ headings, columns, rows }: CsvTable): Steps<string[]> {
   const used = usedColumns(columns);
   const filled = new Set<number>();
-  for (const { cells } of rows) cells.forEach((cell, index) => cell && filled.add(index));
+  yield* forEach(rows, ({ cells }) => cells.forEach((cell, index) => cell && filled.add(index)));
   return headings.filter((heading, index) => heading && filled.has(index) && !used.includes(index));
 }
 
-export async function tasksFromTable(
+export function* tasksFromTable(
   table: CsvTable,
   now: Moment,
-  progress: Progress,
   dateOrder?: DateOrder,
-): Promise<ImportContents> {
+): Steps<ImportContents> {
   const { headings, columns, rows } = table;
   const doneColumns = [...columns.done, ...columns.completedAt];
-  const dates = readFileDates(
-    {
-      due: rows.map((row) => valueIn(row, columns.date)),
-      other: rows.flatMap((row) => valuesIn(row, doneColumns)),
-    },
-    now,
-    dateOrder,
-  );
+  const dateCells: Record<'due' | 'other', string[]> = { due: [], other: [] };
+  yield* forEach(rows, (row) => {
+    dateCells.due.push(valueIn(row, columns.date));
+    dateCells.other.push(...valuesIn(row, doneColumns));
+  });
+  const dates = yield* readFileDates(dateCells, now, dateOrder);
   const tasks: ImportedTask[] = [];
   const problems: string[] = [];
   let taskAbove: ImportedTask | undefined;
@@ -132,10 +132,10 @@ export async function tasksFromTable(
     tasks.push(taskAbove);
   }
 
-  for (let start = 0; start < rows.length; start += ROWS_PER_REPORT) {
-    await progress(start / rows.length);
-    rows.slice(start, start + ROWS_PER_REPORT).forEach(readRow);
+  for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
+    yield start / rows.length;
+    rows.slice(start, start + ROWS_PER_STEP).forEach(readRow);
   }
   const { openDateOrder } = dates;
-  return { tasks, notes: [], problems, openDateOrder, unusedColumns: unusedHeadings(table) };
+  return { tasks, notes: [], problems, openDateOrder, unusedColumns: yield* unusedHeadings(table) };
 }

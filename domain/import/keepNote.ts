@@ -1,11 +1,15 @@
 import * as v from 'valibot';
 import { documentFromText, paragraph } from '@/domain/notes/document';
 import type { NoteNode } from '@/domain/notes/document';
+import { contentOf } from '@/domain/notes/longDocument';
+import { map } from '@/domain/steps';
+import type { Steps } from '@/domain/steps';
 import { toInstant } from '@/domain/time/moment';
 import type { Instant } from '@/domain/time/moment';
 import { checklistItem } from './checklist';
 import { onOneLine, quoted } from './contents';
 import type { ImportedNote } from './contents';
+import { linesIn, withPlainEndings } from './lines';
 
 const OWN_KEYS = ['textContent', 'listContent', 'userEditedTimestampUsec', 'createdTimestampUsec'];
 const YEAR_10000_MS = Date.UTC(10_000, 0);
@@ -49,15 +53,17 @@ function lastLine({ labels, annotations }: KeepNote): string {
 
 const linesOf = (text: string): NoteNode[] => documentFromText(text).content;
 
-function blocksOf(note: KeepNote): NoteNode[] {
-  const text = note.textContent.trimEnd();
-  const items = note.listContent.map((item) => checklistItem(item.isChecked, linesOf(item.text)));
+function* blocksOf(note: KeepNote): Steps<NoteNode[]> {
+  const text = yield* withPlainEndings(note.textContent.trimEnd());
+  const lines = text ? yield* map(linesIn(text), paragraph) : [];
+  const items = yield* map(note.listContent, (item) =>
+    checklistItem(item.isChecked, linesOf(item.text)),
+  );
   const last = lastLine(note);
-  return [
-    text ? linesOf(text) : [],
+  return lines.concat(
     items.length > 0 ? [{ type: 'taskList', content: items }] : [],
     last ? linesOf(last) : [],
-  ].flat();
+  );
 }
 
 function mediaName(mime: string): string {
@@ -65,10 +71,10 @@ function mediaName(mime: string): string {
   return mime.startsWith('audio/') ? 'recording' : 'file';
 }
 
-export function readKeepNote(
+export function* readKeepNote(
   json: unknown,
   fileName: string,
-): { note?: ImportedNote; problems: string[] } {
+): Steps<{ note?: ImportedNote; problems: string[] }> {
   const parsed = v.safeParse(KEEP_NOTE, json, { abortEarly: true });
   if (!parsed.success) {
     const field = quoted(v.getDotPath(parsed.issues[0]) ?? '');
@@ -81,7 +87,7 @@ export function readKeepNote(
     ({ filePath, mimetype }) =>
       `${title ? quoted(title) : fileName}: the ${mediaName(mimetype)} ${quoted(filePath)} was left out.`,
   );
-  const blocks = blocksOf(keep);
+  const blocks = yield* blocksOf(keep);
   if (!title && blocks.length === 0) {
     return { problems: [...problems, `${fileName}: skipped, because it has no text.`] };
   }
@@ -90,7 +96,7 @@ export function readKeepNote(
   const content = blocks.length > 0 ? blocks : [paragraph('')];
   const note = {
     title,
-    contentJson: JSON.stringify({ type: 'doc', content }),
+    ...(yield* contentOf({ type: 'doc', content })),
     pinned: keep.isPinned,
     binned: keep.isTrashed,
     createdAt: created ?? edited,

@@ -1,23 +1,14 @@
-import MarkdownIt from 'markdown-it';
 import type { Token } from 'markdown-it';
 import { documentFromText, paragraph } from '@/domain/notes/document';
 import type { NoteDocument, NoteNode } from '@/domain/notes/document';
+import type { Steps } from '@/domain/steps';
 import { appendItem, checklistItem, readTickBox } from './checklist';
+import { withPlainEndings } from './lines';
+import { isTooDeep, markdownTokens } from './markdownTokens';
 import { documentFromPlainText } from './textDocument';
 
-const MAX_NESTING = 100;
 const DEEPEST_HEADING = 3;
 const FRONT_MATTER = /^---[ \t]*\n(?=[\w-]+:)[^]*?\n---[ \t]*(?:\n|$)/;
-
-// With these rules off, what they would have taken apart stays as it was typed.
-const parser = new MarkdownIt({ maxNesting: MAX_NESTING }).disable([
-  'table',
-  'strikethrough',
-  'reference',
-]);
-// An address only ever becomes text, so none needs refusing or encoding.
-parser.validateLink = () => true;
-parser.normalizeLink = parser.normalizeLinkText = (address) => address;
 
 function addressAfter(token: Token, attribute: string): string {
   const address = [token.attrGet(attribute), token.attrGet('title')].filter(Boolean).join(' ');
@@ -56,88 +47,82 @@ function withInline(node: NoteNode, inline: Token): NoteNode {
   return content.length > 0 ? { ...node, content } : node;
 }
 
-const linesOf = (text: string): NoteNode[] => documentFromText(text.replace(/\n$/, '')).content;
+const linesOf = (text: string): NoteNode[] =>
+  text ? documentFromText(text.replace(/\n$/, '')).content : [];
 
-/** Reads the tokens in order. Each method stops after the token that closes what it reads. */
-class BlockReader {
-  private at = 0;
+/** The document, a list or an item that is being read. */
+interface Container {
+  content: NoteNode[];
+  /** For a numbered list, that of the item being read. */
+  number?: number;
+  /** For an item with a box. */
+  checked?: boolean;
+}
 
-  constructor(private readonly tokens: Token[]) {}
-
-  private next(): Token | undefined {
-    const token = this.tokens[this.at++];
-    return token && token.nesting >= 0 ? token : undefined;
-  }
-
-  blocks(): NoteNode[] {
-    const groups: NoteNode[][] = [];
-    for (let token = this.next(); token; token = this.next()) groups.push(this.block(token));
-    return groups.flat();
-  }
-
-  private block(token: Token): NoteNode[] {
-    switch (token.type) {
-      case 'paragraph_open':
-        return [this.line({ type: 'paragraph' })];
-      case 'heading_open': {
-        const level = Math.min(Number(token.tag.slice(1)), DEEPEST_HEADING);
-        return [this.line({ type: 'heading', attrs: { level } })];
-      }
-      case 'bullet_list_open':
-      case 'ordered_list_open':
-        return this.lists(token);
-      case 'blockquote_open':
-        return this.blocks();
-      case 'hr':
-        return [paragraph('---')];
-      default:
-        return linesOf(token.content);
-    }
-  }
-
-  private line(node: NoteNode): NoteNode {
-    this.at += 2;
-    return withInline(node, this.tokens[this.at - 2]!);
-  }
-
-  /** Takes the box off the item that is about to be read, and says whether it was ticked. */
-  private takeTick(): boolean | undefined {
-    if (this.tokens[this.at]?.type !== 'paragraph_open') return undefined;
-    const inline = this.tokens[this.at + 1]!;
-    const box = readTickBox(inline.content);
-    const first = inline.children?.[0];
-    if (!box || !first) return undefined;
-    first.content = first.content.slice(box.length);
-    return box.checked;
-  }
-
-  /** The editor cannot mix boxes and bullets in one list, so each run of either is a list. */
-  private lists(opening: Token): NoteNode[] {
-    const lists: NoteNode[] = [];
-    for (let start = Number(opening.attrGet('start') ?? 1); this.next(); start++) {
-      const checked = this.takeTick();
-      const content = this.blocks();
-      if (content[0]?.type !== 'paragraph') content.unshift(paragraph(''));
-      if (checked !== undefined) {
-        appendItem(lists, { type: 'taskList' }, checklistItem(checked, content));
-      } else {
-        const list =
-          opening.tag === 'ol' ? { type: 'orderedList', attrs: { start } } : { type: 'bulletList' };
-        appendItem(lists, list, { type: 'listItem', content });
-      }
-    }
-    return lists;
+/** The editor cannot mix boxes and bullets in one list, so each run of either is a list. */
+function addItem(list: Container, { content, checked }: Container): void {
+  const start = list.number;
+  if (start !== undefined) list.number = start + 1;
+  if (content[0]?.type !== 'paragraph') content.unshift(paragraph(''));
+  if (checked !== undefined) {
+    appendItem(list.content, { type: 'taskList' }, checklistItem(checked, content));
+  } else {
+    const kind =
+      start === undefined ? { type: 'bulletList' } : { type: 'orderedList', attrs: { start } };
+    appendItem(list.content, kind, { type: 'listItem', content });
   }
 }
 
-export function documentFromMarkdown(source: string): NoteDocument {
-  const text = source.replace(/\r\n?/g, '\n');
+/** Takes the box off the start of an item, and says whether it was ticked. */
+function takeTick(inline: Token): boolean | undefined {
+  const box = readTickBox(inline.content);
+  const first = inline.children?.[0];
+  if (!box || !first) return undefined;
+  first.content = first.content.slice(box.length);
+  return box.checked;
+}
+
+/** Adds blocks to the containers that are `open`, innermost last. A quote is not one. */
+function addBlocks(open: Container[], tokens: Token[]): void {
+  const add = (node: NoteNode): unknown => open.at(-1)!.content.push(node);
+  tokens.forEach((token, index) => {
+    const inline = tokens[index + 1]!;
+    switch (token.type) {
+      case 'paragraph_open':
+        if (tokens[index - 1]?.type === 'list_item_open') open.at(-1)!.checked = takeTick(inline);
+        return add(withInline({ type: 'paragraph' }, inline));
+      case 'heading_open': {
+        const level = Math.min(Number(token.tag.slice(1)), DEEPEST_HEADING);
+        return add(withInline({ type: 'heading', attrs: { level } }, inline));
+      }
+      case 'hr':
+        return add(paragraph('---'));
+      case 'fence':
+      case 'code_block':
+        return linesOf(token.content).forEach(add);
+      case 'ordered_list_open':
+        return open.push({ content: [], number: Number(token.attrGet('start') ?? 1) });
+      case 'bullet_list_open':
+      case 'list_item_open':
+        return open.push({ content: [] });
+      case 'list_item_close':
+        return addItem(open.at(-2)!, open.pop()!);
+      case 'ordered_list_close':
+      case 'bullet_list_close':
+        return open.pop()!.content.forEach(add);
+    }
+  });
+}
+
+export function* documentFromMarkdown(source: string, partLength?: number): Steps<NoteDocument> {
+  const text = yield* withPlainEndings(source);
   const frontMatter = FRONT_MATTER.exec(text)?.[0] ?? '';
-  const tokens = parser.parse(text.slice(frontMatter.length), {});
-  // The parser drops whatever lies deeper than its limit.
-  if (tokens.some(({ level }) => level >= MAX_NESTING - 1)) return documentFromPlainText(text);
-  const content = (frontMatter ? linesOf(frontMatter) : []).concat(
-    new BlockReader(tokens).blocks(),
-  );
-  return content.length > 0 ? { type: 'doc', content } : documentFromPlainText(text);
+  const content = linesOf(frontMatter);
+  const open = [{ content }];
+  for (const { tokens, fraction } of markdownTokens(text.slice(frontMatter.length), partLength)) {
+    if (tokens.some(isTooDeep)) return yield* documentFromPlainText(text);
+    addBlocks(open, tokens);
+    yield fraction;
+  }
+  return content.length > 0 ? { type: 'doc', content } : yield* documentFromPlainText(text);
 }

@@ -1,7 +1,10 @@
 import { Refusal } from '@/domain/errors';
+import { contentOf } from '@/domain/notes/longDocument';
+import { stepThrough } from '@/domain/steps';
+import type { Progress, Steps } from '@/domain/steps';
 import type { Moment } from '@/domain/time/moment';
 import { decodeText } from './bytes';
-import type { DateOrder, ImportContents, Progress } from './contents';
+import type { DateOrder, ImportContents } from './contents';
 import { readTable } from './csvTable';
 import { tasksFromTable } from './csvTasks';
 import { withoutExtension } from './formats';
@@ -16,8 +19,8 @@ export interface ImportSource {
   bytes: Uint8Array;
 }
 
-function textOf({ format, bytes }: ImportSource): string {
-  const text = decodeText(bytes);
+function* textIn({ format, bytes }: ImportSource): Steps<string> {
+  const text = yield* decodeText(bytes);
   if (text === null) {
     const how = format === 'csv' ? 'as “CSV UTF-8”' : 'with the encoding UTF-8';
     throw new Refusal(`This file is not UTF-8 text. Save it again ${how}.`);
@@ -26,21 +29,18 @@ function textOf({ format, bytes }: ImportSource): string {
   return text;
 }
 
-/** `dateOrder` counts only for a CSV whose own dates do not settle it. */
-export async function readContents(
+function* readTextFile(
   source: ImportSource,
   now: Moment,
-  progress: Progress = () => undefined,
   dateOrder?: DateOrder,
-): Promise<ImportContents> {
-  if (source.format === 'keep') return readKeepArchive(source.bytes, progress);
-  const text = textOf(source);
-  if (source.format === 'csv') return tasksFromTable(readTable(text), now, progress, dateOrder);
+): Steps<ImportContents> {
+  const text = yield* textIn(source);
+  if (source.format === 'csv') return yield* tasksFromTable(yield* readTable(text), now, dateOrder);
 
   const toDocument = source.format === 'markdown' ? documentFromMarkdown : documentFromPlainText;
   const note = {
     title: withoutExtension(source.fileName),
-    contentJson: JSON.stringify(toDocument(text)),
+    ...(yield* contentOf(yield* toDocument(text))),
     pinned: false,
     binned: false,
     createdAt: null,
@@ -48,3 +48,14 @@ export async function readContents(
   };
   return { tasks: [], notes: [note], problems: [] };
 }
+
+/** `dateOrder` counts only for a CSV whose own dates do not settle it. */
+export const readContents = (
+  source: ImportSource,
+  now: Moment,
+  progress: Progress = () => undefined,
+  dateOrder?: DateOrder,
+): Promise<ImportContents> =>
+  source.format === 'keep'
+    ? readKeepArchive(source.bytes, progress)
+    : stepThrough(readTextFile(source, now, dateOrder), progress);

@@ -21,11 +21,14 @@ export const documentFromText = (text: string): NoteDocument => ({
   content: text.split(/\r\n|\r|\n/).map(paragraph),
 });
 
+/** What stands between the texts of a node's children. */
+export const textSeparator = ({ type }: NoteNode): string =>
+  type === 'paragraph' || type === 'heading' ? '' : '\n';
+
 /** The text alone, with a line for each paragraph, heading or list item. */
 export function plainText(node: NoteNode): string {
   if (node.type === 'hardBreak') return '\n';
-  const holdsText = node.type === 'paragraph' || node.type === 'heading';
-  return node.text ?? node.content?.map(plainText).join(holdsText ? '' : '\n') ?? '';
+  return node.text ?? node.content?.map(plainText).join(textSeparator(node)) ?? '';
 }
 
 const isBlank = (document: NoteDocument): boolean => plainText(document).trim() === '';

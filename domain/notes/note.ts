@@ -15,6 +15,11 @@ export interface Note {
   deletedAt: Instant | null;
 }
 
+export interface NoteWithText extends Note {
+  /** The `plainText` of its document, from which its excerpt and search text are made. */
+  text: string;
+}
+
 /** What a list shows of a note, without its content. */
 export interface NoteSummary extends Omit<Note, 'contentJson'> {
   /** The start of the note's text, line breaks included. */

@@ -15,8 +15,8 @@ import type { Outbox, OutgoingFile } from '@/domain/ports/outbox';
 import type { Attachment } from '@/domain/tasks/task';
 import { toInstant } from '@/domain/time/moment';
 import type { Core } from '@/services/core';
-import { countTowards } from './progress';
-import type { OnProgress } from './progress';
+import { countTowards } from '@/services/progress';
+import type { OnProgress } from '@/services/progress';
 
 /** For progress: a record takes about as long as this many bytes of a file. */
 const RECORD_WEIGHT = 2000;

@@ -2,10 +2,11 @@ import type { Backup } from '@/domain/backup/format';
 import { createBackupReader } from '@/domain/backup/reader';
 import type { PickedFile } from '@/domain/ports/filePicker';
 import type { FileWriter } from '@/domain/ports/fileStore';
+import { stepThrough } from '@/domain/steps';
 import { createStaging } from '@/services/attachments/staging';
 import type { Core } from '@/services/core';
-import { countTowards } from './progress';
-import type { OnProgress } from './progress';
+import { countTowards, paced } from '@/services/progress';
+import type { OnProgress } from '@/services/progress';
 
 export interface OpenedBackup {
   /** Its attachments name files that are staged in the app's folder. */
@@ -22,17 +23,19 @@ export async function openBackup(
 ): Promise<OpenedBackup> {
   const reader = createBackupReader();
   const staging = createStaging(core);
-  const advance = countTowards(picked.sizeBytes ?? 0, onProgress);
+  const progress = paced(core, onProgress);
+  const advance = countTowards(picked.sizeBytes ?? 0, progress);
   const staged: { name: string; writer: FileWriter }[] = [];
   try {
     await picked.read(async (bytes) => {
-      for (const { file, base64 } of reader.write(bytes)) {
+      for (const { file, base64 } of await stepThrough(reader.write(bytes), progress)) {
         await (staged[file] ??= await staging.begin()).writer.writeBase64(base64);
       }
-      advance(bytes.length);
+      await advance(bytes.length);
     });
     await staging.end();
-    return { backup: reader.end(staged.map(({ name }) => name)), close: staging.release };
+    const backup = await stepThrough(reader.end(staged.map(({ name }) => name)), progress);
+    return { backup, close: staging.release };
   } catch (error) {
     await staging.release();
     throw error;

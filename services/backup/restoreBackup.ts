@@ -1,25 +1,23 @@
-import { allAttachments, putAttachments } from '@/data/attachments';
+import { allAttachments } from '@/data/attachments';
 import { deleteAllRecords, inPages, noteStamps } from '@/data/backup';
-import { putNotes } from '@/data/notes';
 import { readSettings, writeSettings } from '@/data/preferences';
-import { deleteTasks, putTasks, selectTasks } from '@/data/tasks';
+import { deleteTasks, selectTasks } from '@/data/tasks';
 import type { Backup } from '@/domain/backup/format';
 import { mergeTasks, newerThan, reuseFiles } from '@/domain/backup/merge';
 import type { Sql } from '@/domain/ports/database';
+import { stepThrough } from '@/domain/steps';
+import type { Progress } from '@/domain/steps';
 import { isActive } from '@/domain/tasks/task';
 import type { Attachment, Task } from '@/domain/tasks/task';
 import { releaseFiles } from '@/services/attachments/releaseFiles';
 import { commit } from '@/services/core';
 import type { Core } from '@/services/core';
-import { countTowards } from './progress';
-import type { OnProgress } from './progress';
+import { paced } from '@/services/progress';
+import type { OnProgress } from '@/services/progress';
+import { putRecords } from '@/services/putRecords';
+import type { Records } from '@/services/putRecords';
 
 export type RestoreMode = 'replace' | 'merge';
-
-type Records = Pick<Backup, 'tasks' | 'notes' | 'attachments'>;
-
-/** Few enough to prepare between two frames of the progress bar. */
-const BATCH_SIZE = 100;
 
 async function makeWayForAll(tx: Sql, backup: Backup): Promise<Records> {
   const before = await readSettings(tx);
@@ -31,39 +29,29 @@ async function makeWayForAll(tx: Sql, backup: Backup): Promise<Records> {
   return backup;
 }
 
-async function makeWayForNewer(tx: Sql, backup: Backup, reusable: Attachment[]): Promise<Records> {
+async function makeWayForNewer(
+  tx: Sql,
+  backup: Backup,
+  reusable: Attachment[],
+  progress: Progress,
+): Promise<Records> {
   const ours: Task[] = [];
-  await inPages(tx, 'tasks', selectTasks, (page) => void ours.push(...page));
-  const { taken, detached, droppedIds } = mergeTasks(ours, backup.tasks);
-  const takenIds = new Set(taken.map(({ id }) => id));
+  await inPages(tx, 'tasks', selectTasks, (page) => {
+    ours.push(...page);
+    return progress();
+  });
+  const { taken, detached, droppedIds } = await stepThrough(
+    mergeTasks(ours, backup.tasks),
+    progress,
+  );
   // Old versions go first, so that no series has two open tasks even for one statement.
-  await deleteTasks(tx, [...droppedIds, ...takenIds]);
-  await putTasks(tx, detached);
+  await deleteTasks(tx, [...droppedIds, ...taken.keys()]);
+  const attachments = await stepThrough(reuseFiles(reusable, backup.attachments), progress);
   return {
-    tasks: taken,
-    notes: newerThan(await noteStamps(tx), backup.notes),
-    attachments: reuseFiles(reusable, backup.attachments).filter(({ taskId }) =>
-      takenIds.has(taskId),
-    ),
+    tasks: [...detached, ...taken.values()],
+    notes: await stepThrough(newerThan(await noteStamps(tx), backup.notes), progress),
+    attachments: attachments.filter(({ taskId }) => taken.has(taskId)),
   };
-}
-
-async function putRecords(tx: Sql, records: Records, onProgress: OnProgress): Promise<void> {
-  const { tasks, notes, attachments } = records;
-  const advance = countTowards(tasks.length + notes.length + attachments.length, onProgress);
-  async function putAll<Item>(
-    items: Item[],
-    put: (sql: Sql, batch: Item[]) => Promise<void>,
-  ): Promise<void> {
-    for (let start = 0; start < items.length; start += BATCH_SIZE) {
-      const batch = items.slice(start, start + BATCH_SIZE);
-      await put(tx, batch);
-      advance(batch.length);
-    }
-  }
-  await putAll(tasks, putTasks);
-  await putAll(notes, putNotes);
-  await putAll(attachments, putAttachments);
 }
 
 /** One transaction over a backup that `openBackup` has staged: all of it happens, or none. */
@@ -73,14 +61,15 @@ export async function restoreBackup(
   mode: RestoreMode,
   onProgress: OnProgress,
 ): Promise<void> {
+  const progress = paced(core, onProgress);
   const present = new Set(await core.files.list());
   const previous = await commit(core, ['tasks', 'notes', 'settings', 'holidays'], async (tx) => {
     const ours = await allAttachments(tx);
     const reusable = ours.filter(({ localPath }) => present.has(localPath));
     const records = await (mode === 'replace'
       ? makeWayForAll(tx, backup)
-      : makeWayForNewer(tx, backup, reusable));
-    await putRecords(tx, records, onProgress);
+      : makeWayForNewer(tx, backup, reusable, progress));
+    await putRecords(tx, records, progress);
     return ours;
   });
   await releaseFiles(core, [...new Set(previous.map(({ localPath }) => localPath))]);

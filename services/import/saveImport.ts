@@ -1,18 +1,18 @@
-import { putNotes } from '@/data/notes';
 import { topOrder } from '@/data/taskOrder';
-import { putTasks } from '@/data/tasks';
 import { newId } from '@/domain/ids';
 import type { ImportContents, ImportedNote, ImportedTask } from '@/domain/import/contents';
 import { TYPEFACES } from '@/domain/notes/note';
-import type { Note } from '@/domain/notes/note';
+import type { NoteWithText } from '@/domain/notes/note';
+import { map, stepThrough } from '@/domain/steps';
 import { newDraft, newTask } from '@/domain/tasks/draft';
 import type { Task } from '@/domain/tasks/task';
 import { toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { commit } from '@/services/core';
 import type { Core } from '@/services/core';
-
-const ITEMS_PER_STEP = 400;
+import { paced } from '@/services/progress';
+import type { OnProgress } from '@/services/progress';
+import { putRecords } from '@/services/putRecords';
 
 /** A file of all-day tasks would otherwise ring in a heap at 09:00. */
 const isReminded = (task: ImportedTask): boolean => task.status === 'open' && task.dueTime !== null;
@@ -22,7 +22,10 @@ function toTask(imported: ImportedTask, manualOrder: number, now: Moment): Task 
   return { ...newTask(draft, manualOrder, now), ...imported };
 }
 
-function toNote({ binned, createdAt, updatedAt, ...imported }: ImportedNote, now: Moment): Note {
+function toNote(
+  { binned, createdAt, updatedAt, ...imported }: ImportedNote,
+  now: Moment,
+): NoteWithText {
   const stamp = toInstant(now.epochMs);
   return {
     ...imported,
@@ -38,20 +41,19 @@ function toNote({ binned, createdAt, updatedAt, ...imported }: ImportedNote, now
 export async function saveImport(
   core: Core,
   { tasks, notes }: ImportContents,
-  onProgress?: (fraction: number) => void,
+  onProgress: OnProgress = () => undefined,
 ): Promise<void> {
+  const progress = paced(core, onProgress);
   await commit(core, ['tasks', 'notes'], async (tx, now) => {
     const firstOrder = (await topOrder(tx)) - tasks.length + 1;
-    const longest = Math.max(tasks.length, notes.length);
-    for (let start = 0; start < longest; start += ITEMS_PER_STEP) {
-      onProgress?.(start / longest);
-      const someTasks = tasks
-        .slice(start, start + ITEMS_PER_STEP)
-        .map((task, index) => toTask(task, firstOrder + start + index, now));
-      const someNotes = notes.slice(start, start + ITEMS_PER_STEP).map((note) => toNote(note, now));
-      await putTasks(tx, someTasks);
-      await putNotes(tx, someNotes);
-    }
+    const newTasks = map(tasks, (task, index) => toTask(task, firstOrder + index, now));
+    const newNotes = map(notes, (note) => toNote(note, now));
+    const records = {
+      tasks: await stepThrough(newTasks, progress),
+      notes: await stepThrough(newNotes, progress),
+      attachments: [],
+    };
+    await putRecords(tx, records, progress);
   });
   if (tasks.some(isReminded)) void core.reminders.askPermissionOnce();
 }

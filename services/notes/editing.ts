@@ -25,17 +25,18 @@ export async function saveNote(core: Core, draft: NoteDraft, isNew: boolean): Pr
   if (!isLoadableDocument(content)) {
     throw new Refusal("Couldn't save this formatting. Take back the last change, then try again.");
   }
-  const text = draft.title + plainText(content);
-  if (new TextEncoder().encode(text).length > NOTE_MAX_BYTES) {
+  const text = plainText(content);
+  const written = draft.title + text;
+  if (new TextEncoder().encode(written).length > NOTE_MAX_BYTES) {
     throw new Refusal(`A note holds up to ${NOTE_MAX_BYTES / 2 ** 20} MB. Shorten it to save it.`);
   }
   await commit(core, ['notes'], async (tx, now) => {
-    if (isNew && text.trim() === '') return deleteRows(tx, 'notes', [draft.id]);
+    if (isNew && written.trim() === '') return deleteRows(tx, 'notes', [draft.id]);
     const stored = await findNote(tx, draft.id);
     const createdAt = stored?.createdAt ?? toInstant(now.epochMs);
     const updatedAt = stored ? stampAfter(stored.updatedAt, now) : createdAt;
     const deletedAt = stored?.deletedAt ?? null;
     const contentJson = JSON.stringify(content);
-    return putNotes(tx, [{ ...fields, contentJson, createdAt, updatedAt, deletedAt }]);
+    return putNotes(tx, [{ ...fields, contentJson, text, createdAt, updatedAt, deletedAt }]);
   });
 }

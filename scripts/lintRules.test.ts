@@ -63,3 +63,13 @@ test('a browser test cannot go round the fixture that watches requests', async (
   const code = "import { test } from '@playwright/test'";
   expect(await complaints(code, 'e2e/any.spec.ts')).toContain('support/fixtures');
 });
+
+test.each(['data/migrations/version1.ts', 'domain/backup/version1.ts'])(
+  "%s cannot borrow the app's types, limits or rules",
+  async (path) => {
+    for (const source of ['@/constants/limits', '@/domain/tasks/task', './format']) {
+      const code = `import type { Any } from '${source}'`;
+      expect(await complaints(code, path)).toContain('A released format');
+    }
+  },
+);
