@@ -14,15 +14,14 @@ export interface Ring extends Pick<AlarmDetails, 'title' | 'body'> {
   deliveredAt: number;
 }
 
-interface Reminders extends ReminderHealth {
+interface Reminders {
+  /** Null until the first sync, before which the phone has not been asked. */
+  health: ReminderHealth | null;
   /** The latest reminders that rang with the app in front, one for each alarm. */
   rings: Ring[];
 }
 
-export const useReminders = create<Reminders>(() => ({
-  ...core.reminders.health(),
-  rings: [],
-}));
+export const useReminders = create<Reminders>(() => ({ health: null, rings: [] }));
 
 export const closeRing = (alarmId: string): void =>
   useReminders.setState(({ rings }) => ({
@@ -50,7 +49,7 @@ async function closeClearedRings(): Promise<void> {
 }
 
 function synced(): void {
-  useReminders.setState(core.reminders.health());
+  useReminders.setState({ health: core.reminders.health() });
   void attempt("Couldn't read the reminders", closeClearedRings);
 }
 

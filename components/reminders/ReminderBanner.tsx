@@ -37,7 +37,9 @@ function troubleOf({ permission, failure }: ReminderHealth, hasReminders: boolea
 /** Shows only when something stands between a reminder and the user. */
 export function ReminderBanner(): ReactElement | null {
   const theme = useTheme();
-  const trouble = troubleOf(useReminders(), !!useReminderOverview().data?.count);
+  const health = useReminders((state) => state.health);
+  const hasReminders = !!useReminderOverview().data?.count;
+  const trouble = health && troubleOf(health, hasReminders);
   if (!trouble) return null;
   const [message, remedy, onPress] = trouble;
   return (
