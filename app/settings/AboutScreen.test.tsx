@@ -3,6 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
+import { SheetHost } from '@/components/common/SheetHost';
+import { core } from '@/services/wiring';
 import { AboutScreen } from './AboutScreen';
 
 jest.mock('@/services/wiring', () => ({ core: require('@/testing/testCore').createTestCore() }));
@@ -17,12 +19,24 @@ jest.mock(
 const subject = 'Feedback on Notes & Co 2.1.0';
 
 beforeAll(() => jest.useFakeTimers());
+beforeEach(() => {
+  core.failures.clearLog();
+  composeAsync.mockReset();
+  openURL.mockReset().mockResolvedValue(true);
+});
+
+const press = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 async function sendFeedback({ feedbackAddress = '', hasComposer = true }) {
   Constants.expoConfig.extra = { feedbackAddress };
   isAvailableAsync.mockResolvedValue(hasComposer);
-  render(<AboutScreen />, { wrapper: NavigationContainer });
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send feedback' })));
+  render(
+    <SheetHost>
+      <AboutScreen />
+    </SheetHost>,
+    { wrapper: NavigationContainer },
+  );
+  await press('Send feedback');
 }
 
 test('writes to the configured address', async () => {
@@ -46,4 +60,30 @@ test('says so when there is no mail app', async () => {
   openURL.mockRejectedValue(new Error('Unable to open URL'));
   await sendFeedback({ hasComposer: false });
   expect(screen.getByText(/^No mail app is set up/)).toBeOnTheScreen();
+});
+
+describe('with an error in the log', () => {
+  beforeEach(() => core.failures.report('Save & sync failed', null));
+
+  test.each([
+    [
+      'Add the error log',
+      [[{ recipients: [], subject, body: '\n\nError log\n2027-01-04 10:00 Save & sync failed' }]],
+    ],
+    ['Leave it out', [[{ recipients: [], subject }]]],
+    ['Cancel', []],
+  ])('"%s" decides what is written', async (answer, mails) => {
+    await sendFeedback({});
+    expect(composeAsync).not.toHaveBeenCalled();
+    await press(answer);
+    expect(composeAsync.mock.calls).toEqual(mails);
+  });
+
+  test('the log stays text in a mail link', async () => {
+    await sendFeedback({ hasComposer: false });
+    await press('Add the error log');
+    expect(openURL.mock.lastCall[0].split('&').slice(1)).toEqual([
+      'body=%0D%0A%0D%0AError%20log%0D%0A2027-01-04%2010%3A00%20Save%20%26%20sync%20failed',
+    ]);
+  });
 });

@@ -10,7 +10,7 @@ import type { ScreenProps } from '@/components/routes';
 import { PADDING, ROW_HEIGHT } from '@/constants/theme';
 import { appName, appVersion, composeFeedback } from '@/device/feedback';
 import { core } from '@/services/wiring';
-import { showToast } from '@/stores/toasts';
+import { attempt } from '@/stores/toasts';
 
 const askAboutLog = (): Promise<boolean | undefined> =>
   ask({
@@ -27,9 +27,8 @@ async function sendFeedback(): Promise<void> {
   const log = core.failures.log();
   const addsLog = log.length > 0 && (await askAboutLog());
   if (addsLog === undefined) return;
-  await composeFeedback(addsLog ? `\n\nError log\n${log.join('\n')}` : undefined).catch(() =>
-    showToast('No mail app is set up on this phone. Add one, then try again.'),
-  );
+  const body = addsLog ? `\n\nError log\n${log.join('\n')}` : undefined;
+  await attempt("Couldn't start the mail", () => composeFeedback(body));
 }
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
