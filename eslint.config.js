@@ -127,6 +127,13 @@ module.exports = defineConfig([
           message: 'Use the one in support/fixtures, which fails on requests that leave the app.',
         },
       ],
+      'no-restricted-properties': [
+        'error',
+        ...['waitForTimeout', 'reload', 'fastForward', 'pauseAt'].map((property) => ({
+          property,
+          message: 'It races with the app. Phone has ways that wait for a condition.',
+        })),
+      ],
     },
   },
 ]);

@@ -1,5 +1,6 @@
 import { version } from '../package.json';
 import { expect, test } from './support/fixtures';
+import { mailFrom } from './support/mail';
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`About shows the version in the ${colorScheme} theme`, async ({ phone, page }) => {
@@ -11,11 +12,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
-test('"Send feedback" starts a mail that names the version', async ({ phone, page }) => {
+test('"Send feedback" starts a mail that names the version', async ({ phone }) => {
   await phone.launch();
   await phone.openSettings('About');
-  const request = page.waitForRequest(/^mailto:/);
-  await phone.button('Send feedback').click();
-  const subject = new URL((await request).url()).searchParams.get('subject');
+  const { subject } = await mailFrom(phone, 'Send feedback');
   expect(subject).toBe(`Feedback on Offline Calendar Notes ${version}`);
 });

@@ -51,7 +51,6 @@ for (const colorScheme of ['light', 'dark'] as const) {
 
 test('two files of one odd name survive a restart, and are shared and removed apart', async ({
   phone,
-  page,
 }) => {
   const name = 'Müller’s 請求書 100% #1 🧾.zip';
   const [small, large] = [upload(name, 1000), upload(name, 500_000)];
@@ -59,7 +58,7 @@ test('two files of one odd name survive a restart, and are shared and removed ap
   await attach(phone, [small, large]);
   await phone.button('Save').click();
   await expect(phone.taskRow('Boiler')).toHaveAccessibleName(/has files/);
-  await page.reload();
+  await phone.restart();
 
   await phone.taskRow('Boiler').click();
   await phone.button(`${name}, 489 KB`).click();
@@ -99,10 +98,7 @@ test('Save pressed during a copy keeps the file', async ({ phone }) => {
   expect(await storedSizes(phone)).toEqual([25 * MB]);
 });
 
-test('an edit that is discarded, or cut short by a kill, leaves no file', async ({
-  phone,
-  page,
-}) => {
+test('an edit that is discarded, or cut short by a kill, leaves no file', async ({ phone }) => {
   await editBoiler(phone);
   await attach(phone, [onDisk('a.zip', 10), onDisk('b.zip', 25 * MB)]);
   await expect(phone.button('a.zip, 1 KB')).toBeVisible();
@@ -113,6 +109,6 @@ test('an edit that is discarded, or cut short by a kill, leaves no file', async 
   await phone.taskRow('Boiler').click();
   await attach(phone, [upload('c.zip', 10)]);
   await expect(phone.text('Files 1/10')).toBeVisible();
-  await page.reload();
+  await phone.restart();
   await expect.poll(() => storedSizes(phone)).toEqual([]);
 });

@@ -23,9 +23,9 @@ async function expectToRingAtEleven(phone: Phone, title: string) {
   await phone.button('Back').click();
   await phone.button('Reminders').click();
   await expect(phone.text(/11:00/).first()).toBeVisible();
-  await phone.page.clock.fastForward('01:00:00');
+  await phone.passTime('01:00:00');
   await expect.poll(phone.notifications).toMatchObject([{ title }]);
-  await phone.page.reload();
+  await phone.restart();
 }
 
 test('acceptance 8: backup and restore', async ({ phone, page }) => {
@@ -43,7 +43,7 @@ test('acceptance 8: backup and restore', async ({ phone, page }) => {
   const file = await downloadWith(phone, 'Create backup');
   expect(file.name).toMatch(/^offline-calendar-notes-2027-01-04-10\d{4}\.json$/);
 
-  await page.reload();
+  await phone.restart();
   for (const title of tasks) {
     await phone.taskRow(title).click();
     await phone.button('Delete').click();
@@ -126,7 +126,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await pickWith(phone, 'Restore', [asUpload(text)]);
     await phone.button('Merge').click();
     await expect(phone.text('Merged 1 task, 0 notes and 1 file.')).toBeVisible();
-    await page.reload();
+    await phone.restart();
     await expect(page.getByRole('checkbox')).toHaveCount(2);
     expect(await storedSizes(phone)).toEqual([600_000]);
   });
@@ -138,14 +138,17 @@ test('a long restore shows its progress and can be stopped', async ({ phone, pag
   await phone.openSettings('Backup');
   await page.evaluate(() => {
     const read = Blob.prototype.arrayBuffer;
-    Blob.prototype.arrayBuffer = async function slowDisk() {
-      await new Promise((resolve) => setTimeout(resolve, 1000));
+    const letGo = new Promise((resolve) => (window.letDiskGo = resolve));
+    let reads = 0;
+    Blob.prototype.arrayBuffer = async function stallingDisk() {
+      if (++reads > 1) await letGo;
       return read.call(this);
     };
   });
   await pickWith(phone, 'Restore', [asUpload(text)]);
   await expect(phone.text(/^Checking backup [1-9]\d?%$/)).toBeVisible();
   await phone.button('Stop').click();
+  await page.evaluate(() => window.letDiskGo());
   await expect(phone.text('Cancelled. Nothing was changed.')).toBeVisible();
   expect(await storedSizes(phone)).toEqual([]);
 });

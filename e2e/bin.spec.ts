@@ -39,7 +39,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
-test('a restored task rings', async ({ phone, page }) => {
+test('a restored task rings', async ({ phone }) => {
   await phone.launch({ seed: fillBin });
   await phone.openSettings('Bin');
   await phone.button('Restore Tablets').click();
@@ -47,7 +47,7 @@ test('a restored task rings', async ({ phone, page }) => {
   await phone.button('Back').click();
   await phone.button('Reminders').click();
   await expect(phone.text(/10:30/).first()).toBeVisible();
-  await page.clock.fastForward('31:00');
+  await phone.passTime('31:00');
   await expect.poll(phone.notifications).toMatchObject([{ title: 'Tablets' }]);
 });
 

@@ -14,7 +14,9 @@ async function openCalendar(phone: Phone, options?: Parameters<Phone['launch']>[
   await phone.tab('Calendar').click();
 }
 
-async function swipe({ page }: Phone, y: number, fromX: number, toX: number) {
+async function swipe(phone: Phone, y: number, fromX: number, toX: number) {
+  const { page } = phone;
+  await phone.drawn();
   await page.mouse.move(fromX, y);
   await page.mouse.down();
   await page.mouse.move(toX, y, { steps: 8 });
@@ -110,14 +112,14 @@ test("the panel shows later occurrences without a checkbox, and the day's notes"
   await expect(phone.button(/^Open Plans/)).toBeVisible();
 });
 
-test('the grid follows Week start, and moves on at midnight', async ({ phone, page }) => {
+test('the grid follows Week start, and moves on at midnight', async ({ phone }) => {
   await openCalendar(phone, {
     at: '2026-12-31T23:50:00Z',
     seed: (core) => changeSettings(core, { weekStart: 0 }),
   });
   const firstCell = phone.button(/^\w+day \d/).first();
   await expect(firstCell).toHaveAccessibleName('Sunday 29 November');
-  await page.clock.fastForward('10:00');
+  await phone.passTime('10:00');
   await expect(heading(phone, 'January 2027')).toBeVisible();
   await expect(firstCell).toHaveAccessibleName('Sunday 27 December 2026');
   await expect(day(phone, 'Friday 1 January')).toHaveAccessibleName(/today, selected/);

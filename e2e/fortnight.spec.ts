@@ -15,7 +15,7 @@ async function expectRings(phone: Phone, instant: string, titles: string[]) {
   const { page } = phone;
   const before = (await phone.notifications()).length;
   const heard = async () => (await phone.notifications()).slice(before).map(({ title }) => title);
-  await page.clock.pauseAt(Date.parse(instant) - 2000);
+  await phone.stopClockAt(Date.parse(instant) - 2000);
   expect(await heard()).toEqual([]);
   await page.clock.runFor(3000);
   expect((await heard()).sort()).toEqual(titles);

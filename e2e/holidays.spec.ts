@@ -74,7 +74,7 @@ test('a silent service is given ten seconds', async ({ phone, page }) => {
   await page.route(SERVICE, () => undefined);
   await phone.launch();
   await phone.openSettings();
-  await page.clock.pauseAt(new Date('2027-01-04T10:05:00Z'));
+  await phone.stopClockAt('2027-01-04T10:05:00Z');
   const asked = page.waitForRequest(/2028/);
   await toggle(phone).click();
   await asked;
@@ -86,7 +86,6 @@ test('a silent service is given ten seconds', async ({ phone, page }) => {
 
 test('the refresh runs by itself after a month, on version 4 if need be', async ({
   phone,
-  page,
   service,
 }) => {
   await service.goOnline();
@@ -94,10 +93,10 @@ test('the refresh runs by itself after a month, on version 4 if need be', async 
   await phone.openSettings();
   await expect(phone.text('Updated today')).toBeVisible();
   service.answers.v3 = status(500);
-  await page.clock.fastForward(20 * 86_400_000);
+  await phone.passTime(20 * 86_400_000);
   await expect(phone.text('Updated on Mon 4 Jan')).toBeVisible();
   expect(service.asked).toHaveLength(2);
-  await page.clock.fastForward(12 * 86_400_000);
+  await phone.passTime(12 * 86_400_000);
   await expect(phone.text('Updated today')).toBeVisible();
   expect(service.asked).toContain('/api/v4/Holidays/GB/2027');
 });

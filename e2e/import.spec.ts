@@ -63,12 +63,12 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
-test('a cancelled preview imports nothing', async ({ phone, page }) => {
+test('a cancelled preview imports nothing', async ({ phone }) => {
   await pickImport(phone, 'CSV', 'tasks.csv', 'title\nRent');
   await expect(phone.text('0 notes, 1 task')).toBeVisible();
   await phone.button('Cancel').click();
   await expect(phone.button('Pick a file')).toBeVisible();
-  await page.reload();
+  await phone.restart();
   await expect(phone.text('No tasks yet — type one above')).toBeVisible();
 });
 

@@ -40,10 +40,10 @@ async function expectHidden(phone: Phone, words: RegExp) {
   expect(tree).not.toMatch(words);
 }
 
-test('acceptance 9: PIN lockout', async ({ phone, page }) => {
+test('acceptance 9: PIN lockout', async ({ phone }) => {
   await phone.launch();
   await turnLockOn(phone);
-  await page.reload();
+  await phone.restart();
   await setTime(phone, 0);
 
   await enterWrong(phone, 4);
@@ -62,15 +62,15 @@ test('acceptance 9: PIN lockout', async ({ phone, page }) => {
   await expect(phone.tab('Tasks')).toBeVisible();
 });
 
-test('the lockout survives a reload, and doubles', async ({ phone, page }) => {
+test('the lockout survives a reload, and doubles', async ({ phone }) => {
   await phone.launch();
   await turnLockOn(phone);
-  await page.reload();
+  await phone.restart();
   await setTime(phone, 0);
   await enterWrong(phone, 5);
 
   await setTime(phone, 10);
-  await page.reload();
+  await phone.restart();
   await expect(phone.text('Too many wrong PINs. Try again in 20 seconds.')).toBeVisible();
   await expect(pinField(phone)).not.toBeEditable();
   await setTime(phone, 30);
@@ -90,7 +90,7 @@ test('no task is drawn or read out from launch until the PIN is entered', async 
       window.wasShown ||= document.body?.innerText.includes('clinic');
     }).observe(document, { subtree: true, childList: true, attributes: true });
   });
-  await page.reload();
+  await phone.restart();
 
   await expectHidden(phone, /clinic/);
   expect(await page.evaluate(() => window.wasShown)).toBe(false);
@@ -154,7 +154,7 @@ test('a reminder rings while locked, and its task opens only after the PIN', asy
   await phone.quickAdd('Tablets at 10:30');
   await turnLockOn(phone);
   await leaveFor(phone, 60_000);
-  await page.clock.fastForward('30:00');
+  await phone.passTime('30:00');
   await expect.poll(phone.notifications).toMatchObject([{ title: 'Tablets' }]);
   await page.evaluate(() => window.shownNotifications[0].dispatchEvent(new Event('click')));
   await expect(page.getByText('Edit task')).toBeAttached();
@@ -181,7 +181,7 @@ test('setting a PIN warns, and refuses a short or mistyped one', async ({ phone,
   await expect(pinSwitch(phone)).not.toBeChecked();
 });
 
-test('changing the PIN and turning it off both ask for it', async ({ phone, page }) => {
+test('changing the PIN and turning it off both ask for it', async ({ phone }) => {
   await phone.launch();
   await turnLockOn(phone);
   await phone.button('Change PIN').click();
@@ -196,10 +196,10 @@ test('changing the PIN and turning it off both ask for it', async ({ phone, page
   await expect(phone.text('Wrong PIN.')).toBeVisible();
   await enterWrong(phone, 4, 'Current PIN');
   await expect(phone.button('Turn off')).toBeDisabled();
-  await page.clock.fastForward(30_000);
+  await phone.passTime(30_000);
   await enter(phone, '007007', 'Current PIN');
   await expect(pinSwitch(phone)).not.toBeChecked();
-  await page.reload();
+  await phone.restart();
   await expect(phone.tab('Tasks')).toBeVisible();
 });
 

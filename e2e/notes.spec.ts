@@ -20,7 +20,7 @@ test('acceptance 4: bin round trip', async ({ phone, notes }) => {
   await phone.openSettings('Bin');
   await phone.button(/^Restore/).click();
   await expect(phone.text('Bin is empty')).toBeVisible();
-  await phone.page.reload();
+  await phone.restart();
   await notes.open('Trip');
   expect(await notes.text.innerHTML()).toBe(before);
 
@@ -29,18 +29,18 @@ test('acceptance 4: bin round trip', async ({ phone, notes }) => {
   await phone.button(/^Delete.*forever/).click();
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Delete forever' }).click();
   await expect(phone.text('Bin is empty')).toBeVisible();
-  await phone.page.reload();
+  await phone.restart();
   await expect(phone.text('No notes yet')).toBeVisible();
 });
 
-test('text typed just before leaving is saved', async ({ page, notes }) => {
+test('text typed just before leaving is saved', async ({ page, phone, notes }) => {
   await notes.launch();
   await notes.add('New note');
   await page.keyboard.type('Boiler code\n4471');
   await notes.back();
   await expect(notes.row('Boiler code')).toContainText('4471');
 
-  await page.reload();
+  await phone.restart();
   await notes.open('Boiler code');
   await expect(notes.text.locator('p')).toHaveText(['Boiler code', '4471']);
 });
@@ -53,17 +53,17 @@ test('a note saves itself after a pause, and on going to the background', async 
   await notes.launch();
   await notes.add('New note');
   await page.keyboard.type('Paused');
-  await page.waitForTimeout(3000);
-  await page.reload();
+  await phone.stored('Paused');
+  await phone.restart();
   await notes.open('Paused');
 
   await notes.text.click();
-  await page.clock.pauseAt(new Date('2027-01-04T10:30:00Z'));
+  await phone.stopClockAt('2027-01-04T10:30:00Z');
   await page.keyboard.type(' and hidden');
   await setVisibility(phone, 'hidden');
-  await page.waitForTimeout(2000);
-  await page.reload();
+  await phone.stored('and hidden');
   await page.clock.resume();
+  await phone.restart();
   await expect(notes.row('Paused and hidden')).toBeVisible();
 });
 

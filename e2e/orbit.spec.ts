@@ -24,9 +24,7 @@ async function fromCentre(phone: Phone, locator) {
   return { radius: Math.hypot(x, y), angle: Math.atan2(y, x) };
 }
 
-/** From here on, time passes only when the test says so. */
-const stopClock = async ({ page }: Phone) =>
-  page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+const stopClock = (phone: Phone) => phone.stopClockAt('2027-01-04T10:05:00Z');
 
 /** Forty on each ring and forty in the tray. */
 async function twoHundredTasks(core) {
@@ -67,7 +65,7 @@ test('acceptance 5: orbit completion', async ({ phone, page }) => {
 
   await seat(phone, 'Call the bank').click();
   await expect(phone.button('Undo')).toBeVisible();
-  await page.clock.fastForward(5000);
+  await phone.passTime(5000);
   await expect(phone.button('Undo')).toBeHidden();
   await expect(phone.text('No open tasks — add one in Tasks')).toBeVisible();
   await phone.tab('Tasks').click();
@@ -75,7 +73,7 @@ test('acceptance 5: orbit completion', async ({ phone, page }) => {
   await expect(phone.checkbox('Call the bank')).toBeChecked();
 });
 
-test('sooner is nearer, and a task moves in at midnight', async ({ phone, page }) => {
+test('sooner is nearer, and a task moves in at midnight', async ({ phone }) => {
   await openOrbit(phone, {
     at: '2027-01-04T23:50:00Z',
     seed: async (core) => {
@@ -91,7 +89,7 @@ test('sooner is nearer, and a task moves in at midnight', async ({ phone, page }
   };
   const [today, soon, week, later] = await radii();
   expect(today < soon && soon < week && week < later).toBe(true);
-  await page.clock.fastForward('10:00');
+  await phone.passTime('10:00');
   await expect.poll(radii).toEqual([today, today, soon, week]);
 });
 
@@ -117,6 +115,7 @@ test('with 200 tasks nothing moves under the finger after a tap', async ({ phone
         all.map((one) => `${one.ariaLabel} ${JSON.stringify(one.getBoundingClientRect())}`),
       );
   const before = await places();
+  await stopClock(phone);
 
   for (const title of ['Job 195', 'Job 199']) {
     const { x, y } = await middleOf(seat(phone, title));
@@ -129,6 +128,7 @@ test('with 200 tasks nothing moves under the finger after a tap', async ({ phone
 
   await phone.button('Undo').click();
   await phone.button('Undo').click();
+  await page.clock.resume();
   await expect.poll(places).toEqual(before);
 });
 

@@ -10,7 +10,7 @@ test('a ring stays on the page until its own task is ticked', async ({ page, pho
   });
   await phone.checkbox('Post').click();
   await expect(phone.checkbox('Post')).toBeHidden();
-  await page.clock.fastForward('31:00');
+  await phone.passTime('31:00');
   const card = page.getByRole('alert', { name: 'Reminder' });
   await phone.quickAdd('milk');
   await expect(card).toContainText('Tea');

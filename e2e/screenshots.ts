@@ -17,7 +17,7 @@ async function main() {
   const phone = new Phone(page);
   async function shoot(name: string, colorScheme: 'light' | 'dark') {
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(1000);
+    await phone.drawn();
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
   }
 

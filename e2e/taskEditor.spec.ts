@@ -1,7 +1,7 @@
 import { add, everydayTasks } from '@/testing/sampleTasks';
 import { expect, test } from './support/fixtures';
 
-test('every field of a new task is saved', async ({ page, phone }) => {
+test('every field of a new task is saved', async ({ phone }) => {
   await phone.launch();
   await phone.button('New task').click();
   await phone.button('Save').click();
@@ -29,7 +29,7 @@ test('every field of a new task is saved', async ({ page, phone }) => {
   await phone.button('Save').click();
   await expect(phone.taskRow('Dentist')).toContainText('Tue 12 Jan 14:35');
 
-  await page.reload();
+  await phone.restart();
   await phone.taskRow('Dentist').click();
   await expect(phone.field('Notes')).toHaveValue('Bring the form');
   await expect(phone.text('Rings on Tue 12 Jan at 12:35')).toBeVisible();

@@ -11,17 +11,35 @@ const titles = (page) =>
         .map((box) => box.ariaLabel),
     );
 
-async function drag(page, locator, dx, dy) {
-  const box = await locator.boundingBox();
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  await page.mouse.move(x, y);
+/** Presses on the middle of `locator`, and gives a way to move from there. */
+async function hold(phone, locator) {
+  const { page } = phone;
+  await phone.stored();
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.down();
-  for (let step = 1; step <= 12; step++) {
-    await page.waitForTimeout(30);
-    await page.mouse.move(x + (dx * step) / 12, y + (dy * step) / 12);
-  }
-  await page.waitForTimeout(100);
+  // In a browser a press begins after 50 ms.
+  await page.clock.runFor(50);
+  return (dx, dy) => page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 12 });
+}
+
+async function swipe(phone, title, dx) {
+  const moveBy = await hold(phone, phone.taskRow(title));
+  await moveBy(dx, 0);
+  await phone.page.mouse.up();
+}
+
+async function dragPast(phone, title, otherTitle) {
+  const { page } = phone;
+  const top = async (name) => (await phone.checkbox(name).boundingBox()).y;
+  const lifted = page.locator('[style*="z-index: 999"]');
+  const moveBy = await hold(phone, phone.button(`Move ${title}`));
+  await expect(lifted).toHaveText(title);
+  const otherTop = await top(otherTitle);
+  await moveBy(0, otherTop - (await top(title)));
+  await expect.poll(() => top(otherTitle)).toBeLessThan(otherTop);
   await page.mouse.up();
+  await expect(lifted).toHaveCount(0);
 }
 
 const abc = async (core) => {
@@ -36,7 +54,7 @@ test('a typed task is previewed, saved and still there after a reload', async ({
   await page.keyboard.press('Enter');
   await expect(phone.taskRow('gym')).toContainText('19:00');
   await expect(phone.field('Add a task')).toBeFocused();
-  await page.reload();
+  await phone.restart();
   await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
   await expect(phone.taskRow('gym')).toContainText('19:00');
 });
@@ -62,14 +80,16 @@ test('a refused phrase stays in the field with its reason', async ({ phone }) =>
 
 test('swipes complete and bin, and each can be undone', async ({ page, phone }) => {
   await phone.launch({ seed: abc });
-  await drag(page, phone.taskRow('c'), 40, 0);
-  await drag(page, phone.taskRow('a'), 130, 0);
+  await phone.stopClockAt('2027-01-04T10:05:00Z');
+  await swipe(phone, 'c', 40);
+  await swipe(phone, 'a', 130);
   await expect(phone.text('Done · a')).toBeVisible();
-  await drag(page, phone.taskRow('b'), -130, 0);
+  await swipe(phone, 'b', -130);
   await expect(phone.text('Moved to Bin · b')).toBeVisible();
   await expect.poll(() => titles(page)).toEqual(['c']);
   await phone.button('Undo').click();
   await phone.button('Undo').click();
+  await page.clock.resume();
   await expect.poll(() => titles(page)).toEqual(['a', 'b', 'c']);
 });
 
@@ -77,7 +97,7 @@ test('Undo goes after five seconds, and Done and All show the task', async ({ pa
   await phone.launch({ seed: abc });
   await phone.checkbox('a').click();
   await expect(phone.button('Undo')).toBeVisible();
-  await page.clock.fastForward(5000);
+  await phone.passTime(5000);
   await expect(phone.button('Undo')).toBeHidden();
   await phone.option('All').click();
   await expect.poll(() => titles(page)).toEqual(['b', 'c', 'a']);
@@ -93,26 +113,25 @@ test('the manual order is set by dragging or by buttons, and is kept', async ({ 
   await phone.option('Manual').click();
   await phone.button('Move b').click({ delay: 200 });
   await phone.button('Cancel').click();
-  await drag(page, phone.button('Move a'), 0, 130);
+  await dragPast(phone, 'a', 'c');
   await expect.poll(() => titles(page)).toEqual(['b', 'c', 'a']);
-  await page.waitForTimeout(1000);
   await phone.button('Move c').click();
   await phone.button('Move up').click();
   await expect.poll(() => titles(page)).toEqual(['c', 'b', 'a']);
-  await drag(page, phone.taskRow('b'), 130, 0);
+  await swipe(phone, 'b', 130);
   await expect.poll(() => titles(page)).toEqual(['c', 'a']);
-  await page.reload();
+  await phone.restart();
   await expect(phone.button('Sort: Manual')).toBeVisible();
   await expect.poll(() => titles(page)).toEqual(['c', 'a']);
 });
 
-test('headings roll over at midnight', async ({ page, phone }) => {
+test('headings roll over at midnight', async ({ phone }) => {
   await phone.launch({
     at: '2027-01-04T23:58:00Z',
     seed: (core) => add(core, { title: 'a', dueDate: '2027-01-05' }),
   });
   await expect(phone.text('Tomorrow')).toBeVisible();
-  await page.clock.fastForward('02:00');
+  await phone.passTime('02:00');
   await expect(phone.text('Today')).toBeVisible();
   await expect(phone.text('Tue 5 Jan')).toBeVisible();
 });
@@ -140,7 +159,7 @@ test('a second tab says that the data is in use, and leaves it alone', async ({
   await second.goto('/');
   await expect(second.getByText("Your data couldn't be opened.")).toBeVisible();
   await second.close();
-  await page.reload();
+  await phone.restart();
   await expect.poll(() => titles(page)).toEqual(['a', 'b', 'c']);
 });
 

@@ -20,7 +20,7 @@ test('the theme follows the system until it is set by hand', async ({ page, phon
       if (heading) window.colours.add(getComputedStyle(heading).color);
     }).observe(document, { subtree: true, childList: true, attributes: true });
   });
-  await page.reload();
+  await phone.restart();
   await expect(phone.tab('Tasks')).toBeVisible();
   expect(await page.evaluate(() => [...window.colours])).toEqual([TEXT.light]);
 });

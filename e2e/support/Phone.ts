@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import { createTestCore } from '@/testing/testCore';
+import { databaseIdleAfter, recordDatabaseWork } from './databaseWork';
 import { installDatabase } from './installDatabase';
 
 type Seed = (core: ReturnType<typeof createTestCore>) => Promise<unknown>;
@@ -14,18 +15,40 @@ export class Phone {
   async launch({ at = '2027-01-04T10:00:00Z', seed }: { at?: string; seed?: Seed } = {}) {
     await this.page.clock.install({ time: new Date(at) });
     await this.page.addInitScript(recordNotifications);
+    await this.page.addInitScript(recordDatabaseWork);
     if (seed) {
       const core = createTestCore();
       core.clock.epochMs = Date.parse(at);
       await seed(core);
       await core.reminders.sync();
-      // They were armed on another scheduler. Taken for this one's, one whose time a test jumps
-      // over while the app is still arming would count as having rung.
-      await core.db.run('DELETE FROM alarms');
       await installDatabase(this.page, core.driver.raw.serialize());
     }
     await this.page.goto('/');
     await expect(this.tab('Tasks')).toBeVisible();
+    await this.started();
+  }
+
+  private started = () => this.stored('FROM alarms');
+
+  /** Waits until all is saved and armed, after a write that has `text` in it. */
+  stored = (text = '') => databaseIdleAfter(this.page, text);
+
+  async restart() {
+    await this.stored();
+    await this.page.reload();
+    await this.started();
+  }
+
+  /** Jumps the clock on. Real time would not overtake a sync, so this waits for it. */
+  async passTime(length: number | string) {
+    await this.stored();
+    await this.page.clock.fastForward(length);
+  }
+
+  /** From `time` on, the clock moves only when the test says so. */
+  async stopClockAt(time: number | string) {
+    await this.stored();
+    await this.page.clock.pauseAt(time);
   }
 
   tab = (name: string) => this.page.getByRole('tab', { name });
@@ -64,11 +87,18 @@ export class Phone {
       window.shownNotifications.map(({ title, body, silent }) => ({ title, body, silent })),
     );
 
+  /** Waits until the screen has its data and has stopped fading. */
+  async drawn() {
+    await this.stored();
+    await this.page.evaluate(async () => {
+      // Reanimated starts a fade in the frame after its view is added.
+      await new Promise(requestAnimationFrame);
+      await Promise.allSettled(document.getAnimations().map(({ finished }) => finished));
+    });
+  }
+
   async expectAccessible() {
-    // Contrast is measured on what is drawn, so a fade has to end first.
-    await this.page.waitForFunction(() =>
-      document.getAnimations().every((a) => a.playState !== 'running'),
-    );
+    await this.drawn();
     const { violations } = await new AxeBuilder({ page: this.page }).analyze();
     const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect(

@@ -31,6 +31,6 @@ export const setVisibility = ({ page }: Phone, value: string) =>
 
 export async function leaveFor(phone: Phone, ms: number) {
   await setVisibility(phone, 'hidden');
-  await phone.page.clock.fastForward(ms);
+  await phone.passTime(ms);
   await setVisibility(phone, 'visible');
 }
