@@ -61,6 +61,7 @@ test('an edit comes back, with its files, if the app is ended under a picker', a
   phone,
   page,
 }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await phone.launch();
   await phone.button('New task').click();
   await phone.field('Title').fill('Read the meters');
@@ -72,6 +73,7 @@ test('an edit comes back, with its files, if the app is ended under a picker', a
 
   await phone.restart();
   await expect(phone.field('Title')).toHaveValue('Read the meters');
+  await expect(phone.button(/^gas\.txt/)).toBeInViewport();
   await phone.button('Save').click();
   await expect(phone.taskRow('Read the meters')).toHaveAccessibleName(/has files/);
   await phone.restart();

@@ -44,7 +44,7 @@ async function resumeAndTidy(): Promise<void> {
   const resumed = await resumeEdit(core, picker);
   if (resumed) {
     requestScreen({ name: 'TaskEditor', params: { resumed: resumed.edit } });
-    showToast(resumed.problems[0] ?? 'The app was closed. This is the task you were editing.');
+    if (resumed.problems[0]) showToast(resumed.problems[0]);
   }
   await outbox.clear();
   await sweepStrayFiles(

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { FieldNote, FormRow } from '@/components/common/FormRow';
@@ -32,16 +32,13 @@ interface AttachmentsRowProps {
 export function AttachmentsRow({ files, attaching, reveal }: AttachmentsRowProps): ReactElement {
   const theme = useTheme();
   const [rowWidth, setRowWidth] = useState(0);
-  const hasPicked = useRef(false);
   const width = Math.floor((rowWidth + GAP) / TILES_ACROSS) - GAP;
   const tile = [styles.tile, width > 0 && { width }];
 
   async function add(): Promise<void> {
     if (files.length >= ATTACHMENTS_PER_TASK) return showToast(NO_ROOM);
     const pick = await askForSource();
-    if (!pick) return;
-    hasPicked.current = true;
-    await attaching.attach(pick);
+    if (pick) await attaching.attach(pick);
   }
 
   async function show(file: AttachedFile): Promise<void> {
@@ -52,7 +49,7 @@ export function AttachmentsRow({ files, attaching, reveal }: AttachmentsRowProps
   }
 
   return (
-    <View style={layout.stack} onLayout={() => hasPicked.current && reveal()}>
+    <View style={layout.stack} onLayout={() => attaching.hasPicked && reveal()}>
       <FormRow label={`Files ${files.length}/${ATTACHMENTS_PER_TASK}`}>
         <View
           style={[layout.fill, layout.wrappingRow]}

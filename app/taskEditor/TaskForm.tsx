@@ -112,7 +112,7 @@ export function TaskForm({ edit, isResumed }: TaskFormProps): ReactElement {
           label="Title"
           value={draft.title}
           invalid={!!titleError}
-          autoFocus={!task}
+          autoFocus={!task && !isResumed}
           // Wraps, so that all of a long title shows, but stays one line of text.
           multiline
           submitBehavior="blurAndSubmit"

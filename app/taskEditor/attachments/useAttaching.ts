@@ -10,6 +10,8 @@ import { core } from '@/services/wiring';
 export interface Attaching {
   /** From the picker's opening until its last file is in the draft. Saving then would miss one. */
   isBusy: boolean;
+  /** A picker has been opened in this edit. */
+  hasPicked: boolean;
   /** Why files of the last pick were left out. */
   problems: string[];
   attach(pick: () => Promise<PickedFile[]>): Promise<void>;
@@ -23,6 +25,7 @@ export function useAttaching(
   isResumed: boolean,
 ): Attaching {
   const [isBusy, setIsBusy] = useState(false);
+  const [hasPicked, setHasPicked] = useState(isResumed);
   const [problems, setProblems] = useState<string[]>([]);
   const [keeper] = useState(() => createEditKeeper(core, isResumed ? edit : null));
 
@@ -34,6 +37,7 @@ export function useAttaching(
 
   async function attach(pick: () => Promise<PickedFile[]>): Promise<void> {
     setIsBusy(true);
+    setHasPicked(true);
     setProblems([]);
     const add = (file: AttachedFile): void =>
       setDraft((current) => ({ ...current, attachments: [...current.attachments, file] }));
@@ -49,5 +53,5 @@ export function useAttaching(
     }));
   }
 
-  return { isBusy, problems, attach, remove };
+  return { isBusy, hasPicked, problems, attach, remove };
 }
