@@ -26,6 +26,15 @@ async function fromCentre(phone: Phone, locator) {
 
 const stopClock = (phone: Phone) => phone.stopClockAt('2027-01-04T10:05:00Z');
 
+async function spiralAtItsStart({ page }: Phone) {
+  const spiral = page.getByTestId('spiral');
+  await expect(async () => {
+    await page.clock.runFor(1);
+    expect(await spiral.count()).toBe(1);
+  }).toPass();
+  return spiral;
+}
+
 /** Forty on each ring and forty in the tray. */
 async function twoHundredTasks(core) {
   for (let index = 0; index < 200; index++) {
@@ -39,11 +48,7 @@ test('acceptance 5: orbit completion', async ({ phone, page }) => {
   await stopClock(phone);
   await seat(phone, 'Call the bank').click();
 
-  const spiral = page.getByTestId('spiral');
-  await expect(async () => {
-    await page.clock.runFor(1);
-    expect(await spiral.count()).toBe(1);
-  }).toPass();
+  const spiral = await spiralAtItsStart(phone);
   const path = [];
   for (let frame = 0; frame < 3; frame++) {
     await page.clock.runFor(150);
@@ -150,9 +155,9 @@ test('with reduced motion a task leaves without a spiral', async ({ phone, page 
   await stopClock(phone);
   await seat(phone, 'Rent').click();
   await expect(centre(phone)).toHaveAccessibleName('1 task done today');
-  await page.clock.runFor(50);
-  await page.clock.runFor(50);
-  expect((await fromCentre(phone, page.getByTestId('spiral'))).radius).toBeLessThan(2);
+  const spiral = await spiralAtItsStart(phone);
+  await page.clock.runFor(150);
+  expect((await fromCentre(phone, spiral)).radius).toBeLessThan(2);
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {
