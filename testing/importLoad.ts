@@ -7,15 +7,15 @@ function words(random, count: number) {
   return Array.from({ length: count }, word).join(' ');
 }
 
-/** Tasks over five years, most of them dated and timed, and a tenth of them open. */
-export function csvOfRows(count: number) {
+/** Tasks over five years, most of them dated and timed. */
+export function csvOfRows(count: number, doneShare = 0.9) {
   const random = seededRandom(2);
   const rows = Array.from({ length: count }, () => {
     const date = addDays('2023-01-01', random.between(0, 1825)).split('-').reverse().join('/');
     const time = `${twoDigits(random.between(0, 23))}:${twoDigits(random.between(0, 59))}`;
     const due = random.chance(0.9) ? `${date} ${time}` : '';
     const notes = random.chance(0.3) ? `"Café, ${words(random, 20)}"` : '';
-    return [words(random, 4), due, random.chance(0.9) ? 'Yes' : '', notes].join();
+    return [words(random, 4), due, random.chance(doneShare) ? 'Yes' : '', notes].join();
   });
   return Buffer.from(['Title,Due date,Done,Notes', ...rows].join('\r\n'));
 }
