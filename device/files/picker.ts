@@ -23,8 +23,13 @@ const photosIn = ({ assets }: ImagePickerResult): PickedFile[] => (assets ?? [])
 
 export const picker: FilePicker = {
   async pickFiles({ multiple }) {
-    // Android would copy on its main thread, before the size could be refused. iOS copies anyway.
-    const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: false });
+    const { assets } = await getDocumentAsync({
+      multiple,
+      // Android would copy on its main thread, before the size could be refused. iOS copies anyway.
+      copyToCacheDirectory: false,
+      // A browser would read the whole file into one string.
+      base64: false,
+    });
     return (assets ?? []).map((asset) => ({
       name: asset.name,
       mime: asset.mimeType || 'application/octet-stream',
