@@ -16,13 +16,24 @@ const COLUMNS = [
   'isNotice',
 ] as const;
 
+const TASKS_PER_READ = 2000;
+
+/** Paged by series, so that a tick between two reads can neither double a series nor hide it. */
 export async function readRemindedTasks(sql: Sql): Promise<RemindedTask[]> {
-  const rows = await sql.all<Omit<RemindedTask, 'repeat'> & { repeat: string | null }>(
-    `SELECT id, seriesId, title, alertStyle, snoozedUntil, dueDate, dueTime, occurrenceDate,
-       occurrenceTime, reminderOffsetMin, repeat
-     FROM tasks WHERE ${ACTIVE} AND (reminderOffsetMin IS NOT NULL OR snoozedUntil IS NOT NULL)`,
-  );
-  return rows.map((row) => ({ ...row, repeat: parseRepeat(row.repeat) }));
+  const tasks: RemindedTask[] = [];
+  for (;;) {
+    const rows = await sql.all<Omit<RemindedTask, 'repeat'> & { repeat: string | null }>(
+      `SELECT id, seriesId, title, alertStyle, snoozedUntil, dueDate, dueTime, occurrenceDate,
+         occurrenceTime, reminderOffsetMin, repeat
+       FROM tasks INDEXED BY tasks_open_series
+       WHERE ${ACTIVE} AND seriesId > ?
+         AND (reminderOffsetMin IS NOT NULL OR snoozedUntil IS NOT NULL)
+       ORDER BY seriesId LIMIT ${TASKS_PER_READ}`,
+      [tasks.at(-1)?.seriesId ?? ''],
+    );
+    for (const row of rows) tasks.push({ ...row, repeat: parseRepeat(row.repeat) });
+    if (rows.length < TASKS_PER_READ) return tasks;
+  }
 }
 
 export async function readAlarms(sql: Sql, id?: string): Promise<AlarmRecord[]> {

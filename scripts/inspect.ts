@@ -7,6 +7,7 @@ import { nextOccurrences } from '@/domain/repeats/occurrences';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { stepThrough } from '@/domain/steps';
 import { newDraft } from '@/domain/tasks/draft';
 import type { TaskSchedule } from '@/domain/tasks/task';
 import { momentOf, toInstant } from '@/domain/time/moment';
@@ -40,8 +41,8 @@ const LINE_KINDS: Record<string, (input: Input) => unknown> = {
   repeat: ({ dueDate, repeat, weekStart, count }) =>
     nextOccurrences(ruleOf(repeat, dueDate, weekStart), dueDate, count),
 
-  reminders: ({ now, zone = 'UTC', limit, tasks, weekStart }) =>
-    planAlarms({
+  reminders: async ({ now, zone = 'UTC', limit, tasks, weekStart }) => {
+    const planning = planAlarms({
       tasks: tasks.map(({ id, repeat, ...task }) => ({
         ...newDraft({
           ...task,
@@ -55,10 +56,12 @@ const LINE_KINDS: Record<string, (input: Input) => unknown> = {
       now: momentOf(now, zone),
       limit,
       defaultAlert: DEFAULT_SETTINGS.defaultAlert,
-    }).map(({ id, isNotice, fireAt }) => ({
+    });
+    return (await stepThrough(planning)).map(({ id, isNotice, fireAt }) => ({
       taskId: isNotice ? null : alarmTarget(id)?.seriesId,
       fireAt: toInstant(fireAt),
-    })),
+    }));
+  },
 };
 
 async function main([kind = '', path]: string[]): Promise<void> {
@@ -67,7 +70,7 @@ async function main([kind = '', path]: string[]): Promise<void> {
   if (!answer)
     throw new Error('Usage: npm run -s inspect -- phrase | repeat | reminders | import FILE');
   for await (const line of createInterface({ input: process.stdin })) {
-    if (line.trim()) console.log(JSON.stringify(answer(JSON.parse(line))));
+    if (line.trim()) console.log(JSON.stringify(await answer(JSON.parse(line))));
   }
 }
 

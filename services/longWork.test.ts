@@ -18,7 +18,7 @@ afterAll(() => jest.restoreAllMocks());
 const slowPhone = () => createTestCore({ nextTurn: jest.fn(async () => {}) });
 
 async function importFile(core, format, content) {
-  const progress = paced(core, () => {});
+  const progress = paced(core);
   const source = await loadSource(format, pickedFile('Long', content), progress);
   await saveImport(core, await readContents(source, core.clock.now(), progress));
 }
@@ -43,6 +43,23 @@ test.each([
     expect(note.searchText === ['long', ...folded].join('\n')).toBe(true);
     expect(core.nextTurn.mock.calls.length).toBeGreaterThan(50);
   }
+});
+
+test('the soonest of 5,000 imported reminders are armed, planned a little at a time', async () => {
+  const core = slowPhone();
+  const dueAt = (index) => Date.UTC(2027, 0, 5, 0, index);
+  const row = (_, index) => `Task ${index},${new Date(dueAt(index)).toISOString()}`;
+  await importFile(core, 'csv', ['title,due', ...Array.from({ length: 5000 }, row)].join('\n'));
+  await core.reminders.sync();
+  core.nextTurn.mockClear();
+  await core.reminders.sync();
+
+  const armed = core.scheduler.pending();
+  expect(armed.map(({ title, fireAt }) => [title, fireAt])).toEqual(
+    Array.from({ length: 200 }, (_, index) => [`Task ${index}`, dueAt(index)]),
+  );
+  expect(armed.filter(({ body }) => body.includes('Open the app'))).toEqual([armed[199]]);
+  expect(core.nextTurn.mock.calls.length).toBeGreaterThan(20);
 });
 
 test.each(['replace', 'merge'])('%s, stopped at any step, changes nothing', async (mode) => {

@@ -1,5 +1,5 @@
 import type { Progress } from '@/domain/steps';
-import type { Core } from './core';
+import type { Ports } from './core';
 
 /** With one more step after it, the thread is still held for well under 100 ms. */
 const TURN_MS = 25;
@@ -20,12 +20,12 @@ export function countTowards<Result>(
 }
 
 /** Reports to `onProgress`, and lets the screen have the thread whenever the work has had a turn. */
-export function paced({ nextTurn }: Core, onProgress: OnProgress): Progress {
+export function paced({ nextTurn }: Pick<Ports, 'nextTurn'>, onProgress?: OnProgress): Progress {
   let done = 0;
   let since = performance.now();
   return (fraction) => {
     const isTurnOver = performance.now() - since >= TURN_MS;
-    if (fraction !== undefined || isTurnOver) onProgress((done = fraction ?? done));
+    if (fraction !== undefined || isTurnOver) onProgress?.((done = fraction ?? done));
     return isTurnOver ? nextTurn().then(() => void (since = performance.now())) : undefined;
   };
 }

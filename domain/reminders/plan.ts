@@ -1,4 +1,6 @@
 import { ARMED_AHEAD_PER_TASK } from '@/constants/reminders';
+import { forEach } from '@/domain/steps';
+import type { Steps } from '@/domain/steps';
 import type { Occurrence } from '@/domain/tasks/schedule';
 import { coveredOccurrence } from '@/domain/tasks/series';
 import type { RingStyle } from '@/domain/tasks/task';
@@ -10,6 +12,8 @@ import { hasRung, WIDEST_ZONE_GAP_MS } from './records';
 import { remindersAfter } from './taskReminders';
 
 const NOTICE_TEXT = 'Open the app to keep your reminders coming';
+/** Keeps each sort short. */
+const MOST_SPARE_CANDIDATES = 2000;
 
 export interface PlanInput {
   /** Open tasks outside the Bin. */
@@ -89,24 +93,31 @@ function toAlarm(candidate: Candidate, isNotice: boolean, { now, defaultAlert }:
 }
 
 /** The alarms that should be waiting on the phone, soonest first. */
-export function planAlarms(input: PlanInput): Alarm[] {
+export function* planAlarms(input: PlanInput): Steps<Alarm[]> {
   const { tasks, now, limit } = input;
   const records = new Map(input.records.map((record) => [record.id, record]));
 
   const candidates: Candidate[] = [];
+  function consider(candidate: Candidate): void {
+    // One past the limit is kept, to show that not all of them fit.
+    if (candidates.push(candidate) > limit + MOST_SPARE_CANDIDATES) {
+      candidates.sort(bySoonest).splice(limit + 1);
+    }
+  }
+
   const repeating: Generator<Candidate>[] = [];
-  for (const task of tasks) {
+  yield* forEach(tasks, (task) => {
     const reminders = unrungReminders(task, records, now);
     const first = reminders.next();
-    if (!first.done) candidates.push(first.value);
+    if (!first.done) consider(first.value);
     if (task.repeat) repeating.push(reminders);
-    if (task.snoozedUntil) candidates.push(...snoozeOf(task, records, now));
-  }
+    if (task.snoozedUntil) snoozeOf(task, records, now).forEach(consider);
+  });
 
   // Nothing later than this can be armed, so no series is expanded past it.
   const horizon = candidates.sort(bySoonest)[limit]?.fireAt ?? Infinity;
   const leftOut: Candidate[] = [];
-  for (const reminders of repeating) {
+  yield* forEach(repeating, (reminders) => {
     let count = 1;
     for (const reminder of reminders) {
       if (reminder.fireAt > horizon) break;
@@ -114,9 +125,9 @@ export function planAlarms(input: PlanInput): Alarm[] {
         leftOut.push(reminder);
         break;
       }
-      candidates.push(reminder);
+      consider(reminder);
     }
-  }
+  });
 
   candidates.sort(bySoonest);
   if (leftOut.length > 0 || candidates.length > limit) {

@@ -1,8 +1,6 @@
 import { deleteAlarms, putAlarms, readAlarms, readRemindedTasks } from '@/data/alarms';
 import { readDeviceState, readSettings, writeDeviceState } from '@/data/preferences';
 import { putMissed } from '@/data/reminderHistory';
-import type { Clock } from '@/domain/ports/clock';
-import type { Database } from '@/domain/ports/database';
 import type { ReminderScheduler } from '@/domain/ports/reminderScheduler';
 import type { Alarm, AlarmRecord, AlarmState } from '@/domain/reminders/alarm';
 import { remindersSince } from '@/domain/reminders/missed';
@@ -10,12 +8,11 @@ import { planAlarms } from '@/domain/reminders/plan';
 import { hasRung } from '@/domain/reminders/records';
 import { isFromAnotherZone, settle } from '@/domain/reminders/settle';
 import { syncSteps } from '@/domain/reminders/syncSteps';
+import { stepThrough } from '@/domain/steps';
+import type { Ports } from '@/services/core';
+import { paced } from '@/services/progress';
 
-export interface SyncPorts {
-  db: Database;
-  clock: Clock;
-  scheduler: ReminderScheduler;
-}
+export type SyncPorts = Pick<Ports, 'db' | 'clock' | 'scheduler' | 'nextTurn'>;
 
 export interface SyncOptions {
   armAll: boolean;
@@ -67,7 +64,10 @@ export async function syncAlarms(
   const mayHaveRungEarly =
     armAll || user === 'returning' || stored.some((record) => isFromAnotherZone(record, now));
   const records = settle(stored, now, mayHaveRungEarly ? await scheduler.pendingIds() : null);
-  const plan = planAlarms({ tasks, records, now, limit: scheduler.limit, defaultAlert });
+  const plan = await stepThrough(
+    planAlarms({ tasks, records, now, limit: scheduler.limit, defaultAlert }),
+    paced(ports),
+  );
   const steps = syncSteps({ plan, records, tasks, now, armAll });
   const inState = (alarms: Alarm[], state: AlarmState): AlarmRecord[] =>
     alarms.map((alarm) => ({ ...alarm, state, zone: now.zone }));
