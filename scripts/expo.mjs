@@ -5,8 +5,9 @@ import { prepareOcr } from './copyOcr.mjs';
 
 prepareOcr(process.argv.slice(2));
 
-const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-const { status } = spawnSync(process.execPath, [cli, ...process.argv.slice(2)], {
+const { resolve } = createRequire(import.meta.url);
+const expo = ['--require', resolve('./polyfills.js'), resolve('expo/bin/cli')];
+const { status } = spawnSync(process.execPath, [...expo, ...process.argv.slice(2)], {
   stdio: 'inherit',
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
