@@ -1,38 +1,48 @@
-import type { Note } from '@/domain/notes/note';
-import type { Sql, SqlValue } from '@/domain/ports/database';
-import { clearMissed } from './reminderHistory';
+import type { Sql } from '@/domain/ports/database';
+import type { Timeline } from '@/domain/series/series';
+import { BEGINNING } from '@/domain/series/slot';
+import { addStored } from './readTimelines';
+import { clearAwayReminders } from './reminderHistory';
+import { LIST } from './rows';
+import { selectStored, seriesWithIds } from './series';
+import type { Row, Table } from './table';
 
-type Select<Item> = (sql: Sql, clauses: string, params: SqlValue[]) => Promise<Item[]>;
+const TABLES = ['occurrences', 'series', 'notes'];
 
 /** Goes through a table a page at a time, in the order its rows were made. */
-export async function inPages<Item extends { id: string }>(
+export async function inPages<Item>(
   sql: Sql,
-  table: 'tasks' | 'notes',
-  select: Select<Item>,
+  { name, columns, fromRow }: Table<Item>,
   take: (page: Item[]) => void | Promise<void>,
 ): Promise<void> {
   // A note can be megabytes long.
-  const pageSize = table === 'notes' ? 25 : 250;
-  const clauses = `WHERE rowid > coalesce((SELECT rowid FROM ${table} WHERE id = ?), 0)
-    ORDER BY rowid LIMIT ${pageSize}`;
-  let page: Item[] = [];
-  while ((page = await select(sql, clauses, [page.at(-1)?.id ?? null])).length > 0) {
-    await take(page);
+  const pageSize = name === 'notes' ? 25 : 250;
+  const query = `SELECT rowid, ${columns} FROM ${name} WHERE rowid > ? ORDER BY rowid LIMIT ${pageSize}`;
+  let page: Row[] = [];
+  while ((page = await sql.all<Row>(query, [page.at(-1)?.rowid ?? 0])).length > 0) {
+    await take(page.map(({ rowid: _rowid, ...row }) => fromRow(row)));
   }
 }
 
 export async function countRecords(sql: Sql): Promise<number> {
-  const [row] = await sql.all<{ total: number }>(
-    'SELECT (SELECT count(*) FROM tasks) + (SELECT count(*) FROM notes) AS total',
-  );
+  const counts = TABLES.map((table) => `(SELECT count(*) FROM ${table})`);
+  const [row] = await sql.all<{ total: number }>(`SELECT ${counts.join(' + ')} AS total`);
   return row?.total ?? 0;
 }
 
-export const noteStamps = (sql: Sql): Promise<Pick<Note, 'id' | 'updatedAt'>[]> =>
-  sql.all('SELECT id, updatedAt FROM notes');
+/** These series with all their stored occurrences, by id. */
+export async function wholeTimelines(sql: Sql, ids: string[]): Promise<Map<string, Timeline>> {
+  const timelines = addStored(
+    (await seriesWithIds(sql, ids)).map((series) => ({ series, stored: [], from: BEGINNING })),
+    await selectStored(sql, `occurrences WHERE seriesId IN ${LIST} ORDER BY rowid`, [
+      JSON.stringify(ids),
+    ]),
+  );
+  return new Map(timelines.map((timeline) => [timeline.series.id, timeline]));
+}
 
 /** The record of armed alarms stays, so that what has rung does not ring again. */
 export async function deleteAllRecords(sql: Sql): Promise<void> {
-  for (const table of ['attachments', 'tasks', 'notes']) await sql.run(`DELETE FROM ${table}`);
-  await clearMissed(sql);
+  for (const table of ['attachments', ...TABLES]) await sql.run(`DELETE FROM ${table}`);
+  await clearAwayReminders(sql);
 }

@@ -1,29 +1,74 @@
-import type { ColorCount } from '@/domain/calendar/days';
+import type { ColorCount, Recurring } from '@/domain/calendar/days';
 import type { DateRange } from '@/domain/calendar/period';
 import type { NoteSummary } from '@/domain/notes/note';
 import type { Sql } from '@/domain/ports/database';
-import type { Task } from '@/domain/tasks/task';
+import type { Timeline } from '@/domain/series/series';
+import { endOfDay } from '@/domain/series/slot';
+import type { TaskColor } from '@/domain/tasks/task';
 import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import { epochMsAt, toInstant } from '@/domain/time/moment';
 import { selectNoteSummaries } from './notes';
-import { ACTIVE, selectTasks } from './tasks';
+import { addStored } from './readTimelines';
+import { LIST } from './rows';
+import { DONE, OPEN_SINGLE, RUNNING, selectSeries, selectStored } from './series';
 
-/** Colours with open tasks come first, since a full cell cannot show them all. */
+/**
+ * Single tasks and stored occurrences that are open or done. Colours with open ones come first, since
+ * a full cell cannot show them all.
+ */
 export const countDueByColor = (sql: Sql, { from, to }: DateRange): Promise<ColorCount[]> =>
   sql.all(
-    `SELECT dueDate AS date, color, count(*) AS count FROM tasks
-     WHERE deletedAt IS NULL AND dueDate BETWEEN ? AND ?
-     GROUP BY dueDate, color ORDER BY max(status = 'open') DESC, min(dueTime)`,
-    [from, to],
+    `SELECT date, colorRank, count(*) AS count FROM (
+       SELECT substr(openFrom, 1, 10) AS date, substr(openFrom, 12) AS time, colorRank, 1 AS isOpen
+         FROM series WHERE ${OPEN_SINGLE} AND openFrom BETWEEN ? AND ?
+       UNION ALL SELECT dueDate, dueTime, colorRank, status = 'open' FROM occurrences
+         WHERE dueDate BETWEEN ? AND ? AND (${DONE} OR status = 'open' AND EXISTS (
+           SELECT 1 FROM series WHERE id = seriesId AND isSingle = 0 AND deletedAt IS NULL)))
+     GROUP BY date, colorRank ORDER BY max(isOpen) DESC, min(time)`,
+    [from, endOfDay(to), from, to],
   );
 
-/** The open repeats that can fall again by `date`. */
-export const tasksRepeatingBy = (sql: Sql, date: LocalDate): Promise<Task[]> =>
-  selectTasks(sql, `WHERE ${ACTIVE} AND repeat IS NOT NULL AND occurrenceDate < ?`, [date]);
+/** The repeats whose rules may give something in a range. */
+export async function recurringIn(sql: Sql, { from, to }: DateRange): Promise<Recurring[]> {
+  const rows = await sql.all<{ id: string; color: TaskColor; phases: string; slots: string }>(
+    `SELECT id, color, phases, (
+       SELECT json_group_array(slot) FROM occurrences
+       WHERE seriesId = series.id AND slot BETWEEN ? AND ? AND status <> 'dropped') AS slots
+     FROM series WHERE ${RUNNING} AND openFrom < ?`,
+    [from, endOfDay(to), from, endOfDay(to)],
+  );
+  return rows.map(({ id, color, phases, slots }) => ({
+    id,
+    color,
+    phases: JSON.parse(phases),
+    storedSlots: JSON.parse(slots),
+  }));
+}
 
-export const tasksDueOn = (sql: Sql, date: LocalDate): Promise<Task[]> =>
-  selectTasks(sql, 'WHERE deletedAt IS NULL AND dueDate = ?', [date]);
+/** Every series with something due on a day, given those whose rules fall on it. Good for that day only. */
+export async function timelinesOn(
+  sql: Sql,
+  date: LocalDate,
+  recurringIds: string[],
+): Promise<Timeline[]> {
+  const day = [date, endOfDay(date)];
+  const stored = await selectStored(
+    sql,
+    `occurrences WHERE dueDate = ? OR (seriesId IN ${LIST} AND slot BETWEEN ? AND ?)`,
+    [date, JSON.stringify(recurringIds), ...day],
+  );
+  const found = await selectSeries(
+    sql,
+    `WHERE id IN (SELECT value FROM json_each(?)
+       UNION ALL SELECT id FROM series WHERE ${OPEN_SINGLE} AND openFrom BETWEEN ? AND ?)`,
+    [JSON.stringify([...recurringIds, ...stored.map(({ seriesId }) => seriesId)]), ...day],
+  );
+  return addStored(
+    found.map((series) => ({ series, stored: [], from: date })),
+    stored,
+  );
+}
 
 export function notesCreatedOn(sql: Sql, date: LocalDate, zone: string): Promise<NoteSummary[]> {
   const midnights = [date, addDays(date, 1)].map((day) =>

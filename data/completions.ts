@@ -1,8 +1,16 @@
 import type { Sql } from '@/domain/ports/database';
+import type { Timing } from '@/domain/series/series';
+import { BEGINNING } from '@/domain/series/slot';
 import type { DayTally } from '@/domain/statistics/statistics';
+import type { Moment } from '@/domain/time/moment';
+import { selectTimelines } from './readTimelines';
+import { DONE, RUNNING, TIMING_COLUMNS } from './series';
+import { defineTable } from './table';
+import { missedCounts } from './tasks';
 
-export const COMPLETED =
-  "FROM tasks INDEXED BY tasks_by_completion WHERE status = 'done' AND deletedAt IS NULL";
+const TIMING = defineTable<Timing>('series', TIMING_COLUMNS);
+
+export const COMPLETED = `FROM occurrences INDEXED BY occurrences_by_completion WHERE ${DONE}`;
 
 export const tallyCompletions = (sql: Sql): Promise<DayTally[]> =>
   sql.all(
@@ -10,3 +18,13 @@ export const tallyCompletions = (sql: Sql): Promise<DayTally[]> =>
        count(*) FILTER (WHERE completedOn <= dueDate) AS onTime
      ${COMPLETED} AND completedOn IS NOT NULL GROUP BY completedOn`,
   );
+
+export async function countAllMissed(sql: Sql, now: Moment): Promise<number> {
+  const timelines = await selectTimelines(sql, TIMING, [`WHERE ${RUNNING}`, [BEGINNING]], {
+    today: now.date,
+  });
+  return [...(await missedCounts(sql, timelines, now)).values()].reduce(
+    (sum, count) => sum + count,
+    0,
+  );
+}

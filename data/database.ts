@@ -48,5 +48,6 @@ export function createDatabase(
     run: (statement, params) => enqueue((driver) => driver.run(statement, params)),
     all: (query, params) => enqueue((driver) => driver.all(query, params)),
     transaction: (work) => enqueue((driver) => inTransaction(driver, work)),
+    read: enqueue,
   };
 }

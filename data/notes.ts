@@ -1,43 +1,48 @@
-import type { Note, NoteSummary, NoteWithText } from '@/domain/notes/note';
+import type { Note, NoteState, NoteSummary, NoteWithText } from '@/domain/notes/note';
 import type { Sql, SqlValue } from '@/domain/ports/database';
 import { searchTextOf } from '@/domain/searchText';
 import { stepThrough } from '@/domain/steps';
 import type { Progress } from '@/domain/steps';
-import { upsertRows } from './rows';
+import type { Instant } from '@/domain/time/moment';
+import { LIST, upsertRows } from './rows';
+import { defineTable } from './table';
+import type { Row, Table } from './table';
 
 const EXCERPT_LENGTH = 200;
-const COLUMNS = [
-  'id',
-  'title',
-  'typeface',
-  'pinned',
-  'createdAt',
-  'updatedAt',
-  'deletedAt',
-] as const;
+const SHARED = {
+  id: 'plain',
+  typeface: 'plain',
+  pinned: 'flag',
+  updatedAt: 'plain',
+  deletedAt: 'plain',
+} as const;
+const HEADING = { ...SHARED, title: 'plain', createdAt: 'plain' } as const;
+const STAMPS = { editedAt: 'plain', styledAt: 'plain' } as const;
 
-async function select<Shape extends Note | NoteSummary>(
+export const NOTES = defineTable<Note>('notes', { ...HEADING, ...STAMPS, contentJson: 'plain' });
+const SUMMARIES = defineTable<NoteSummary>('notes', { ...HEADING, excerpt: 'plain' });
+const STATES = defineTable<NoteState>('notes', { ...SHARED, ...STAMPS });
+
+async function select<Shape>(
   sql: Sql,
-  column: 'contentJson' | 'excerpt',
+  table: Table<Shape>,
   clauses: string,
   params: SqlValue[],
 ): Promise<Shape[]> {
-  const rows = await sql.all<Shape>(
-    `SELECT ${COLUMNS.join()}, ${column} FROM notes ${clauses}`,
-    params,
+  return (await sql.all<Row>(`SELECT ${table.columns} FROM notes ${clauses}`, params)).map(
+    table.fromRow,
   );
-  return rows.map((row) => ({ ...row, pinned: Boolean(row.pinned) }));
 }
 
 /** `clauses` is what follows `FROM notes`. */
 export const selectNotes = (sql: Sql, clauses: string, params: SqlValue[] = []): Promise<Note[]> =>
-  select(sql, 'contentJson', clauses, params);
+  select(sql, NOTES, clauses, params);
 
 export const selectNoteSummaries = (
   sql: Sql,
   clauses: string,
   params: SqlValue[] = [],
-): Promise<NoteSummary[]> => select(sql, 'excerpt', clauses, params);
+): Promise<NoteSummary[]> => select(sql, SUMMARIES, clauses, params);
 
 /** Pinned notes first, then the most recently changed. */
 export const listNotes = (sql: Sql, limit: number): Promise<NoteSummary[]> =>
@@ -48,16 +53,33 @@ export const listNotes = (sql: Sql, limit: number): Promise<NoteSummary[]> =>
 export const findNote = async (sql: Sql, id: string): Promise<Note | undefined> =>
   (await selectNotes(sql, 'WHERE id = ?', [id]))[0];
 
+export const noteStates = (sql: Sql, ids: string[]): Promise<NoteState[]> =>
+  select(sql, STATES, `WHERE id IN ${LIST}`, [JSON.stringify(ids)]);
+
 /** Leaves the content unread, so it also works on a note that the editor cannot load. */
-export async function setBinned(
+export function setNoteState(sql: Sql, state: NoteState): Promise<void> {
+  const row = STATES.toRow(state);
+  return sql.run(
+    `UPDATE notes SET ${STATES.fields.map((field) => `${field} = ?`).join()} WHERE id = ?`,
+    [...STATES.fields.map((field) => row[field]!), state.id],
+  );
+}
+
+/** Copies a note into the Bin, unless it has this text already. Says whether it did. */
+export async function copyToBinUnless(
   sql: Sql,
-  { id, deletedAt, updatedAt }: Pick<Note, 'id' | 'deletedAt' | 'updatedAt'>,
-): Promise<void> {
-  await sql.run('UPDATE notes SET deletedAt = ?, updatedAt = ? WHERE id = ?', [
-    deletedAt,
-    updatedAt,
-    id,
-  ]);
+  { id, title, contentJson }: Note,
+  copyId: string,
+  now: Instant,
+): Promise<boolean> {
+  const copied =
+    'title, typeface, pinned, createdAt, editedAt, styledAt, excerpt, searchText, contentJson';
+  const rows = await sql.all(
+    `INSERT INTO notes (id, updatedAt, deletedAt, ${copied}) SELECT ?, ?, ?, ${copied} FROM notes
+     WHERE id = ? AND NOT (title = ? AND contentJson = ?) RETURNING id`,
+    [copyId, now, now, id, title, contentJson],
+  );
+  return rows.length > 0;
 }
 
 export async function putNotes(
@@ -65,14 +87,13 @@ export async function putNotes(
   notes: NoteWithText[],
   progress?: Progress,
 ): Promise<void> {
-  const rows = [];
+  const rows: Row[] = [];
   for (const note of notes) {
     rows.push({
-      ...note,
-      pinned: Number(note.pinned),
+      ...NOTES.toRow(note),
       excerpt: note.text.trimStart().slice(0, EXCERPT_LENGTH),
       searchText: await stepThrough(searchTextOf(note.title, note.text), progress),
     });
   }
-  await upsertRows(sql, 'notes', [...COLUMNS, 'excerpt', 'searchText', 'contentJson'], rows);
+  await upsertRows(sql, 'notes', [...NOTES.fields, 'excerpt', 'searchText'], rows);
 }

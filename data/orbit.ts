@@ -1,53 +1,55 @@
 import { datesOnRing, forEachPlace, PLACES } from '@/domain/orbit/rings';
 import type { Place } from '@/domain/orbit/rings';
 import type { Sql } from '@/domain/ports/database';
+import { endOfDay, UNDATED } from '@/domain/series/slot';
+import { soonestFirst } from '@/domain/tasks/task';
 import type { Task } from '@/domain/tasks/task';
 import type { LocalDate } from '@/domain/time/localDate';
+import type { Moment } from '@/domain/time/moment';
 import { COMPLETED } from './completions';
-import { ACTIVE, selectTasks } from './tasks';
+import { selectTimelines } from './readTimelines';
+import { OPEN_SINGLE, RUNNING, SERIES } from './series';
+import { listedTasks } from './tasks';
 
-const ORDER = 'ORDER BY dueDate, dueTime, manualOrder';
+const IN_PLACE = `FROM series WHERE ${OPEN_SINGLE} AND openFrom BETWEEN ? AND ?`;
 
-/** Worded as the index is, so that it delivers the rows in order. */
-const whereIn = (place: Place): string =>
-  place === 'tray'
-    ? `WHERE ${ACTIVE} AND (dueDate IS NULL) = 1 AND dueDate IS NULL`
-    : `WHERE ${ACTIVE} AND (dueDate IS NULL) = 0 AND dueDate BETWEEN ? AND ?`;
-
-function paramsOf(place: Place, today: LocalDate): string[] {
-  if (place === 'tray') return [];
+function boundsOf(place: Place, today: LocalDate): string[] {
+  if (place === 'tray') return [UNDATED, UNDATED];
   const { from, to } = datesOnRing(place, today);
-  return [from, to];
+  return [from, endOfDay(to)];
 }
 
-/** The first `limit` open tasks of each of `places`, soonest first. */
-export function firstTasksIn(
+/** The first `limit` single tasks of each of `places`, and all that repeats have listed, soonest first. */
+export async function firstTasksIn(
   sql: Sql,
   places: readonly Place[],
-  today: LocalDate,
   limit: number,
+  now: Moment,
 ): Promise<Task[]> {
   const firsts = places.map(
-    (place) => `SELECT * FROM (SELECT rowid FROM tasks ${whereIn(place)} ${ORDER} LIMIT ?)`,
+    () => `SELECT * FROM (SELECT rowid ${IN_PLACE} ORDER BY openFrom, manualOrder LIMIT ?)`,
   );
-  return selectTasks(
+  const timelines = await selectTimelines(
     sql,
-    `WHERE rowid IN (${firsts.join(' UNION ALL ')}) ${ORDER}`,
-    places.flatMap((place) => [...paramsOf(place, today), limit]),
+    SERIES,
+    [
+      `WHERE rowid IN (${firsts.join(' UNION ALL ')} UNION ALL SELECT rowid FROM series WHERE ${RUNNING})`,
+      [...places.flatMap((place) => [...boundsOf(place, now.date), limit]), now.date],
+    ],
+    { today: now.date },
   );
+  return listedTasks(timelines, now).sort(soonestFirst);
 }
 
-/** The open tasks of each place, and the tasks completed today. */
+/** The open single tasks of each place, and the tasks completed today. */
 export async function countOrbit(
   sql: Sql,
   today: LocalDate,
 ): Promise<Record<Place | 'done', number>> {
-  const counts = PLACES.map(
-    (place) => `(SELECT count(*) FROM tasks ${whereIn(place)}) AS ${place}`,
-  );
+  const counts = PLACES.map((place) => `(SELECT count(*) ${IN_PLACE}) AS ${place}`);
   const [row] = await sql.all<Record<Place | 'done', number>>(
     `SELECT ${counts.join()}, (SELECT count(*) ${COMPLETED} AND completedOn = ?) AS done`,
-    [...PLACES.flatMap((place) => paramsOf(place, today)), today],
+    [...PLACES.flatMap((place) => boundsOf(place, today)), today],
   );
   return row ?? { ...forEachPlace(() => 0), done: 0 };
 }

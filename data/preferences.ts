@@ -1,5 +1,5 @@
 import type { Sql } from '@/domain/ports/database';
-import type { LastOpen } from '@/domain/reminders/missed';
+import type { LastOpen } from '@/domain/reminders/whileAway';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { Settings } from '@/domain/settings';
 import type { TaskEdit } from '@/domain/tasks/edit';

@@ -1,25 +1,46 @@
 import type { Sql } from '@/domain/ports/database';
-import type { MissedReminder } from '@/domain/reminders/missed';
+import { awaitsAnswer } from '@/domain/reminders/whileAway';
+import type { AwayReminder } from '@/domain/reminders/whileAway';
+import { findOccurrence } from '@/domain/series/occurrences';
 import type { Task } from '@/domain/tasks/task';
+import { taskOf } from '@/domain/tasks/taskOf';
 import { DAY_MS } from '@/domain/time/localDate';
+import type { Moment } from '@/domain/time/moment';
+import { selectTimelines } from './readTimelines';
 import { upsertRows } from './rows';
-import { ACTIVE, selectTasks } from './tasks';
+import { SERIES } from './series';
 
 const RESPONSES_KEPT_MS = 60 * DAY_MS;
 
-export const putMissed = (sql: Sql, missed: MissedReminder[]): Promise<void> =>
-  upsertRows(sql, 'missed_reminders', ['seriesId', 'occurrenceDate', 'fireAt'], missed);
+export const putAwayReminders = (sql: Sql, reminders: AwayReminder[]): Promise<void> =>
+  upsertRows(sql, 'away_reminders', ['seriesId', 'slot', 'fireAt'], reminders);
 
-export const clearMissed = (sql: Sql): Promise<void> => sql.run('DELETE FROM missed_reminders');
+export const clearAwayReminders = (sql: Sql): Promise<void> =>
+  sql.run('DELETE FROM away_reminders');
 
-/** Open tasks that still owe the occurrence whose reminder came due, latest reminder first. */
-export const tasksWithMissedReminders = (sql: Sql): Promise<Task[]> =>
-  selectTasks(
-    sql,
-    `JOIN missed_reminders AS missed USING (seriesId)
-     WHERE ${ACTIVE} AND tasks.dueDate IS NOT NULL AND tasks.occurrenceDate <= missed.occurrenceDate
-     ORDER BY missed.fireAt DESC`,
+/** Reminders that came due while the user was away and still have no answer, latest first. */
+export async function unansweredReminders(sql: Sql, now: Moment): Promise<(Task & AwayReminder)[]> {
+  const names = await sql.all<AwayReminder>(
+    'SELECT seriesId, slot, fireAt FROM away_reminders ORDER BY fireAt',
   );
+  if (names.length === 0) return [];
+  const timelines = await selectTimelines(
+    sql,
+    SERIES,
+    ['WHERE id IN (SELECT seriesId FROM away_reminders)', []],
+    { today: now.date, names },
+  );
+  const byId = new Map(timelines.map((timeline) => [timeline.series.id, timeline]));
+  const tasks = new Map<string, Task & AwayReminder>();
+  for (const { seriesId, slot, fireAt } of names) {
+    const timeline = byId.get(seriesId);
+    const occurrence = timeline && findOccurrence(timeline, slot, now);
+    if (!occurrence || !awaitsAnswer(occurrence)) continue;
+    const task = taskOf(timeline.series, occurrence);
+    tasks.set(task.id, { ...task, fireAt });
+  }
+  return [...tasks.values()].sort((a, b) => b.fireAt - a.fireAt);
+}
 
 /** True the first time a key is seen, and false after that. */
 export async function claimResponse(sql: Sql, key: string, nowMs: number): Promise<boolean> {

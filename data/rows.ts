@@ -5,11 +5,11 @@ const ROWS_PER_STATEMENT = 200;
 /** For `WHERE x IN ${LIST}`, with `JSON.stringify(values)` as the one parameter. */
 export const LIST = '(SELECT value FROM json_each(?))';
 
-/** Inserts rows, or updates those whose first column (the key) exists. */
+/** Inserts rows, or updates those whose key exists. The key begins with the first column. */
 export async function upsertRows<Column extends string>(
   sql: Sql,
   table: string,
-  columns: readonly [Column, ...Column[]],
+  columns: readonly Column[],
   rows: Record<Column, SqlValue>[],
 ): Promise<void> {
   const placeholders = `(${columns.map(() => '?').join()})`;
@@ -18,7 +18,7 @@ export async function upsertRows<Column extends string>(
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
     await sql.run(
       `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()}
-       ON CONFLICT (${columns[0]}) DO UPDATE SET ${updates.join()}`,
+       ON CONFLICT DO UPDATE SET ${updates.join()}`,
       batch.flatMap((row) => columns.map((column) => row[column])),
     );
   }

@@ -1,23 +1,68 @@
 import type { Note, NoteSummary } from '@/domain/notes/note';
 import type { Sql } from '@/domain/ports/database';
+import { openOccurrences } from '@/domain/series/listing';
+import type { Timeline } from '@/domain/series/series';
 import type { Task } from '@/domain/tasks/task';
+import { taskOf } from '@/domain/tasks/taskOf';
+import type { Moment } from '@/domain/time/moment';
 import { selectNotes, selectNoteSummaries } from './notes';
+import { selectTimelines } from './readTimelines';
 import { LIST } from './rows';
-import { selectTasks } from './tasks';
+import { DONE, OPEN_SINGLE, RUNNING, SERIES } from './series';
+import { selectStoredTasks } from './tasks';
 
 /** GLOB skips ahead several times faster than `instr`. Its own wildcards are made text. */
 const patternsOf = (words: string[]): string[] =>
   words.map((word) => `*${word.replace(/[*?[]/g, '[$&]')}*`);
 
-const holdsAll = (words: string[]): string =>
-  ['deletedAt IS NULL', ...words.map(() => 'searchText GLOB ?')].join(' AND ');
+const holdsAll = (table: string, words: string[]): string =>
+  words.map(() => `${table}.searchText GLOB ?`).join(' AND ');
 
-/** Open tasks first, then the most recently changed. */
-export function findTasks(sql: Sql, words: string[], limit: number): Promise<Task[]> {
-  const order = 'ORDER BY status DESC, updatedAt DESC, manualOrder';
-  // Reading the table straight through beats any index, since each row's text must be seen.
-  const found = `SELECT rowid FROM tasks NOT INDEXED WHERE ${holdsAll(words)} ${order} LIMIT ?`;
-  return selectTasks(sql, `WHERE rowid IN (${found}) ${order}`, [...patternsOf(words), limit]);
+/** The first open occurrence that shows the series' text. */
+function nextTaskOf(timeline: Timeline, now: Moment): Task[] {
+  for (const occurrence of openOccurrences(timeline, now)) {
+    if (!occurrence.stored?.own) return [taskOf(timeline.series, occurrence)];
+  }
+  return [];
+}
+
+/** Each series once, by its next occurrence, and then the rest, the most recently changed first. */
+export async function findTasks(
+  sql: Sql,
+  words: string[],
+  limit: number,
+  now: Moment,
+): Promise<Task[]> {
+  const patterns = patternsOf(words);
+  const running = await selectTimelines(
+    sql,
+    SERIES,
+    [
+      `INDEXED BY open_by_order WHERE openFrom IS NOT NULL AND (${OPEN_SINGLE} OR ${RUNNING})
+       AND ${holdsAll('series', words)} ORDER BY updatedAt DESC, manualOrder LIMIT ?`,
+      [now.date, ...patterns, limit],
+    ],
+    { today: now.date },
+  );
+  const open = running.flatMap((timeline) => nextTaskOf(timeline, now));
+  if (open.length >= limit) return open;
+  // Reading the tables straight through beats any index, since each row's text must be seen.
+  const rest = await selectStoredTasks(
+    sql,
+    `occurrences WHERE rowid IN (SELECT id FROM (
+       SELECT occurrences.rowid AS id, occurrences.updatedAt FROM series NOT INDEXED
+         CROSS JOIN occurrences ON seriesId = series.id
+         WHERE isSingle = 1 AND ${holdsAll('series', words)} AND own IS NULL AND ${DONE}
+       UNION ALL SELECT occurrences.rowid, occurrences.updatedAt FROM occurrences NOT INDEXED
+         CROSS JOIN series ON seriesId = series.id
+         WHERE ${holdsAll('occurrences', words)} AND occurrences.deletedAt IS NULL
+           AND (status = 'done' OR series.deletedAt IS NULL)
+       ORDER BY 2 DESC, 1 LIMIT ?))
+     ORDER BY updatedAt DESC, rowid`,
+    [...patterns, ...patterns, limit - open.length],
+    now,
+  );
+  return [...open, ...rest];
 }
 
 export type FoundNote = NoteSummary & Pick<Note, 'contentJson'>;
@@ -26,7 +71,8 @@ export type FoundNote = NoteSummary & Pick<Note, 'contentJson'>;
 export async function findNotes(sql: Sql, words: string[], limit: number): Promise<FoundNote[]> {
   const summaries = await selectNoteSummaries(
     sql,
-    `WHERE ${holdsAll(words)} ORDER BY pinned DESC, updatedAt DESC LIMIT ?`,
+    `WHERE deletedAt IS NULL AND ${holdsAll('notes', words)}
+     ORDER BY pinned DESC, updatedAt DESC LIMIT ?`,
     [...patternsOf(words), limit],
   );
   const ids = JSON.stringify(summaries.map(({ id }) => id));

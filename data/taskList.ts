@@ -1,7 +1,10 @@
 import type { Sql } from '@/domain/ports/database';
-import { TASK_COLORS } from '@/domain/tasks/task';
+import { soonestFirst } from '@/domain/tasks/task';
 import type { Task, TaskFilter, TaskSort } from '@/domain/tasks/task';
-import { selectTasks } from './tasks';
+import type { Moment } from '@/domain/time/moment';
+import { selectTimelines } from './readTimelines';
+import { DONE, OPEN_SINGLE, RUNNING, SERIES } from './series';
+import { listedTasks, missedCounts, selectStoredTasks } from './tasks';
 
 export interface TaskListQuery {
   filter: TaskFilter;
@@ -9,48 +12,59 @@ export interface TaskListQuery {
   limit: number;
 }
 
-/** A stretch of the list that one index can deliver in order, however many tasks there are. */
-interface Stretch {
-  where: string;
-  order: string;
-}
+/** Each is worded as an index is. `within` says that a series' key is on the page's side of a bound. */
+const OPEN_ORDERS: Record<TaskSort, { key: string; within: string; order: string }> = {
+  manual: { key: 'manualOrder', within: '<=', order: 'manualOrder, rowid' },
+  due: { key: 'openFrom', within: '<=', order: 'openFrom, manualOrder' },
+  color: { key: 'colorRank', within: '<=', order: 'colorRank, manualOrder' },
+  created: { key: 'createdAt', within: '>=', order: 'createdAt DESC, rowid DESC' },
+};
 
-function stretchesOf(status: Task['status'], sort: TaskSort): Stretch[] {
-  const where = `status = '${status}'`;
-  switch (sort) {
-    case 'manual':
-      return [{ where: `+${where}`, order: 'manualOrder, rowid' }];
-    case 'created':
-      return [{ where, order: 'createdAt DESC, rowid DESC' }];
-    case 'color':
-      return TASK_COLORS.map((color) => ({
-        where: `${where} AND color = '${color}'`,
-        order: 'manualOrder',
-      }));
-    case 'due':
-      if (status === 'open')
-        return [{ where, order: 'dueDate IS NULL, dueDate, dueTime, manualOrder' }];
-      // Finished work reads from the most recent back.
-      return [0, 1].map((isUndated) => ({
-        where: `${where} AND (dueDate IS NULL) = ${isUndated}`,
-        order: 'dueDate DESC, dueTime DESC, manualOrder DESC',
-      }));
+const BY_SERIES = `series CROSS JOIN occurrences ON seriesId = series.id WHERE ${DONE}`;
+
+/** Finished work reads from the most recent back. */
+const DONE_SOURCES: Record<TaskSort, string> = {
+  manual: `${BY_SERIES} ORDER BY manualOrder, series.rowid, slot DESC`,
+  due: `occurrences WHERE ${DONE} ORDER BY dueDate DESC, dueTime DESC, rowid DESC`,
+  color: `occurrences WHERE ${DONE} ORDER BY colorRank, dueDate DESC`,
+  created: `${BY_SERIES} ORDER BY createdAt DESC, series.rowid DESC, slot DESC`,
+};
+
+/** Reads a page of single tasks, and only the repeats that could come before its last. */
+async function listOpen(sql: Sql, { sort, limit }: TaskListQuery, now: Moment): Promise<Task[]> {
+  const { key, within, order } = OPEN_ORDERS[sort];
+  const singles = `FROM series WHERE ${OPEN_SINGLE} ORDER BY ${order}`;
+  const clauses = `WHERE rowid IN (
+      SELECT * FROM (SELECT rowid ${singles} LIMIT ?)
+      UNION ALL SELECT rowid FROM series WHERE ${RUNNING}
+        AND coalesce(${key} ${within} (SELECT ${key} ${singles} LIMIT 1 OFFSET ?), TRUE))
+    ORDER BY ${order}`;
+  const timelines = await selectTimelines(sql, SERIES, [clauses, [limit, now.date, limit - 1]], {
+    today: now.date,
+  });
+  const listed = listedTasks(timelines, now);
+  if (sort === 'due') listed.sort(soonestFirst);
+  const tasks = listed.slice(0, limit);
+
+  const firstRows = new Map<string, Task>();
+  for (const task of tasks) {
+    if (task.hasHistory && !firstRows.has(task.seriesId)) firstRows.set(task.seriesId, task);
   }
-}
-
-function stretchesFor({ filter, sort }: TaskListQuery): Stretch[] {
-  if (filter !== 'all') return stretchesOf(filter, sort);
-  if (sort === 'manual') return [{ where: 'TRUE', order: 'manualOrder, rowid' }];
-  return [...stretchesOf('open', sort), ...stretchesOf('done', sort)];
+  const onPage = timelines.filter(({ series }) => firstRows.has(series.id));
+  for (const [id, count] of await missedCounts(sql, onPage, now))
+    firstRows.get(id)!.missedCount = count;
+  return tasks;
 }
 
 /** The first `limit` tasks. Under All, open tasks come first unless the order is manual. */
-export async function listTasks(sql: Sql, query: TaskListQuery): Promise<Task[]> {
-  let tasks: Task[] = [];
-  for (const { where, order } of stretchesFor(query)) {
-    if (tasks.length >= query.limit) break;
-    const clauses = `WHERE deletedAt IS NULL AND ${where} ORDER BY ${order} LIMIT ?`;
-    tasks = tasks.concat(await selectTasks(sql, clauses, [query.limit - tasks.length]));
-  }
-  return tasks;
+export async function listTasks(sql: Sql, query: TaskListQuery, now: Moment): Promise<Task[]> {
+  const { filter, sort, limit } = query;
+  const open = filter === 'done' ? [] : await listOpen(sql, query, now);
+  const room = sort === 'manual' ? limit : limit - open.length;
+  if (filter === 'open' || room === 0) return open;
+  const tasks = open.concat(
+    await selectStoredTasks(sql, `${DONE_SOURCES[sort]} LIMIT ?`, [room], now),
+  );
+  if (sort === 'manual') tasks.sort((a, b) => a.manualOrder - b.manualOrder);
+  return tasks.slice(0, limit);
 }

@@ -12,25 +12,25 @@ async function readOrder(
 /** A place above every task. */
 export async function topOrder(sql: Sql): Promise<number> {
   return (
-    ((await readOrder(sql, 'SELECT manualOrder FROM tasks ORDER BY manualOrder LIMIT 1')) ?? 1) - 1
+    ((await readOrder(sql, 'SELECT manualOrder FROM series ORDER BY manualOrder LIMIT 1')) ?? 1) - 1
   );
 }
 
 export const orderOf = (sql: Sql, id: string): Promise<number | null> =>
-  readOrder(sql, 'SELECT manualOrder FROM tasks WHERE id = ?', [id]);
+  readOrder(sql, 'SELECT manualOrder FROM series WHERE id = ?', [id]);
 
 export const orderAfter = (sql: Sql, order: number): Promise<number | null> =>
   readOrder(
     sql,
-    'SELECT manualOrder FROM tasks WHERE manualOrder > ? ORDER BY manualOrder LIMIT 1',
+    'SELECT manualOrder FROM series WHERE manualOrder > ? ORDER BY manualOrder LIMIT 1',
     [order],
   );
 
 export const setOrder = (sql: Sql, id: string, order: number): Promise<void> =>
-  sql.run('UPDATE tasks SET manualOrder = ? WHERE id = ?', [order, id]);
+  sql.run('UPDATE series SET manualOrder = ? WHERE id = ?', [order, id]);
 
 export const renumberTasks = (sql: Sql): Promise<void> =>
   sql.run(`
-    UPDATE tasks SET manualOrder = ranked.position
-    FROM (SELECT id, row_number() OVER (ORDER BY manualOrder, rowid) AS position FROM tasks) AS ranked
-    WHERE ranked.id = tasks.id`);
+    UPDATE series SET manualOrder = ranked.position
+    FROM (SELECT id, row_number() OVER (ORDER BY manualOrder, rowid) AS position FROM series) AS ranked
+    WHERE ranked.id = series.id`);

@@ -1,89 +1,60 @@
 import type { Sql, SqlValue } from '@/domain/ports/database';
-import type { RepeatRule } from '@/domain/repeats/rule';
-import { searchTextOf } from '@/domain/searchText';
-import { stepThrough } from '@/domain/steps';
-import type { Progress } from '@/domain/steps';
+import { listedOccurrences } from '@/domain/series/listing';
+import { countMissed, lapsedBefore } from '@/domain/series/missedCount';
+import { storedOccurrences } from '@/domain/series/occurrences';
+import type { Timeline, Timing } from '@/domain/series/series';
+import { UNDATED } from '@/domain/series/slot';
 import type { Task } from '@/domain/tasks/task';
-import { deleteRows, upsertRows } from './rows';
+import { taskOf } from '@/domain/tasks/taskOf';
+import type { Moment } from '@/domain/time/moment';
+import { selectStored, seriesWithIds } from './series';
 
-const COLUMNS = [
-  'id',
-  'seriesId',
-  'successorId',
-  'pristine',
-  'status',
-  'dueDate',
-  'dueTime',
-  'occurrenceDate',
-  'occurrenceTime',
-  'reminderOffsetMin',
-  'repeat',
-  'color',
-  'alertStyle',
-  'completedAt',
-  'completedOn',
-  'snoozedUntil',
-  'manualOrder',
-  'createdAt',
-  'updatedAt',
-  'deletedAt',
-  'title',
-  'body',
-] as const;
+export const listedTasks = (timelines: Timeline[], now: Moment): Task[] =>
+  timelines.flatMap((timeline) =>
+    listedOccurrences(timeline, now).map((occurrence) => taskOf(timeline.series, occurrence)),
+  );
 
-const SELECT = `SELECT ${COLUMNS.map((column) => `tasks.${column}`).join()},
-  (SELECT json_group_array(id) FROM attachments WHERE taskId = tasks.id) AS attachmentIds
-  FROM tasks`;
-
-/** Open and outside the Bin. */
-export const ACTIVE = "status = 'open' AND deletedAt IS NULL";
-
-type TaskRow = Omit<Task, 'pristine' | 'repeat' | 'attachmentIds'> & {
-  pristine: number;
-  repeat: string | null;
-  attachmentIds: string;
-};
-
-export const parseRepeat = (json: string | null): RepeatRule | null =>
-  json ? JSON.parse(json) : null;
-
-/** `clauses` is what follows `FROM tasks`. */
-export async function selectTasks(
+/** Stored occurrences as tasks. `source` is what follows `FROM`. */
+export async function selectStoredTasks(
   sql: Sql,
-  clauses: string,
-  params: SqlValue[] = [],
+  source: string,
+  params: SqlValue[],
+  now: Moment,
 ): Promise<Task[]> {
-  const rows = await sql.all<TaskRow>(`${SELECT} ${clauses}`, params);
-  return rows.map((row) => ({
-    ...row,
-    pristine: row.pristine === 1,
-    repeat: parseRepeat(row.repeat),
-    attachmentIds: JSON.parse(row.attachmentIds),
-  }));
+  const stored = await selectStored(sql, source, params);
+  if (stored.length === 0) return [];
+  const found = await seriesWithIds(
+    sql,
+    stored.map(({ seriesId }) => seriesId),
+  );
+  const byId = new Map(found.map((series) => [series.id, series]));
+  return stored.flatMap((record) => {
+    const series = byId.get(record.seriesId)!;
+    const shown = storedOccurrences({ series, stored: [record], from: UNDATED }, now);
+    return shown.map((occurrence) => taskOf(series, occurrence));
+  });
 }
 
-export async function findTask(sql: Sql, id: string | null): Promise<Task | null> {
-  return id === null ? null : ((await selectTasks(sql, 'WHERE id = ?', [id]))[0] ?? null);
+/** How many occurrences of each series are missed, by its id. */
+export async function missedCounts(
+  sql: Sql,
+  timelines: Timeline<Timing>[],
+  now: Moment,
+): Promise<Map<string, number>> {
+  if (timelines.length === 0) return new Map();
+  const bounds = timelines.map(
+    ({ series }) => [series.id, lapsedBefore(series.phases, now)] as const,
+  );
+  const rows = await sql.all<{ answered: number }>(
+    `SELECT (SELECT count(*) FROM occurrences INDEXED BY occurrences_answering
+       WHERE answersForSlot = 1 AND seriesId = value ->> 0 AND slot < value ->> 1) AS answered
+     FROM json_each(?) ORDER BY key`,
+    [JSON.stringify(bounds)],
+  );
+  return new Map(
+    bounds.map(([id, before], index) => [
+      id,
+      countMissed(timelines[index]!, before, rows[index]!.answered, now),
+    ]),
+  );
 }
-
-export async function findActiveInSeries(sql: Sql, seriesId: string): Promise<Task | null> {
-  return (await selectTasks(sql, `WHERE seriesId = ? AND ${ACTIVE}`, [seriesId]))[0] ?? null;
-}
-
-/** Writes in order, and fails if a series would have two open tasks at any step. */
-export async function putTasks(sql: Sql, tasks: Task[], progress?: Progress): Promise<void> {
-  const rows = [];
-  for (const task of tasks) {
-    rows.push({
-      ...task,
-      pristine: Number(task.pristine),
-      repeat: task.repeat && JSON.stringify(task.repeat),
-      searchText: await stepThrough(searchTextOf(task.title, task.body), progress),
-    });
-  }
-  await upsertRows(sql, 'tasks', [...COLUMNS, 'searchText'], rows);
-}
-
-/** Their attachment records go with them; the files are the caller's to release. */
-export const deleteTasks = (sql: Sql, ids: string[]): Promise<void> =>
-  deleteRows(sql, 'tasks', ids);

@@ -5,7 +5,7 @@ import { mailFrom } from './support/mail';
 
 /** A repeat with no words for it, which a task's row cannot draw. */
 async function undrawableTask(core) {
-  await add(core, { title: 'Clinic', dueDate: '2027-01-05', reminderOffsetMin: null });
+  await add(core, { title: 'Clinic', dueDate: '2027-01-05', reminders: [] });
   await core.db.run('UPDATE tasks SET repeat = ?', ['{"interval":1,"freq":{"toString":null}}']);
 }
 

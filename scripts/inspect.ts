@@ -3,7 +3,7 @@ import { createInterface } from 'node:readline';
 import { parsePhrase } from '@/domain/quickEntry/parsePhrase';
 import { alarmTarget } from '@/domain/reminders/alarm';
 import { planAlarms } from '@/domain/reminders/plan';
-import { nextOccurrences } from '@/domain/repeats/occurrences';
+import { nextDates } from '@/domain/repeats/dates';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
@@ -39,7 +39,7 @@ const LINE_KINDS: Record<string, (input: Input) => unknown> = {
     parsePhrase(text, { now: momentOf(now, zone), weekStart }),
 
   repeat: ({ dueDate, repeat, weekStart, count }) =>
-    nextOccurrences(ruleOf(repeat, dueDate, weekStart), dueDate, count),
+    nextDates(ruleOf(repeat, dueDate, weekStart), dueDate, count),
 
   reminders: async ({ now, zone = 'UTC', limit, tasks, weekStart }) => {
     const planning = planAlarms({

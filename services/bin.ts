@@ -11,7 +11,10 @@ export const restoreFromBin = (core: Core, { kind, id }: BinItem): Promise<void>
 
 /** Records go first: a kill before the files go leaves strays, which the next start sweeps up. */
 async function purge(core: Core, id?: string): Promise<void> {
-  await releaseFiles(core, await commit(core, ['tasks', 'notes'], (tx) => deleteBinned(tx, id)));
+  await releaseFiles(
+    core,
+    await commit(core, ['tasks', 'notes'], (tx, now) => deleteBinned(tx, now.date, id)),
+  );
 }
 
 export const deleteForever = (core: Core, id: string): Promise<void> => purge(core, id);

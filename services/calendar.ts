@@ -1,12 +1,15 @@
-import { countDueByColor, notesCreatedOn, tasksDueOn, tasksRepeatingBy } from '@/data/calendar';
+import { countDueByColor, notesCreatedOn, recurringIn, timelinesOn } from '@/data/calendar';
 import { holidaysIn } from '@/data/holidays';
 import { markDays, tasksOfDay } from '@/domain/calendar/days';
-import type { DayMarks, DayTask } from '@/domain/calendar/days';
+import type { DayMarks } from '@/domain/calendar/days';
 import { weeksOnShow } from '@/domain/calendar/period';
 import type { Period } from '@/domain/calendar/period';
 import type { Holiday } from '@/domain/holidays/holiday';
 import type { NoteSummary } from '@/domain/notes/note';
+import { slotsIn } from '@/domain/series/phases';
+import type { Task } from '@/domain/tasks/task';
 import type { LocalDate } from '@/domain/time/localDate';
+import { query } from './core';
 import type { Core } from './core';
 
 /** A period's grid, and what the panel lists for the day that is open. */
@@ -14,33 +17,33 @@ export interface CalendarPage extends Period {
   weeks: LocalDate[][];
   marks: Map<LocalDate, DayMarks>;
   holidays: Holiday[];
-  tasks: DayTask[];
+  tasks: Task[];
   notes: NoteSummary[];
 }
 
 /** `country` is null when holidays are off. */
-export async function loadCalendar(
-  { db, clock }: Core,
+export function loadCalendar(
+  core: Core,
   period: Period,
   country: string | null,
 ): Promise<CalendarPage> {
   const { date } = period;
   const weeks = weeksOnShow(period);
   const range = { from: weeks[0]?.[0] ?? date, to: weeks.at(-1)?.at(-1) ?? date };
-  const [counts, repeating, holidays, due, notes] = await Promise.all([
-    countDueByColor(db, range),
-    tasksRepeatingBy(db, range.to),
-    holidaysIn(db, country, range),
-    tasksDueOn(db, date),
-    notesCreatedOn(db, date, clock.now().zone),
-  ]);
-  const marks = markDays(range, counts, repeating, holidays);
-  return {
-    ...period,
-    weeks,
-    marks,
-    holidays: marks.get(date)?.holidays ?? [],
-    tasks: tasksOfDay(date, due, repeating),
-    notes,
-  };
+  return query(core, async (sql, now) => {
+    const recurring = await recurringIn(sql, range);
+    const counts = await countDueByColor(sql, range);
+    const marks = markDays(range, counts, recurring, await holidaysIn(sql, country, range));
+    const recurringIds = recurring.flatMap(({ id, phases }) =>
+      slotsIn(phases, date, date).length > 0 ? id : [],
+    );
+    return {
+      ...period,
+      weeks,
+      marks,
+      holidays: marks.get(date)?.holidays ?? [],
+      tasks: tasksOfDay(date, await timelinesOn(sql, date, recurringIds), now),
+      notes: await notesCreatedOn(sql, date, now.zone),
+    };
+  });
 }

@@ -45,3 +45,9 @@ export async function commit<Result>(
   if (topics.includes('tasks') || topics.includes('settings')) void core.reminders.sync();
   return result;
 }
+
+/** Reads with nothing changing between the queries. */
+export const query = <Result>(
+  { db, clock }: Pick<Ports, 'db' | 'clock'>,
+  work: (sql: Sql, now: Moment) => Promise<Result>,
+): Promise<Result> => db.read((sql) => work(sql, clock.now()));

@@ -2,6 +2,7 @@ import { countOrbit, firstTasksIn } from '@/data/orbit';
 import { forEachPlace, placeOf, PLACES } from '@/domain/orbit/rings';
 import type { Crowd, Place } from '@/domain/orbit/rings';
 import type { Task } from '@/domain/tasks/task';
+import { query } from './core';
 import type { Core } from './core';
 
 /** More than any place has seats, so that a newcomer does not push a seated task out. */
@@ -12,21 +13,20 @@ export interface Orbit {
   doneToday: number;
 }
 
-export const loadPlace = ({ db, clock }: Core, place: Place, limit: number): Promise<Task[]> =>
-  firstTasksIn(db, [place], clock.now().date, limit);
+export const loadPlace = (core: Core, place: Place, limit: number): Promise<Task[]> =>
+  query(core, async (sql, now) => {
+    const tasks = await firstTasksIn(sql, [place], limit, now);
+    return tasks.filter(({ dueDate }) => placeOf(dueDate, now.date) === place).slice(0, limit);
+  });
 
-export async function loadOrbit({ db, clock }: Core): Promise<Orbit> {
-  const today = clock.now().date;
-  const [tasks, counts] = await Promise.all([
-    firstTasksIn(db, PLACES, today, LOADED_PER_PLACE),
-    countOrbit(db, today),
-  ]);
-  const places = tasks.map((task) => placeOf(task.dueDate, today));
-  return {
-    crowds: forEachPlace((place) => ({
-      tasks: tasks.filter((_, index) => places[index] === place),
-      total: counts[place],
-    })),
-    doneToday: counts.done,
-  };
-}
+export const loadOrbit = (core: Core): Promise<Orbit> =>
+  query(core, async (sql, now) => {
+    const counts = await countOrbit(sql, now.date);
+    const crowds = forEachPlace((place): Crowd => ({ tasks: [], total: counts[place] }));
+    for (const task of await firstTasksIn(sql, PLACES, LOADED_PER_PLACE, now)) {
+      const crowd = crowds[placeOf(task.dueDate, now.date)];
+      if (crowd.tasks.length < LOADED_PER_PLACE) crowd.tasks.push(task);
+      if (task.hasHistory) crowd.total += 1;
+    }
+    return { crowds, doneToday: counts.done };
+  });

@@ -1,12 +1,14 @@
 import { putAttachments } from '@/data/attachments';
 import { putNotes } from '@/data/notes';
-import { putTasks } from '@/data/tasks';
+import { putSeries, putStored } from '@/data/writeTimelines';
+import type { StoredIn } from '@/data/writeTimelines';
 import type { Backup } from '@/domain/backup/format';
 import type { Sql } from '@/domain/ports/database';
-import { runsOf } from '@/domain/steps';
+import type { Timeline } from '@/domain/series/series';
+import { forEach, runsOf, stepThrough } from '@/domain/steps';
 import type { Progress } from '@/domain/steps';
 
-export type Records = Pick<Backup, 'tasks' | 'notes' | 'attachments'>;
+export type Records = Pick<Backup, 'timelines' | 'notes' | 'attachments'>;
 
 /** A record takes about as long to prepare as this many characters of its text. */
 const RECORD_WEIGHT = 2000;
@@ -15,10 +17,14 @@ const WEIGHT_PER_STEP = 200 * RECORD_WEIGHT;
 /** Writes any number of records, in batches small enough to prepare between two frames. */
 export async function putRecords(
   tx: Sql,
-  { tasks, notes, attachments }: Records,
+  { timelines, notes, attachments }: Records,
   progress: Progress,
 ): Promise<void> {
-  const total = tasks.length + notes.length + attachments.length;
+  const stored: StoredIn[] = [];
+  const list = ({ series, stored: records }: Timeline): void =>
+    records.forEach((record) => stored.push({ series, record }));
+  await stepThrough(forEach(timelines, list), progress);
+  const total = timelines.length + stored.length + notes.length + attachments.length;
   let done = 0;
   async function putAll<Item>(
     items: Item[],
@@ -31,7 +37,8 @@ export async function putRecords(
       await progress((done += batch.length) / total);
     }
   }
-  await putAll(tasks, ({ body }) => body, putTasks);
+  await putAll(timelines, ({ series }) => series.body, putSeries);
+  await putAll(stored, ({ record }) => record.own?.body ?? '', putStored);
   await putAll(notes, ({ contentJson }) => contentJson, putNotes);
   await putAll(attachments, ({ fileName }) => fileName, putAttachments);
 }

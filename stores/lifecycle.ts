@@ -59,7 +59,7 @@ export function runLifecycle(): () => void {
     if (state === 'active') cameToFront();
     else if (state === 'background') core.reminders.closed();
   });
-  // Before listening, so that a button's sync cannot mark the user present ahead of the missed list.
+  // Before listening, so that a button's sync cannot mark the user present ahead of the list of what came due.
   if (AppState.currentState !== 'background') cameToFront();
   void attempt("Couldn't go back to your edit", resumeAndTidy);
   void attempt("Couldn't keep your data out of iCloud", keepOutOfSystemBackup);

@@ -15,5 +15,5 @@ export function addDue(
   const repeat = every
     ? anchorRule({ freq: every, interval: 1, weekdays: [], until: null }, dueDate, 1)
     : null;
-  return addTask(core, newDraft({ title, dueDate, reminderOffsetMin: null, repeat, ...fields }));
+  return addTask(core, newDraft({ title, dueDate, reminders: [], repeat, ...fields }));
 }

@@ -1,14 +1,15 @@
-import { putNotes } from '@/data/notes';
-import { putTasks } from '@/data/tasks';
 import { newId } from '@/domain/ids';
 import { documentFromText } from '@/domain/notes/document';
 import { TYPEFACES } from '@/domain/notes/note';
 import { anchorRule, FREQUENCIES } from '@/domain/repeats/rule';
-import { newDraft, newTask } from '@/domain/tasks/draft';
+import { untouched } from '@/domain/series/series';
+import { newTimeline } from '@/domain/tasks/applyEdit';
+import { newDraft } from '@/domain/tasks/draft';
 import { TASK_COLORS } from '@/domain/tasks/task';
 import { addDays, DAY_MS, twoDigits } from '@/domain/time/localDate';
-import { toInstant } from '@/domain/time/moment';
+import { momentAt, toInstant } from '@/domain/time/moment';
 import type { Core } from '@/services/core';
+import { putRecords } from '@/services/putRecords';
 import { seededRandom } from './seededRandom';
 
 export const STANDARD_LOAD = 10_000;
@@ -30,7 +31,7 @@ export async function fillWithLoad(core: Core, taskCount: number, seed = 1) {
     Array.from({ length: words }, () => random.pick(WORDS)).join(' ');
   const openCount = Math.max(Math.min(taskCount, 10), taskCount / 10);
 
-  const tasks = Array.from({ length: taskCount }, (_, index) => {
+  const timelines = Array.from({ length: taskCount }, (_, index) => {
     const isOpen = index < openCount;
     const repeats = isOpen && index % 10 === 0;
     const daysAhead = isOpen ? random.between(-10, repeats ? 20 : 365) : -random.between(0, 1460);
@@ -55,10 +56,21 @@ export async function fillWithLoad(core: Core, taskCount: number, seed = 1) {
       repeat: repeats ? anchorRule(pattern, day, 1) : null,
     });
     const createdMs = now.epochMs + (Math.min(daysAhead, 0) - random.fraction() * 30) * DAY_MS;
-    const task = newTask(draft, index, { ...now, epochMs: createdMs });
-    return isOpen
-      ? task
-      : { ...task, status: 'done' as const, completedOn: day, completedAt: `${day}T08:00:00.000Z` };
+    const identity = { id: newId(), attachmentIds: [], manualOrder: index };
+    const timeline = newTimeline(draft, identity, momentAt(createdMs, now.zone));
+    if (isOpen) return timeline;
+    const at = `${day}T08:00:00.000Z`;
+    const tick = {
+      status: 'done' as const,
+      completedOn: day,
+      completedAt: at,
+      updatedAt: at,
+      tickedAt: at,
+    };
+    return {
+      ...timeline,
+      stored: [{ ...untouched({ seriesId: identity.id, slot: draft.slot }), ...tick }],
+    };
   });
 
   const notes = Array.from({ length: Math.round(taskCount / 5) }, () => {
@@ -73,12 +85,13 @@ export async function fillWithLoad(core: Core, taskCount: number, seed = 1) {
       pinned: random.chance(0.005),
       createdAt: stamp,
       updatedAt: stamp,
+      editedAt: stamp,
+      styledAt: stamp,
       deletedAt: null,
     };
   });
 
-  await core.db.transaction(async (tx) => {
-    await putTasks(tx, tasks);
-    await putNotes(tx, notes);
-  });
+  await core.db.transaction((tx) =>
+    putRecords(tx, { timelines, notes, attachments: [] }, () => {}),
+  );
 }

@@ -23,7 +23,7 @@ export async function everydayTasks(core) {
       body: 'Green bin and glass',
       ...repeating('weekly', '2027-01-05', { interval: 2 }),
       dueTime: '07:00',
-      reminderOffsetMin: 10,
+      reminders: [10],
       color: 'green',
     },
     {
@@ -33,7 +33,7 @@ export async function everydayTasks(core) {
       color: 'teal',
     },
     { title: 'Call the bank', dueDate: '2027-01-04', dueTime: '14:30' },
-    { title: 'Send invoice', dueDate: '2027-01-02', reminderOffsetMin: null, color: 'red' },
+    { title: 'Send invoice', dueDate: '2027-01-02', reminders: [], color: 'red' },
   ]) {
     await add(core, fields);
   }

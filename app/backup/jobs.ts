@@ -1,5 +1,5 @@
 import { ask } from '@/components/common/dialogs';
-import { backupCounts, backupDate } from '@/domain/backup/backupWords';
+import { backupCounts, backupDate, mergeInWords } from '@/domain/backup/backupWords';
 import type { Backup } from '@/domain/backup/format';
 import type { OutgoingFile } from '@/domain/ports/outbox';
 import { listed } from '@/domain/words';
@@ -47,7 +47,7 @@ const askHowToRestore = (backup: Backup): Promise<RestoreMode | undefined> =>
     title: 'Restore',
     message: [
       `Backup of ${backupDate(backup, core.clock.now().zone)}\n${backupCounts(backup)}`,
-      'Merge adds it to what is here, and keeps the newer version of anything in both.',
+      'Merge adds it to what is here. It keeps the ticks and files of both, and the newer text.',
       "Replace all deletes the tasks, notes and Bin that are here, and takes the backup's settings.",
     ].join('\n\n'),
     answers: [
@@ -63,8 +63,8 @@ export async function restore(beginStep: BeginStep): Promise<string | null> {
   try {
     const mode = await askHowToRestore(backup);
     if (!mode) return null;
-    await restoreBackup(core, backup, mode, beginStep('Restoring'));
-    return `${mode === 'merge' ? 'Merged' : 'Restored'} ${backupCounts(backup)}.`;
+    const merged = await restoreBackup(core, backup, mode, beginStep('Restoring'));
+    return merged ? mergeInWords(merged) : `Restored ${backupCounts(backup)}.`;
   } finally {
     await close();
   }

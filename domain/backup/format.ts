@@ -1,24 +1,29 @@
 import { Refusal } from '@/domain/errors';
 import type { NoteWithText } from '@/domain/notes/note';
+import type { Timeline } from '@/domain/series/series';
 import type { Settings } from '@/domain/settings';
-import type { Attachment, Task } from '@/domain/tasks/task';
+import type { Attachment } from '@/domain/tasks/task';
 import { toInstant, wallClockAt } from '@/domain/time/moment';
 import type { Instant, Moment } from '@/domain/time/moment';
 
 export const BACKUP_FORMAT = 'app-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const BACKUP_MIME = 'application/json';
 
 /** A backup that has been read and checked, without the contents of its files. */
 export interface Backup {
   createdAt: Instant;
   settings: Settings;
-  tasks: Task[];
+  timelines: Timeline[];
   notes: NoteWithText[];
   attachments: Attachment[];
 }
 
 export const unreadableBackup = (): Refusal => new Refusal("This backup can't be read.");
+
+export function must(isSound: boolean): asserts isSound {
+  if (!isSound) throw unreadableBackup();
+}
 
 /** "offline-calendar-notes-2027-01-04-100000.json" */
 export function backupFileName({ epochMs, zone }: Moment): string {

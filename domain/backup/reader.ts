@@ -2,18 +2,12 @@ import * as v from 'valibot';
 import { createJsonParser, JSON_PER_STEP } from '@/domain/json';
 import { map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
-import { base64Size, isBase64, unreadableBackup } from './format';
+import type { Attachment } from '@/domain/tasks/task';
+import { createCollectors } from './collectors';
+import type { Collector } from './collectors';
+import { BACKUP_FORMAT, base64Size, isBase64, must, unreadableBackup } from './format';
 import type { Backup } from './format';
-import { upgradeVersion1 } from './upgrade';
-import {
-  AttachmentRecord,
-  Envelope,
-  FILE_MAX_BYTES,
-  isConsistent,
-  NoteRecord,
-  TaskRecord,
-} from './version1';
-import type { Records } from './version1';
+import { AttachmentRecord, FILE_MAX_BYTES } from './version1';
 
 /** More than any record takes. It keeps a large file of other JSON from filling the memory. */
 const RECORD_MAX_BYTES = 64 * 1024 * 1024;
@@ -32,10 +26,6 @@ export interface BackupReader {
   end(storedNames: string[]): Steps<Backup>;
 }
 
-function must(isSound: boolean): asserts isSound {
-  if (!isSound) throw unreadableBackup();
-}
-
 function* orUnreadable<Result>(steps: Steps<Result>): Steps<Result> {
   try {
     return yield* steps;
@@ -46,12 +36,26 @@ function* orUnreadable<Result>(steps: Steps<Result>): Steps<Result> {
 
 /** Reads a backup whatever its spacing and key order, and keeps no file's contents. */
 export function createBackupReader(): BackupReader {
-  const records: Records = { tasks: [], notes: [], attachments: [] };
+  // The version may come last, so each collects until the file shows that it is of another.
+  let collectors = createCollectors();
+  const records: Attachment[] = [];
   const files = new Map<string, { file: number; sizeBytes: number }>();
   let envelope: unknown;
   let pieces: FilePiece[] = [];
   let fileBytes: number | null = null;
   let bytesSinceValue = 0;
+
+  function offer(give: (collector: Collector) => void): void {
+    collectors = collectors.filter((collector) => {
+      try {
+        give(collector);
+        return true;
+      } catch {
+        return false;
+      }
+    });
+    must(collectors.length > 0);
+  }
 
   function takePiece(base64: unknown): void {
     must(isBase64(base64));
@@ -62,7 +66,7 @@ export function createBackupReader(): BackupReader {
 
   function takeAttachment(value: unknown): void {
     const { base64, ...attachment } = v.parse(AttachmentRecord, value);
-    records.attachments.push(attachment);
+    records.push(attachment);
     if (!base64) return;
     if (fileBytes === null) takePiece('');
     must(!files.has(attachment.localPath));
@@ -75,6 +79,7 @@ export function createBackupReader(): BackupReader {
     '$.format',
     '$.version',
     '$.tasks.*',
+    '$.occurrences.*',
     '$.notes.*',
     '$.attachments.*',
     '$.attachments.*.base64.*',
@@ -82,13 +87,13 @@ export function createBackupReader(): BackupReader {
   parser.onValue = ({ value, key, parent, stack }) => {
     bytesSinceValue = 0;
     if (stack.length === 0) envelope = value;
-    else if (stack.length === 1) v.parse(Envelope.entries[key as 'format' | 'version'], value);
+    else if (stack.length === 1 && key === 'format') must(value === BACKUP_FORMAT);
+    else if (stack.length === 1) offer(({ version }) => must(value === version));
     else {
       must(Array.isArray(parent));
       parent.pop();
-      const list = stack[1]?.key;
-      if (list === 'tasks') records.tasks.push(v.parse(TaskRecord, value));
-      else if (list === 'notes') records.notes.push(v.parse(NoteRecord, value));
+      const list = String(stack[1]?.key);
+      if (list !== 'attachments') offer((collector) => collector.take(list, value));
       else if (stack.length === 2) takeAttachment(value);
       else takePiece(value);
     }
@@ -107,15 +112,13 @@ export function createBackupReader(): BackupReader {
 
   function* end(storedNames: string[]): Steps<Backup> {
     if (!parser.isEnded) parser.end();
-    const { createdAt, settings } = v.parse(Envelope, envelope);
-    must(yield* isConsistent(records));
-    const attachments = yield* map(records.attachments, (attachment) => {
+    const attachments = yield* map(records, (attachment) => {
       const contents = files.get(attachment.localPath);
       const localPath = contents && storedNames[contents.file];
       must(localPath !== undefined && contents?.sizeBytes === attachment.sizeBytes);
       return { ...attachment, localPath };
     });
-    return yield* upgradeVersion1({ ...records, attachments, createdAt, settings });
+    return yield* collectors[0]!.end(envelope, attachments);
   }
 
   return {

@@ -1,15 +1,28 @@
 import type { Holiday } from '@/domain/holidays/holiday';
-import { laterOccurrences } from '@/domain/tasks/schedule';
-import type { Occurrence } from '@/domain/tasks/schedule';
+import { occurrencesOf } from '@/domain/series/occurrences';
+import { slotsIn } from '@/domain/series/phases';
+import type { Series, Timeline } from '@/domain/series/series';
+import { dateOf } from '@/domain/series/slot';
+import type { Slot } from '@/domain/series/slot';
+import { soonestFirst, TASK_COLORS } from '@/domain/tasks/task';
 import type { Task, TaskColor } from '@/domain/tasks/task';
+import { taskOf } from '@/domain/tasks/taskOf';
 import type { LocalDate } from '@/domain/time/localDate';
+import type { Moment } from '@/domain/time/moment';
 import type { DateRange } from './period';
 
 /** How many tasks of one colour are due on a day. */
 export interface ColorCount {
   date: LocalDate;
-  color: TaskColor;
+  /** Its place in `TASK_COLORS`. */
+  colorRank: number;
   count: number;
+}
+
+/** As much of a repeat as its dots need, which show no state. */
+export interface Recurring extends Pick<Series, 'id' | 'color' | 'phases'> {
+  /** These are counted where they are due, or not at all. */
+  storedSlots: Slot[];
 }
 
 /** What a cell of the grid shows. */
@@ -19,26 +32,11 @@ export interface DayMarks {
   holidays: Holiday[];
 }
 
-export interface DayTask {
-  task: Task;
-  /** A later occurrence of a repeat, which cannot be ticked yet. */
-  isUpcoming: boolean;
-}
-
-function laterIn(series: Task, { from, to }: DateRange): Occurrence[] {
-  const found: Occurrence[] = [];
-  for (const occurrence of laterOccurrences(series, from)) {
-    if (occurrence.dueDate > to) break;
-    found.push(occurrence);
-  }
-  return found;
-}
-
 /** Days with nothing on them are left out. */
 export function markDays(
   range: DateRange,
   due: ColorCount[],
-  repeating: Task[],
+  recurring: Recurring[],
   holidays: Holiday[],
 ): Map<LocalDate, DayMarks> {
   const days = new Map<LocalDate, DayMarks>();
@@ -52,9 +50,12 @@ export function markDays(
     marks.taskCount += count;
     marks.colors[color] = (marks.colors[color] ?? 0) + count;
   }
-  for (const { date, color, count } of due) add(date, color, count);
-  for (const series of repeating) {
-    for (const { dueDate } of laterIn(series, range)) add(dueDate, series.color, 1);
+  for (const { date, colorRank, count } of due) add(date, TASK_COLORS[colorRank]!, count);
+  for (const { color, phases, storedSlots } of recurring) {
+    const stored = new Set(storedSlots);
+    for (const slot of slotsIn(phases, range.from, range.to)) {
+      if (!stored.has(slot)) add(dateOf(slot), color, 1);
+    }
   }
   for (const holiday of holidays) marksOf(holiday.date).holidays.push(holiday);
   return days;
@@ -70,18 +71,12 @@ export function dotsOf({ colors }: DayMarks, room: number): TaskColor[] {
     .slice(0, room);
 }
 
-function byTime({ task: a }: DayTask, { task: b }: DayTask): number {
-  if (a.dueTime === b.dueTime) return a.manualOrder - b.manualOrder;
-  return (a.dueTime ?? '') < (b.dueTime ?? '') ? -1 : 1;
-}
-
 /** All-day tasks first, then by time. A tick does not change the order. */
-export function tasksOfDay(date: LocalDate, due: Task[], repeating: Task[]): DayTask[] {
-  const upcoming = repeating.flatMap((task) =>
-    laterIn(task, { from: date, to: date }).map((occurrence) => ({
-      task: { ...task, ...occurrence },
-      isUpcoming: true,
-    })),
-  );
-  return [...due.map((task) => ({ task, isUpcoming: false })), ...upcoming].sort(byTime);
-}
+export const tasksOfDay = (date: LocalDate, timelines: Timeline[], now: Moment): Task[] =>
+  timelines
+    .flatMap((timeline) =>
+      Array.from(occurrencesOf(timeline, { from: date, to: date }, now), (occurrence) =>
+        taskOf(timeline.series, occurrence),
+      ),
+    )
+    .sort(soonestFirst);

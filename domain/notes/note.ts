@@ -12,8 +12,15 @@ export interface Note {
   pinned: boolean;
   createdAt: Instant;
   updatedAt: Instant;
+  /** The last change of title or content. */
+  editedAt: Instant;
+  /** The last change of pin or typeface. */
+  styledAt: Instant;
   deletedAt: Instant | null;
 }
+
+/** All that can change about a note but its text. */
+export type NoteState = Omit<Note, 'title' | 'contentJson' | 'createdAt'>;
 
 export interface NoteWithText extends Note {
   /** The `plainText` of its document, from which its excerpt and search text are made. */
@@ -21,7 +28,7 @@ export interface NoteWithText extends Note {
 }
 
 /** What a list shows of a note, without its content. */
-export interface NoteSummary extends Omit<Note, 'contentJson'> {
+export interface NoteSummary extends Omit<Note, 'contentJson' | 'editedAt' | 'styledAt'> {
   /** The start of the note's text, line breaks included. */
   excerpt: string;
 }

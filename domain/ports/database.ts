@@ -15,4 +15,6 @@ export interface SqlDriver extends Sql {
 export interface Database extends Sql {
   /** Inside `work`, use its handle only: the database itself waits until the transaction ends. */
   transaction<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result>;
+  /** The same for work that only reads: nothing changes between its queries. */
+  read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
 }

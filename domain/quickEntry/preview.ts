@@ -1,7 +1,8 @@
 import { nextReminder } from '@/domain/reminders/taskReminders';
 import { repeatInWords } from '@/domain/repeats/repeatWords';
-import { isOverdue } from '@/domain/tasks/schedule';
-import type { TaskFields } from '@/domain/tasks/task';
+import { isOverdue } from '@/domain/series/slot';
+import { previewEdit } from '@/domain/tasks/applyEdit';
+import type { TaskDraft } from '@/domain/tasks/draft';
 import { shortDate, shortWeekdayName } from '@/domain/time/dateWords';
 import { daysBetween, weekdayOf } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
@@ -13,16 +14,16 @@ function dayInBrief(date: LocalDate, today: LocalDate): string {
   return days > 0 && days < 7 ? shortWeekdayName(weekdayOf(date)) : shortDate(date, today);
 }
 
-export const willRing = (task: TaskFields, now: Moment): boolean =>
-  nextReminder(task, now.epochMs, now.zone) !== null;
+export const willRing = (task: TaskDraft, now: Moment): boolean =>
+  nextReminder(previewEdit(null, task, now).timeline, now) !== undefined;
 
-function warning(task: TaskFields, now: Moment): string | null {
+function warning(task: TaskDraft, now: Moment): string | null {
   if (isOverdue(task, now)) return 'already passed';
   return task.dueDate && !willRing(task, now) ? 'add a time to be reminded' : null;
 }
 
 /** "gym · Tue 19:00" */
-export function previewOf(task: TaskFields, now: Moment): string {
+export function previewOf(task: TaskDraft, now: Moment): string {
   const { title, dueDate, dueTime, repeat } = task;
   return [
     title,

@@ -1,15 +1,12 @@
 import type { AlarmDetails } from '@/domain/ports/reminderScheduler';
-import type { Occurrence } from '@/domain/tasks/schedule';
-import type { RingStyle, Task, TaskSchedule } from '@/domain/tasks/task';
-import { shortDate } from '@/domain/time/dateWords';
-import type { LocalDate } from '@/domain/time/localDate';
+import type { Series, Timing } from '@/domain/series/series';
+import type { RingStyle } from '@/domain/tasks/task';
 
-export type RemindedTask = TaskSchedule &
-  Pick<Task, 'id' | 'seriesId' | 'title' | 'alertStyle' | 'snoozedUntil'>;
+export type RemindedSeries = Timing & Pick<Series, 'title' | 'alertStyle'>;
 
 export interface Alarm extends AlarmDetails {
   id: string;
-  /** What the user asked for. Only a change to this lets an occurrence ring again. */
+  /** That of its `Reminder`. */
   request: string;
   fireAt: number;
   style: RingStyle;
@@ -29,28 +26,8 @@ export interface AlarmRecord extends Alarm {
   state: AlarmState;
   /** The zone that `fireAt` was worked out in. */
   zone: string;
-}
-
-export interface AlarmTarget {
-  seriesId: string;
-  occurrenceDate: LocalDate;
-  isSnooze: boolean;
+  /** What the clock said when it was found to have rung. */
+  noticedAt: number | null;
 }
 
 export const TEST_ALARM_ID = 'test';
-
-/** The id carries all that a response needs, and outlasts the completion of earlier occurrences. */
-export const alarmId = ({ seriesId, occurrenceDate, isSnooze }: AlarmTarget): string =>
-  `${seriesId}_${occurrenceDate}${isSnooze ? '_snooze' : ''}`;
-
-export function alarmTarget(id: string): AlarmTarget | null {
-  const [, seriesId, occurrenceDate, snooze] = /^(.+)_(\d{4}-\d\d-\d\d)(_snooze)?$/.exec(id) ?? [];
-  return seriesId && occurrenceDate ? { seriesId, occurrenceDate, isSnooze: !!snooze } : null;
-}
-
-export const reminderRequest = (due: Occurrence, offsetMin: number): string =>
-  `${due.dueDate} ${due.dueTime ?? 'all-day'} -${offsetMin}`;
-
-/** Never "today": the notification may be read a day later. */
-export const dueInWords = ({ dueDate, dueTime }: Occurrence): string =>
-  `Due ${shortDate(dueDate)}${dueTime ? ` at ${dueTime}` : ''}`;

@@ -1,25 +1,25 @@
 import { ARMED_AHEAD_PER_TASK } from '@/constants/reminders';
+import type { Timeline } from '@/domain/series/series';
+import type { Due } from '@/domain/series/slot';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
-import type { Occurrence } from '@/domain/tasks/schedule';
-import { coveredOccurrence } from '@/domain/tasks/series';
 import type { RingStyle } from '@/domain/tasks/task';
-import { epochMsAt, momentAt, wallClockAt } from '@/domain/time/moment';
+import { shortDate } from '@/domain/time/dateWords';
+import { epochMsAt, wallClockAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
-import { alarmId, dueInWords, reminderRequest } from './alarm';
-import type { Alarm, AlarmRecord, RemindedTask } from './alarm';
-import { hasRung, WIDEST_ZONE_GAP_MS } from './records';
+import type { Alarm, RemindedSeries } from './alarm';
+import { WIDEST_ZONE_GAP_MS } from './rung';
+import type { RingLog } from './rung';
 import { remindersAfter } from './taskReminders';
+import type { Reminder } from './taskReminders';
 
 const NOTICE_TEXT = 'Open the app to keep your reminders coming';
 /** Keeps each sort short. */
 const MOST_SPARE_CANDIDATES = 2000;
 
 export interface PlanInput {
-  /** Open tasks outside the Bin. */
-  tasks: RemindedTask[];
-  /** What was armed for when, already settled against `now`. */
-  records: AlarmRecord[];
+  timelines: Timeline<RemindedSeries>[];
+  log: RingLog;
   now: Moment;
   limit: number;
   defaultAlert: RingStyle;
@@ -27,57 +27,37 @@ export interface PlanInput {
 
 interface Candidate {
   id: string;
-  request: string;
-  task: RemindedTask;
-  due: Occurrence;
+  series: RemindedSeries;
+  reminder: Reminder;
   fireAt: number;
-  /** Held to its instant, wherever the phone goes. */
-  isFixed: boolean;
 }
 
 const bySoonest = (a: Candidate, b: Candidate): number =>
-  a.fireAt - b.fireAt || (a.id < b.id ? -1 : 1);
+  a.fireAt - b.fireAt || (a.reminder.id < b.reminder.id ? -1 : 1);
 
 function* unrungReminders(
-  task: RemindedTask,
-  records: Map<string, AlarmRecord>,
-  now: Moment,
+  timeline: Timeline<RemindedSeries>,
+  { log, now }: PlanInput,
 ): Generator<Candidate> {
-  const lookBackTo = now.epochMs - WIDEST_ZONE_GAP_MS;
-  for (const { due, offsetMin, fireAt } of remindersAfter(task, lookBackTo, now.zone)) {
-    const { seriesId } = task;
-    const id = alarmId({ seriesId, occurrenceDate: due.occurrenceDate, isSnooze: false });
-    const request = reminderRequest(due, offsetMin);
-    const stored = records.get(id);
-    const record = stored?.request === request ? stored : undefined;
-    if (record && hasRung(record)) continue;
-    if (fireAt > now.epochMs) {
-      yield { id, request, task, due, fireAt, isFixed: false };
-    } else if (record && record.fireAt > now.epochMs) {
-      // A flight east put it in the past before it rang.
-      yield { id, request, task, due, fireAt: record.fireAt, isFixed: true };
-    }
+  const { series } = timeline;
+  for (const reminder of remindersAfter(timeline, now.epochMs - WIDEST_ZONE_GAP_MS, now)) {
+    if (log.rungAt(reminder) !== null) continue;
+    const alarm = log.waitingAs(reminder) ?? reminder;
+    // If a flight east put it in the past before it rang, it keeps the instant it was armed for.
+    const { fireAt } = reminder.fireAt > now.epochMs ? reminder : alarm;
+    if (fireAt > now.epochMs) yield { id: alarm.id, series, reminder, fireAt };
   }
 }
 
-function snoozeOf(task: RemindedTask, records: Map<string, AlarmRecord>, now: Moment): Candidate[] {
-  const request = task.snoozedUntil;
-  if (!request || !task.occurrenceDate) return [];
-  const fireAt = Date.parse(request);
-  const id = alarmId({
-    seriesId: task.seriesId,
-    occurrenceDate: task.occurrenceDate,
-    isSnooze: true,
-  });
-  const record = records.get(id);
-  if (fireAt <= now.epochMs || (record?.request === request && hasRung(record))) return [];
-  const due = coveredOccurrence(task, momentAt(fireAt, now.zone));
-  return due ? [{ id, request, task, due, fireAt, isFixed: true }] : [];
-}
+/** Never "today": the notification may be read a day later. */
+const dueInWords = ({ dueDate, dueTime }: Due): string =>
+  `Due ${shortDate(dueDate!)}${dueTime ? ` at ${dueTime}` : ''}`;
 
 function toAlarm(candidate: Candidate, isNotice: boolean, { now, defaultAlert }: PlanInput): Alarm {
-  const { id, request, task, due, fireAt, isFixed } = candidate;
+  const { id, series, reminder, fireAt } = candidate;
+  const { occurrence, request } = reminder;
   const wallClock = wallClockAt(fireAt, now.zone);
+  const isFixed = reminder.isSnooze || fireAt !== reminder.fireAt;
   // The second pass through a repeated hour has no wall-clock time of its own.
   const followsClock = !isFixed && epochMsAt(wallClock, now.zone) === fireAt;
   return {
@@ -85,18 +65,16 @@ function toAlarm(candidate: Candidate, isNotice: boolean, { now, defaultAlert }:
     request,
     fireAt,
     wallClock: followsClock ? wallClock : null,
-    style: task.alertStyle === 'default' ? defaultAlert : task.alertStyle,
-    title: task.title,
-    body: isNotice ? `${dueInWords(due)}. ${NOTICE_TEXT}` : dueInWords(due),
+    style: series.alertStyle === 'default' ? defaultAlert : series.alertStyle,
+    title: (occurrence.stored?.own ?? series).title,
+    body: isNotice ? `${dueInWords(occurrence)}. ${NOTICE_TEXT}` : dueInWords(occurrence),
     isNotice,
   };
 }
 
 /** The alarms that should be waiting on the phone, soonest first. */
 export function* planAlarms(input: PlanInput): Steps<Alarm[]> {
-  const { tasks, now, limit } = input;
-  const records = new Map(input.records.map((record) => [record.id, record]));
-
+  const { timelines, limit } = input;
   const candidates: Candidate[] = [];
   function consider(candidate: Candidate): void {
     // One past the limit is kept, to show that not all of them fit.
@@ -105,19 +83,19 @@ export function* planAlarms(input: PlanInput): Steps<Alarm[]> {
     }
   }
 
-  const repeating: Generator<Candidate>[] = [];
-  yield* forEach(tasks, (task) => {
-    const reminders = unrungReminders(task, records, now);
+  const begun: Generator<Candidate>[] = [];
+  yield* forEach(timelines, (timeline) => {
+    const reminders = unrungReminders(timeline, input);
     const first = reminders.next();
-    if (!first.done) consider(first.value);
-    if (task.repeat) repeating.push(reminders);
-    if (task.snoozedUntil) snoozeOf(task, records, now).forEach(consider);
+    if (first.done) return;
+    consider(first.value);
+    begun.push(reminders);
   });
 
   // Nothing later than this can be armed, so no series is expanded past it.
   const horizon = candidates.sort(bySoonest)[limit]?.fireAt ?? Infinity;
   const leftOut: Candidate[] = [];
-  yield* forEach(repeating, (reminders) => {
+  yield* forEach(begun, (reminders) => {
     let count = 1;
     for (const reminder of reminders) {
       if (reminder.fireAt > horizon) break;

@@ -1,7 +1,9 @@
+import { nameIn } from '@/domain/series/slot';
+import { DAY_MS } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
-import { alarmTarget } from './alarm';
-import type { Alarm, AlarmRecord, RemindedTask } from './alarm';
-import { hasRung, isForgettable, indexBySeries, isStillWanted } from './records';
+import type { Alarm, AlarmRecord } from './alarm';
+import { hasRung } from './rung';
+import type { RingLog } from './rung';
 
 export interface SyncSteps {
   /** To take off the phone. One that has rung is dismissed too. */
@@ -9,12 +11,14 @@ export interface SyncSteps {
   /** Ids whose records are no longer needed. */
   forget: string[];
   arm: Alarm[];
+  /** Those of `arm` that the phone was holding already, and so may ring meanwhile. */
+  heldIds: Set<string>;
 }
 
 interface SyncInput {
   plan: Alarm[];
   records: AlarmRecord[];
-  tasks: RemindedTask[];
+  log: RingLog;
   now: Moment;
   /** Trust nothing that is recorded as armed: a force-stop drops Android's alarms silently. */
   armAll: boolean;
@@ -30,23 +34,24 @@ const isArmedAs = (record: AlarmRecord | undefined, alarm: Alarm, now: Moment): 
   record.title === alarm.title &&
   record.body === alarm.body;
 
+/** By then no zone can put the record's occurrence ahead again. */
+const isForgettable = (record: AlarmRecord, now: Moment): boolean =>
+  record.fireAt < now.epochMs - 3 * DAY_MS;
+
 /**
  * Old rings of a series that has rung again since. Left alone they would pile up under an unticked
  * daily task, and Android shows nothing new from an app that has 50 notifications on show.
  */
 function superseded(records: AlarmRecord[], now: Moment): Set<AlarmRecord> {
   const rung = records.filter(({ state }) => state === 'rung').sort((a, b) => a.fireAt - b.fireAt);
-  const latest = new Set(
-    new Map(rung.map((ring) => [alarmTarget(ring.id)?.seriesId, ring])).values(),
-  );
+  const latest = new Set(new Map(rung.map((ring) => [nameIn(ring.id)?.seriesId, ring])).values());
   return new Set(rung.filter((ring) => !latest.has(ring) && isForgettable(ring, now)));
 }
 
 /** The least that has to be done to turn what is recorded into the plan. */
-export function syncSteps({ plan, records, tasks, now, armAll }: SyncInput): SyncSteps {
+export function syncSteps({ plan, records, log, now, armAll }: SyncInput): SyncSteps {
   const planned = new Map(plan.map((alarm) => [alarm.id, alarm]));
   const recorded = new Map(records.map((record) => [record.id, record]));
-  const tasksBySeries = indexBySeries(tasks);
   const stale = superseded(records, now);
   const withdraw: AlarmRecord[] = [];
   const forget: string[] = [];
@@ -58,11 +63,15 @@ export function syncSteps({ plan, records, tasks, now, armAll }: SyncInput): Syn
       forget.push(record.id);
     } else if (record.state === 'cleared') {
       if (isForgettable(record, now)) forget.push(record.id);
-    } else if (stale.has(record) || !isStillWanted(record, tasksBySeries)) {
+    } else if (stale.has(record) || !log.isWanted(record)) {
       withdraw.push(record);
     }
   }
 
   const arm = plan.filter((alarm) => armAll || !isArmedAs(recorded.get(alarm.id), alarm, now));
-  return { withdraw, forget, arm };
+  const held = arm.filter(({ id, request }) => {
+    const record = recorded.get(id);
+    return record?.state === 'armed' && record.request === request;
+  });
+  return { withdraw, forget, arm, heldIds: new Set(held.map(({ id }) => id)) };
 }

@@ -1,41 +1,97 @@
-import { laterOccurrences, ownOccurrence, reminderEpochMs } from '@/domain/tasks/schedule';
-import type { Occurrence } from '@/domain/tasks/schedule';
-import type { TaskSchedule } from '@/domain/tasks/task';
-import { DAY_MS, fromDayNumber, MINUTE_MS } from '@/domain/time/localDate';
+import { occurrencesOf, storedOccurrences } from '@/domain/series/occurrences';
+import type { Occurrence } from '@/domain/series/occurrences';
+import type { Timeline, Timing } from '@/domain/series/series';
+import { BEGINNING, dateOf, later, occurrenceId, UNDATED } from '@/domain/series/slot';
+import type { Slot } from '@/domain/series/slot';
+import { isUnsettled } from '@/domain/tasks/task';
+import { addDays, DAY_MINUTES, DAY_MS, fromDayNumber, MINUTE_MS } from '@/domain/time/localDate';
+import type { LocalDate } from '@/domain/time/localDate';
+import type { Moment } from '@/domain/time/moment';
+import { reminderEpochMs } from './ringTime';
 
+/** One ring that an occurrence asks for. */
 export interface Reminder {
-  due: Occurrence;
-  offsetMin: number;
+  /** Starts with the occurrence's name, which is all that a response needs. */
+  id: string;
+  occurrence: Occurrence;
+  /** What the user asked for. Only a change to this lets it ring again. */
+  request: string;
   fireAt: number;
+  isSnooze: boolean;
 }
 
-/** A task's reminders that fall after `afterMs`, soonest first. Endless unless the rule ends. */
-export function* remindersAfter(
-  task: TaskSchedule,
-  afterMs: number,
-  zone: string,
-): Generator<Reminder> {
-  const offsetMin = task.reminderOffsetMin;
-  const ownDue = ownOccurrence(task);
-  if (offsetMin === null || !ownDue) return;
+const reminderBefore = (occurrence: Occurrence, offsetMin: number, zone: string): Reminder => ({
+  id: `${occurrenceId(occurrence)}_${offsetMin}`,
+  occurrence,
+  request: `${occurrence.dueDate} ${occurrence.dueTime ?? 'all-day'} -${offsetMin}`,
+  fireAt: reminderEpochMs(occurrence, offsetMin, zone),
+  isSnooze: false,
+});
 
-  const ownFireAt = reminderEpochMs(ownDue, offsetMin, zone);
-  let own = ownFireAt > afterMs ? { due: ownDue, offsetMin, fireAt: ownFireAt } : null;
-  if (task.repeat) {
-    const earliestDue = fromDayNumber(Math.floor((afterMs + offsetMin * MINUTE_MS) / DAY_MS) - 1);
-    for (const due of laterOccurrences(task, earliestDue)) {
-      const fireAt = reminderEpochMs(due, offsetMin, zone);
-      // An occurrence moved onto a later one rings with it, as one.
-      if (fireAt <= afterMs || fireAt === ownFireAt) continue;
-      if (own && own.fireAt < fireAt) {
-        yield own;
-        own = null;
-      }
-      yield { due, offsetMin, fireAt };
+/** None once it is done or skipped. */
+export function remindersOf(occurrence: Occurrence, offsets: number[], zone: string): Reminder[] {
+  if (!occurrence.dueDate || !isUnsettled(occurrence)) return [];
+  const reminders = offsets.map((offsetMin) => reminderBefore(occurrence, offsetMin, zone));
+  const request = occurrence.stored?.snoozedUntil;
+  if (!request) return reminders;
+  const id = `${occurrenceId(occurrence)}_snooze`;
+  return [...reminders, { id, occurrence, request, fireAt: Date.parse(request), isSnooze: true }];
+}
+
+function* remindersByRule(
+  timeline: Timeline<Timing>,
+  offsetMin: number,
+  afterMs: number,
+  now: Moment,
+): Generator<Reminder> {
+  const firstDue = fromDayNumber(Math.floor((afterMs + offsetMin * MINUTE_MS) / DAY_MS) - 1);
+  const range = { from: later(firstDue, timeline.from), to: UNDATED };
+  for (const occurrence of occurrencesOf(timeline, range, now)) {
+    if (occurrence.stored || !occurrence.dueDate) continue;
+    const reminder = reminderBefore(occurrence, offsetMin, now.zone);
+    if (reminder.fireAt > afterMs) yield reminder;
+  }
+}
+
+function* inTurn(one: Iterator<Reminder>, other: Iterator<Reminder>): Generator<Reminder> {
+  let [a, b] = [one.next(), other.next()];
+  while (!a.done || !b.done) {
+    if (b.done || (!a.done && a.value.fireAt <= b.value.fireAt)) {
+      yield a.value;
+      a = one.next();
+    } else {
+      yield b.value;
+      b = other.next();
     }
   }
-  if (own) yield own;
 }
 
-export const nextReminder = (task: TaskSchedule, afterMs: number, zone: string): Reminder | null =>
-  remindersAfter(task, afterMs, zone).next().value ?? null;
+/** A series' reminders that fall after `afterMs`, soonest first. Endless unless the series ends. */
+export function remindersAfter(
+  timeline: Timeline<Timing>,
+  afterMs: number,
+  now: Moment,
+): IterableIterator<Reminder> {
+  const offsets = timeline.series.reminders;
+  const streams = offsets.map((offsetMin) => remindersByRule(timeline, offsetMin, afterMs, now));
+  if (timeline.stored.length === 0 && streams.length > 0) return streams.reduce(inTurn);
+  const ofStored = storedOccurrences(timeline, now)
+    .flatMap((occurrence) => remindersOf(occurrence, offsets, now.zone))
+    .filter(({ fireAt }) => fireAt > afterMs)
+    .sort((a, b) => a.fireAt - b.fireAt);
+  return streams.reduce<IterableIterator<Reminder>>(inTurn, ofStored.values());
+}
+
+export const nextReminder = (timeline: Timeline<Timing>, now: Moment): Reminder | undefined =>
+  remindersAfter(timeline, now.epochMs, now).next().value;
+
+/** Nothing of the series rings before this day, or at all if it is null. */
+export function firstRingDay(
+  { series, stored }: Timeline<Timing>,
+  openFrom: Slot | null,
+): LocalDate | null {
+  if (openFrom === null || openFrom === UNDATED) return null;
+  if (stored.some(({ snoozedUntil }) => snoozedUntil)) return BEGINNING;
+  if (series.reminders.length === 0) return null;
+  return addDays(dateOf(openFrom), -Math.ceil(Math.max(...series.reminders) / DAY_MINUTES));
+}

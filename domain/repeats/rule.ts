@@ -1,5 +1,5 @@
 import { dayOfMonth, endOfMonth, weekdayOf } from '@/domain/time/localDate';
-import type { LocalDate, Weekday } from '@/domain/time/localDate';
+import type { LocalDate, LocalTime, Weekday } from '@/domain/time/localDate';
 
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -23,12 +23,15 @@ export interface RepeatRule extends RepeatPattern {
   weekStart: Weekday;
   /** Read by monthly and yearly rules. */
   monthDay: number;
+  /** In order. Each is an occurrence on every date of the rule; with none, it lasts all day. */
+  times: LocalTime[];
 }
 
 export function anchorRule(
   { freq, interval, weekdays, until }: RepeatPattern,
   startDate: LocalDate,
   weekStart: Weekday,
+  times: LocalTime[] = [],
 ): RepeatRule {
   const chosenDays = weekdays.length > 0 ? weekdays : [weekdayOf(startDate)];
   return {
@@ -39,30 +42,18 @@ export function anchorRule(
     startDate,
     weekStart,
     monthDay: dayOfMonth(startDate),
+    times,
   };
 }
 
-/** The rule counted from another date. A single weekday follows it; "last day" stays if it fits. */
-export function restartRule(rule: RepeatRule, startDate: LocalDate): RepeatRule {
-  const weekdays = rule.weekdays.length > 1 ? rule.weekdays : [];
-  const restarted = anchorRule({ ...rule, weekdays }, startDate, rule.weekStart);
+/** The rule once its date `from` has gone to `to`. That weekday follows; "last day" stays if it fits. */
+export function restartRule(rule: RepeatRule, from: LocalDate, to: LocalDate): RepeatRule {
+  const others = rule.weekdays.filter((day) => day !== weekdayOf(from) && rule.weekdays.length > 1);
+  const weekdays = rule.weekdays.includes(weekdayOf(to))
+    ? rule.weekdays
+    : [...others, weekdayOf(to)];
+  const restarted = anchorRule({ ...rule, weekdays }, to, rule.weekStart, rule.times);
   const staysLast =
-    rule.freq === 'monthly' &&
-    rule.monthDay === LAST_DAY_OF_MONTH &&
-    startDate === endOfMonth(startDate);
+    rule.freq === 'monthly' && rule.monthDay === LAST_DAY_OF_MONTH && to === endOfMonth(to);
   return staysLast ? { ...restarted, monthDay: LAST_DAY_OF_MONTH } : restarted;
-}
-
-/** A rule after an edit. It counts from `dueDate` anew only if the edit changed when it falls. */
-export function reviseRule(
-  saved: RepeatRule | null,
-  edited: RepeatRule,
-  dueDate: LocalDate,
-  weekStart: Weekday,
-): RepeatRule {
-  const rhythm = ({ freq, interval, weekdays, monthDay }: RepeatRule): string =>
-    [freq, interval, monthDay, ...weekdays].join();
-  if (saved && rhythm(saved) === rhythm(edited)) return { ...saved, until: edited.until };
-  const isLastDay = edited.freq === 'monthly' && edited.monthDay === LAST_DAY_OF_MONTH;
-  return { ...edited, startDate: isLastDay ? endOfMonth(dueDate) : dueDate, weekStart };
 }

@@ -32,6 +32,8 @@ export interface Statistics {
   streak: number;
   withDueDate: number;
   onTime: number;
+  /** Occurrences that were never ticked or skipped. They are not in the on-time rate. */
+  missed: number;
 }
 
 /** A today with no completion yet does not break the streak. */
@@ -43,7 +45,11 @@ function streakOf(tallies: DayTally[], today: LocalDate): number {
   return streak;
 }
 
-export function summarise(tallies: DayTally[], today: LocalDate, weekStart: Weekday): Statistics {
+export function summarise(
+  tallies: DayTally[],
+  today: LocalDate,
+  weekStart: Weekday,
+): Omit<Statistics, 'missed'> {
   const between = (from: LocalDate, to: LocalDate): number =>
     tallies.reduce((sum, { date, count }) => (date >= from && date <= to ? sum + count : sum), 0);
   const counts = new Map(tallies.map(({ date, count }) => [date, count]));

@@ -1,168 +1,153 @@
-import {
-  ATTACHMENTS_PER_TASK,
-  REMINDER_MAX_OFFSET_DAYS,
-  REPEAT_MAX_INTERVAL,
-  TITLE_MAX_LENGTH,
-} from '@/constants/limits';
-import { newId } from '@/domain/ids';
 import { restartRule } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { DAY_MINUTES, isLocalDate, isLocalTime } from '@/domain/time/localDate';
-import type { LocalDate, LocalTime } from '@/domain/time/localDate';
-import { toInstant } from '@/domain/time/moment';
-import type { Moment } from '@/domain/time/moment';
-import type { AttachedFile, Task, TaskFields, TaskSchedule } from './task';
+import { dateOf, slotAt, slotOf, timeOf, UNDATED } from '@/domain/series/slot';
+import type { Due, Slot } from '@/domain/series/slot';
+import {
+  dayInMonth,
+  firstOn,
+  firstOnMonthDay,
+  startOfWeek,
+  toMonthNumber,
+  weekdayOf,
+} from '@/domain/time/localDate';
+import type { LocalDate, LocalTime, Weekday } from '@/domain/time/localDate';
+import type { AlertStyle, AttachedFile, Content } from './task';
 
-export interface TaskDraft extends TaskFields {
+export interface Schedule extends Due {
+  /** Where the rule puts this occurrence. The due date and time differ after "Only this time". */
+  slot: Slot;
+  /** The rule from this occurrence on. */
+  repeat: RepeatRule | null;
+}
+
+/** What the user can type or choose. */
+export interface TaskDraft extends Schedule, Omit<Content, 'attachmentIds'> {
+  reminders: number[];
+  alertStyle: AlertStyle;
   /** Already copied into the attachments folder. */
   attachments: AttachedFile[];
 }
 
-export type DraftErrors = Partial<Record<keyof TaskDraft, string>>;
-
-const UNDATED: TaskSchedule = {
-  dueDate: null,
-  dueTime: null,
-  occurrenceDate: null,
-  occurrenceTime: null,
-  reminderOffsetMin: null,
-  repeat: null,
-};
+/** "Only this time" or "From now on". */
+export type Scope = 'once' | 'onward';
 
 /** A task with a date is reminded at its due time unless `fields` says otherwise. */
 export function newDraft(fields: Partial<TaskDraft> = {}): TaskDraft {
-  const { dueDate = null, dueTime = null } = fields;
+  const { dueDate = null, dueTime = null, repeat = null } = fields;
   return {
-    ...UNDATED,
     title: '',
     body: '',
     color: 'violet',
     alertStyle: 'default',
     attachments: [],
-    occurrenceDate: dueDate,
-    occurrenceTime: dueTime,
-    reminderOffsetMin: dueDate ? 0 : null,
+    reminders: dueDate ? [0] : [],
     ...fields,
+    dueDate,
+    dueTime,
+    slot: slotOf({ dueDate, dueTime }),
+    repeat:
+      repeat && dueTime && repeat.times.length === 0 ? { ...repeat, times: [dueTime] } : repeat,
   };
 }
 
-export function fieldsOf(task: TaskFields): TaskFields {
-  return {
-    title: task.title,
-    body: task.body,
-    color: task.color,
-    alertStyle: task.alertStyle,
-    dueDate: task.dueDate,
-    dueTime: task.dueTime,
-    occurrenceDate: task.occurrenceDate,
-    occurrenceTime: task.occurrenceTime,
-    reminderOffsetMin: task.reminderOffsetMin,
-    repeat: task.repeat,
-  };
-}
-
-export function newTask(fields: TaskFields, manualOrder: number, now: Moment): Task {
-  const stamp = toInstant(now.epochMs);
-  return {
-    ...fieldsOf(fields),
-    title: fields.title.trim(),
-    id: newId(),
-    seriesId: newId(),
-    successorId: null,
-    pristine: false,
-    status: 'open',
-    completedAt: null,
-    completedOn: null,
-    snoozedUntil: null,
-    manualOrder,
-    attachmentIds: [],
-    createdAt: stamp,
-    updatedAt: stamp,
-    deletedAt: null,
-  };
-}
-
-/** Sets the date for this occurrence and all later ones. */
-export function withDate(draft: TaskDraft, date: LocalDate | null): TaskDraft {
-  if (!date) return { ...draft, ...UNDATED };
+/** With no date there is no time, reminder or repeat either. */
+export function withDate(
+  draft: TaskDraft,
+  dueDate: LocalDate | null,
+  scope: Scope = 'onward',
+): TaskDraft {
+  if (!dueDate)
+    return { ...draft, dueDate, dueTime: null, slot: UNDATED, reminders: [], repeat: null };
+  if (scope === 'once') return { ...draft, dueDate };
   return {
     ...draft,
-    dueDate: date,
-    occurrenceDate: date,
-    occurrenceTime: draft.dueTime,
-    reminderOffsetMin: draft.dueDate ? draft.reminderOffsetMin : 0,
-    repeat: draft.repeat && restartRule(draft.repeat, date),
+    dueDate,
+    slot: slotAt(dueDate, timeOf(draft.slot)),
+    reminders: draft.dueDate ? draft.reminders : [0],
+    repeat: draft.repeat && restartRule(draft.repeat, dateOf(draft.slot), dueDate),
   };
 }
 
-/** Moves this occurrence alone. Later ones keep the time that was `saved`. */
-export function withDateOnce(draft: TaskDraft, date: LocalDate, saved: TaskSchedule): TaskDraft {
-  return { ...draft, dueDate: date, occurrenceTime: saved.occurrenceTime };
+export function withTime(
+  draft: TaskDraft,
+  dueTime: LocalTime | null,
+  scope: Scope = 'onward',
+): TaskDraft {
+  if (scope === 'once') return { ...draft, dueTime };
+  const { slot, repeat } = draft;
+  const others =
+    repeat && repeat.times.length > 1 ? repeat.times.filter((time) => time !== timeOf(slot)) : [];
+  const times = dueTime ? [...new Set([...others, dueTime])].sort() : [];
+  return {
+    ...draft,
+    dueTime,
+    slot: slotAt(dateOf(slot), dueTime),
+    repeat: repeat && { ...repeat, times },
+  };
 }
 
-export function withTime(draft: TaskDraft, time: LocalTime | null): TaskDraft {
-  const isMovedOnce = draft.dueDate !== draft.occurrenceDate;
-  return { ...draft, dueTime: time, occurrenceTime: isMovedOnce ? draft.occurrenceTime : time };
+export interface RepeatContext {
+  today: LocalDate;
+  weekStart: Weekday;
+  /** The task was saved with a repeat. */
+  isRunning: boolean;
 }
 
-/** A rule that counts from somewhere new takes the due date with it. */
-export function withRepeat(draft: TaskDraft, repeat: RepeatRule | null): TaskDraft {
-  const isSameSeries =
-    repeat && JSON.stringify({ ...draft.repeat, until: repeat.until }) === JSON.stringify(repeat);
-  if (isSameSeries || repeat?.startDate === draft.occurrenceDate) return { ...draft, repeat };
-  return { ...withDate(draft, repeat?.startDate ?? draft.dueDate), repeat };
-}
+/** The date that a new rule for the draft would count from. */
+export const ruleDateOf = ({ repeat, slot, dueDate }: Schedule, today: LocalDate): LocalDate =>
+  repeat ? dateOf(slot) : (dueDate ?? today);
 
-/** Only the fields that differ, so that saving cannot undo a change made elsewhere meanwhile. */
-export function changesBetween(before: TaskDraft, after: TaskDraft): Partial<TaskDraft> {
-  const differs = ([key, value]: [string, unknown]): boolean =>
-    JSON.stringify(value) !== JSON.stringify(before[key as keyof TaskDraft]);
-  return Object.fromEntries(Object.entries(after).filter(differs));
-}
-
-const isWholeBetween = (value: number, least: number, most: number): boolean =>
-  Number.isInteger(value) && value >= least && value <= most;
-
-export const offsetError = (minutes: number): string | undefined =>
-  isWholeBetween(minutes, 0, REMINDER_MAX_OFFSET_DAYS * DAY_MINUTES)
-    ? undefined
-    : `Enter a whole number, up to ${REMINDER_MAX_OFFSET_DAYS} days.`;
-
-export function titleError(title: string): string | undefined {
-  const { length } = [...title.trim()];
-  if (length === 0) return 'Enter a title.';
-  if (length <= TITLE_MAX_LENGTH) return undefined;
-  return `Keep the title to ${TITLE_MAX_LENGTH} characters (it has ${length}).`;
-}
-
-export function repeatError({ repeat, occurrenceDate }: TaskSchedule): string | undefined {
-  if (!repeat) return undefined;
-  if (!occurrenceDate) return 'A repeating task needs a date.';
-  if (!isWholeBetween(repeat.interval, 1, REPEAT_MAX_INTERVAL)) {
-    return `Enter a whole number from 1 to ${REPEAT_MAX_INTERVAL}.`;
+/**
+ * Where a rule puts the occurrence that was on `date`. In a running series it stays in its week or
+ * month, so that none of those gets two or none.
+ */
+function dateUnder(rule: RepeatRule, running: RepeatRule | null, date: LocalDate): LocalDate {
+  const isSameKind = running?.freq === rule.freq;
+  if (rule.freq === 'monthly') {
+    return isSameKind
+      ? dayInMonth(toMonthNumber(date), rule.monthDay)
+      : firstOnMonthDay(rule.monthDay, date);
   }
-  if (repeat.freq === 'weekly' && repeat.weekdays.length === 0) return 'Pick at least one day.';
-  if (repeat.until && repeat.until < occurrenceDate) return 'The repeat ends before the due date.';
-  return undefined;
+  if (rule.weekdays.length === 0 || rule.weekdays.includes(weekdayOf(date))) return date;
+  const added = isSameKind ? rule.weekdays.filter((day) => !running.weekdays.includes(day)) : [];
+  if (!running || added.length === 0) return firstOn(rule.weekdays, date);
+  const datesOn = (weekdays: Weekday[]): LocalDate[] =>
+    weekdays.map((day) => firstOn([day], startOfWeek(date, rule.weekStart))).sort();
+  const removed = datesOn(running.weekdays.filter((day) => !rule.weekdays.includes(day)));
+  return datesOn(added)[removed.indexOf(date)] ?? datesOn(added).at(-1)!;
 }
 
-function dueError({ dueDate, dueTime }: TaskSchedule): string | undefined {
-  if (dueDate !== null && !isLocalDate(dueDate)) return 'That date does not exist.';
-  if (dueTime !== null && !isLocalTime(dueTime)) return 'That time does not exist.';
-  return dueTime && !dueDate ? 'A time needs a date.' : undefined;
-}
+const rhythmOf = ({ freq, interval, weekdays, monthDay }: RepeatRule): string =>
+  [freq, interval, monthDay, ...weekdays].join();
 
-/** The one set of rules that both the editor and the services apply. */
-export function draftErrors(draft: TaskDraft): DraftErrors {
-  const errors: DraftErrors = {
-    title: titleError(draft.title),
-    dueDate: dueError(draft),
-    reminderOffsetMin: offsetError(draft.reminderOffsetMin ?? 0),
-    repeat: repeatError(draft),
-    attachments:
-      draft.attachments.length > ATTACHMENTS_PER_TASK
-        ? `A task can have up to ${ATTACHMENTS_PER_TASK} files.`
-        : undefined,
+/** The due date follows the rule, unless this occurrence was moved by itself. */
+export function withRepeat(
+  draft: TaskDraft,
+  edited: RepeatRule | null,
+  context: RepeatContext,
+): TaskDraft {
+  const { repeat: old } = draft;
+  if (!edited) return { ...draft, repeat: null };
+  if (old && rhythmOf(old) === rhythmOf(edited))
+    return { ...draft, repeat: { ...old, until: edited.until } };
+
+  const { today, weekStart, isRunning } = context;
+  const was = ruleDateOf(draft, today);
+  const date = dateUnder({ ...edited, weekStart }, isRunning ? old : null, was);
+  const time = old ? timeOf(draft.slot) : draft.dueTime;
+  // Kept where it can be, so that a weekday added earlier in the week starts at once.
+  const keepsCount =
+    old?.freq === 'weekly' &&
+    edited.freq === 'weekly' &&
+    old.interval === edited.interval &&
+    date === was;
+  const repeat = {
+    ...edited,
+    times: old?.times ?? (time ? [time] : []),
+    ...(keepsCount
+      ? { startDate: old.startDate, weekStart: old.weekStart }
+      : { startDate: date, weekStart }),
   };
-  return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
+  const isMoved = old !== null && slotOf(draft) !== draft.slot;
+  return { ...draft, repeat, slot: slotAt(date, time), dueDate: isMoved ? draft.dueDate : date };
 }

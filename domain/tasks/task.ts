@@ -1,5 +1,7 @@
 import type { RepeatRule } from '@/domain/repeats/rule';
-import type { LocalDate, LocalTime } from '@/domain/time/localDate';
+import { byDue } from '@/domain/series/slot';
+import type { Due, OccurrenceName } from '@/domain/series/slot';
+import type { LocalDate } from '@/domain/time/localDate';
 import type { Instant } from '@/domain/time/moment';
 
 export const TASK_COLORS = [
@@ -22,57 +24,63 @@ export const TASK_SORTS = ['manual', 'due', 'color', 'created'] as const;
 export type TaskSort = (typeof TASK_SORTS)[number];
 export type TaskFilter = 'open' | 'done' | 'all';
 
-export interface TaskSchedule {
-  dueDate: LocalDate | null;
-  dueTime: LocalTime | null;
-  /** Where the series puts this occurrence. The due date differs after "Only this time". */
-  occurrenceDate: LocalDate | null;
-  /** The time that later occurrences take. */
-  occurrenceTime: LocalTime | null;
-  reminderOffsetMin: number | null;
-  repeat: RepeatRule | null;
-}
+export type TaskStatus = 'open' | 'done' | 'skipped' | 'missed';
 
-/** What the user can type or choose. */
-export interface TaskFields extends TaskSchedule {
+/** What a task says. A series has it, and each of its done occurrences keeps a copy. */
+export interface Content {
   title: string;
   body: string;
   color: TaskColor;
-  alertStyle: AlertStyle;
+  attachmentIds: string[];
 }
 
-export interface Task extends TaskFields {
+/** An occurrence as the screens show it. It is worked out, and never stored. */
+export interface Task extends OccurrenceName, Content, Due {
+  /** Its name as one string. */
   id: string;
-  /** Shared by the occurrences of a repeat. At most one of them is open and outside the Bin. */
-  seriesId: string;
-  /** The occurrence that completing this one created. */
-  successorId: string | null;
-  /** True for an occurrence that the app created and the user has not edited. */
-  pristine: boolean;
-  status: 'open' | 'done';
+  status: TaskStatus;
+  /** The rule that gave it. */
+  repeat: RepeatRule | null;
+  reminders: number[];
   completedAt: Instant | null;
-  /** The local day of `completedAt`, so that travel does not move it. */
   completedOn: LocalDate | null;
   snoozedUntil: Instant | null;
   manualOrder: number;
-  /** Read from the attachment records; writing a task does not change them. */
-  attachmentIds: string[];
-  createdAt: Instant;
-  updatedAt: Instant;
-  deletedAt: Instant | null;
+  /** An edit to its content changes it alone. */
+  hasOwnContent: boolean;
+  /** Its series has or had other occurrences. */
+  hasHistory: boolean;
+  /** Only a done occurrence is shown while its series is in the Bin. */
+  isSeriesBinned: boolean;
+  /** How many of its series are missed. Lists give it to the series' first open row. */
+  missedCount: number;
 }
 
 export interface AttachedFile {
   fileName: string;
   mime: string;
   sizeBytes: number;
-  /** A name inside the attachments folder. The occurrences of a series share one file. */
+  /** A name inside the attachments folder. Records may share one file. */
   localPath: string;
 }
 
+/** Kept while any series or occurrence lists it. */
 export interface Attachment extends AttachedFile {
   id: string;
+  /** The series that it was attached to. */
   taskId: string;
 }
 
-export const isActive = (task: Task): boolean => task.status === 'open' && !task.deletedAt;
+export const contentOf = ({ title, body, color, attachmentIds }: Content): Content => ({
+  title,
+  body,
+  color,
+  attachmentIds,
+});
+
+/** Neither done nor skipped. */
+export const isUnsettled = ({ status }: { status: TaskStatus }): boolean =>
+  status === 'open' || status === 'missed';
+
+export const soonestFirst = (a: Task, b: Task): number =>
+  byDue(a, b) || a.manualOrder - b.manualOrder;

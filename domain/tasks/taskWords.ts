@@ -1,15 +1,16 @@
-import { nextReminder } from '@/domain/reminders/taskReminders';
-import { nextOccurrences } from '@/domain/repeats/occurrences';
+import { nextReminder, remindersOf } from '@/domain/reminders/taskReminders';
 import { repeatInBrief } from '@/domain/repeats/repeatWords';
+import { openAfter } from '@/domain/series/listing';
+import type { Located } from '@/domain/series/occurrences';
 import { dayAndMonth, onDayAt, shortDate } from '@/domain/time/dateWords';
 import type { LocalDate } from '@/domain/time/localDate';
 import { momentAt } from '@/domain/time/moment';
-import type { Instant, Moment } from '@/domain/time/moment';
-import type { TaskSchedule } from './task';
+import type { Moment } from '@/domain/time/moment';
+import type { Schedule } from './draft';
 
 /** "Tue 5 Jan 07:00 · every 2 weeks". The date is left out where a heading already gives it. */
 export function scheduleInBrief(
-  { dueDate, dueTime, repeat }: TaskSchedule,
+  { dueDate, dueTime, repeat }: Omit<Schedule, 'slot'>,
   today: LocalDate,
   withDate: boolean,
 ): string {
@@ -21,21 +22,24 @@ export function scheduleInBrief(
 }
 
 /** "Then 19 Jan, 2 Feb, 16 Feb" */
-export function nextDatesInWords(
-  { repeat, occurrenceDate }: TaskSchedule,
-  today: LocalDate,
-): string | undefined {
-  if (!repeat || !occurrenceDate) return undefined;
-  const dates = nextOccurrences(repeat, occurrenceDate, 3).map((date) => dayAndMonth(date, today));
+export function nextDatesInWords({ timeline, occurrence }: Located, now: Moment): string {
+  const dates = openAfter(timeline, occurrence, 3, now).flatMap(({ dueDate }) =>
+    dueDate ? dayAndMonth(dueDate, now.date) : [],
+  );
   return dates.length > 0 ? `Then ${dates.join(', ')}` : 'This is the last one';
 }
 
 /** "Rings tomorrow at 06:50" */
-export function ringInWords(task: TaskSchedule, snoozedUntil: Instant | null, now: Moment): string {
-  if (!task.dueDate || task.reminderOffsetMin === null) return 'No reminder';
-  const snoozeAt = snoozedUntil ? Date.parse(snoozedUntil) : 0;
-  const nextAt = nextReminder(task, now.epochMs, now.zone)?.fireAt ?? Infinity;
-  const fireAt = snoozeAt > now.epochMs ? Math.min(snoozeAt, nextAt) : nextAt;
-  if (fireAt === Infinity) return 'The time for this reminder has passed';
-  return `Rings ${onDayAt(momentAt(fireAt, now.zone), now.date)}`;
+export function ringInWords({ timeline, occurrence }: Located, now: Moment): string {
+  const { reminders } = timeline.series;
+  if (occurrence.status === 'done') return 'Done, so it will not ring';
+  if (occurrence.status === 'skipped') return 'Skipped, so it will not ring';
+  if (!occurrence.dueDate || reminders.length === 0) return 'No reminder';
+  const when = (fireAt: number): string => onDayAt(momentAt(fireAt, now.zone), now.date);
+  const ahead = remindersOf(occurrence, reminders, now.zone).filter(
+    ({ fireAt }) => fireAt > now.epochMs,
+  );
+  if (ahead.length > 0) return `Rings ${when(Math.min(...ahead.map(({ fireAt }) => fireAt)))}`;
+  const next = nextReminder(timeline, now);
+  return next ? `The next one rings ${when(next.fireAt)}` : 'The time for this reminder has passed';
 }

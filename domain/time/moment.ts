@@ -70,5 +70,5 @@ export const momentOf = (wallClock: LocalDateTime, zone: string): Moment =>
   momentAt(epochMsAt(wallClock, zone), zone);
 
 /** An `updatedAt` that is later than the last one even if the clock was set back. */
-export const stampAfter = (previous: Instant, now: Moment): Instant =>
+export const stampAfter = (previous: Instant, now: Pick<Moment, 'epochMs'>): Instant =>
   toInstant(Math.max(now.epochMs, Date.parse(previous) + 1));

@@ -1,8 +1,9 @@
 import { allAttachments } from '@/data/attachments';
 import { countRecords, inPages } from '@/data/backup';
-import { selectNotes } from '@/data/notes';
+import { NOTES } from '@/data/notes';
 import { readSettings } from '@/data/preferences';
-import { selectTasks } from '@/data/tasks';
+import { OCCURRENCES, SERIES } from '@/data/series';
+import type { Table } from '@/data/table';
 import {
   BACKUP_FORMAT,
   BACKUP_MIME,
@@ -12,7 +13,7 @@ import {
 } from '@/domain/backup/format';
 import type { Sql } from '@/domain/ports/database';
 import type { Outbox, OutgoingFile } from '@/domain/ports/outbox';
-import type { Attachment } from '@/domain/tasks/task';
+import type { Attachment, Content } from '@/domain/tasks/task';
 import { toInstant } from '@/domain/time/moment';
 import type { Core } from '@/services/core';
 import { countTowards } from '@/services/progress';
@@ -56,11 +57,23 @@ async function writeRecords(
   const fileBytes = [...sizes.values()].reduce((sum, size) => sum + size, 0);
   const advance = countTowards(fileBytes + (await countRecords(tx)) * RECORD_WEIGHT, onProgress);
 
-  let comma = commas();
-  async function writePage(page: object[]): Promise<void> {
-    await file.write(page.map((record) => `${comma()}\n${JSON.stringify(record)}`).join(''));
-    advance(page.length * RECORD_WEIGHT);
+  async function writeList<Item>(
+    key: string,
+    table: Table<Item>,
+    sound: (item: Item) => Item,
+  ): Promise<void> {
+    const comma = commas();
+    await file.write(`"${key}":[`);
+    await inPages(tx, table, async (page) => {
+      await file.write(page.map((item) => `${comma()}\n${JSON.stringify(sound(item))}`).join(''));
+      advance(page.length * RECORD_WEIGHT);
+    });
+    await file.write('],\n');
   }
+  const withKeptFiles = <Item extends Content>(item: Item): Item => ({
+    ...item,
+    attachmentIds: item.attachmentIds.filter((id) => keptIds.has(id)),
+  });
 
   const header = {
     format: BACKUP_FORMAT,
@@ -68,19 +81,13 @@ async function writeRecords(
     createdAt: toInstant(core.clock.now().epochMs),
     settings: await readSettings(tx),
   };
-  await file.write(`${opened(header)},\n"tasks":[`);
-  await inPages(tx, 'tasks', selectTasks, (tasks) =>
-    writePage(
-      tasks.map((task) => ({
-        ...task,
-        attachmentIds: task.attachmentIds.filter((id) => keptIds.has(id)),
-      })),
-    ),
-  );
-  await file.write('],\n"notes":[');
-  comma = commas();
-  await inPages(tx, 'notes', selectNotes, writePage);
-  await file.write('],\n');
+  await file.write(`${opened(header)},\n`);
+  await writeList('tasks', SERIES, withKeptFiles);
+  await writeList('occurrences', OCCURRENCES, (record) => ({
+    ...record,
+    own: record.own && withKeptFiles(record.own),
+  }));
+  await writeList('notes', NOTES, (note) => note);
   return { attachments, missing: recorded.filter(({ id }) => !keptIds.has(id)), advance };
 }
 

@@ -13,7 +13,7 @@ const RENT = {
   color: 'orange',
   alertStyle: 'sound',
   dueTime: '20:00',
-  reminderOffsetMin: 1440,
+  reminders: [1440],
   repeat: { freq: 'monthly', interval: 1, startDate: '2027-01-31', monthDay: 31 },
   deletedAt: null,
 };

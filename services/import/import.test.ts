@@ -24,9 +24,9 @@ test('tasks go to the top in the order of the file, and only open ones with a ti
   await core.reminders.sync();
 
   expect(await selectTasks(core.db, 'ORDER BY manualOrder')).toMatchObject([
-    { title: 'Timed', reminderOffsetMin: 0, occurrenceDate: '2027-01-05', occurrenceTime: '08:00' },
-    { title: 'All day', reminderOffsetMin: null },
-    { title: 'Done', reminderOffsetMin: null, status: 'done' },
+    { title: 'Timed', reminders: [0], occurrenceDate: '2027-01-05', occurrenceTime: '08:00' },
+    { title: 'All day', reminders: [] },
+    { title: 'Done', reminders: [], status: 'done' },
     { title: 'Own' },
   ]);
   expect(await core.db.all('SELECT title, fireAt FROM alarms')).toEqual([

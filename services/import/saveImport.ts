@@ -3,9 +3,11 @@ import { newId } from '@/domain/ids';
 import type { ImportContents, ImportedNote, ImportedTask } from '@/domain/import/contents';
 import { TYPEFACES } from '@/domain/notes/note';
 import type { NoteWithText } from '@/domain/notes/note';
+import { untouched } from '@/domain/series/series';
+import type { Timeline } from '@/domain/series/series';
 import { map, stepThrough } from '@/domain/steps';
-import { newDraft, newTask } from '@/domain/tasks/draft';
-import type { Task } from '@/domain/tasks/task';
+import { newTimeline } from '@/domain/tasks/applyEdit';
+import { newDraft } from '@/domain/tasks/draft';
 import { toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { commit } from '@/services/core';
@@ -17,9 +19,14 @@ import { putRecords } from '@/services/putRecords';
 /** A file of all-day tasks would otherwise ring in a heap at 09:00. */
 const isReminded = (task: ImportedTask): boolean => task.status === 'open' && task.dueTime !== null;
 
-function toTask(imported: ImportedTask, manualOrder: number, now: Moment): Task {
-  const draft = newDraft({ ...imported, reminderOffsetMin: isReminded(imported) ? 0 : null });
-  return { ...newTask(draft, manualOrder, now), ...imported };
+function toTimeline(imported: ImportedTask, manualOrder: number, now: Moment): Timeline {
+  const { status, completedAt, completedOn } = imported;
+  const draft = newDraft({ ...imported, reminders: isReminded(imported) ? [0] : [] });
+  const timeline = newTimeline(draft, { id: newId(), attachmentIds: [], manualOrder }, now);
+  if (status !== 'done') return timeline;
+  const { id: seriesId, updatedAt } = timeline.series;
+  const tick = { status, completedAt, completedOn, updatedAt, tickedAt: updatedAt };
+  return { ...timeline, stored: [{ ...untouched({ seriesId, slot: draft.slot }), ...tick }] };
 }
 
 function toNote(
@@ -33,6 +40,8 @@ function toNote(
     typeface: TYPEFACES[0],
     createdAt: createdAt ?? stamp,
     updatedAt: updatedAt ?? stamp,
+    editedAt: updatedAt ?? stamp,
+    styledAt: updatedAt ?? stamp,
     deletedAt: binned ? stamp : null,
   };
 }
@@ -46,10 +55,10 @@ export async function saveImport(
   const progress = paced(core, onProgress);
   await commit(core, ['tasks', 'notes'], async (tx, now) => {
     const firstOrder = (await topOrder(tx)) - tasks.length + 1;
-    const newTasks = map(tasks, (task, index) => toTask(task, firstOrder + index, now));
+    const newTasks = map(tasks, (task, index) => toTimeline(task, firstOrder + index, now));
     const newNotes = map(notes, (note) => toNote(note, now));
     const records = {
-      tasks: await stepThrough(newTasks, progress),
+      timelines: await stepThrough(newTasks, progress),
       notes: await stepThrough(newNotes, progress),
       attachments: [],
     };

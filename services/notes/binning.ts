@@ -1,14 +1,14 @@
-import { findNote, setBinned } from '@/data/notes';
+import { noteStates, setNoteState } from '@/data/notes';
 import { stampAfter, toInstant } from '@/domain/time/moment';
 import { commit } from '@/services/core';
 import type { Core } from '@/services/core';
 
 const moveNote = (core: Core, id: string, intoBin: boolean): Promise<boolean> =>
   commit(core, ['notes'], async (tx, now) => {
-    const note = await findNote(tx, id);
+    const [note] = await noteStates(tx, [id]);
     if (!note || (note.deletedAt !== null) === intoBin) return false;
     const deletedAt = intoBin ? toInstant(now.epochMs) : null;
-    await setBinned(tx, { id, deletedAt, updatedAt: stampAfter(note.updatedAt, now) });
+    await setNoteState(tx, { ...note, deletedAt, updatedAt: stampAfter(note.updatedAt, now) });
     return true;
   });
 

@@ -37,6 +37,14 @@ export async function saveNote(core: Core, draft: NoteDraft, isNew: boolean): Pr
     const updatedAt = stored ? stampAfter(stored.updatedAt, now) : createdAt;
     const deletedAt = stored?.deletedAt ?? null;
     const contentJson = JSON.stringify(content);
-    return putNotes(tx, [{ ...fields, contentJson, text, createdAt, updatedAt, deletedAt }]);
+    const hasSameText = stored?.title === draft.title && stored.contentJson === contentJson;
+    const hasSameStyle = stored?.pinned === draft.pinned && stored.typeface === draft.typeface;
+    const stamps = {
+      createdAt,
+      updatedAt,
+      editedAt: hasSameText ? stored.editedAt : updatedAt,
+      styledAt: hasSameStyle ? stored.styledAt : updatedAt,
+    };
+    return putNotes(tx, [{ ...fields, ...stamps, contentJson, text, deletedAt }]);
   });
 }

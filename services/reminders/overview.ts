@@ -1,6 +1,6 @@
 import { readAlarms } from '@/data/alarms';
 import { readSettings } from '@/data/preferences';
-import { clearMissed } from '@/data/reminderHistory';
+import { clearAwayReminders } from '@/data/reminderHistory';
 import { Refusal } from '@/domain/errors';
 import { TEST_ALARM_ID } from '@/domain/reminders/alarm';
 import type { AlarmRecord } from '@/domain/reminders/alarm';
@@ -45,7 +45,7 @@ export async function sendTestReminder({ db, clock, scheduler, reminders }: Core
   );
 }
 
-export async function dismissMissedReminders({ db, changes }: Core): Promise<void> {
-  await clearMissed(db);
+export async function dismissAwayReminders({ db, changes }: Core): Promise<void> {
+  await clearAwayReminders(db);
   changes.announce('reminders');
 }

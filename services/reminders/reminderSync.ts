@@ -34,7 +34,7 @@ export function createReminderSync(
   let failure: string | null = null;
   let owesArmAll = true;
   let isInFront = false;
-  let owesMissedList = false;
+  let owesAwayList = false;
   let running: Promise<void> = Promise.resolve();
   let waiting: Promise<void> | null = null;
 
@@ -50,12 +50,12 @@ export function createReminderSync(
     const presence = isInFront ? 'present' : 'away';
     const options: SyncOptions = {
       armAll: owesArmAll,
-      user: owesMissedList ? 'returning' : presence,
+      user: owesAwayList ? 'returning' : presence,
     };
-    owesArmAll = owesMissedList = false;
+    owesArmAll = owesAwayList = false;
     const errors = await syncAlarms(ports, options).catch((error: unknown) => {
       owesArmAll ||= options.armAll;
-      owesMissedList ||= options.user === 'returning';
+      owesAwayList ||= options.user === 'returning';
       return [error];
     });
     // iOS refuses every alarm once the user has said no, which is not a fault.
@@ -92,7 +92,7 @@ export function createReminderSync(
   return {
     sync,
     async opened() {
-      isInFront = owesMissedList = true;
+      isInFront = owesAwayList = true;
       await readPermission().catch(keepLastKnown);
       await sync();
     },

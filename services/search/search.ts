@@ -6,6 +6,7 @@ import { noteHeading } from '@/domain/notes/note';
 import type { NoteSummary } from '@/domain/notes/note';
 import { excerptFor, searchWords } from '@/domain/search/matches';
 import type { Task } from '@/domain/tasks/task';
+import { query } from '@/services/core';
 import type { Core } from '@/services/core';
 
 export interface SearchQuery {
@@ -41,15 +42,15 @@ function noteHit({ contentJson, ...item }: FoundNote, words: string[]): Hit<Note
   return { item, excerpt: excerptFor(heading, body, words) };
 }
 
-export async function search({ db }: Core, { text, limits }: SearchQuery): Promise<SearchResults> {
+export async function search(core: Core, { text, limits }: SearchQuery): Promise<SearchResults> {
   const words = searchWords(text);
   // One more than is shown tells whether there are more.
   const [tasks, notes] =
     words.length === 0
       ? [[], []]
       : await Promise.all([
-          findTasks(db, words, limits.tasks + 1),
-          findNotes(db, words, limits.notes + 1),
+          query(core, (sql, now) => findTasks(sql, words, limits.tasks + 1, now)),
+          findNotes(core.db, words, limits.notes + 1),
         ]);
   return {
     words,

@@ -1,24 +1,36 @@
-import { findActiveInSeries, findTask, putTasks } from '@/data/tasks';
-import { detach } from '@/domain/tasks/series';
-import { stampAfter, toInstant } from '@/domain/time/moment';
+import { findTimeline } from '@/data/readTimelines';
+import { seriesWithIds } from '@/data/series';
+import { putRevision } from '@/data/writeTimelines';
+import { binSeries, remove, restoreSeries } from '@/domain/series/binning';
+import { reviseOccurrence } from '@/domain/series/revise';
+import { earlier, nameIn } from '@/domain/series/slot';
+import { momentAt } from '@/domain/time/moment';
 import { commit } from '@/services/core';
 import type { Core } from '@/services/core';
+import { act } from './acting';
+import type { TaskChange } from './acting';
 
-export const binTask = (core: Core, id: string): Promise<void> =>
-  commit(core, ['tasks'], async (tx, now) => {
-    const task = await findTask(tx, id);
-    if (!task || task.deletedAt) return;
-    const updatedAt = stampAfter(task.updatedAt, now);
-    await putTasks(tx, [
-      { ...task, deletedAt: toInstant(now.epochMs), snoozedUntil: null, updatedAt },
-    ]);
-  });
+/** "Only this one": to the Bin, unless it is an undone occurrence of a repeat, which is skipped. */
+export const deleteTask = (core: Core, id: string): Promise<TaskChange | null> =>
+  act(core, id, remove);
 
+/** "The whole series" that this occurrence belongs to. Its done occurrences stay. */
+export const deleteSeriesOf = (core: Core, id: string): Promise<TaskChange | null> =>
+  act(core, id, binSeries);
+
+/** Takes the id that the Bin lists: a series', or a done occurrence's. */
 export const restoreTask = (core: Core, id: string): Promise<void> =>
   commit(core, ['tasks'], async (tx, now) => {
-    const task = await findTask(tx, id);
-    if (!task?.deletedAt) return;
-    const restored = { ...task, deletedAt: null, updatedAt: stampAfter(task.updatedAt, now) };
-    const hasRival = task.status === 'open' && (await findActiveInSeries(tx, task.seriesId));
-    await putTasks(tx, [hasRival ? detach(restored) : restored]);
+    const name = nameIn(id);
+    const [series] = await seriesWithIds(tx, [name?.seriesId ?? id]);
+    if (!series) return;
+    const binnedOn = series.deletedAt
+      ? momentAt(Date.parse(series.deletedAt), now.zone).date
+      : now.date;
+    const reach = { today: earlier(binnedOn, now.date), names: name ? [name] : [] };
+    const before = (await findTimeline(tx, series.id, reach))!;
+    const after = name
+      ? reviseOccurrence(before, name.slot, { deletedAt: null }, now)
+      : restoreSeries(before, now);
+    await putRevision(tx, { before, after });
   });

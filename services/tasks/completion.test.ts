@@ -35,7 +35,7 @@ test('the successor is the same task on the next date', async () => {
     body: 'Two',
     color: 'teal',
     alertStyle: 'vibration',
-    reminderOffsetMin: 5,
+    reminders: [5],
     attachments: [file],
   });
   const { successor } = await completeTask(core, task.id);
@@ -52,10 +52,10 @@ test('the successor is the same task on the next date', async () => {
 test.each([
   ['after today’s rang', '10:00', {}, '2027-01-04'],
   ['before today’s rang', '07:00', {}, '2027-01-03'],
-  ['between today’s reminder and its due time', '07:45', { reminderOffsetMin: 30 }, '2027-01-04'],
-  ['with tomorrow’s day-before reminder rung', '10:00', { reminderOffsetMin: 1440 }, '2027-01-04'],
+  ['between today’s reminder and its due time', '07:45', { reminders: [30] }, '2027-01-04'],
+  ['with tomorrow’s day-before reminder rung', '10:00', { reminders: [1440] }, '2027-01-04'],
   ['all-day, before its 09:00 reminder', '07:00', { dueTime: null }, '2027-01-03'],
-  ['all-day with no reminder', '07:00', { dueTime: null, reminderOffsetMin: null }, '2027-01-04'],
+  ['all-day with no reminder', '07:00', { dueTime: null, reminders: [] }, '2027-01-04'],
 ])('a late daily tick %s', async (_, time, fields, recorded) => {
   core.clock.set(`2027-01-04T${time}`);
   await completeTask(core, (await tablets('2026-11-20', fields)).id);

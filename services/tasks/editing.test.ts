@@ -20,7 +20,7 @@ test.each([
   [{ title: 'x'.repeat(201) }, '200 characters'],
   [{ title: 'x', dueDate: '2027-02-30' }, 'date does not exist'],
   [{ title: 'x', dueTime: '10:00' }, 'A time needs a date.'],
-  [{ title: 'x', dueDate: '2027-02-01', reminderOffsetMin: -5 }, 'whole number'],
+  [{ title: 'x', dueDate: '2027-02-01', reminders: [-5] }, 'whole number'],
   [{ title: 'x', ...repeating('daily', '2027-02-01', { interval: 100 }) }, '1 to 99'],
   [{ title: 'x', ...repeating('daily', '2027-02-01', { until: '2027-01-31' }) }, 'ends before'],
 ])('refuses %j', async (fields, message) => {
@@ -40,7 +40,7 @@ test('the alarm follows an edit, the Bin and a completion', async () => {
   };
   const { id } = await add(core, { title: 'Call', dueDate: '2027-01-05' });
   expect(await armed()).toEqual(['2027-01-05T09:00 both']);
-  await editTask(core, id, { dueTime: '15:00', reminderOffsetMin: 10, alertStyle: 'sound' });
+  await editTask(core, id, { dueTime: '15:00', reminders: [10], alertStyle: 'sound' });
   expect(await armed()).toEqual(['2027-01-05T14:50 sound']);
   await binTask(core, id);
   expect(await armed()).toEqual([]);

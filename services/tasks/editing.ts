@@ -1,98 +1,119 @@
-import { attachmentsOf, deleteAttachments, putAttachments } from '@/data/attachments';
+import { attachmentsWithIds, deleteUnlisted, putAttachments } from '@/data/attachments';
 import { topOrder } from '@/data/taskOrder';
-import { findActiveInSeries, findTask, putTasks } from '@/data/tasks';
+import { putSeries } from '@/data/writeTimelines';
 import { Refusal } from '@/domain/errors';
 import { newId } from '@/domain/ids';
 import type { Sql } from '@/domain/ports/database';
-import { draftErrors, fieldsOf, newTask } from '@/domain/tasks/draft';
+import type { Located } from '@/domain/series/occurrences';
+import { dateOf, earlier, nameIn, UNDATED } from '@/domain/series/slot';
+import { applyEdit, draftOf, startSeries } from '@/domain/tasks/applyEdit';
 import type { TaskDraft } from '@/domain/tasks/draft';
-import type { AttachedFile, Task } from '@/domain/tasks/task';
-import { stampAfter } from '@/domain/time/moment';
+import { draftErrors } from '@/domain/tasks/draftErrors';
+import type { AttachedFile, Attachment, Task } from '@/domain/tasks/task';
+import { taskOf } from '@/domain/tasks/taskOf';
+import type { Moment } from '@/domain/time/moment';
 import { releaseFiles } from '@/services/attachments/releaseFiles';
-import { commit } from '@/services/core';
+import { commit, query } from '@/services/core';
 import type { Core } from '@/services/core';
-
-export async function requireTask(sql: Sql, id: string): Promise<Task> {
-  const task = await findTask(sql, id);
-  if (!task) throw new Refusal('This task no longer exists.');
-  return task;
-}
+import { applyAction, locate, taskIsGone } from './acting';
+import type { TaskChange } from './acting';
 
 function requireValid(draft: TaskDraft): void {
   const [message] = Object.values(draftErrors(draft));
   if (message) throw new Refusal(message);
 }
 
-export const recordFiles = (sql: Sql, taskId: string, files: AttachedFile[]): Promise<void> =>
-  putAttachments(
-    sql,
-    files.map((file) => ({ ...file, id: newId(), taskId })),
+/** The record of each file: one of `recorded`, or a new one. */
+const recordsOf = (
+  files: AttachedFile[],
+  taskId: string,
+  recorded: Attachment[] = [],
+): Attachment[] =>
+  files.map(
+    (file) =>
+      recorded.find(({ localPath }) => localPath === file.localPath) ?? {
+        ...file,
+        id: newId(),
+        taskId,
+      },
   );
 
-const lacksFile =
-  (files: AttachedFile[]) =>
-  (file: AttachedFile): boolean =>
-    !files.some(({ localPath }) => localPath === file.localPath);
+const idsOf = (attachments: Attachment[]): string[] => attachments.map(({ id }) => id);
 
-export async function loadTask(core: Core, id: string): Promise<{ task: Task; draft: TaskDraft }> {
-  const task = await requireTask(core.db, id);
-  return { task, draft: { ...fieldsOf(task), attachments: await attachmentsOf(core.db, id) } };
+/** With every stored occurrence that a change of rule from here, or from `slot`, can touch. */
+async function locateForEdit(sql: Sql, id: string, now: Moment, slot = UNDATED): Promise<Located> {
+  const since = dateOf([nameIn(id)?.slot ?? UNDATED, slot].reduce(earlier, now.date));
+  const found = await locate(sql, id, now, since);
+  if (!found) throw taskIsGone();
+  return found;
 }
 
+export interface LoadedTask {
+  task: Task;
+  draft: TaskDraft;
+  /** For `previewEdit`. */
+  located: Located;
+}
+
+export const loadTask = (core: Core, id: string): Promise<LoadedTask> =>
+  query(core, async (sql, now) => {
+    const located = await locateForEdit(sql, id, now);
+    const task = taskOf(located.timeline.series, located.occurrence);
+    return {
+      task,
+      located,
+      draft: draftOf(located, task, await attachmentsWithIds(sql, task.attachmentIds)),
+    };
+  });
+
+/** Gives its first occurrence. */
 export async function addTask(core: Core, draft: TaskDraft): Promise<Task> {
   requireValid(draft);
   const task = await commit(core, ['tasks'], async (tx, now) => {
-    const added = newTask(draft, await topOrder(tx), now);
-    await putTasks(tx, [added]);
-    await recordFiles(tx, added.id, draft.attachments);
-    return added;
+    const id = newId();
+    const attachments = recordsOf(draft.attachments, id);
+    const { timeline, occurrence } = startSeries(
+      draft,
+      { id, attachmentIds: idsOf(attachments), manualOrder: await topOrder(tx) },
+      now,
+    );
+    await putSeries(tx, [timeline]);
+    await putAttachments(tx, attachments);
+    return taskOf(timeline.series, occurrence);
   });
-  if (task.reminderOffsetMin !== null) void core.reminders.askPermissionOnce();
+  if (task.reminders.length > 0) void core.reminders.askPermissionOnce();
   return task;
 }
 
-export async function editTask(core: Core, id: string, changes: Partial<TaskDraft>): Promise<void> {
-  const removed = await commit(core, ['tasks'], async (tx, now) => {
-    const task = await requireTask(tx, id);
-    const attachments = await attachmentsOf(tx, id);
-    const draft: TaskDraft = { ...fieldsOf(task), attachments, ...changes };
-    requireValid(draft);
-    const keepsSnooze =
-      draft.dueDate === task.dueDate &&
-      draft.dueTime === task.dueTime &&
-      draft.reminderOffsetMin !== null;
-    await putTasks(tx, [
-      {
-        ...task,
-        ...fieldsOf(draft),
-        title: draft.title.trim(),
-        pristine: false,
-        snoozedUntil: keepsSnooze ? task.snoozedUntil : null,
-        updatedAt: stampAfter(task.updatedAt, now),
-      },
-    ]);
-    const dropped = attachments.filter(lacksFile(draft.attachments));
-    await deleteAttachments(
-      tx,
-      dropped.map((attachment) => attachment.id),
-    );
-    await recordFiles(tx, id, draft.attachments.filter(lacksFile(attachments)));
-    return dropped;
-  });
-  await releaseFiles(
-    core,
-    removed.map((file) => file.localPath),
-  );
-  if (typeof changes.reminderOffsetMin === 'number') void core.reminders.askPermissionOnce();
-}
-
-/** Saves an editor's changes. If a notification's Done moved the series on meanwhile, they follow it. */
-export async function saveEdits(
+/**
+ * Saves what an editor changed. The content is that which the editor was showing: the occurrence's
+ * own if `wasOwn`, and otherwise the series', even if a notification has ticked it meanwhile.
+ */
+export async function editTask(
   core: Core,
-  opened: Task,
+  id: string,
   changes: Partial<TaskDraft>,
-): Promise<void> {
-  const isForSeries = opened.status === 'open' && (!changes.dueDate || !!changes.occurrenceDate);
-  const current = isForSeries ? await findActiveInSeries(core.db, opened.seriesId) : null;
-  await editTask(core, (current ?? opened).id, changes);
+  wasOwn = true,
+): Promise<TaskChange | null> {
+  const { change, released } = await commit(core, ['tasks'], async (tx, now) => {
+    const located = await locateForEdit(tx, id, now, changes.slot);
+    const { series } = located.timeline;
+    const own = wasOwn ? located.occurrence.stored?.own : null;
+    const recorded = await attachmentsWithIds(tx, (own ?? series).attachmentIds);
+    const draft = { ...draftOf(located, own ?? series, recorded), ...changes };
+    requireValid(draft);
+    const attachments = recordsOf(draft.attachments, series.id, recorded);
+    const content = { attachmentIds: idsOf(attachments), isOwn: !!own };
+    const edit = (): Located['timeline'] => applyEdit(located, draft, content, now).timeline;
+    const change = await applyAction(tx, located, edit, now);
+    await putAttachments(
+      tx,
+      attachments.filter((each) => !recorded.includes(each)),
+    );
+    const hasDropped = recorded.some((each) => !attachments.includes(each));
+    return { change, released: hasDropped ? await deleteUnlisted(tx) : [] };
+  });
+  await releaseFiles(core, released);
+  if (changes.reminders?.length) void core.reminders.askPermissionOnce();
+  return change;
 }

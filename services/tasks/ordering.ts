@@ -15,7 +15,8 @@ async function placeBetween(tx: Sql, { aboveId, belowId }: Neighbours): Promise<
   return orderBetween(above, above === null ? null : await orderAfter(tx, above));
 }
 
-export async function moveTask(core: Core, id: string, neighbours: Neighbours): Promise<void> {
+/** The ids are those of series, whose rows move together. */
+export async function reorderSeries(core: Core, id: string, neighbours: Neighbours): Promise<void> {
   await core.db.transaction(async (tx) => {
     let order = await placeBetween(tx, neighbours);
     if (order === null) {

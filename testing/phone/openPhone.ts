@@ -1,6 +1,5 @@
-import { tasksWithMissedReminders } from '@/data/reminderHistory';
-import { selectTasks } from '@/data/tasks';
-import { epochMsAt, wallClockAt } from '@/domain/time/moment';
+import { epochMsAt, momentAt, wallClockAt } from '@/domain/time/moment';
+import { loadAwayReminders, loadTaskList } from '@/services/tasks/lists';
 import { add, repeating } from '@/testing/sampleTasks';
 import { FakePhone } from './FakePhone';
 import { InstalledApp } from './InstalledApp';
@@ -16,6 +15,11 @@ export async function openPhone(platform: 'ios' | 'android', settings: Partial<F
   const app = new InstalledApp(Object.assign(phone, settings));
   await app.open();
   const until = (wallClock: string) => phone.passTimeTo(epochMsAt(wallClock, phone.zone));
+  // Reads the database whether or not the app has a process.
+  const onlooker = {
+    db: { read: (work) => work(app.driver) },
+    clock: { now: () => momentAt(phone.epochMs, phone.zone) },
+  } as never;
   return {
     phone,
     app,
@@ -32,9 +36,9 @@ export async function openPhone(platform: 'ios' | 'android', settings: Partial<F
       return adding;
     },
     datesOf: async (status: 'open' | 'done') =>
-      (await selectTasks(app.driver, 'WHERE status = ? ORDER BY dueDate', [status])).map(
-        (task) => task.dueDate,
-      ),
-    missed: async () => (await tasksWithMissedReminders(app.driver)).map((task) => task.title),
+      (await loadTaskList(onlooker, { filter: status, sort: 'due', limit: 100 }))
+        .map((task) => task.dueDate)
+        .sort(),
+    cameDue: async () => (await loadAwayReminders(onlooker)).map((task) => task.title),
   };
 }

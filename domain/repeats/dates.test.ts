@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { RRule } from 'rrule';
 import { addDays, weekdayOf } from '@/domain/time/localDate';
 import cases from './cases.json';
-import { nextOccurrence, nextOccurrences } from './occurrences';
+import { nextDate, nextDates } from './dates';
 import { repeatInWords } from './repeatWords';
 import { anchorRule, FREQUENCIES, restartRule, reviseRule } from './rule';
 
@@ -10,7 +10,7 @@ const ruleFrom = (startDate, pattern, weekStart = 1) =>
   anchorRule({ interval: 1, weekdays: [], until: null, ...pattern }, startDate, weekStart);
 
 test.each(cases)('$why', ({ input: { dueDate, repeat, weekStart, count }, expected }) => {
-  expect(nextOccurrences(ruleFrom(dueDate, repeat, weekStart), dueDate, count)).toEqual(expected);
+  expect(nextDates(ruleFrom(dueDate, repeat, weekStart), dueDate, count)).toEqual(expected);
 });
 
 /** The same rule in RFC 5545 terms, where "the day or the last before it" needs BYSETPOS. */
@@ -41,7 +41,7 @@ test('agrees with the rrule package from any day on', () => {
     fc.property(pattern, weekday, fc.nat(1500), fc.nat(1500), (chosen, weekStart, startIn, age) => {
       const rule = ruleFrom(addDays('2027-01-01', startIn), chosen, weekStart);
       const after = addDays(rule.startDate, age);
-      expect(nextOccurrence(rule, after)).toBe(
+      expect(nextDate(rule, after)).toBe(
         asRRule(rule).after(new Date(after)).toISOString().slice(0, 10),
       );
     }),

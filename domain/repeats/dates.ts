@@ -1,4 +1,5 @@
 import {
+  addDays,
   dayInMonth,
   daysIntoWeek,
   fromDayNumber,
@@ -18,12 +19,13 @@ function nextDaily(rule: RepeatRule, after: LocalDate): LocalDate {
   return fromDayNumber(periodStart(toDayNumber(after), start, rule.interval) + rule.interval);
 }
 
+const firstWeekOf = ({ startDate, weekStart }: RepeatRule): number =>
+  toDayNumber(startDate) - daysIntoWeek(weekdayOf(startDate), weekStart);
+
 function nextWeekly(rule: RepeatRule, after: LocalDate): LocalDate {
   const day = toDayNumber(after);
   const length = rule.interval * 7;
-  const firstWeek =
-    toDayNumber(rule.startDate) - daysIntoWeek(weekdayOf(rule.startDate), rule.weekStart);
-  const week = periodStart(day, firstWeek, length);
+  const week = periodStart(day, firstWeekOf(rule), length);
   let next = Infinity;
   for (const weekday of rule.weekdays) {
     const inThisWeek = week + daysIntoWeek(weekday, rule.weekStart);
@@ -42,21 +44,39 @@ function nextByMonths(rule: RepeatRule, after: LocalDate): LocalDate {
 const NEXT = { daily: nextDaily, weekly: nextWeekly, monthly: nextByMonths, yearly: nextByMonths };
 
 /** Worked out from the rule's start and not by stepping, so a series' age costs nothing. */
-export function nextOccurrence(rule: RepeatRule, after: LocalDate): LocalDate | null {
+export function nextDate(rule: RepeatRule, after: LocalDate): LocalDate | null {
   const next = after < rule.startDate ? rule.startDate : NEXT[rule.freq](rule, after);
-  return rule.until !== null && next > rule.until ? null : next;
+  // A date past the year 9999 sorts first.
+  return next <= after || (rule.until !== null && next > rule.until) ? null : next;
 }
 
-/** Endless unless the rule ends: callers stop when they have enough. */
-export function* occurrencesAfter(rule: RepeatRule, after: LocalDate): Generator<LocalDate> {
-  for (let date = nextOccurrence(rule, after); date; date = nextOccurrence(rule, date)) yield date;
-}
+export const fallsOn = (rule: RepeatRule, date: LocalDate): boolean =>
+  nextDate(rule, addDays(date, -1)) === date;
 
-export function nextOccurrences(rule: RepeatRule, after: LocalDate, count: number): LocalDate[] {
+export function nextDates(rule: RepeatRule, after: LocalDate, count: number): LocalDate[] {
   const dates: LocalDate[] = [];
-  for (const date of occurrencesAfter(rule, after)) {
-    if (dates.length >= count) break;
+  for (
+    let date = nextDate(rule, after);
+    date && dates.length < count;
+    date = nextDate(rule, date)
+  ) {
     dates.push(date);
   }
   return dates;
+}
+
+const LONGEST_DAYS = { daily: 1, weekly: 7, monthly: 31, yearly: 366 };
+
+/** No two neighbouring dates of the rule are further apart. */
+export const periodDays = (rule: RepeatRule): number => LONGEST_DAYS[rule.freq] * rule.interval;
+
+/** How many dates a daily or weekly rhythm has from `from` to `to`, whatever its start and end. */
+export function countDates(rule: RepeatRule, from: LocalDate, to: LocalDate): number {
+  const origins =
+    rule.freq === 'weekly'
+      ? rule.weekdays.map((weekday) => firstWeekOf(rule) + daysIntoWeek(weekday, rule.weekStart))
+      : [toDayNumber(rule.startDate)];
+  const periodsTo = (day: number): number =>
+    origins.reduce((sum, origin) => sum + Math.floor((day - origin) / periodDays(rule)), 0);
+  return periodsTo(toDayNumber(to)) - periodsTo(toDayNumber(from) - 1);
 }

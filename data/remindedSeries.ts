@@ -1,0 +1,56 @@
+import type { Sql } from '@/domain/ports/database';
+import type { RemindedSeries } from '@/domain/reminders/alarm';
+import type { Timeline } from '@/domain/series/series';
+import { UNDATED } from '@/domain/series/slot';
+import type { OccurrenceName } from '@/domain/series/slot';
+import { addDays } from '@/domain/time/localDate';
+import type { LocalDate } from '@/domain/time/localDate';
+import { selectTimelines } from './readTimelines';
+import { TIMING_COLUMNS } from './series';
+import { defineTable } from './table';
+
+const REMINDED = defineTable<RemindedSeries>('series', {
+  ...TIMING_COLUMNS,
+  title: 'plain',
+  alertStyle: 'plain',
+});
+
+const SERIES_PER_READ = 1000;
+/** `ringFrom` can be a day early, and travel can move a ring by up to two more. */
+const SLACK_DAYS = 3;
+
+/**
+ * Every series that can have rung or have one of the next `count` reminders, with the occurrences
+ * that `names` name.
+ */
+export async function readRemindedSeries(
+  sql: Sql,
+  { today, count, names }: { today: LocalDate; count: number; names: OccurrenceName[] },
+): Promise<Timeline<RemindedSeries>[]> {
+  const [last] = await sql.all<{ ringFrom: LocalDate }>(
+    'SELECT ringFrom FROM series WHERE ringFrom > ? AND isSingle = 1 ORDER BY ringFrom LIMIT 1 OFFSET ?',
+    [addDays(today, SLACK_DAYS), count],
+  );
+  const lastDay = last ? addDays(last.ringFrom, SLACK_DAYS) : UNDATED;
+  const since = addDays(today, -SLACK_DAYS);
+  const timelines: Timeline<RemindedSeries>[] = [];
+  for (;;) {
+    const clauses = `INDEXED BY series_by_ring WHERE ringFrom <= ? AND coalesce(openUntil >= ?, TRUE)
+      ORDER BY ringFrom LIMIT ${SERIES_PER_READ} OFFSET ?`;
+    const page = await selectTimelines(
+      sql,
+      REMINDED,
+      [clauses, [lastDay, since, timelines.length]],
+      {
+        today,
+        since,
+        names,
+      },
+    );
+    timelines.push(...page);
+    if (page.length < SERIES_PER_READ) return timelines;
+  }
+}
+
+export const hasReminders = async (sql: Sql): Promise<boolean> =>
+  (await sql.all('SELECT 1 FROM series WHERE ringFrom IS NOT NULL LIMIT 1')).length > 0;

@@ -1,0 +1,75 @@
+import type { Sql, SqlValue } from '@/domain/ports/database';
+import type { Series, StoredOccurrence } from '@/domain/series/series';
+import { LIST } from './rows';
+import { defineTable } from './table';
+import type { Row } from './table';
+
+export const TIMING_COLUMNS = {
+  id: 'plain',
+  phases: 'json',
+  reminders: 'json',
+  deletedAt: 'plain',
+} as const;
+
+export const SERIES = defineTable<Series>('series', {
+  ...TIMING_COLUMNS,
+  title: 'plain',
+  body: 'plain',
+  color: 'plain',
+  attachmentIds: 'json',
+  alertStyle: 'plain',
+  manualOrder: 'plain',
+  createdAt: 'plain',
+  updatedAt: 'plain',
+  editedAt: 'plain',
+  styledAt: 'plain',
+  scheduledAt: 'plain',
+});
+
+export const OCCURRENCES = defineTable<StoredOccurrence>('occurrences', {
+  seriesId: 'plain',
+  slot: 'plain',
+  status: 'plain',
+  dueDate: 'plain',
+  dueTime: 'plain',
+  isMoved: 'flag',
+  formerSlots: 'json',
+  own: 'json',
+  completedAt: 'plain',
+  completedOn: 'plain',
+  snoozedUntil: 'plain',
+  deletedAt: 'plain',
+  updatedAt: 'plain',
+  tickedAt: 'plain',
+  movedAt: 'plain',
+});
+
+/** Tasks with no repeat that are open. */
+export const OPEN_SINGLE = 'openFrom IS NOT NULL AND isSingle = 1';
+/** Other series that can have something open on or after a day, which is the one parameter. */
+export const RUNNING = "openFrom IS NOT NULL AND isSingle = 0 AND coalesce(openUntil, '~') >= ?";
+/** Occurrences that are done and outside the Bin. */
+export const DONE = "status = 'done' AND occurrences.deletedAt IS NULL";
+
+/** `clauses` is what follows `FROM series`. */
+export async function selectSeries(
+  sql: Sql,
+  clauses: string,
+  params: SqlValue[] = [],
+): Promise<Series[]> {
+  const rows = await sql.all<Row>(`SELECT ${SERIES.columns} FROM series ${clauses}`, params);
+  return rows.map(SERIES.fromRow);
+}
+
+export const seriesWithIds = (sql: Sql, ids: string[]): Promise<Series[]> =>
+  selectSeries(sql, `WHERE id IN ${LIST}`, [JSON.stringify(ids)]);
+
+/** `source` is what follows `FROM`, and has `occurrences` in it. */
+export async function selectStored(
+  sql: Sql,
+  source: string,
+  params: SqlValue[] = [],
+): Promise<StoredOccurrence[]> {
+  const rows = await sql.all<Row>(`SELECT ${OCCURRENCES.columns} FROM ${source}`, params);
+  return rows.map(OCCURRENCES.fromRow);
+}

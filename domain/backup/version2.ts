@@ -1,0 +1,120 @@
+// Backup file version 2: what differs from version 1. The types hold each schema to its record.
+import * as v from 'valibot';
+import { NEVER, STORED_STATUSES } from '@/domain/series/series';
+import type { Note } from '@/domain/notes/note';
+import type { Phase, Series, StoredOccurrence } from '@/domain/series/series';
+import { dateOf, timeOf, slotAt, UNDATED } from '@/domain/series/slot';
+import * as version1 from './version1';
+
+const REMINDERS_PER_TASK = 5;
+const TIMES_PER_DAY = 12;
+const FILES_PER_TASK = 10;
+
+const task = version1.TaskRecord.entries;
+const { id, title, body, color, dueDate, dueTime, updatedAt: instant } = task;
+
+const isAscending = (values: string[]): boolean =>
+  values.every((value, index) => index === 0 || values[index - 1]! < value);
+
+const isDistinct = <Item>(items: Item[]): boolean => new Set(items).size === items.length;
+
+const slot = v.custom<string>(
+  (value) =>
+    value === UNDATED ||
+    (typeof value === 'string' &&
+      v.is(dueDate, dateOf(value)) &&
+      v.is(dueTime, timeOf(value)) &&
+      slotAt(dateOf(value), timeOf(value)) === value),
+);
+
+const attachmentIds = v.pipe(
+  v.array(id),
+  v.check((ids) => ids.length <= FILES_PER_TASK && isDistinct(ids)),
+);
+
+const repeat = v.pipe(
+  v.object({ ...task.repeat.wrapped.entries, times: v.array(dueTime.wrapped) }),
+  v.check(
+    ({ freq, weekdays, times }) =>
+      (freq !== 'weekly' || weekdays.length > 0) &&
+      times.length <= TIMES_PER_DAY &&
+      isAscending(times),
+  ),
+);
+
+function areInOrder(phases: Phase[]): boolean {
+  return phases.every(({ from, through, repeat: rule }, index) => {
+    const last = through ?? (rule ? UNDATED : from);
+    const next = phases[index + 1];
+    return (
+      (rule ? from !== UNDATED && through !== UNDATED : last === from) &&
+      from <= last &&
+      (!next || last < next.from)
+    );
+  });
+}
+
+export const SeriesRecord: v.GenericSchema<unknown, Series> = v.pipe(
+  v.object({
+    id,
+    title: v.union([title, v.literal('')]),
+    body,
+    color,
+    attachmentIds,
+    phases: v.array(
+      v.object({ from: slot, through: v.nullable(slot), repeat: v.nullable(repeat) }),
+    ),
+    reminders: v.array(task.reminderOffsetMin.wrapped),
+    alertStyle: task.alertStyle,
+    manualOrder: task.manualOrder,
+    createdAt: instant,
+    deletedAt: v.nullable(instant),
+    updatedAt: instant,
+    editedAt: instant,
+    styledAt: instant,
+    scheduledAt: instant,
+  }),
+  v.check(
+    (series) =>
+      areInOrder(series.phases) &&
+      (series.title !== '' || (series.phases.length === 0 && series.editedAt === NEVER)) &&
+      series.reminders.length <= REMINDERS_PER_TASK &&
+      isDistinct(series.reminders),
+  ),
+);
+
+export const OccurrenceRecord: v.GenericSchema<unknown, StoredOccurrence> = v.pipe(
+  v.object({
+    seriesId: id,
+    slot,
+    status: v.picklist(STORED_STATUSES),
+    dueDate,
+    dueTime,
+    isMoved: v.boolean(),
+    formerSlots: v.array(slot),
+    own: v.nullable(v.object({ title, body, color, attachmentIds, editedAt: instant })),
+    completedAt: v.nullable(instant),
+    completedOn: task.completedOn,
+    snoozedUntil: v.nullable(instant),
+    deletedAt: v.nullable(instant),
+    updatedAt: instant,
+    tickedAt: instant,
+    movedAt: instant,
+  }),
+  v.check(
+    (record) =>
+      (!record.dueTime || !!record.dueDate) && (!record.deletedAt || record.status === 'done'),
+  ),
+);
+
+export const NoteRecord: v.GenericSchema<unknown, Note> = v.object({
+  ...version1.NoteRecord.entries,
+  editedAt: instant,
+  styledAt: instant,
+});
+
+export const Envelope = v.object({
+  ...version1.Envelope.entries,
+  version: v.literal(2),
+  occurrences: v.custom(Array.isArray),
+});

@@ -1,0 +1,49 @@
+import { momentAt, stampAfter, toInstant } from '@/domain/time/moment';
+import type { Moment } from '@/domain/time/moment';
+import { skip } from './actions';
+import type { Action } from './actions';
+import { carryOver } from './carry';
+import { listedOccurrences } from './listing';
+import { firstAhead, withGap } from './phases';
+import { reviseOccurrence, reviseSeries } from './revise';
+import { isSingle } from './series';
+import type { Timeline } from './series';
+import { later, slotAt } from './slot';
+
+export const binSeries: Action = (timeline, _occurrence, now) =>
+  reviseSeries(timeline, { deletedAt: timeline.series.deletedAt ?? toInstant(now.epochMs) }, now);
+
+/** A done one goes to the Bin, one of a repeat is skipped, and any other takes its series along. */
+export const remove: Action = (timeline, occurrence, now) => {
+  if (occurrence.status === 'done') {
+    return reviseOccurrence(timeline, occurrence.slot, { deletedAt: toInstant(now.epochMs) }, now);
+  }
+  return (occurrence.repeat ? skip : binSeries)(timeline, occurrence, now);
+};
+
+/**
+ * It comes back with what the list showed when it went, and with nothing for its time in the Bin.
+ * The timeline must be that of the day it went.
+ */
+export function restoreSeries(timeline: Timeline, now: Moment): Timeline {
+  const { deletedAt, phases: before, scheduledAt } = timeline.series;
+  if (!deletedAt) return timeline;
+  const restored = reviseSeries(timeline, { deletedAt: null }, now);
+  if (isSingle(restored.series)) return restored;
+  const then = momentAt(Date.parse(deletedAt), now.zone);
+  const held = listedOccurrences(restored, then)
+    .flatMap(({ slot, stored }) => (stored?.isMoved ? [] : slot))
+    .reduce(later, slotAt(then.date, then.time));
+  const after = withGap(before, held, firstAhead(before, now));
+  if (after === before) return restored;
+  return {
+    ...restored,
+    // Just newer than the rule that it interrupts, so that a merge still prefers a real change.
+    series: {
+      ...restored.series,
+      phases: after,
+      scheduledAt: stampAfter(scheduledAt, { epochMs: 0 }),
+    },
+    stored: carryOver(restored.stored, { before, after, renamed: new Map() }, now),
+  };
+}

@@ -1,0 +1,84 @@
+import { reminderEpochMs } from '@/domain/reminders/ringTime';
+import { periodDays } from '@/domain/repeats/dates';
+import { addDays } from '@/domain/time/localDate';
+import type { LocalDate } from '@/domain/time/localDate';
+import type { Moment } from '@/domain/time/moment';
+import { canBeMissed, occurrencesOf, storedOccurrences } from './occurrences';
+import type { Occurrence } from './occurrences';
+import { endOf } from './phases';
+import type { Phase, Timeline, Timing } from './series';
+import { dateOf, earlier, later, slotOf, UNDATED } from './slot';
+import type { Due, Slot } from './slot';
+
+/**
+ * A day before which only a stored occurrence can be open, so that a series' age costs nothing.
+ * `openFrom` is that of its `OpenSpan`.
+ */
+export function firstLiveDay(phases: Phase[], openFrom: Slot, today: LocalDate): LocalDate {
+  for (let index = 0; index < phases.length; index++) {
+    const phase = phases[index]!;
+    const end = endOf(phase) ?? UNDATED;
+    if (!canBeMissed(phase.repeat)) {
+      if (dateOf(openFrom) <= later(end, phase.from)) return dateOf(later(phase.from, openFrom));
+    } else if ((phases[index + 1]?.from ?? UNDATED) >= today) {
+      return addDays(earlier(today, end), -periodDays(phase.repeat));
+    }
+  }
+  return UNDATED;
+}
+
+/** In the order they are due. Endless unless the series ends. */
+export function* openOccurrences(timeline: Timeline<Timing>, now: Moment): Generator<Occurrence> {
+  const { from, stored } = timeline;
+  if (stored.length > 0) {
+    yield* storedOccurrences(timeline, now).filter(
+      (each) => each.status === 'open' && slotOf(each) < from,
+    );
+  }
+  for (const occurrence of occurrencesOf(timeline, { from, to: UNDATED }, now)) {
+    if (occurrence.status === 'open') yield occurrence;
+  }
+}
+
+/** The first `count` open occurrences that are due after `occurrence`. */
+export function openAfter(
+  timeline: Timeline<Timing>,
+  occurrence: Due & { slot: Slot },
+  count: number,
+  now: Moment,
+): Occurrence[] {
+  const found: Occurrence[] = [];
+  const from = later(timeline.from, occurrence.dueDate ?? UNDATED);
+  for (const other of occurrencesOf(timeline, { from, to: UNDATED }, now)) {
+    const follows = other.slot !== occurrence.slot && slotOf(other) >= slotOf(occurrence);
+    if (follows && other.status === 'open' && found.push(other) === count) break;
+  }
+  return found;
+}
+
+export const hasReachedReminder = (due: Due, reminders: number[], now: Moment): boolean =>
+  reminders.some((offsetMin) => reminderEpochMs(due, offsetMin, now.zone) <= now.epochMs);
+
+/**
+ * What the list and the Orbit show of a series: each open occurrence that is due by today, was moved
+ * or has reached a reminder, and the first later one unless one of those is due before it.
+ */
+export function listedOccurrences(timeline: Timeline<Timing>, now: Moment): Occurrence[] {
+  const { reminders } = timeline.series;
+  const listed: Occurrence[] = [];
+  for (const occurrence of openOccurrences(timeline, now)) {
+    const isPressing =
+      (occurrence.dueDate ?? UNDATED) <= now.date ||
+      occurrence.stored?.isMoved ||
+      hasReachedReminder(occurrence, reminders, now);
+    if (isPressing || !listed[0] || slotOf(listed[0]) === slotOf(occurrence))
+      listed.push(occurrence);
+    if (!isPressing) break;
+  }
+  if (timeline.stored.length === 0) return listed;
+  const movedFurther = storedOccurrences(timeline, now).filter(
+    ({ slot, status, stored }) =>
+      status === 'open' && stored?.isMoved && !listed.some((each) => each.slot === slot),
+  );
+  return listed.concat(movedFurther);
+}

@@ -1,0 +1,38 @@
+// Counts a series' missed occurrences without listing them: the slots that have lapsed, less those
+// that a stored occurrence answers for.
+import type { Moment } from '@/domain/time/moment';
+import { canBeMissed, storedOccurrences } from './occurrences';
+import { countSlots, gives, slotAfter, slotBefore } from './phases';
+import type { Phase, StoredOccurrence, Timeline, Timing } from './series';
+import { BEGINNING, eveOf, hasComeDue } from './slot';
+import type { Slot } from './slot';
+
+const missable = (phases: Phase[]): Phase[] => phases.filter(({ repeat }) => canBeMissed(repeat));
+
+/** Whether it takes the place of a slot that could otherwise lapse. */
+export const answersForSlot = (record: StoredOccurrence, phases: Phase[]): boolean =>
+  record.status !== 'dropped' && gives(missable(phases), record.slot);
+
+/** Each slot before this has had its day, and its next has come due. */
+export function lapsedBefore(phases: Phase[], now: Moment): Slot {
+  if (!phases.some(({ from, repeat }) => from < now.date && canBeMissed(repeat))) return BEGINNING;
+  const first = slotAfter(phases, eveOf(now.date));
+  return first && hasComeDue(first, now) ? now.date : (slotBefore(phases, now.date) ?? BEGINNING);
+}
+
+/** `answered` is how many stored occurrences answer for a slot before `before`. */
+export function countMissed(
+  timeline: Timeline<Timing>,
+  before: Slot,
+  answered: number,
+  now: Moment,
+): number {
+  const lapsed = missable(timeline.series.phases).reduce(
+    (sum, phase) => sum + countSlots(phase, before),
+    0,
+  );
+  const storedAndMissed = storedOccurrences(timeline, now).filter(
+    ({ status }) => status === 'missed',
+  );
+  return lapsed - answered + storedAndMissed.length;
+}

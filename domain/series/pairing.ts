@@ -1,0 +1,76 @@
+import { ALL_DAY_TIME } from '@/constants/reminders';
+import { periodDays } from '@/domain/repeats/dates';
+import type { RepeatRule } from '@/domain/repeats/rule';
+import { DAY_MINUTES, daysBetween, startOfWeek } from '@/domain/time/localDate';
+import type { LocalDate } from '@/domain/time/localDate';
+import { dateOf, timeOf } from './slot';
+import type { Slot } from './slot';
+
+/** The slots of one day or week, by their minutes into it. */
+interface Round {
+  start: LocalDate;
+  slots: Map<number, Slot>;
+}
+
+function roundsOf(slots: Slot[], startOf: (date: LocalDate) => LocalDate): Round[] {
+  const rounds: Round[] = [];
+  for (const slot of slots) {
+    const start = startOf(dateOf(slot));
+    if (rounds.at(-1)?.start !== start) rounds.push({ start, slots: new Map() });
+    const [hours = 0, minutes = 0] = (timeOf(slot) ?? ALL_DAY_TIME).split(':').map(Number);
+    const place = daysBetween(start, dateOf(slot)) * DAY_MINUTES + hours * 60 + minutes;
+    rounds.at(-1)!.slots.set(place, slot);
+  }
+  return rounds;
+}
+
+/** As many of `places` as there are `others`: the nearest to them, in their own order. */
+function nearest(places: number[], others: number[]): number[] {
+  const distance = (place: number): number =>
+    Math.min(...others.map((other) => Math.abs(other - place)));
+  const kept = [...places].sort((a, b) => distance(a) - distance(b)).slice(0, others.length);
+  return kept.sort((a, b) => a - b);
+}
+
+function pairWithin({ slots: old }: Round, { slots: fresh }: Round, pairs: Map<Slot, Slot>): void {
+  const gone = [...old.keys()].filter((place) => !fresh.has(place));
+  const added = [...fresh.keys()].filter((place) => !old.has(place));
+  const [leaving, arriving] = [nearest(gone, added), nearest(added, gone)];
+  for (const [place, slot] of old) {
+    const partner = fresh.get(place) ?? fresh.get(arriving[leaving.indexOf(place)] ?? NaN);
+    if (partner) pairs.set(slot, partner);
+  }
+}
+
+/** No occurrence is taken for one this many days away. */
+export const reachBetween = (old: RepeatRule, fresh: RepeatRule): number =>
+  Math.min(periodDays(old), periodDays(fresh));
+
+/**
+ * Which slot of a new rule is the same occurrence as each of an old one. A day that both have is
+ * itself, and any other is its neighbour, in order. Rules with several weekdays go week by week.
+ * Both lists are dated and in order.
+ */
+export function pairSlots(
+  old: { slots: Slot[]; rule: RepeatRule },
+  fresh: { slots: Slot[]; rule: RepeatRule },
+): Map<Slot, Slot> {
+  const rules = [old.rule, fresh.rule];
+  const isByWeek =
+    rules.every(({ freq }) => freq === 'weekly') &&
+    rules.some(({ weekdays }) => weekdays.length > 1);
+  const startOf = (date: LocalDate): LocalDate =>
+    isByWeek ? startOfWeek(date, fresh.rule.weekStart) : date;
+  const [olds, news] = [roundsOf(old.slots, startOf), roundsOf(fresh.slots, startOf)];
+  const reach = reachBetween(old.rule, fresh.rule);
+  const isLeftBehind = (round: Round, next: Round | undefined, other: Round): boolean =>
+    daysBetween(round.start, other.start) >= reach || (!!next && next.start <= other.start);
+
+  const pairs = new Map<Slot, Slot>();
+  for (let i = 0, j = 0; i < olds.length && j < news.length;) {
+    if (isLeftBehind(olds[i]!, olds[i + 1], news[j]!)) i++;
+    else if (isLeftBehind(news[j]!, news[j + 1], olds[i]!)) j++;
+    else pairWithin(olds[i++]!, news[j++]!, pairs);
+  }
+  return pairs;
+}

@@ -1,0 +1,80 @@
+import { findTimeline } from '@/data/readTimelines';
+import { putRevision } from '@/data/writeTimelines';
+import { Refusal } from '@/domain/errors';
+import type { Sql } from '@/domain/ports/database';
+import type { Action } from '@/domain/series/actions';
+import { openAfter } from '@/domain/series/listing';
+import { findOccurrence } from '@/domain/series/occurrences';
+import type { Located } from '@/domain/series/occurrences';
+import { nameIn } from '@/domain/series/slot';
+import type { Due } from '@/domain/series/slot';
+import { touchedSlots, undo } from '@/domain/series/undo';
+import type { Revision } from '@/domain/series/undo';
+import type { Task } from '@/domain/tasks/task';
+import { taskOf } from '@/domain/tasks/taskOf';
+import type { LocalDate } from '@/domain/time/localDate';
+import type { Moment } from '@/domain/time/moment';
+import { commit } from '@/services/core';
+import type { Core } from '@/services/core';
+
+/** What an action did, and what `undoChange` takes. */
+export interface TaskChange {
+  /** As it was before. */
+  task: Task;
+  /** The open occurrence that follows it. */
+  next: Due | undefined;
+  revision: Revision;
+}
+
+export const taskIsGone = (): Refusal => new Refusal('This task no longer exists.');
+
+/** Finds the occurrence that a task's or an alarm's id names. Null if it is gone or in the Bin. */
+export async function locate(
+  sql: Sql,
+  id: string,
+  now: Moment,
+  since?: LocalDate,
+): Promise<Located | null> {
+  const name = nameIn(id);
+  const timeline =
+    name && (await findTimeline(sql, name.seriesId, { today: now.date, since, names: [name] }));
+  const occurrence = timeline && findOccurrence(timeline, name.slot, now);
+  return occurrence ? { timeline, occurrence } : null;
+}
+
+/** Null if it changed nothing, as after a double tap. */
+export async function applyAction(
+  tx: Sql,
+  { timeline: before, occurrence }: Located,
+  action: Action,
+  now: Moment,
+): Promise<TaskChange | null> {
+  const after = action(before, occurrence, now);
+  if (after === before) return null;
+  const revision = { before, after };
+  await putRevision(tx, revision);
+  return {
+    task: taskOf(before.series, occurrence),
+    next: openAfter(after, occurrence, 1, now)[0],
+    revision,
+  };
+}
+
+export const act = (core: Core, id: string, action: Action): Promise<TaskChange | null> =>
+  commit(core, ['tasks'], async (tx, now) => {
+    const found = await locate(tx, id, now);
+    return found && applyAction(tx, found, action, now);
+  });
+
+export const undoChange = (core: Core, { task, revision }: TaskChange): Promise<void> =>
+  commit(core, ['tasks'], async (tx, now) => {
+    const { seriesId } = task;
+    const names = touchedSlots(revision).map((slot) => ({ seriesId, slot }));
+    const before = await findTimeline(tx, seriesId, {
+      today: now.date,
+      since: revision.before.from,
+      names,
+    });
+    if (!before) throw taskIsGone();
+    await putRevision(tx, { before, after: undo(before, revision, now) });
+  });
