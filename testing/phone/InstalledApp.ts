@@ -1,5 +1,6 @@
 import { createDatabase } from '@/data/database';
 import { createPhoneScheduler, toReminderResponse } from '@/device/reminders/phoneScheduler';
+import type { ReminderResponse } from '@/domain/ports/reminderScheduler';
 import { remembered } from '@/domain/remembered';
 import { momentAt } from '@/domain/time/moment';
 import { createCore } from '@/services/core';
@@ -25,11 +26,11 @@ export class InstalledApp {
   outcomes: ResponseOutcome[] = [];
   /** Runs ahead of each call to the library. Throwing fails the call. */
   onLibraryCall: (name: string) => unknown = () => {};
-  private notifications: ReturnType<typeof fakeNotifications>;
+  private notifications!: ReturnType<typeof fakeNotifications>;
   private isListening = false;
   private work: Promise<unknown>[] = [];
   private stepsToLive = Infinity;
-  private died: Promise<void>;
+  private died = Promise.resolve();
   private announceDeath = () => {};
 
   /** `tamper` replaces ports, to break the app on purpose. */
@@ -47,15 +48,18 @@ export class InstalledApp {
   }
 
   /** Starts a process with no screen, unless there is one. */
-  start() {
-    if (this.core) return;
+  start(): Core {
+    if (this.core) return this.core;
     const { phone, driver } = this;
     // A dead process makes no more calls: each of them waits for ever.
-    const step = () => {
+    const step = (): Promise<never> | undefined => {
       if (this.core === core && this.stepsToLive-- <= 0) this.kill();
       return this.core === core ? undefined : never();
     };
-    const mortal = (call) => (text, params) => step() ?? call(text, params);
+    const mortal =
+      <Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>) =>
+      (...args: Args) =>
+        step() ?? call(...args);
     const connection = {
       ...driver,
       run: mortal(driver.run),
@@ -63,7 +67,7 @@ export class InstalledApp {
       script: mortal(driver.script),
     };
     this.notifications = fakeNotifications(phone, (name) => step() ?? this.onLibraryCall(name));
-    const core = createCore(
+    const core: Core = createCore(
       this.tamper({
         db: createDatabase(async () => connection),
         clock: { now: () => momentAt(phone.epochMs, phone.zone) },
@@ -73,6 +77,7 @@ export class InstalledApp {
         }),
         files: createMemoryFiles(),
         logFile: this.logFile,
+        nextTurn: async () => {},
       }),
     );
     const { sync } = core.reminders;
@@ -82,6 +87,7 @@ export class InstalledApp {
     this.core = core;
     this.died = new Promise((resolve) => (this.announceDeath = resolve));
     phone.isForceStopped = false;
+    return core;
   }
 
   kill() {
@@ -103,7 +109,7 @@ export class InstalledApp {
 
   /** Waits for `action` and all that the app does because of it, or for the app's death. */
   async finish(action?: Promise<unknown>) {
-    this.track(action);
+    if (action) this.track(action);
     while (this.core && this.work.length > 0) {
       await Promise.race([Promise.all(this.work.splice(0)), this.died]);
     }
@@ -111,8 +117,7 @@ export class InstalledApp {
   }
 
   async open() {
-    this.start();
-    const { core } = this;
+    const core = this.start();
     this.phone.askApp = this.notifications.ringInFront;
     this.track(core.reminders.opened());
     if (this.core && !this.isListening) {
@@ -130,9 +135,9 @@ export class InstalledApp {
     this.core?.reminders.closed();
   }
 
-  private respond(response) {
+  private respond(response: ReminderResponse) {
     this.track(
-      respondToReminder(this.core, response).then((outcome) => this.outcomes.push(outcome)),
+      respondToReminder(this.core!, response).then((outcome) => this.outcomes.push(outcome)),
     );
   }
 
@@ -141,7 +146,7 @@ export class InstalledApp {
     const { phone } = this;
     const action = phone.categories
       .get(ring.category)
-      ?.find(({ identifier }) => identifier === button);
+      ?.find(({ identifier }: { identifier: string }) => identifier === button);
     if (button !== TAP && !action) throw new Error(`The notification has no ${button} button`);
     if (button === TAP || phone.platform === 'ios') phone.shown.delete(ring.id);
     const response = responseTo(ring, button);

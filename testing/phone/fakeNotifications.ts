@@ -1,12 +1,18 @@
 import { ANDROID_ALARM_LIMIT, IOS_PENDING_LIMIT } from './FakePhone';
-import type { FakePhone, Ring } from './FakePhone';
+import type { FakePhone, PendingRequest, Ring } from './FakePhone';
 import { askForPermission, permissionStatus } from './fakePermissions';
 import { instantOf } from './zoneRules';
 
 export const TAP = 'expo.modules.notifications.actions.DEFAULT';
 
+type Trigger =
+  | { type: 'date'; date: number; channelId?: string }
+  | ({ type: 'calendar' } & Record<'year' | 'month' | 'day' | 'hour' | 'minute', number>);
+type Request = Pick<PendingRequest, 'identifier' | 'content'> & { trigger: Trigger };
+type Listener = (event: unknown) => void;
+
 /** As ExpoSchedulingDelegate.kt: a time in the past deletes the request with that id. */
-function scheduleOnAndroid(phone: FakePhone, { identifier, content, trigger }) {
+function scheduleOnAndroid(phone: FakePhone, { identifier, content, trigger }: Request) {
   if (trigger.type !== 'date') throw new Error(`Trigger of type: ${trigger.type} is not supported`);
   phone.pending.delete(identifier);
   if (trigger.date < phone.epochMs) return;
@@ -20,18 +26,19 @@ function scheduleOnAndroid(phone: FakePhone, { identifier, content, trigger }) {
 }
 
 /** As TriggerRecords.swift: a date becomes an interval in whole seconds, which must be positive. */
-function iosTiming(phone: FakePhone, { type, date, year, month, day, hour, minute }) {
-  if (type === 'calendar') {
+function iosTiming(phone: FakePhone, trigger: Trigger) {
+  if (trigger.type === 'calendar') {
+    const { year, month, day, hour, minute } = trigger;
     const wall = Date.UTC(year, month - 1, day, hour, minute);
     const at = instantOf(wall, phone.zone);
     return { wall, at: at > phone.epochMs ? at : Infinity };
   }
-  const at = Math.floor(date / 1000) * 1000;
+  const at = Math.floor(trigger.date / 1000) * 1000;
   if (at <= phone.epochMs) throw new Error('time interval must be greater than 0');
   return { at };
 }
 
-function scheduleOnIos(phone: FakePhone, { identifier, content, trigger }) {
+function scheduleOnIos(phone: FakePhone, { identifier, content, trigger }: Request) {
   if (phone.permission !== 'allowed') throw new Error('Notifications are not allowed');
   phone.pending.set(identifier, { identifier, content, ...iosTiming(phone, trigger) });
   if (phone.pending.size <= IOS_PENDING_LIMIT) return;
@@ -51,10 +58,13 @@ export const responseTo = (ring: Ring, actionIdentifier: string) => ({
 
 /** As NotificationsHandler.ts, until the app sets another. */
 const DEFAULT_HANDLER = {
-  handleNotification: async () => ({ shouldShowBanner: true, shouldPlaySound: true }),
+  handleNotification: async (_notification: unknown) => ({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+  }),
 };
 
-function subscribe(listeners: Set<unknown>, listener: unknown) {
+function subscribe(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };
 }
@@ -67,29 +77,30 @@ export function fakeNotifications(
   phone: FakePhone,
   beforeCall: (name: string) => unknown = () => {},
 ) {
-  const receivedListeners = new Set<(notification: unknown) => void>();
-  const responseListeners = new Set<(response: unknown) => void>();
+  const receivedListeners = new Set<Listener>();
+  const responseListeners = new Set<Listener>();
   let handler = DEFAULT_HANDLER;
-  let lastResponse = null;
+  let lastResponse: unknown = null;
 
   const nativeCalls = {
-    scheduleNotificationAsync: (request) =>
+    scheduleNotificationAsync: (request: Request) =>
       (phone.platform === 'ios' ? scheduleOnIos : scheduleOnAndroid)(phone, request),
-    cancelScheduledNotificationAsync: (id) => void phone.pending.delete(id),
+    cancelScheduledNotificationAsync: (id: string) => void phone.pending.delete(id),
     cancelAllScheduledNotificationsAsync: () => phone.pending.clear(),
-    dismissNotificationAsync: (id) => void phone.shown.delete(id),
+    dismissNotificationAsync: (id: string) => void phone.shown.delete(id),
     getAllScheduledNotificationsAsync: () => [...phone.pending.values()],
     getPermissionsAsync: () => permissionStatus(phone),
     requestPermissionsAsync: () => askForPermission(phone),
-    setNotificationCategoryAsync: (id, actions) => void phone.categories.set(id, actions),
+    setNotificationCategoryAsync: (id: string, actions: unknown) =>
+      void phone.categories.set(id, actions),
     // Android ignores new settings for a channel that exists.
-    setNotificationChannelAsync: (id, channel) =>
+    setNotificationChannelAsync: (id: string, channel: object) =>
       void (phone.channels.has(id) || phone.channels.set(id, { id, ...channel })),
     getNotificationChannelsAsync: () => [...phone.channels.values()],
   };
   const guarded = Object.entries(nativeCalls).map(([name, call]) => [
     name,
-    async (first, second) => {
+    async (first: never, second: never) => {
       await beforeCall(name);
       return call(first, second);
     },
@@ -101,9 +112,11 @@ export function fakeNotifications(
       AndroidImportance: { NONE: 2, MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6 },
       AndroidNotificationPriority: { HIGH: 'high' },
       SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
-      setNotificationHandler: (given) => void (handler = given),
-      addNotificationReceivedListener: (listener) => subscribe(receivedListeners, listener),
-      addNotificationResponseReceivedListener: (listener) => subscribe(responseListeners, listener),
+      setNotificationHandler: (given: typeof handler) => void (handler = given),
+      addNotificationReceivedListener: (listener: Listener) =>
+        subscribe(receivedListeners, listener),
+      addNotificationResponseReceivedListener: (listener: Listener) =>
+        subscribe(responseListeners, listener),
       getLastNotificationResponse: () => lastResponse,
       clearLastNotificationResponse: () => void (lastResponse = null),
     },

@@ -14,8 +14,8 @@ function askIntl(zone: string, epochMs: number) {
     );
   }
   const [, sign, hours = 0, minutes = 0] = /GMT(?:(.)(\d\d):(\d\d))?/.exec(
-    formats.get(zone).format(epochMs),
-  );
+    formats.get(zone)!.format(epochMs),
+  )!;
   return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);
 }
 
@@ -23,17 +23,19 @@ function askIntl(zone: string, epochMs: number) {
 function offsetAt(zone: string, epochMs: number) {
   const halfHour = Math.floor(epochMs / (HOUR / 2));
   if (!offsets.has(zone)) offsets.set(zone, new Map());
-  const known = offsets.get(zone);
+  const known = offsets.get(zone)!;
   if (!known.has(halfHour)) known.set(halfHour, askIntl(zone, epochMs));
-  return known.get(halfHour);
+  return known.get(halfHour)!;
 }
 
-/** Days since 1970 on the local calendar. */
-export const localDay = (epochMs: number, zone: string) =>
-  Math.floor((epochMs + offsetAt(zone, epochMs)) / DAY);
+/** What the local clock shows, written as if it were UTC. */
+export const wallOf = (epochMs: number, zone: string) => epochMs + offsetAt(zone, epochMs);
 
-/** When the local clock first shows `wall` (written as if it were UTC), or would have but for a gap. */
+/** Days since 1970 on the local calendar. */
+export const localDay = (epochMs: number, zone: string) => Math.floor(wallOf(epochMs, zone) / DAY);
+
+/** When the local clock first shows `wall`, or would have but for a gap. */
 export function instantOf(wall: number, zone: string) {
   const readings = [wall - DAY, wall + DAY].map((near) => wall - offsetAt(zone, near));
-  return readings.find((epochMs) => epochMs + offsetAt(zone, epochMs) === wall) ?? readings[0];
+  return readings.find((epochMs) => wallOf(epochMs, zone) === wall) ?? readings[0]!;
 }

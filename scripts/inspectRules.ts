@@ -1,0 +1,75 @@
+import { parsePhrase } from '@/domain/quickEntry/parsePhrase';
+import { planAlarms } from '@/domain/reminders/plan';
+import { ringLogOf } from '@/domain/reminders/rung';
+import { nextDates } from '@/domain/repeats/dates';
+import { anchorRule } from '@/domain/repeats/rule';
+import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
+import { endOf, slotAfter, slotBefore } from '@/domain/series/phases';
+import type { Timeline } from '@/domain/series/series';
+import { BEGINNING, endOfDay, nameIn } from '@/domain/series/slot';
+import type { Due, Slot } from '@/domain/series/slot';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { stepThrough } from '@/domain/steps';
+import { newTimeline } from '@/domain/tasks/applyEdit';
+import { newDraft } from '@/domain/tasks/draft';
+import type { TaskDraft } from '@/domain/tasks/draft';
+import { momentOf, toInstant } from '@/domain/time/moment';
+import type { Moment } from '@/domain/time/moment';
+
+const OCCURRENCES_SHOWN = 8;
+
+type Pattern = Pick<RepeatPattern, 'freq'> & Partial<RepeatPattern>;
+
+interface Input {
+  text: string;
+  now: string;
+  zone?: string;
+  weekStart?: number;
+  dueDate: string;
+  repeat: Pattern;
+  count: number;
+  limit: number;
+  tasks: (Due & { id: string; reminderOffsetMin?: number | null; repeat?: Pattern | null })[];
+}
+
+const ruleOf = (
+  pattern: Pattern,
+  dueDate: string,
+  weekStart = DEFAULT_SETTINGS.weekStart,
+): RepeatRule =>
+  anchorRule({ interval: 1, weekdays: [], until: null, ...pattern }, dueDate, weekStart);
+
+const saved = (fields: Partial<TaskDraft>, now: Moment, id = 'typed'): Timeline =>
+  newTimeline(newDraft(fields), { id, attachmentIds: [], manualOrder: 0 }, now);
+
+export function inspectPhrase(input: Input): unknown {
+  const { text, zone = 'UTC', weekStart = DEFAULT_SETTINGS.weekStart } = input;
+  const now = momentOf(input.now, zone);
+  const phrase = parsePhrase(text, { now, weekStart });
+  const { phases, reminders: remind } = saved(phrase, now).series;
+  const next: Slot[] = [];
+  let slot = phrase.dueDate && slotAfter(phases, BEGINNING);
+  for (; slot && next.length < OCCURRENCES_SHOWN; slot = slotAfter(phases, slot)) next.push(slot);
+  const end = phrase.dueDate && endOf(phases.at(-1)!);
+  return { ...phrase, next, last: end && slotBefore(phases, endOfDay(end)), remind };
+}
+
+export const inspectRepeat = ({ dueDate, repeat, weekStart, count }: Input): unknown =>
+  nextDates(ruleOf(repeat, dueDate, weekStart), dueDate, count);
+
+export async function inspectReminders(input: Input): Promise<unknown> {
+  const { zone = 'UTC', limit, tasks, weekStart } = input;
+  const now = momentOf(input.now, zone);
+  const timelines = tasks.map(({ id, dueDate, dueTime, reminderOffsetMin = 0, repeat }) => {
+    const reminders = reminderOffsetMin === null ? [] : [reminderOffsetMin];
+    const rule = repeat && dueDate ? ruleOf(repeat, dueDate, weekStart) : null;
+    return saved({ dueDate, dueTime, reminders, repeat: rule }, now, id);
+  });
+  const log = ringLogOf([], timelines, now);
+  const { defaultAlert } = DEFAULT_SETTINGS;
+  const alarms = await stepThrough(planAlarms({ timelines, log, now, limit, defaultAlert }));
+  return alarms.map(({ id, isNotice, fireAt }) => ({
+    taskId: isNotice ? null : nameIn(id)?.seriesId,
+    fireAt: toInstant(fireAt),
+  }));
+}

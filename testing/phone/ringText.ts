@@ -1,0 +1,16 @@
+// How a user reads a notification. It shares nothing with the code that writes one.
+import type { Ring } from './FakePhone';
+
+const NOTICE = '. Open the app to keep your reminders coming';
+
+/** "Due Tue 5 Jan at 08:00", from `2027-01-05T08:00`. */
+export function dueWords(due: string) {
+  const [date, time] = due.split('T');
+  const [weekday, day, month] = new Date(date!).toUTCString().split(/,? /);
+  return `Due ${weekday} ${Number(day)} ${month}${time ? ` at ${time}` : ''}`;
+}
+
+export const isNotice = ({ body }: Ring) => body.endsWith(NOTICE);
+
+export const dueWordsOn = (ring: Ring) =>
+  isNotice(ring) ? ring.body.slice(0, -NOTICE.length) : ring.body;
