@@ -56,6 +56,7 @@ export const SWATCHES = {
   violet: '#9B5CFF',
   pink: '#FF8AD8',
 } as const;
+export const ON_SWATCH = '#04030E';
 
 export const GAP = 5;
 export const PADDING = 10;

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { create, createStore } from 'zustand';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { core } from '@/services/wiring';
@@ -9,3 +9,25 @@ export const useNow = create<Moment>(() => core.clock.now());
 export const useToday = (): LocalDate => useNow((now) => now.date);
 
 export const refreshNow = (): void => useNow.setState(core.clock.now());
+
+/** A gesture that the system cuts short may never report its end. */
+const LONGEST_HOLD_MS = 30_000;
+
+const announced = createStore<Moment>(() => useNow.getState());
+let hold: ReturnType<typeof setTimeout> | undefined;
+useNow.subscribe((now) => hold === undefined && announced.setState(now, true));
+
+/** Tells of each move of `useNow`, but waits out a hold. Returns a function that stops listening. */
+export const onTimePassing = (listener: () => void): (() => void) => announced.subscribe(listener);
+
+export function releaseTime(): void {
+  clearTimeout(hold);
+  hold = undefined;
+  announced.setState(useNow.getState(), true);
+}
+
+/** Keeps the passing of time from changing a list under the user's finger. */
+export function holdTime(): void {
+  clearTimeout(hold);
+  hold = setTimeout(releaseTime, LONGEST_HOLD_MS);
+}

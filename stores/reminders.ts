@@ -5,8 +5,9 @@ import type { AlarmDetails, ReminderResponse } from '@/domain/ports/reminderSche
 import type { ReminderHealth } from '@/services/reminders/reminderSync';
 import { respondToReminder } from '@/services/reminders/responses';
 import { core } from '@/services/wiring';
+import { tickInWords } from './changeWords';
 import { requestScreen } from './screenRequests';
-import { offerToUndoCompletion } from './taskActions';
+import { offerToUndo } from './taskActions';
 import { attempt, showToast } from './toasts';
 
 export interface Ring extends Pick<AlarmDetails, 'title' | 'body'> {
@@ -35,7 +36,7 @@ export const answerReminder = (response: ReminderResponse): Promise<boolean> =>
     if (outcome.kind === 'open') {
       requestScreen({ name: 'TaskEditor', params: { taskId: outcome.taskId } });
     }
-    if (outcome.kind === 'done') offerToUndoCompletion(outcome.completion);
+    if (outcome.kind === 'done') offerToUndo(outcome.change, tickInWords);
     if (outcome.kind === 'snoozed') showToast(`Snoozed for ${SNOOZE_MINUTES} minutes`);
   });
 

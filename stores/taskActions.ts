@@ -1,44 +1,64 @@
+// Each acts on the occurrence that it is given, offers Undo, and says whether it worked.
 import { confirmByTouch } from '@/device/haptics';
+import type { Schedule, TaskDraft } from '@/domain/tasks/draft';
 import type { Task } from '@/domain/tasks/task';
-import { shortDate } from '@/domain/time/dateWords';
-import { binTask, restoreTask } from '@/services/tasks/binning';
-import {
-  completeTask,
-  reopenTask,
-  skipOccurrence,
-  undoCompletion,
-} from '@/services/tasks/completion';
-import type { Completion } from '@/services/tasks/completion';
+import { undoChange } from '@/services/tasks/acting';
+import type { TaskChange } from '@/services/tasks/acting';
+import { deleteSeriesOf, deleteTask } from '@/services/tasks/binning';
+import { completeTask, reopenTask, skipTask } from '@/services/tasks/completion';
+import { editTask } from '@/services/tasks/editing';
 import { core } from '@/services/wiring';
-import { useNow } from './now';
-import { attempt, offerUndo, showToast } from './toasts';
+import {
+  deletionInWords,
+  reopeningInWords,
+  reschedulingInWords,
+  skipInWords,
+  tickInWords,
+} from './changeWords';
+import type { ChangeWords } from './changeWords';
+import { attempt, offerUndo } from './toasts';
 
-export function offerToUndoCompletion(completion: Completion): void {
-  const next = completion.successor?.dueDate;
-  const detail = next
-    ? `next on ${shortDate(next, useNow.getState().date)}`
-    : completion.before.title;
-  offerUndo(`Done · ${detail}`, () => undoCompletion(core, completion));
+type Named = Pick<Task, 'id'>;
+
+const SCHEDULE_FIELDS: (keyof Schedule)[] = ['slot', 'dueDate', 'dueTime', 'repeat'];
+
+export function offerToUndo(change: TaskChange | null, inWords: ChangeWords): void {
+  if (change) offerUndo(inWords(change, core.clock.now()), () => undoChange(core, change));
 }
 
-/** Completes an open task, with Undo, or reopens a done one. Says whether it worked. */
+/** Takes back a tick or a skip. */
+export const putBack = ({ id }: Named): Promise<boolean> =>
+  attempt("Couldn't reopen the task", async () =>
+    offerToUndo(await reopenTask(core, id), reopeningInWords),
+  );
+
 export function toggleTask({ id, status }: Pick<Task, 'id' | 'status'>): Promise<boolean> {
-  if (status === 'done') return attempt("Couldn't reopen the task", () => reopenTask(core, id));
+  if (status === 'done') return putBack({ id });
   confirmByTouch();
-  return attempt("Couldn't complete the task", async () => {
-    const completion = await completeTask(core, id);
-    if (completion) offerToUndoCompletion(completion);
-  });
+  return attempt("Couldn't complete the task", async () =>
+    offerToUndo(await completeTask(core, id), tickInWords),
+  );
 }
 
-export const sendTaskToBin = ({ id, title }: Pick<Task, 'id' | 'title'>): Promise<boolean> =>
-  attempt("Couldn't delete the task", async () => {
-    await binTask(core, id);
-    offerUndo(`Moved to Bin · ${title}`, () => restoreTask(core, id));
-  });
+export const skipOne = ({ id }: Named): Promise<boolean> =>
+  attempt("Couldn't skip the task", async () => offerToUndo(await skipTask(core, id), skipInWords));
 
-export const skipTask = ({ id }: Pick<Task, 'id'>): Promise<boolean> =>
-  attempt("Couldn't skip the task", async () => {
-    const { dueDate } = await skipOccurrence(core, id);
-    showToast(`Skipped · next on ${shortDate(dueDate, useNow.getState().date)}`);
+export const deleteOne = ({ id }: Named): Promise<boolean> =>
+  attempt("Couldn't delete the task", async () =>
+    offerToUndo(await deleteTask(core, id), deletionInWords),
+  );
+
+export const deleteWholeSeries = ({ id }: Named): Promise<boolean> =>
+  attempt("Couldn't delete the series", async () =>
+    offerToUndo(await deleteSeriesOf(core, id), deletionInWords),
+  );
+
+/** Undo is for a move or a change of rule, and leaves the rest of the edit. */
+export const saveChanges = (
+  { id, hasOwnContent }: Pick<Task, 'id' | 'hasOwnContent'>,
+  changes: Partial<TaskDraft>,
+): Promise<boolean> =>
+  attempt("Couldn't save the task", async () => {
+    const change = await editTask(core, id, changes, hasOwnContent);
+    if (SCHEDULE_FIELDS.some((field) => field in changes)) offerToUndo(change, reschedulingInWords);
   });

@@ -8,10 +8,10 @@ import { Words } from '@/components/common/Words';
 import { NoteRow } from '@/components/notes/NoteRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { GAP, PADDING, RADIUS } from '@/constants/theme';
-import type { DayTask } from '@/domain/calendar/days';
 import { holidayInWords } from '@/domain/holidays/holiday';
 import type { Holiday } from '@/domain/holidays/holiday';
 import type { NoteSummary } from '@/domain/notes/note';
+import type { Task } from '@/domain/tasks/task';
 import { longDate } from '@/domain/time/dateWords';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { CalendarPage } from '@/services/calendar';
@@ -22,18 +22,13 @@ import { useTheme } from '@/stores/settings';
 
 export type PanelItem = { key: string } & (
   | { kind: 'holiday'; holiday: Holiday }
-  | ({ kind: 'task' } & DayTask)
+  | { kind: 'task'; task: Task }
   | { kind: 'note'; note: NoteSummary }
 );
 
 export const panelItems = ({ holidays, tasks, notes }: CalendarPage): PanelItem[] => [
   ...holidays.map((holiday) => ({ kind: 'holiday' as const, key: holiday.id, holiday })),
-  // A task moved once can share its day with a later occurrence of itself.
-  ...tasks.map((entry) => ({
-    kind: 'task' as const,
-    key: `${entry.task.id}/${entry.isUpcoming}`,
-    ...entry,
-  })),
+  ...tasks.map((task) => ({ kind: 'task' as const, key: task.id, task })),
   ...notes.map((note) => ({ kind: 'note' as const, key: note.id, note })),
 ];
 
@@ -73,9 +68,7 @@ export const PanelRow = memo(function PanelRow({ item }: { item: PanelItem }): R
           {holidayInWords(item.holiday)}
         </Words>
       )}
-      {item.kind === 'task' && (
-        <TaskRow task={item.task} withDate={false} isUpcoming={item.isUpcoming} />
-      )}
+      {item.kind === 'task' && <TaskRow task={item.task} withDate={false} />}
       {item.kind === 'note' && <NoteRow note={item.note} />}
     </View>
   );

@@ -42,10 +42,10 @@ const aroundEachScreen = ({ children }: { children: ReactElement }): ReactElemen
   </Layer>
 );
 
-/** An editor that is asked for opens over the one in use, not in its place. */
-function editorId({ params = {} }: { params?: object }): string | undefined {
-  const { taskId, resumed }: Routes['TaskEditor'] = params;
-  return resumed ? 'resumed' : taskId;
+/** An editor or a History that is asked for opens over one of something else, not in its place. */
+function subjectOf({ params = {} }: { params?: object }): string | undefined {
+  const { taskId, resumed, seriesId }: Partial<Routes['TaskEditor'] & Routes['History']> = params;
+  return resumed ? 'resumed' : (taskId ?? seriesId);
 }
 
 export function Navigation({ lastTab }: { lastTab: string | null }): ReactElement {
@@ -75,7 +75,7 @@ export function Navigation({ lastTab }: { lastTab: string | null }): ReactElemen
             key={name}
             name={name as keyof Routes}
             component={screen as ComponentType}
-            getId={editorId}
+            getId={subjectOf}
           />
         ))}
       </Stack.Navigator>

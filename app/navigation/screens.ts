@@ -2,6 +2,7 @@ import { lazy } from 'react';
 import type { ComponentType } from 'react';
 import { BinScreen } from '@/app/bin/BinScreen';
 import { CalendarScreen } from '@/app/calendar/CalendarScreen';
+import { HistoryScreen } from '@/app/history/HistoryScreen';
 import { PinScreen } from '@/app/lock/PinScreen';
 import { NotesScreen } from '@/app/notes/NotesScreen';
 import { OrbitScreen } from '@/app/orbit/OrbitScreen';
@@ -27,6 +28,7 @@ type StackScreens = { [Name in Exclude<keyof Routes, 'Tabs'>]: ComponentType<Scr
 
 export const STACK_SCREENS: StackScreens = {
   TaskEditor: TaskEditorScreen,
+  History: HistoryScreen,
   Search: SearchScreen,
   Settings: SettingsScreen,
   Reminders: RemindersScreen,

@@ -11,7 +11,6 @@ import { orbitSize, SEAT_HEIGHT } from '@/domain/orbit/geometry';
 import { PLACES } from '@/domain/orbit/rings';
 import { seatedTasks } from '@/domain/orbit/seating';
 import type { Orbit } from '@/services/orbit';
-import { useToday } from '@/stores/now';
 import { useOrbit } from '@/stores/orbit';
 import { RestOfPlace } from './RestOfPlace';
 import type { Rest } from './RestOfPlace';
@@ -77,7 +76,7 @@ function Sky({ crowds, doneToday }: Orbit): ReactElement {
 }
 
 export function OrbitScreen(): ReactElement | null {
-  const { data, failure, retry } = useOrbit(useToday());
+  const { data, failure, retry } = useOrbit();
   if (failure) return <LoadFailure what="your tasks" cause={failure} retry={retry} />;
   return data ? <Sky {...data} /> : null;
 }

@@ -12,7 +12,6 @@ import { GAP } from '@/constants/theme';
 import { captureBack } from '@/device/backButton';
 import { PLACE_NAMES } from '@/domain/orbit/rings';
 import type { Place } from '@/domain/orbit/rings';
-import { useToday } from '@/stores/now';
 import { usePlace } from '@/stores/orbit';
 
 const PAGE = 50;
@@ -30,7 +29,7 @@ export function RestOfPlace({
   onClose,
 }: Rest & { onClose: () => void }): ReactElement {
   const [limit, setLimit] = useState(PAGE);
-  const { data, failure, retry } = usePlace({ place, limit, today: useToday() });
+  const { data, failure, retry } = usePlace({ place, limit });
   useFocusEffect(useCallback(() => captureBack(onClose), [onClose]));
 
   function content(): ReactElement | null {

@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Tappable } from '@/components/common/Tappable';
 import { Words } from '@/components/common/Words';
 import { Hexagon } from '@/components/icons/Hexagon';
-import { GAP, RADIUS, SWATCHES } from '@/constants/theme';
+import { GAP, ON_SWATCH, RADIUS, SWATCHES } from '@/constants/theme';
 import {
   ringRadius,
   SEAT_ANCHOR,
@@ -17,6 +17,8 @@ import {
 import type { Point } from '@/domain/orbit/geometry';
 import { PLACE_NAMES, RINGS } from '@/domain/orbit/rings';
 import type { Ring } from '@/domain/orbit/rings';
+import type { Task } from '@/domain/tasks/task';
+import { dayOfMonth } from '@/domain/time/localDate';
 import { counted } from '@/domain/words';
 import { useTheme } from '@/stores/settings';
 import { moreLabel, TaskButton } from './SeatButtons';
@@ -27,6 +29,20 @@ import type { Seating } from './useSeating';
 const CENTRE = 44;
 /** A seat cannot grow without covering its neighbour. */
 const MAX_TEXT_SCALE = 1.2;
+
+/** One of a repeat carries its day of the month, since a seat has no room for the whole date. */
+function SeatHexagon({ task: { color, repeat, dueDate } }: { task: Task }): ReactElement {
+  return (
+    <View style={styles.hexagon}>
+      <Hexagon size={TASK_HEXAGON} fill={SWATCHES[color]} />
+      {repeat && dueDate ? (
+        <Words size="tiny" bold maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.day}>
+          {dayOfMonth(dueDate)}
+        </Words>
+      ) : null}
+    </View>
+  );
+}
 
 interface RingsProps {
   size: number;
@@ -84,7 +100,7 @@ export function Rings({
         onComplete={actions.complete}
         look="bare"
         style={box}
-        hexagon={<Hexagon size={TASK_HEXAGON} fill={SWATCHES[seat.task.color]} />}
+        hexagon={<SeatHexagon task={seat.task} />}
         label={(isLate) => (
           <Words
             size="tiny"
@@ -159,6 +175,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     paddingTop: SEAT_ANCHOR - TASK_HEXAGON / 2,
   },
+  hexagon: { alignItems: 'center', justifyContent: 'center' },
+  day: { position: 'absolute', color: ON_SWATCH },
   label: { maxWidth: '100%', paddingHorizontal: 2, borderRadius: 3 },
   more: {
     height: TASK_HEXAGON,

@@ -7,7 +7,7 @@ import { Tappable } from '@/components/common/Tappable';
 import type { TappableProps } from '@/components/common/Tappable';
 import { PLACE_NAMES } from '@/domain/orbit/rings';
 import type { Place } from '@/domain/orbit/rings';
-import { isOverdue } from '@/domain/tasks/schedule';
+import { isOverdue } from '@/domain/series/slot';
 import type { Task } from '@/domain/tasks/task';
 import { scheduleInBrief } from '@/domain/tasks/taskWords';
 import { useNow, useToday } from '@/stores/now';

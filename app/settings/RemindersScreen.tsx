@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
-import { FieldNote, FormRow, ValueButton } from '@/components/common/FormRow';
-import { layout } from '@/components/common/layout';
+import { FactRow, FieldNote, ValueButton } from '@/components/common/FormRow';
 import { Form, Page } from '@/components/common/Page';
 import { LoadFailure } from '@/components/common/states';
-import { Words } from '@/components/common/Words';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { systemSettings } from '@/device/systemSettings';
 import type { AlarmRecord } from '@/domain/reminders/alarm';
@@ -33,21 +31,24 @@ export function RemindersScreen(): ReactElement {
   const now = useNow();
   const { data, failure, retry } = useReminderOverview();
   const when = ({ fireAt }: AlarmRecord): string => onDayAt(momentAt(fireAt, now.zone), now.date);
-  const fact = (label: string, value: string): ReactElement => (
-    <FormRow label={label}>
-      <Words style={[layout.fill, layout.card, { alignSelf: 'center' }]}>{value}</Words>
-    </FormRow>
-  );
 
   return (
     <Page title="Reminders">
       <Form>
         <ReminderBanner />
         {failure && <LoadFailure what="your reminders" cause={failure} retry={retry} />}
-        {data &&
-          fact('Next', data.next ? `${data.next.title}, ${when(data.next)}` : 'No reminder is set')}
-        {data?.furthest &&
-          fact('Set ahead', `${counted(data.count, 'reminder')}, the last ${when(data.furthest)}`)}
+        {data && (
+          <FactRow
+            label="Next"
+            value={data.next ? `${data.next.title}, ${when(data.next)}` : 'No reminder is set'}
+          />
+        )}
+        {data?.furthest && (
+          <FactRow
+            label="Set ahead"
+            value={`${counted(data.count, 'reminder')}, the last ${when(data.furthest)}`}
+          />
+        )}
         {data?.notice && (
           <FieldNote
             note={`More follow than can be set at once. The reminder ${when(data.notice)} will ask you to open the app, which sets the next ones.`}

@@ -7,7 +7,6 @@ import { Words } from '@/components/common/Words';
 import { onTimeRate } from '@/domain/statistics/statistics';
 import type { Statistics } from '@/domain/statistics/statistics';
 import { counted } from '@/domain/words';
-import { useToday } from '@/stores/now';
 import { useSettings, useTheme } from '@/stores/settings';
 import { useStatistics } from '@/stores/statistics';
 import { DailyChart } from './DailyChart';
@@ -41,7 +40,7 @@ function Figure({ label, value, note }: FigureProps): ReactElement {
 }
 
 function Figures({ statistics }: { statistics: Statistics }): ReactElement {
-  const { week, month, year, lastDays, streak, onTime, withDueDate } = statistics;
+  const { week, month, year, lastDays, streak, onTime, withDueDate, missed } = statistics;
   return (
     <Form>
       <SectionHeading>Completed tasks</SectionHeading>
@@ -63,13 +62,16 @@ function Figures({ statistics }: { statistics: Statistics }): ReactElement {
           note={withDueDate > 0 ? `${onTime} of ${withDueDate}` : 'No dated tasks done'}
         />
       </View>
+      <View style={layout.row}>
+        <Figure label="Missed" value={missed} note="repeats never ticked or skipped" />
+      </View>
     </Form>
   );
 }
 
 export function StatisticsScreen(): ReactElement {
   const weekStart = useSettings((settings) => settings.weekStart);
-  const { data, failure, retry } = useStatistics({ weekStart, today: useToday() });
+  const { data, failure, retry } = useStatistics(weekStart);
   return (
     <Page title="Statistics">
       {failure ? (

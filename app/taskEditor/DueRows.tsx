@@ -1,54 +1,62 @@
 import type { ReactElement } from 'react';
-import { ask } from '@/components/common/dialogs';
 import { FieldNote, FormRow, ValueButton } from '@/components/common/FormRow';
 import { layout } from '@/components/common/layout';
 import { Segments } from '@/components/common/Segments';
 import { pickDate } from '@/components/dates/pickDate';
 import { pickTime } from '@/components/dates/pickTime';
-import { withDate, withDateOnce, withTime } from '@/domain/tasks/draft';
-import type { Task } from '@/domain/tasks/task';
+import { slotOf } from '@/domain/series/slot';
+import { withDate, withTime } from '@/domain/tasks/draft';
+import type { Scope } from '@/domain/tasks/draft';
+import { dueInWords } from '@/domain/tasks/taskWords';
 import { shortDate } from '@/domain/time/dateWords';
 import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useToday } from '@/stores/now';
-import type { RowProps } from './rowProps';
+import { askForScope, confirmStop } from './questions';
+import type { ScheduleRowProps } from './rowProps';
 
-const SCOPE_QUESTION = {
-  title: 'Move the task',
-  message: 'This task repeats.',
-  answers: [
-    { value: 'once', label: 'Only this time' },
-    { value: 'onwards', label: 'From now on' },
-  ],
-};
+/** For when saving would not put the occurrence where the row says. */
+function passedNote(
+  { draft, saved, preview }: ScheduleRowProps,
+  today: LocalDate,
+): string | undefined {
+  if (!saved || !preview || slotOf(preview.occurrence) === slotOf(draft)) return undefined;
+  const outcome = slotOf(preview.occurrence) === slotOf(saved.task) ? 'stays on' : 'goes to';
+  return `${dueInWords(draft, today)} has passed, so this one ${outcome} ${dueInWords(preview.occurrence, today)}.`;
+}
 
-export function DueRows({
-  draft,
-  errors,
-  setDraft,
-  saved,
-}: RowProps & { saved: Task | null }): ReactElement {
+export function DueRows(props: ScheduleRowProps & { needsDate: boolean }): ReactElement {
+  const { draft, errors, setDraft, saved, needsDate } = props;
   const today = useToday();
+
+  async function chooseScope(): Promise<Scope | undefined> {
+    if (!saved?.task.repeat || !draft.repeat) return 'onward';
+    return saved.task.status === 'done' ? 'once' : askForScope();
+  }
 
   async function setDate(date: LocalDate | null | undefined): Promise<void> {
     if (date === undefined || date === draft.dueDate) return;
-    if (date && saved?.repeat && draft.repeat) {
-      const scope = saved.status === 'done' ? 'once' : await ask(SCOPE_QUESTION);
-      if (scope === 'once') setDraft((current) => withDateOnce(current, date, saved));
-      if (scope !== 'onwards') return;
-    }
-    setDraft((current) => withDate(current, date));
+    if (!date && draft.repeat && !(await confirmStop(draft.repeat, 'date'))) return;
+    const scope = date ? await chooseScope() : 'onward';
+    if (scope) setDraft((current) => withDate(current, date, scope));
+  }
+
+  async function editDate(): Promise<void> {
+    const clearLabel = needsDate ? undefined : 'No date';
+    await setDate(await pickDate({ title: 'Due date', current: draft.dueDate, clearLabel }));
   }
 
   async function editTime(): Promise<void> {
     const time = await pickTime(draft.dueTime);
-    if (time !== undefined) setDraft((current) => withTime(current, time));
+    if (time === undefined || time === draft.dueTime) return;
+    const scope = await chooseScope();
+    if (scope) setDraft((current) => withTime(current, time, scope));
   }
 
   const shortcuts = [
     { value: today, label: 'Today' },
     { value: addDays(today, 1), label: 'Tomorrow' },
-    { value: null, label: 'None' },
+    ...(needsDate ? [] : [{ value: null, label: 'None' }]),
   ];
   return (
     <>
@@ -57,11 +65,7 @@ export function DueRows({
           label="Due date"
           icon={null}
           value={draft.dueDate ? shortDate(draft.dueDate, today) : 'No date'}
-          onPress={async () =>
-            setDate(
-              await pickDate({ title: 'Due date', current: draft.dueDate, clearLabel: 'No date' }),
-            )
-          }
+          onPress={editDate}
         />
         {draft.dueDate && (
           <ValueButton
@@ -81,7 +85,7 @@ export function DueRows({
           style={layout.fill}
         />
       </FormRow>
-      <FieldNote error={errors.dueDate} />
+      <FieldNote error={errors.dueDate} note={passedNote(props, today)} />
     </>
   );
 }

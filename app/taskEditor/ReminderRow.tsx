@@ -8,7 +8,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { openSheet } from '@/components/common/sheets';
 import { TextField } from '@/components/common/TextField';
 import { offsetInWords } from '@/domain/reminders/reminderWords';
-import { offsetError } from '@/domain/tasks/draft';
+import { offsetError } from '@/domain/tasks/draftErrors';
 import { DAY_MINUTES } from '@/domain/time/localDate';
 import { readWholeNumber } from '@/domain/words';
 import type { RowProps } from './rowProps';
@@ -59,7 +59,8 @@ function CustomOffset({
 }
 
 export function ReminderRow({ draft, setDraft }: RowProps): ReactElement {
-  const offset = draft.reminderOffsetMin;
+  const [offset = null] = draft.reminders;
+  const shown = draft.reminders.map(offsetInWords).join(', ') || offsetInWords(null);
 
   async function edit(): Promise<void> {
     const picked = await choose<number | null | 'custom'>(
@@ -67,16 +68,17 @@ export function ReminderRow({ draft, setDraft }: RowProps): ReactElement {
       OPTIONS,
       PRESETS.includes(offset) ? offset : 'custom',
     );
-    const reminderOffsetMin =
+    const minutes =
       picked === 'custom'
         ? await openSheet<number>((close) => <CustomOffset current={offset || 15} close={close} />)
         : picked;
-    if (reminderOffsetMin !== undefined) setDraft((current) => ({ ...current, reminderOffsetMin }));
+    if (minutes === undefined) return;
+    setDraft((current) => ({ ...current, reminders: minutes === null ? [] : [minutes] }));
   }
 
   return (
     <FormRow label="Reminder">
-      <ValueButton label="Reminder" value={offsetInWords(offset)} onPress={edit} />
+      <ValueButton label="Reminder" value={shown} onPress={edit} />
     </FormRow>
   );
 }

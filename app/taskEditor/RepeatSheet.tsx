@@ -12,23 +12,27 @@ import { Words } from '@/components/common/Words';
 import { pickDate } from '@/components/dates/pickDate';
 import { GAP } from '@/constants/theme';
 import { FREQUENCY_UNITS, ordinal, repeatInWords } from '@/domain/repeats/repeatWords';
-import { anchorRule, FREQUENCIES, LAST_DAY_OF_MONTH, reviseRule } from '@/domain/repeats/rule';
+import { anchorRule, FREQUENCIES, LAST_DAY_OF_MONTH } from '@/domain/repeats/rule';
 import type { Frequency, RepeatRule } from '@/domain/repeats/rule';
-import { repeatError, withRepeat } from '@/domain/tasks/draft';
-import type { TaskDraft } from '@/domain/tasks/draft';
+import type { Located } from '@/domain/series/occurrences';
+import { ruleDateOf, withRepeat } from '@/domain/tasks/draft';
+import type { RepeatContext, TaskDraft } from '@/domain/tasks/draft';
+import { repeatError } from '@/domain/tasks/draftErrors';
 import { nextDatesInWords } from '@/domain/tasks/taskWords';
 import { shortDate, shortWeekdayName, weekdayName } from '@/domain/time/dateWords';
-import { dayOfMonth, firstOn, weekdaysFrom } from '@/domain/time/localDate';
-import type { LocalDate, Weekday } from '@/domain/time/localDate';
+import { dayOfMonth, weekdaysFrom } from '@/domain/time/localDate';
+import type { Weekday } from '@/domain/time/localDate';
 import { capitalised, readWholeNumber } from '@/domain/words';
-import { useToday } from '@/stores/now';
+import { useNow } from '@/stores/now';
 import { useSettings } from '@/stores/settings';
+import { usePreview } from './usePreview';
 
 export const FREQUENCY_OPTIONS = FREQUENCIES.map((value) => ({ value, label: capitalised(value) }));
 
 interface RepeatSheetProps {
   draft: TaskDraft;
-  dueDate: LocalDate;
+  saved: Located | null;
+  context: RepeatContext;
   initial: RepeatRule;
   close: (rule?: RepeatRule | null) => void;
 }
@@ -62,18 +66,21 @@ function Weekdays({
   );
 }
 
-export function RepeatSheet({ draft, dueDate, initial, close }: RepeatSheetProps): ReactElement {
-  const today = useToday();
-  const weekStart = useSettings((settings) => settings.weekStart);
+export function RepeatSheet({
+  draft,
+  saved,
+  context,
+  initial,
+  close,
+}: RepeatSheetProps): ReactElement {
+  const now = useNow();
+  const { today, weekStart } = context;
+  const dueDate = ruleDateOf(draft, today);
   const [edited, setEdited] = useState(initial);
   const [intervalText, setIntervalText] = useState(`${initial.interval}`);
-  const rule = reviseRule(
-    draft.repeat,
-    { ...edited, interval: readWholeNumber(intervalText) },
-    !draft.dueDate && edited.weekdays.length > 0 ? firstOn(edited.weekdays, dueDate) : dueDate,
-    weekStart,
-  );
-  const result = withRepeat(draft, rule);
+  const rule = { ...edited, interval: readWholeNumber(intervalText) };
+  const result = withRepeat(draft, rule, context);
+  const preview = usePreview(saved, result);
   const error = repeatError(result);
   const change = (changes: Partial<RepeatRule>): void =>
     setEdited((current) => ({ ...current, ...changes }));
@@ -97,15 +104,15 @@ export function RepeatSheet({ draft, dueDate, initial, close }: RepeatSheetProps
     if (until !== undefined) change({ until });
   }
 
-  const summary = error ? (
-    <FieldNote error={error} />
-  ) : (
+  const summary = preview ? (
     <Card>
-      <Words>{repeatInWords(rule, today)}</Words>
+      <Words>{repeatInWords(result.repeat ?? rule, today)}</Words>
       <Words size="small" tone="secondText">
-        {`Due ${shortDate(result.dueDate ?? dueDate, today)}. ${nextDatesInWords(result, today)}`}
+        {`Due ${shortDate(preview.occurrence.dueDate ?? dueDate, today)}. ${nextDatesInWords(preview, now)}`}
       </Words>
     </Card>
+  ) : (
+    <FieldNote error={error} />
   );
   const actions = (
     <>

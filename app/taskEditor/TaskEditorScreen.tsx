@@ -1,29 +1,30 @@
-import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/common/Page';
-import { EmptyState } from '@/components/common/states';
+import { LoadFailure } from '@/components/common/states';
 import type { ScreenProps } from '@/components/routes';
 import { newDraft } from '@/domain/tasks/draft';
 import { beginEdit } from '@/domain/tasks/edit';
-import { loadTask } from '@/services/tasks/editing';
-import { core } from '@/services/wiring';
+import type { TaskEdit } from '@/domain/tasks/edit';
+import { useSavedTask } from '@/stores/savedTask';
 import { TaskForm } from './TaskForm';
+
+function SavedTaskEditor({ id, resumed }: { id: string; resumed?: TaskEdit }): ReactElement {
+  const { data: saved, failure, retry } = useSavedTask(id);
+  if (!saved) {
+    return (
+      <Page title="Edit task">
+        {failure ? <LoadFailure what="the task" cause={failure} retry={retry} /> : null}
+      </Page>
+    );
+  }
+  const opened = resumed ?? beginEdit(saved.task, saved.draft);
+  return <TaskForm opened={opened} saved={saved} isResumed={!!resumed} />;
+}
 
 export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactElement {
   const { taskId, dueDate = null, resumed } = route.params;
-  const [edit, setEdit] = useState(
-    taskId ? null : (resumed ?? beginEdit(null, newDraft({ dueDate }))),
-  );
-  const [failure, setFailure] = useState<string>();
-
-  useEffect(() => {
-    if (!taskId) return;
-    loadTask(core, taskId).then(
-      ({ task, draft }) => setEdit(beginEdit(task, draft)),
-      (error) => setFailure(core.failures.report("Couldn't open the task", error)),
-    );
-  }, [taskId]);
-
-  if (edit) return <TaskForm edit={edit} isResumed={!!resumed} />;
-  return <Page title="Edit task">{failure ? <EmptyState message={failure} /> : null}</Page>;
+  const id = taskId ?? resumed?.task?.id;
+  if (id) return <SavedTaskEditor id={id} resumed={resumed} />;
+  const opened = resumed ?? beginEdit(null, newDraft({ dueDate }));
+  return <TaskForm opened={opened} saved={null} isResumed={!!resumed} />;
 }

@@ -1,60 +1,63 @@
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ScrollViewInstance } from 'react-native';
 import { Button, IconButton } from '@/components/common/Button';
-import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { FieldNote } from '@/components/common/FormRow';
-import { layout } from '@/components/common/layout';
 import { Form, Page } from '@/components/common/Page';
-import { Card } from '@/components/common/states';
 import { TextField } from '@/components/common/TextField';
 import { useLeaveGuard } from '@/components/common/useLeaveGuard';
-import { Words } from '@/components/common/Words';
-import { Icon } from '@/components/icons/Icon';
-import { RING_STYLE_OPTIONS } from '@/components/reminders/ringStyleOptions';
+import { askToDelete } from '@/components/tasks/askToDelete';
 import { FONT_SIZES } from '@/constants/theme';
-import { systemSettings } from '@/device/systemSettings';
-import { RING_STYLE_NAMES } from '@/domain/reminders/reminderWords';
-import { changesBetween, draftErrors } from '@/domain/tasks/draft';
+import { changesBetween } from '@/domain/changesBetween';
 import type { TaskDraft } from '@/domain/tasks/draft';
+import { draftErrors } from '@/domain/tasks/draftErrors';
 import type { TaskEdit } from '@/domain/tasks/edit';
-import type { AlertStyle } from '@/domain/tasks/task';
-import { ringInWords } from '@/domain/tasks/taskWords';
-import { addTask, saveEdits } from '@/services/tasks/editing';
+import { addTask } from '@/services/tasks/editing';
+import type { LoadedTask } from '@/services/tasks/editing';
 import { core } from '@/services/wiring';
-import { useNow } from '@/stores/now';
-import { useSettings } from '@/stores/settings';
-import { sendTaskToBin, skipTask } from '@/stores/taskActions';
+import { saveChanges } from '@/stores/taskActions';
 import { attempt } from '@/stores/toasts';
+import { AlertRow } from './AlertRow';
 import { useAttaching } from './attachments/useAttaching';
 import { AttachmentsRow } from './AttachmentsRow';
 import { ColorRow } from './ColorRow';
 import { DueRows } from './DueRows';
+import { OccurrenceRows } from './OccurrenceRows';
 import { ReminderRow } from './ReminderRow';
 import { RepeatRow } from './RepeatRow';
+import { RingLine } from './RingLine';
+import { useDraft } from './useDraft';
+import { usePreview } from './usePreview';
 
 interface TaskFormProps {
-  edit: TaskEdit;
+  /** Read once. */
+  opened: TaskEdit;
+  /** As it is stored now. Null for a new task. */
+  saved: LoadedTask | null;
   isResumed: boolean;
 }
 
-export function TaskForm({ edit, isResumed }: TaskFormProps): ReactElement {
-  const { task, initial } = edit;
-  const now = useNow();
-  const defaultAlert = useSettings((settings) => settings.defaultAlert);
-  const [draft, setDraft] = useState(edit.draft);
+export function TaskForm({ opened, saved, isResumed }: TaskFormProps): ReactElement {
+  const task = saved?.task;
+  const [edit, setDraft] = useDraft(opened, saved?.draft);
+  const { draft } = edit;
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const isBusy = useRef(false);
   const form = useRef<ScrollViewInstance>(null);
-  const changes = changesBetween(initial, draft);
+  const changes = changesBetween(edit.initial, draft);
   const hasChanges = Object.keys(changes).length > 0;
-  const attaching = useAttaching({ ...edit, draft }, setDraft, isResumed);
+  const attaching = useAttaching(edit, setDraft, isResumed);
   const leave = useLeaveGuard(hasChanges || attaching.isBusy);
+  const preview = usePreview(saved?.located ?? null, draft);
   const errors = draftErrors(draft);
   const titleError = hasTriedToSave || draft.title !== '' ? errors.title : undefined;
-  const row = { draft, errors, setDraft };
+  const row = { draft, errors, setDraft, saved, preview };
+  // An editor that opened on the series goes on editing it, though a notification ticks this one.
+  const isOwn = !!edit.task?.hasOwnContent && !!task?.hasOwnContent;
   const isDone = task?.status === 'done';
+  const isDoneOfSeries = isDone && isOwn && task.hasHistory;
+  const canRepeat = !isDoneOfSeries && (!isDone || !!draft.repeat);
   const set = (fields: Partial<TaskDraft>): void =>
     setDraft((current) => ({ ...current, ...fields }));
 
@@ -69,22 +72,10 @@ export function TaskForm({ edit, isResumed }: TaskFormProps): ReactElement {
     setHasTriedToSave(true);
     if (errors.title) form.current?.scrollTo({ y: 0 });
     if (attaching.isBusy || Object.keys(errors).length > 0) return false;
-    if (task && !hasChanges) return true;
-    return attempt("Couldn't save the task", () =>
-      task ? saveEdits(core, task, changes) : addTask(core, draft),
-    );
+    if (edit.task) return !hasChanges || saveChanges(edit.task, changes);
+    return attempt("Couldn't save the task", () => addTask(core, draft));
   }
 
-  const skip = task?.repeat
-    ? () => leaveAfter(async () => (await save()) && skipTask(task))
-    : undefined;
-  const alertOptions = [
-    {
-      value: 'default' as const,
-      label: `Default (${RING_STYLE_NAMES[defaultAlert].toLowerCase()})`,
-    },
-    ...RING_STYLE_OPTIONS,
-  ];
   const actions = (
     <>
       {task && (
@@ -92,7 +83,7 @@ export function TaskForm({ edit, isResumed }: TaskFormProps): ReactElement {
           icon="bin"
           label="Delete"
           destructive
-          onPress={() => leaveAfter(() => sendTaskToBin(task))}
+          onPress={() => leaveAfter(() => askToDelete(task))}
         />
       )}
       <Button
@@ -129,16 +120,20 @@ export function TaskForm({ edit, isResumed }: TaskFormProps): ReactElement {
           onChangeText={(body) => set({ body })}
           style={styles.notes}
         />
-        <DueRows {...row} saved={task} />
-        {draft.dueDate && <ReminderRow {...row} />}
-        {!isDone && <RepeatRow {...row} onSkip={skip} />}
-        <ChoiceRow<AlertStyle>
-          label="Alert"
-          options={alertOptions}
-          value={draft.alertStyle}
-          onChange={(alertStyle) => set({ alertStyle })}
-        />
-        {draft.alertStyle !== 'default' && <FieldNote note={systemSettings.alertStyleNote} />}
+        {isOwn && (
+          <FieldNote note="Changes to the text, colour and files are for this one alone." />
+        )}
+        <DueRows {...row} needsDate={isDoneOfSeries} />
+        {!isDoneOfSeries && draft.dueDate && <ReminderRow {...row} />}
+        {canRepeat && <RepeatRow {...row} />}
+        {task?.hasHistory && (
+          <OccurrenceRows
+            task={task}
+            canSkip={!!task.repeat && !!draft.repeat}
+            finishWith={(action) => leaveAfter(async () => (await save()) && action(task))}
+          />
+        )}
+        {!isDoneOfSeries && <AlertRow {...row} />}
         <ColorRow {...row} />
         <AttachmentsRow
           files={draft.attachments}
@@ -146,16 +141,7 @@ export function TaskForm({ edit, isResumed }: TaskFormProps): ReactElement {
           reveal={() => form.current?.scrollToEnd()}
         />
       </Form>
-      <Card>
-        <View style={layout.centredRow}>
-          <Icon name="bell" size={14} />
-          <Words size="small" aria-live="polite" style={layout.fill}>
-            {isDone
-              ? 'Done, so it will not ring'
-              : ringInWords(draft, task?.snoozedUntil ?? null, now)}
-          </Words>
-        </View>
-      </Card>
+      <RingLine preview={preview} />
     </Page>
   );
 }

@@ -1,42 +1,32 @@
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { ViewStyle } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { DraggableFlatListProps, RenderItemParams } from 'react-native-draggable-flatlist';
-import { IconButton } from '@/components/common/Button';
-import { ask } from '@/components/common/dialogs';
 import { layout } from '@/components/common/layout';
-import { TARGET } from '@/constants/theme';
 import type { Task } from '@/domain/tasks/task';
-import { moveTask } from '@/services/tasks/ordering';
+import { reorderSeries } from '@/services/tasks/ordering';
 import { core } from '@/services/wiring';
+import { holdTime, releaseTime } from '@/stores/now';
 import { attempt } from '@/stores/toasts';
+import { MovableTask } from './MovableTask';
+import { blocksOf, moveSeriesPast, seriesBeside } from './seriesBlocks';
+import type { Block } from './seriesBlocks';
 import type { TaskListProps } from './SortedTasks';
-import { SwipeableTask } from './SwipeableTask';
 
-type DragState = Parameters<NonNullable<DraggableFlatListProps<Task>['onAnimValInit']>>[0];
-
-const STEPS = [
-  { name: 'up', label: 'Move up', value: -1 },
-  { name: 'down', label: 'Move down', value: 1 },
-];
+type DragState = Parameters<NonNullable<DraggableFlatListProps<Block>['onAnimValInit']>>[0];
 
 export function ManualTasks({ page, header, empty, onEndReached }: TaskListProps): ReactElement {
   // A dropped row stays where it was put while the database catches up.
   const [dropped, setDropped] = useState<{ of: Task[]; tasks: Task[] }>();
   const tasks = dropped?.of === page.tasks ? dropped.tasks : page.tasks;
-
+  const blocks = useMemo(() => blocksOf(tasks), [tasks]);
   const dragState = useRef<DragState>(null);
 
-  async function move(from: number, to: number): Promise<void> {
-    const task = tasks[from];
-    if (!task || !tasks[to] || from === to) return;
-    const others = tasks.filter((other) => other !== task);
-    const neighbours = { aboveId: others[to - 1]?.id ?? null, belowId: others[to]?.id ?? null };
-    setDropped({ of: page.tasks, tasks: [...others.slice(0, to), task, ...others.slice(to)] });
-    if (!(await attempt("Couldn't move the task", () => moveTask(core, task.id, neighbours))))
-      setDropped(undefined);
+  async function move(seriesId: string, pastId: string): Promise<void> {
+    const moved = moveSeriesPast(tasks, seriesId, pastId);
+    setDropped({ of: page.tasks, tasks: moved.tasks });
+    const save = (): Promise<void> => reorderSeries(core, seriesId, moved.neighbours);
+    if (!(await attempt("Couldn't move the task", save))) setDropped(undefined);
   }
 
   // The library forgets a drag only when the order changes; otherwise it goes on auto-scrolling.
@@ -46,32 +36,32 @@ export function ManualTasks({ page, header, empty, onEndReached }: TaskListProps
     dragState.current?.touchTranslate.set(0);
   }
 
-  function renderItem({ item, drag }: RenderItemParams<Task>): ReactElement {
-    const step = (by = 0): Promise<void> => move(tasks.indexOf(item), tasks.indexOf(item) + by);
-    const handle = (
-      <IconButton
-        icon="grip"
-        look="bare"
-        label={`Move ${item.title}`}
-        onPressIn={drag}
-        accessibilityActions={STEPS.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          step(STEPS.find(({ name }) => name === nativeEvent.actionName)?.value)
-        }
-        onPress={async () => step(await ask({ title: 'Move task', answers: STEPS }))}
-        style={styles.handle}
-      />
-    );
-    return <SwipeableTask task={item} handle={handle} />;
+  async function drop(seriesId: string | undefined, pastId: string | undefined): Promise<void> {
+    if (seriesId && pastId && seriesId !== pastId) await move(seriesId, pastId);
+    else forgetDrag();
+    releaseTime();
   }
+
+  // Behind a ref, so that a change to one row does not draw the others again.
+  const latestStep = useRef<(seriesId: string, steps: number) => void>(null);
+  useEffect(() => {
+    latestStep.current = (seriesId, steps) => drop(seriesId, seriesBeside(tasks, seriesId, steps));
+  });
+  const step = useCallback((id: string, steps: number) => latestStep.current?.(id, steps), []);
+  const renderItem = useCallback(
+    ({ item, drag }: RenderItemParams<Block>) =>
+      item.map((task) => <MovableTask key={task.id} task={task} onLift={drag} onStep={step} />),
+    [step],
+  );
 
   return (
     <DraggableFlatList
-      data={tasks}
+      data={blocks}
       renderItem={renderItem}
-      keyExtractor={(task) => task.id}
+      keyExtractor={([first]) => (first.status === 'open' ? first.seriesId : first.id)}
       onAnimValInit={(state) => (dragState.current = state)}
-      onDragEnd={({ from, to }) => (from === to ? forgetDrag() : move(from, to))}
+      onDragBegin={holdTime}
+      onDragEnd={({ from, to }) => drop(blocks[from]?.[0].seriesId, blocks[to]?.[0].seriesId)}
       // Leaves sideways movement to the rows' swipes.
       activationDistance={10}
       ListHeaderComponent={header}
@@ -84,6 +74,3 @@ export function ManualTasks({ page, header, empty, onEndReached }: TaskListProps
     />
   );
 }
-
-// Without `touchAction` a browser scrolls the list instead of dragging the row.
-const styles = StyleSheet.create({ handle: { width: TARGET, touchAction: 'none' } as ViewStyle });

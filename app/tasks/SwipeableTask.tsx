@@ -1,31 +1,25 @@
 import { memo } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '@/components/icons/Icon';
+import { askToDelete } from '@/components/tasks/askToDelete';
 import { TaskRow } from '@/components/tasks/TaskRow';
+import type { TaskRowProps } from '@/components/tasks/TaskRow';
 import { GAP, MOTION_MS, RADIUS, TARGET } from '@/constants/theme';
-import type { Task } from '@/domain/tasks/task';
 import { useTheme } from '@/stores/settings';
-import { sendTaskToBin, toggleTask } from '@/stores/taskActions';
+import { toggleTask } from '@/stores/taskActions';
 
 const STARTS_AT = 15;
 const ACTS_AT = 90;
 
-interface SwipeableTaskProps {
-  task: Task;
-  withDate?: boolean;
-  handle?: ReactNode;
-}
-
-/** Right completes and left bins. The row springs back, so a recycled one is never left open. */
-export const SwipeableTask = memo(function SwipeableTask(props: SwipeableTaskProps): ReactElement {
+/** Right completes and left deletes. The row springs back, so a recycled one is never left open. */
+export const SwipeableTask = memo(function SwipeableTask(props: TaskRowProps): ReactElement {
   const theme = useTheme();
   const shift = useSharedValue(0);
-  const act = (distance: number): unknown =>
-    (distance > 0 ? toggleTask : sendTaskToBin)(props.task);
+  const act = (distance: number): unknown => (distance > 0 ? toggleTask : askToDelete)(props.task);
 
   const swipe = Gesture.Pan()
     // A swipe that began on the handle would cancel its drag, and the list would never let go.

@@ -14,7 +14,7 @@ import type { TaskFilter, TaskSort } from '@/domain/tasks/task';
 import { saveSettings, useSettings } from '@/stores/settings';
 import { useTaskList } from '@/stores/taskList';
 import { ManualTasks } from './ManualTasks';
-import { MissedReminders } from './MissedReminders';
+import { AwayReminders } from './AwayReminders';
 import { QuickEntry } from './QuickEntry';
 import { SortedTasks } from './SortedTasks';
 
@@ -35,7 +35,7 @@ const SORTS = TASK_SORTS.map((value) => ({ value, label: SORT_NAMES[value] }));
 const HEADER = (
   <View>
     <ReminderBanner />
-    <MissedReminders />
+    <AwayReminders />
   </View>
 );
 

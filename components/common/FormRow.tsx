@@ -44,6 +44,32 @@ export function FormRow({ label, children }: FormRowProps): ReactElement {
   );
 }
 
+/** A value that is only read. `children` are any buttons that go with it. */
+export function FactRow({
+  label,
+  value,
+  children,
+}: {
+  label: string;
+  value: string;
+  children?: ReactNode;
+}): ReactElement {
+  const theme = useTheme();
+  return (
+    <FormRow label={label}>
+      <View
+        accessible
+        role="group"
+        aria-label={`${label}: ${value}`}
+        style={[styles.value, styles.fact, { backgroundColor: theme.card }]}
+      >
+        <Words style={styles.valueText}>{value}</Words>
+      </View>
+      {children}
+    </FormRow>
+  );
+}
+
 interface ValueButtonProps extends Omit<TappableProps, 'children'> {
   /** Read out before the value. Leave it out when the value says it all. */
   label?: string;
@@ -99,6 +125,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PADDING,
     paddingVertical: GAP,
   },
+  fact: { borderRadius: RADIUS },
   valueText: { flexShrink: 1 },
   note: { flexShrink: 1, paddingHorizontal: PADDING },
 });

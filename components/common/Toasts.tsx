@@ -26,7 +26,7 @@ export function Toasts(): ReactElement | null {
       )}
       {undoable && (
         <View style={toast}>
-          <Words tone="onSolid" numberOfLines={1} style={styles.message}>
+          <Words tone="onSolid" numberOfLines={2} style={styles.message}>
             {undoable.message}
           </Words>
           <Tappable look="solid" onPress={undoLast} style={styles.undo}>

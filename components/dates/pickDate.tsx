@@ -18,8 +18,8 @@ import { DayGrid } from './DayGrid';
 interface DateRequest {
   title: string;
   current: LocalDate | null;
-  /** The button that answers null. */
-  clearLabel: string;
+  /** The button that answers null. Left out, there is none. */
+  clearLabel?: string;
 }
 
 function DateSheet({
@@ -47,7 +47,7 @@ function DateSheet({
     <Sheet
       title={title}
       onCancel={() => close()}
-      actions={<Button label={clearLabel} onPress={() => close(null)} />}
+      actions={clearLabel ? <Button label={clearLabel} onPress={() => close(null)} /> : null}
     >
       <View style={{ flexDirection: 'row', alignItems: 'center' }}>
         {arrow('backTwice', 'Previous year', -12)}

@@ -10,6 +10,7 @@ const PATHS = {
   backTwice: 'M12 5l-7 7 7 7M19 5l-7 7 7 7',
   forwardTwice: 'M5 5l7 7-7 7M12 5l7 7-7 7',
   plus: 'M12 4v16M4 12h16',
+  dash: 'M6 12h12',
   close: 'M6 6l12 12M18 6L6 18',
   check: 'M5 12.5l4.5 4.5L19 7.5',
   search: 'M10.5 4a6.5 6.5 0 100 13 6.5 6.5 0 000-13zM15.3 15.3L20.5 20.5',

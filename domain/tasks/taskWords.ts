@@ -2,11 +2,28 @@ import { nextReminder, remindersOf } from '@/domain/reminders/taskReminders';
 import { repeatInBrief } from '@/domain/repeats/repeatWords';
 import { openAfter } from '@/domain/series/listing';
 import type { Located } from '@/domain/series/occurrences';
+import type { Due } from '@/domain/series/slot';
 import { dayAndMonth, onDayAt, shortDate } from '@/domain/time/dateWords';
 import type { LocalDate } from '@/domain/time/localDate';
 import { momentAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
+import { capitalised } from '@/domain/words';
 import type { Schedule } from './draft';
+import type { Task } from './task';
+
+/** "Tue 5 Jan 07:00" */
+export const dueInWords = ({ dueDate, dueTime }: Due, today: LocalDate): string =>
+  dueDate ? `${shortDate(dueDate, today)} ${dueTime ?? ''}`.trim() : 'No date';
+
+/** The title, and for a repeat which one it is: "tablets, Tue 5 Jan 08:00". */
+export const taskName = (task: Task, today: LocalDate): string =>
+  task.repeat ? `${task.title}, ${dueInWords(task, today)}` : task.title;
+
+/** "Done yesterday at 08:05", or "Missed" */
+export const statusInWords = ({ status, completedAt }: Task, now: Moment): string =>
+  status === 'done' && completedAt
+    ? `Done ${onDayAt(momentAt(Date.parse(completedAt), now.zone), now.date)}`
+    : capitalised(status);
 
 /** "Tue 5 Jan 07:00 · every 2 weeks". The date is left out where a heading already gives it. */
 export function scheduleInBrief(
@@ -15,9 +32,7 @@ export function scheduleInBrief(
   withDate: boolean,
 ): string {
   if (!dueDate) return '';
-  const when = withDate
-    ? `${shortDate(dueDate, today)} ${dueTime ?? ''}`.trim()
-    : (dueTime ?? 'All day');
+  const when = withDate ? dueInWords({ dueDate, dueTime }, today) : (dueTime ?? 'All day');
   return repeat ? `${when} · ${repeatInBrief(repeat)}` : when;
 }
 

@@ -6,18 +6,18 @@ import { layout } from '@/components/common/layout';
 import { Words } from '@/components/common/Words';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { GAP } from '@/constants/theme';
-import { dismissMissedReminders } from '@/services/reminders/overview';
+import { dismissAwayReminders } from '@/services/reminders/overview';
 import { core } from '@/services/wiring';
 import { useTheme } from '@/stores/settings';
-import { useMissedReminders } from '@/stores/taskList';
+import { useAwayReminders } from '@/stores/taskList';
 import { attempt } from '@/stores/toasts';
 
 const TITLE = 'Came due while you were away';
 const SHOWN_AT_A_TIME = 5;
 
-export function MissedReminders(): ReactElement | null {
+export function AwayReminders(): ReactElement | null {
   const theme = useTheme();
-  const { data: tasks = [] } = useMissedReminders();
+  const { data: tasks = [] } = useAwayReminders();
   const [shown, setShown] = useState(SHOWN_AT_A_TIME);
   if (tasks.length === 0) return null;
   return (
@@ -33,7 +33,7 @@ export function MissedReminders(): ReactElement | null {
         <Button
           label="Dismiss"
           size="small"
-          onPress={() => attempt("Couldn't dismiss the list", () => dismissMissedReminders(core))}
+          onPress={() => attempt("Couldn't dismiss the list", () => dismissAwayReminders(core))}
         />
       </View>
       {tasks.slice(0, shown).map((task) => (

@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Words } from '@/components/common/Words';
+import { EndCell, TaskFrame } from '@/components/tasks/TaskFrame';
+import { GAP } from '@/constants/theme';
+import type { Task } from '@/domain/tasks/task';
+import { dueInWords, statusInWords, taskName } from '@/domain/tasks/taskWords';
+import { useNow, useToday } from '@/stores/now';
+import { skipOne, toggleTask } from '@/stores/taskActions';
+
+interface HistoryRowProps {
+  task: Task;
+  /** The row gives its own title only where that differs. */
+  seriesTitle: string;
+  onReopen: (task: Task) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  task,
+  seriesTitle,
+  onReopen,
+}: HistoryRowProps): ReactElement {
+  const today = useToday();
+  const state = useNow((now) => statusInWords(task, now));
+  const due = dueInWords(task, today);
+  const isDone = task.status === 'done';
+  const [label, act] = task.status === 'skipped' ? ['Put back', onReopen] : ['Skip', skipOne];
+  const end = !isDone && (
+    <EndCell aria-label={`${label} ${taskName(task, today)}`} onPress={() => act(task)}>
+      <Words size="small" style={styles.action}>
+        {label}
+      </Words>
+    </EndCell>
+  );
+  return (
+    <View style={styles.slot}>
+      <TaskFrame
+        task={task}
+        onToggle={isDone ? onReopen : toggleTask}
+        spoken={[due, state]}
+        end={end}
+      >
+        <View style={styles.lines}>
+          <Words>{due}</Words>
+          <Words size="small" tone={task.status === 'missed' ? 'error' : 'secondText'}>
+            {state}
+          </Words>
+          {task.title !== seriesTitle && (
+            <Words size="small" tone="secondText" numberOfLines={2}>
+              {task.title}
+            </Words>
+          )}
+        </View>
+      </TaskFrame>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  slot: { paddingBottom: GAP },
+  lines: { flex: 1, gap: 2 },
+  action: { minWidth: 64, textAlign: 'center' },
+});

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from '@/components/common/Tappable';
+import type { TappableProps } from '@/components/common/Tappable';
+import { Icon } from '@/components/icons/Icon';
+import { GAP, PADDING, RADIUS, TARGET } from '@/constants/theme';
+import type { Task } from '@/domain/tasks/task';
+import { taskName } from '@/domain/tasks/taskWords';
+import { useToday } from '@/stores/now';
+import { useTheme } from '@/stores/settings';
+import { askToDelete } from './askToDelete';
+
+interface TickProps {
+  task: Task;
+  onToggle: (task: Task) => void;
+}
+
+function Tick({ task, onToggle }: TickProps): ReactElement {
+  const theme = useTheme();
+  const isDone = task.status === 'done';
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={isDone}
+      aria-label={taskName(task, useToday())}
+      look="bare"
+      onPress={() => onToggle(task)}
+      style={styles.tick}
+    >
+      <View
+        style={[
+          styles.box,
+          { borderColor: theme.solid, backgroundColor: isDone ? theme.solid : theme.field },
+        ]}
+      >
+        {isDone && <Icon name="check" size={18} color={theme.onSolid} />}
+        {task.status === 'skipped' && <Icon name="dash" size={18} />}
+      </View>
+    </Tappable>
+  );
+}
+
+interface TaskFrameProps extends TickProps {
+  /** What a screen reader says after the title. */
+  spoken: (string | false)[];
+  children: ReactNode;
+  /** Further controls, at the end of the row. */
+  end?: ReactNode;
+}
+
+/** What every row of a task has: its checkbox, and a body that opens it. */
+export function TaskFrame({ task, onToggle, spoken, children, end }: TaskFrameProps): ReactElement {
+  const theme = useTheme();
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.row, { borderColor: theme.solid }]}>
+      <Tick task={task} onToggle={onToggle} />
+      <Tappable
+        look="bare"
+        aria-label={[`Edit ${task.title}`, ...spoken].filter(Boolean).join(', ')}
+        accessibilityActions={[{ name: 'bin', label: 'Delete' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'bin' && askToDelete(task)
+        }
+        // Its editor may be the screen under this one.
+        onPress={() => navigation.navigate('TaskEditor', { taskId: task.id }, { pop: true })}
+        style={styles.body}
+      >
+        {children}
+      </Tappable>
+      {end}
+    </View>
+  );
+}
+
+/** A button at the end of a row, set off by a line. */
+export function EndCell(props: Omit<TappableProps, 'look' | 'style'>): ReactElement {
+  const theme = useTheme();
+  return <Tappable {...props} look="bare" style={[styles.end, { borderColor: theme.solid }]} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', minHeight: 56, borderWidth: 1, borderRadius: RADIUS },
+  tick: { width: TARGET + 2, alignItems: 'center' },
+  box: {
+    width: 24,
+    height: 24,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingVertical: GAP,
+    paddingRight: PADDING,
+  },
+  end: {
+    minWidth: 60,
+    alignItems: 'center',
+    paddingHorizontal: GAP,
+    borderLeftWidth: 1,
+    borderRadius: 0,
+  },
+});
