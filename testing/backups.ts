@@ -1,7 +1,7 @@
 import { allAttachments } from '@/data/attachments';
 import { selectNotes } from '@/data/notes';
 import { readSettings } from '@/data/preferences';
-import { selectTasks } from '@/data/tasks';
+import { selectSeries, selectStored } from '@/data/series';
 import { createBackup } from '@/services/backup/createBackup';
 import { openBackup } from '@/services/backup/openBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
@@ -33,7 +33,7 @@ export async function backupOf(core: Core) {
   return outbox.text!;
 }
 
-/** What the Backup screen does with a picked file. */
+/** What the Backup screen does with a picked file. A merge gives its summary. */
 export async function restore(
   core: Core,
   content: string | Uint8Array,
@@ -43,7 +43,7 @@ export async function restore(
   const picked = pickedFile('backup.json', content, { pieceBytes });
   const { backup, close } = await openBackup(core, picked, () => {});
   try {
-    await restoreBackup(core, backup, mode, () => {});
+    return await restoreBackup(core, backup, mode, () => {});
   } finally {
     await close();
   }
@@ -58,7 +58,8 @@ export async function everythingIn({ db, files }: ReturnType<typeof createTestCo
   const firstUser = (name: string) => records.find(({ localPath }) => localPath === name)?.id;
   return {
     settings: await readSettings(db),
-    tasks: await selectTasks(db, 'ORDER BY rowid'),
+    tasks: await selectSeries(db, 'ORDER BY rowid'),
+    occurrences: await selectStored(db, 'occurrences ORDER BY rowid'),
     notes: await selectNotes(db, 'ORDER BY rowid'),
     attachments: records.map(({ localPath, ...record }) => ({
       ...record,
