@@ -1,5 +1,5 @@
 import type { Sql } from '@/domain/ports/database';
-import { awaitsAnswer } from '@/domain/reminders/whileAway';
+import { isUnanswered } from '@/domain/reminders/whileAway';
 import type { AwayReminder } from '@/domain/reminders/whileAway';
 import { findOccurrence } from '@/domain/series/occurrences';
 import type { Task } from '@/domain/tasks/task';
@@ -32,10 +32,11 @@ export async function unansweredReminders(sql: Sql, now: Moment): Promise<(Task 
   );
   const byId = new Map(timelines.map((timeline) => [timeline.series.id, timeline]));
   const tasks = new Map<string, Task & AwayReminder>();
-  for (const { seriesId, slot, fireAt } of names) {
+  for (const reminder of names) {
+    const { seriesId, slot, fireAt } = reminder;
     const timeline = byId.get(seriesId);
     const occurrence = timeline && findOccurrence(timeline, slot, now);
-    if (!occurrence || !awaitsAnswer(occurrence)) continue;
+    if (!occurrence || !isUnanswered(reminder, occurrence)) continue;
     const task = taskOf(timeline.series, occurrence);
     tasks.set(task.id, { ...task, fireAt });
   }

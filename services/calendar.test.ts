@@ -7,15 +7,15 @@ import { addDue } from '@/testing/dueTasks';
 import { fillWithLoad } from '@/testing/load';
 import { createTestClock, createTestCore } from '@/testing/testCore';
 import { loadCalendar } from './calendar';
-import { binTask } from './tasks/binning';
-import { completeTask } from './tasks/completion';
+import { deleteSeriesOf } from './tasks/binning';
+import { completeTask, skipTask } from './tasks/completion';
 import { editTask } from './tasks/editing';
 
 const open = (core, view, date, weekStart = 1) =>
   loadCalendar(core, { view, date, weekStart }, null);
 const rowsOn = async (core, date) =>
-  (await open(core, 'day', date)).tasks.map(({ task, isUpcoming }) =>
-    [task.dueTime, task.title, isUpcoming ? 'upcoming' : task.status].filter(Boolean).join(' '),
+  (await open(core, 'day', date)).tasks.map((task) =>
+    [task.dueTime, task.title, task.status].filter(Boolean).join(' '),
   );
 
 describe.each([0, 1, 2, 3, 4, 5, 6])('the month grid with weeks from day %i', (weekStart) => {
@@ -28,8 +28,9 @@ describe.each([0, 1, 2, 3, 4, 5, 6])('the month grid with weeks from day %i', (w
     ['2027-11-01T00:00', '2027-11', 30],
     ['2028-02-29T00:00', '2028-02', 29],
   ])('at %s has whole weeks, and a daily task once a day', async (now, month, length) => {
-    const core = createTestCore({ clock: createTestClock(now) });
+    const core = createTestCore({ clock: createTestClock('2026-11-01T00:00') });
     await addDue(core, 'Tablets', '2026-11-01', { every: 'daily', dueTime: '01:30' });
+    core.clock.set(now);
     const { weeks, marks } = await open(core, 'month', core.clock.now().date, weekStart);
 
     for (const week of weeks) {
@@ -48,25 +49,27 @@ test('a day lists all-day tasks first, keeps done ones and leaves out the Bin', 
   await addDue(core, 'Dentist', '2027-01-12', { dueTime: '09:30' });
   await addDue(core, 'Bins', '2027-01-05', { dueTime: '07:00', every: 'weekly' });
   await completeTask(core, (await addDue(core, 'Card', '2027-01-12')).id);
-  await binTask(core, (await addDue(core, 'Gone', '2027-01-05', { every: 'daily' })).id);
+  await deleteSeriesOf(core, (await addDue(core, 'Gone', '2027-01-05', { every: 'daily' })).id);
   await addDue(core, 'Some day', null);
   expect(await rowsOn(core, '2027-01-12')).toEqual([
     'Card done',
-    '07:00 Bins upcoming',
+    '07:00 Bins open',
     '09:30 Dentist open',
   ]);
 });
 
-test('a series shows once a day after a tick, and where it was moved to', async () => {
+test('a series has a dot for a tick and where one was moved to, and none for a skip', async () => {
   const core = createTestCore();
   const { id } = await addDue(core, 'Bins', '2027-01-04', { every: 'weekly' });
-  const { successor } = await completeTask(core, id);
-  await editTask(core, successor.id, { dueDate: '2027-01-13' });
+  const idOn = async (date) => (await open(core, 'day', date)).tasks[0].id;
+  await completeTask(core, id);
+  await editTask(core, await idOn('2027-01-11'), { dueDate: '2027-01-13' });
+  await skipTask(core, await idOn('2027-01-18'));
+  expect(await rowsOn(core, '2027-01-18')).toEqual(['Bins skipped']);
   const { marks } = await open(core, 'month', '2027-01-04');
   expect([...marks].map(([date, day]) => `${date.slice(8)}: ${day.taskCount}`).sort()).toEqual([
     '04: 1',
     '13: 1',
-    '18: 1',
     '25: 1',
   ]);
 });
@@ -98,6 +101,8 @@ test('notes belong to the local day they were created on, also one of 25 hours',
     pinned: false,
     createdAt,
     updatedAt: '2027-12-01T00:00:00.000Z',
+    editedAt: createdAt,
+    styledAt: createdAt,
     deletedAt,
   });
   await putNotes(core.db, [

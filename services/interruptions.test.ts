@@ -1,4 +1,3 @@
-import { selectTasks } from '@/data/tasks';
 import { backupOf, createMemoryOutbox, everythingIn, restore } from '@/testing/backups';
 import { createMemoryFiles, pickedFile } from '@/testing/memoryFiles';
 import { storeNote } from '@/testing/notes';
@@ -10,7 +9,7 @@ import { releaseFiles } from './attachments/releaseFiles';
 import { sweepStrayFiles } from './attachments/staging';
 import { createBackup } from './backup/createBackup';
 import { deleteForever, emptyBin } from './bin';
-import { binTask } from './tasks/binning';
+import { deleteTask } from './tasks/binning';
 import { completeTask } from './tasks/completion';
 import { editTask } from './tasks/editing';
 
@@ -45,8 +44,8 @@ beforeAll(async () => {
   const fields = { title: 'Tablets', ...repeating('daily') };
   const tablets = await addTaskWithFiles(start, fields, { leaflet: 'dose' });
   const binned = await addTaskWithFiles(start, { title: 'Old' }, { a: 'one', b: 'two' });
-  await binTask(start, binned.id);
-  ids = { tablets: tablets.id, binned: binned.id };
+  await deleteTask(start, binned.id);
+  ids = { tablets: tablets.id, binned: binned.seriesId };
 
   const other = createTestCore();
   await restore(other, await backupOf(start), 'replace');
@@ -109,7 +108,7 @@ describe.each(['full disk', 'kill'])('a %s at each operation in turn', (kind) =>
       const fault = createFault(kind, failAt);
       const driver = { ...parts.driver };
       const core = coreOver({ driver, files: fault.over(parts.files) });
-      await selectTasks(core.db, '');
+      await core.db.all('SELECT 1');
       const { run, all, script } = fault.over(parts.driver);
       Object.assign(driver, { run, all, script });
 

@@ -4,8 +4,9 @@ import { addDue } from '@/testing/dueTasks';
 import { createTestClock, createTestCore } from '@/testing/testCore';
 import { loadOrbit, loadPlace } from './orbit';
 import { changeSettings } from './settings';
-import { binTask } from './tasks/binning';
-import { completeTask, undoCompletion } from './tasks/completion';
+import { undoChange } from './tasks/acting';
+import { deleteTask } from './tasks/binning';
+import { completeTask } from './tasks/completion';
 
 async function titles(core) {
   const { crowds } = await loadOrbit(core);
@@ -43,12 +44,12 @@ describe.each([0, 1, 2, 3, 4, 5, 6])('with weeks from day %i', (weekStart) => {
 
 test('done and binned tasks leave, a repeat moves out, and Undo brings it back', async () => {
   const core = createTestCore();
-  await binTask(core, (await addDue(core, 'Gone', '2027-01-04')).id);
+  await deleteTask(core, (await addDue(core, 'Gone', '2027-01-04')).id);
   const { id } = await addDue(core, 'Bins', '2027-01-04', { every: 'weekly' });
   const completion = await completeTask(core, id);
   expect(await titles(core)).toMatchObject({ today: '', week: 'Bins' });
   expect((await loadOrbit(core)).doneToday).toBe(1);
-  await undoCompletion(core, completion);
+  await undoChange(core, completion);
   expect(await titles(core)).toMatchObject({ today: 'Bins', week: '' });
   expect((await loadOrbit(core)).doneToday).toBe(0);
 });

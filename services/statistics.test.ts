@@ -2,7 +2,7 @@ import { onTimeRate } from '@/domain/statistics/statistics';
 import { addDue } from '@/testing/dueTasks';
 import { createTestCore } from '@/testing/testCore';
 import { loadStatistics } from './statistics';
-import { binTask } from './tasks/binning';
+import { deleteTask } from './tasks/binning';
 import { completeTask, reopenTask } from './tasks/completion';
 
 let core;
@@ -98,7 +98,7 @@ test('on time means by the end of the due day, among tasks that have one', async
 
 test('reopened and binned tasks do not count', async () => {
   await reopenTask(core, await completeAt('2027-01-04T08:00'));
-  await binTask(core, await completeAt('2027-01-04T09:00'));
+  await deleteTask(core, await completeAt('2027-01-04T09:00'));
   expect(await statisticsAt('2027-01-04T10:00')).toMatchObject({ year: 0, streak: 0 });
 });
 

@@ -16,6 +16,8 @@ export async function storeNote(core: Core, text: string, fields: Partial<Note> 
     pinned: false,
     createdAt: stamp,
     updatedAt: stamp,
+    editedAt: stamp,
+    styledAt: stamp,
     deletedAt: null,
     ...fields,
   };

@@ -1,4 +1,4 @@
-import { titleError } from '@/domain/tasks/draft';
+import { titleError } from '@/domain/tasks/draftErrors';
 import { momentOf } from '@/domain/time/moment';
 import { readContents } from './readContents';
 

@@ -1,6 +1,7 @@
 import { listedOccurrences } from '@/domain/series/listing';
 import { storedOccurrences } from '@/domain/series/occurrences';
 import type { Occurrence } from '@/domain/series/occurrences';
+import { NEVER } from '@/domain/series/series';
 import type { Timeline, Timing } from '@/domain/series/series';
 import type { OccurrenceName } from '@/domain/series/slot';
 import { forEach } from '@/domain/steps';
@@ -19,8 +20,14 @@ export interface AwayReminder extends OccurrenceName {
 export type LastOpen = Pick<Moment, 'epochMs' | 'zone'>;
 
 /** A missed one is left to its series' History, unless the user put it off. */
-export const awaitsAnswer = ({ status, dueDate, stored }: Occurrence): boolean =>
+const awaitsAnswer = ({ status, dueDate, stored }: Occurrence): boolean =>
   dueDate !== null && (status === 'open' || (status === 'missed' && !!stored?.snoozedUntil));
+
+/** Moving it, alone or with its rule, is an answer too. */
+export const isUnanswered = ({ slot, fireAt }: AwayReminder, occurrence: Occurrence): boolean =>
+  awaitsAnswer(occurrence) &&
+  occurrence.slot.startsWith(slot) &&
+  Date.parse(occurrence.stored?.movedAt ?? NEVER) < fireAt;
 
 /** Read from the series as well as the log, to catch reminders that were never armed. */
 export function* remindersSince(

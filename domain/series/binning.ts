@@ -3,7 +3,7 @@ import type { Moment } from '@/domain/time/moment';
 import { skip } from './actions';
 import type { Action } from './actions';
 import { carryOver } from './carry';
-import { listedOccurrences } from './listing';
+import { listedOccurrences, openOccurrences } from './listing';
 import { firstAhead, withGap } from './phases';
 import { reviseOccurrence, reviseSeries } from './revise';
 import { isSingle } from './series';
@@ -13,12 +13,14 @@ import { later, slotAt } from './slot';
 export const binSeries: Action = (timeline, _occurrence, now) =>
   reviseSeries(timeline, { deletedAt: timeline.series.deletedAt ?? toInstant(now.epochMs) }, now);
 
-/** A done one goes to the Bin, one of a repeat is skipped, and any other takes its series along. */
+/** A done one goes to the Bin. Another is skipped, unless it is all that is left of its series. */
 export const remove: Action = (timeline, occurrence, now) => {
   if (occurrence.status === 'done') {
     return reviseOccurrence(timeline, occurrence.slot, { deletedAt: toInstant(now.epochMs) }, now);
   }
-  return (occurrence.repeat ? skip : binSeries)(timeline, occurrence, now);
+  const [first, second] = openOccurrences(timeline, now);
+  const isLast = !occurrence.repeat && !second && (first ?? occurrence).slot === occurrence.slot;
+  return (isLast ? binSeries : skip)(timeline, occurrence, now);
 };
 
 /**

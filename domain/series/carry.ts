@@ -12,7 +12,7 @@ export interface RuleChange {
 }
 
 /** It stands whether or not a rule gives its slot. */
-const standsAlone = ({ status, isMoved, own }: StoredOccurrence): boolean =>
+export const standsAlone = ({ status, isMoved, own }: StoredOccurrence): boolean =>
   status === 'done' || status === 'erased' || (status === 'open' && isMoved) || own !== null;
 
 function renamedTo(slot: Slot, record: StoredOccurrence, now: Moment): StoredOccurrence {

@@ -96,15 +96,13 @@ export const endOf = ({ from, through, repeat }: Phase): LocalDate | null =>
 export function countSlots(phase: Phase, before: Slot): number {
   const { from, repeat } = phase;
   const last = previousIn(phase, before);
-  if (!last || !repeat || last === from) return last ? 1 : 0;
-  const slotsOn = (date: LocalDate): Slot[] =>
-    countDates(repeat, date, date) === 0
-      ? []
-      : (repeat.times.length > 0 ? repeat.times : [null]).map((time) => slotAt(date, time));
-  const inWholeDays = countDates(repeat, dateOf(from), dateOf(last)) * (repeat.times.length || 1);
-  const upToFirst = slotsOn(dateOf(from)).filter((slot) => slot <= from).length;
-  const pastLast = slotsOn(dateOf(last)).filter((slot) => slot > last).length;
-  return 1 + inWholeDays - upToFirst - pastLast;
+  if (!last || !repeat) return last ? 1 : 0;
+  const [firstDay, lastDay] = [dateOf(from), dateOf(last)];
+  const countOn = (date: LocalDate): number =>
+    slotsIn([phase], date, date).filter((slot) => slot <= last).length;
+  if (firstDay === lastDay) return countOn(firstDay);
+  const daysBetween = countDates(repeat, addDays(firstDay, 1), addDays(lastDay, -1));
+  return countOn(firstDay) + daysBetween * (repeat.times.length || 1) + countOn(lastDay);
 }
 
 /** Only the slots before `before`. Null leaves them all. */

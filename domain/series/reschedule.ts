@@ -2,7 +2,8 @@ import isEqual from 'fast-deep-equal';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { addDays, DAY_MINUTES } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
-import { carryOver } from './carry';
+import { move } from './actions';
+import { carryOver, standsAlone } from './carry';
 import type { RuleChange } from './carry';
 import { hasReachedReminder } from './listing';
 import { pairSlots, reachBetween } from './pairing';
@@ -148,15 +149,24 @@ export function reschedule(
     ? outcomeOf(timeline, { pivot, slot, repeat }, now)
     : stopRepeating(before, pivot, now);
 
+  // If a tick or a move holds its new slot, the occurrence goes there as a moved one.
+  const isDisplaced =
+    renamed.get(pivot) === slot &&
+    slot !== pivot &&
+    !renamed.has(slot) &&
+    standsAlone(recordAt(timeline, slot));
+  if (isDisplaced) renamed.delete(pivot);
+  const placed = isDisplaced ? move(timeline, pivot, dueAt(slot), now) : timeline;
+
   // A notification may name these by their old slots, which only a stored occurrence remembers.
-  const bySlot = new Map(timeline.stored.map((record) => [record.slot, record]));
+  const bySlot = new Map(placed.stored.map((record) => [record.slot, record]));
   for (const [was, becomes] of renamed) {
     const isKnown = was === pivot || hasReachedReminder(dueAt(was), reminders, now);
-    if (was !== becomes && isKnown) bySlot.set(was, recordAt(timeline, was));
+    if (was !== becomes && isKnown) bySlot.set(was, recordAt(placed, was));
   }
   const stored = carryOver([...bySlot.values()], { before, after, renamed }, now);
   return {
-    timeline: reviseSeries({ ...timeline, stored }, { phases: after }, now),
+    timeline: reviseSeries({ ...placed, stored }, { phases: after }, now),
     slot: renamed.get(pivot) ?? pivot,
   };
 }

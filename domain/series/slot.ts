@@ -60,7 +60,10 @@ export const later = (a: Slot, b: Slot): Slot => (a > b ? a : b);
 
 export const compareSlots = (a: Slot, b: Slot): number => (a < b ? -1 : Number(a > b));
 
-export const byDue = (a: Due, b: Due): number => compareSlots(slotOf(a), slotOf(b));
+export const byDue = (a: Due, b: Due): number =>
+  a.dueDate === b.dueDate
+    ? compareSlots(a.dueTime ?? '', b.dueTime ?? '')
+    : compareSlots(a.dueDate ?? UNDATED, b.dueDate ?? UNDATED);
 
 /** One with no time comes due at the start of its day. */
 export function hasComeDue(slot: Slot, now: Moment): boolean {

@@ -12,7 +12,7 @@ import type { Slot } from '@/domain/series/slot';
 import { stampAfter, toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import type { Schedule, TaskDraft } from './draft';
-import { contentOf } from './task';
+import { contentOf, isUnsettled } from './task';
 import type { AttachedFile, Content } from './task';
 
 type Identity = Pick<Series, 'id' | 'attachmentIds' | 'manualOrder'>;
@@ -98,12 +98,12 @@ function withSchedule(located: Located, draft: Schedule, now: Moment): Located {
   const { timeline, slot } = isNewRule
     ? reschedule(located.timeline, was.slot, draft, now)
     : { timeline: located.timeline, slot: was.slot };
-  // Sent along with the rule to a time that has passed, it stays where it was.
-  const hasStayed =
-    isNewRule && !!draft.repeat && slotOf(draft) === draft.slot && slot !== draft.slot;
-  const isPlaced = slotOf(draft) !== slotOf(was) || (isNewRule && !was.repeat);
   const occurrence = findOccurrence(timeline, slot, now);
   if (!occurrence) return { timeline, occurrence: located.occurrence };
+  // The rule leaves one behind that is settled, or whose new time has passed.
+  const goesWithRule = isNewRule && !!draft.repeat && slotOf(draft) === draft.slot;
+  const hasStayed = goesWithRule && (slot !== draft.slot || !isUnsettled(occurrence));
+  const isPlaced = slotOf(draft) !== slotOf(was) || (isNewRule && !was.repeat);
   if (hasStayed || !isPlaced) return { timeline, occurrence };
   const moved = move(timeline, slot, draft, now);
   return { timeline: moved, occurrence: findOccurrence(moved, slot, now)! };

@@ -50,20 +50,19 @@ export function newDraft(fields: Partial<TaskDraft> = {}): TaskDraft {
   };
 }
 
-/** With no date there is no time, reminder or repeat either. */
+/** With no date there is no time or repeat either. The reminders stay, for earlier occurrences. */
 export function withDate(
   draft: TaskDraft,
   dueDate: LocalDate | null,
   scope: Scope = 'onward',
 ): TaskDraft {
-  if (!dueDate)
-    return { ...draft, dueDate, dueTime: null, slot: UNDATED, reminders: [], repeat: null };
+  if (!dueDate) return { ...draft, dueDate, dueTime: null, slot: UNDATED, repeat: null };
   if (scope === 'once') return { ...draft, dueDate };
   return {
     ...draft,
     dueDate,
     slot: slotAt(dueDate, timeOf(draft.slot)),
-    reminders: draft.dueDate ? draft.reminders : [0],
+    reminders: draft.dueDate || draft.reminders.length > 0 ? draft.reminders : [0],
     repeat: draft.repeat && restartRule(draft.repeat, dateOf(draft.slot), dueDate),
   };
 }
@@ -149,5 +148,5 @@ export function withRepeat(
       : { startDate: date, weekStart }),
   };
   const isMoved = old !== null && slotOf(draft) !== draft.slot;
-  return { ...draft, repeat, slot: slotAt(date, time), dueDate: isMoved ? draft.dueDate : date };
+  return { ...(isMoved ? draft : withDate(draft, date)), repeat, slot: slotAt(date, time) };
 }

@@ -1,8 +1,7 @@
 import { ATTACHMENT_MAX_BYTES } from '@/constants/limits';
-import { attachmentsOf } from '@/data/attachments';
 import { safeFileName, sizeInWords } from '@/domain/attachments/files';
 import { newDraft } from '@/domain/tasks/draft';
-import { addTask, editTask } from '@/services/tasks/editing';
+import { addTask, editTask, loadTask } from '@/services/tasks/editing';
 import { pickedFile } from '@/testing/memoryFiles';
 import { addTaskWithFiles } from '@/testing/records';
 import { createTestCore } from '@/testing/testCore';
@@ -57,7 +56,7 @@ test.each([
 test('a file removed in an edit goes when the edit is saved', async () => {
   const core = createTestCore();
   const { id } = await addTaskWithFiles(core, { title: 'Boiler' }, { a: 'one', b: 'two' });
-  await editTask(core, id, { attachments: (await attachmentsOf(core.db, id)).slice(1) });
+  await editTask(core, id, { attachments: (await loadTask(core, id)).draft.attachments.slice(1) });
   expect([...core.files.contents.values()].map(String)).toEqual(['two']);
 });
 

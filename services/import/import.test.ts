@@ -1,5 +1,5 @@
 import { selectNotes } from '@/data/notes';
-import { selectTasks } from '@/data/tasks';
+import { loadTaskList } from '@/services/tasks/lists';
 import { readContents } from '@/domain/import/readContents';
 import { keepNote, zipOf } from '@/testing/importFiles';
 import { pickedFile } from '@/testing/memoryFiles';
@@ -23,8 +23,8 @@ test('tasks go to the top in the order of the file, and only open ones with a ti
   await importFile(core, 'csv', 'tasks.csv', csv);
   await core.reminders.sync();
 
-  expect(await selectTasks(core.db, 'ORDER BY manualOrder')).toMatchObject([
-    { title: 'Timed', reminders: [0], occurrenceDate: '2027-01-05', occurrenceTime: '08:00' },
+  expect(await loadTaskList(core, { filter: 'all', sort: 'manual', limit: 10 })).toMatchObject([
+    { title: 'Timed', reminders: [0], dueDate: '2027-01-05', dueTime: '08:00' },
     { title: 'All day', reminders: [] },
     { title: 'Done', reminders: [], status: 'done' },
     { title: 'Own' },
@@ -56,7 +56,7 @@ test("a text file is one note under the file's name, and trashed Keep notes go t
 test('a failure part of the way through imports nothing', async () => {
   const core = createTestCore();
   await add(core, { title: 'Own' });
-  core.driver.raw.exec(`CREATE TRIGGER full BEFORE INSERT ON tasks WHEN new.title = 'Last'
+  core.driver.raw.exec(`CREATE TRIGGER full BEFORE INSERT ON series WHEN new.title = 'Last'
     BEGIN SELECT RAISE(FAIL, 'disk is full'); END`);
   const fractions = [];
   const csv = `title\n${'Row\n'.repeat(999)}Last`;
@@ -64,7 +64,9 @@ test('a failure part of the way through imports nothing', async () => {
     importFile(core, 'csv', 'a.csv', csv, (done) => fractions.push(done)),
   ).rejects.toThrow('disk is full');
   expect(fractions.at(-1)).toBe(0.8);
-  expect(await selectTasks(core.db, '')).toMatchObject([{ title: 'Own' }]);
+  expect(await loadTaskList(core, { filter: 'all', sort: 'manual', limit: 10 })).toMatchObject([
+    { title: 'Own' },
+  ]);
 });
 
 test.each([

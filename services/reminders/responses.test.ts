@@ -1,6 +1,7 @@
-import { binTask, restoreTask } from '@/services/tasks/binning';
-import { completeTask, reopenTask } from '@/services/tasks/completion';
-import { editTask } from '@/services/tasks/editing';
+import { withTime } from '@/domain/tasks/draft';
+import { deleteTask, restoreTask } from '@/services/tasks/binning';
+import { completeTask, reopenTask, skipTask } from '@/services/tasks/completion';
+import { editTask, loadTask } from '@/services/tasks/editing';
 import { TAP } from '@/testing/phone/fakeNotifications';
 import { DENTIST, openPhone, PLATFORMS, TABLETS } from '@/testing/phone/openPhone';
 import { repeating } from '@/testing/sampleTasks';
@@ -61,7 +62,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect(await datesOf('done')).toEqual(['2027-01-05']);
   });
 
-  test.each([completeTask, binTask])('%p clears the snooze', async (action) => {
+  test.each([completeTask, deleteTask])('%p clears the snooze', async (action) => {
     const { app, task, ring, until } = await afterRing(TABLETS);
     await app.press(ring, 'snooze');
     await app.finish(action(app.core, task.id));
@@ -69,27 +70,65 @@ describe.each(PLATFORMS)('%s', (platform) => {
   });
 
   test('a task with a snooze that has rung can be moved without leaving it on show', async () => {
-    const { phone, app, task, ring, until } = await afterRing({
-      ...TABLETS,
-      occurrenceDate: '2027-01-04',
-    });
+    const { phone, app, task, ring, until } = await afterRing(TABLETS);
     await app.press(ring, 'snooze');
     await until('2027-01-05T08:11');
-    await app.finish(editTask(app.core, task.id, { occurrenceDate: '2027-01-05' }));
+    await app.finish(editTask(app.core, task.id, { dueTime: '18:00' }));
     expect(phone.shown.size).toBe(0);
   });
 
-  test.each(['done', 'snooze'] as const)(
-    '%s does nothing for an occurrence already done',
-    async (button) => {
-      const { app, task, ring, datesOf, until } = await afterRing(TABLETS);
-      const { successor } = await completeTask(app.core, task.id);
-      await editTask(app.core, successor.id, { repeat: null });
-      await app.press(ring, button);
-      expect(await datesOf('open')).toEqual(['2027-01-06']);
-      expect(await until('2027-01-05T12:00')).toEqual([]);
-    },
-  );
+  test.each([
+    ['done', completeTask],
+    ['snooze', completeTask],
+    ['done', skipTask],
+    ['snooze', skipTask],
+  ] as const)('%s does nothing after %p', async (button, settle) => {
+    const { app, task, ring, datesOf, until } = await afterRing(TABLETS);
+    await app.finish(settle(app.core, task.id));
+    await app.press(ring, button);
+    expect(app.outcomes).toEqual([{ kind: 'nothing' }]);
+    expect(await datesOf('open')).toEqual(['2027-01-06']);
+    expect(await until('2027-01-05T12:00')).toEqual([]);
+  });
+
+  test('Done on a notification from weeks ago ticks that day', async () => {
+    const { app, ring, until, datesOf } = await afterRing(TABLETS, 'killed');
+    await until('2027-01-25T08:05');
+    await app.press(ring, 'done');
+    expect([await datesOf('done'), await datesOf('open')]).toEqual([
+      ['2027-01-05'],
+      ['2027-01-25'],
+    ]);
+  });
+
+  test('a missed one can be snoozed, and rings under its own date', async () => {
+    const { app, ring, until } = await afterRing(TABLETS, 'killed');
+    await until('2027-01-15T09:00');
+    await app.press(ring, 'snooze');
+    expect(await until('2027-01-15T12:00')).toMatchObject([{ body: 'Due Tue 5 Jan at 08:00' }]);
+  });
+
+  test('the evening before, Done ticks this week’s and not last week’s', async () => {
+    const { app, until, datesOf } = await afterRing({
+      ...TABLETS,
+      ...repeating('weekly', '2027-01-05'),
+      reminders: [720],
+    });
+    await app.press((await until('2027-01-11T20:05'))[0], 'done');
+    expect([await datesOf('done'), await datesOf('open')]).toEqual([
+      ['2027-01-12'],
+      ['2027-01-05'],
+    ]);
+  });
+
+  test('Done finds its occurrence after the series has moved to another time', async () => {
+    const { app, task, ring, datesOf, ringsUntil } = await afterRing(TABLETS);
+    const { draft } = await loadTask(app.core, task.id);
+    await app.finish(editTask(app.core, task.id, withTime(draft, '09:00')));
+    await app.press(ring, 'done');
+    expect(await datesOf('done')).toEqual(['2027-01-05']);
+    expect(await ringsUntil('2027-01-06T12:00')).toEqual(['06 09:00']);
+  });
 
   test('a Done delivered again does not undo a reopening or a restore', async () => {
     const reopened = await afterRing(TABLETS);
@@ -99,22 +138,22 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect(await reopened.datesOf('done')).toEqual([]);
 
     const { app, task, ring, datesOf } = await afterRing(DENTIST);
-    await binTask(app.core, task.id);
+    await deleteTask(app.core, task.id);
     await app.press(ring, 'done');
-    await restoreTask(app.core, task.id);
+    await restoreTask(app.core, task.seriesId);
     await app.press(ring, 'done');
     expect(await datesOf('done')).toEqual([]);
   });
 
-  test("Done on February's rent pays January's, so February stays open", async () => {
+  test("Done on February's rent pays February's, so January's stays open", async () => {
     const { app, until, datesOf } = await afterRing({
       ...DENTIST,
       ...repeating('monthly', '2027-01-05'),
     });
     await app.press((await until('2027-02-05T09:00'))[0], 'done');
     expect([await datesOf('done'), await datesOf('open')]).toEqual([
-      ['2027-01-05'],
       ['2027-02-05'],
+      ['2027-01-05'],
     ]);
   });
 });

@@ -1,8 +1,10 @@
 import { readAlarms } from '@/data/alarms';
+import { withTime } from '@/domain/tasks/draft';
 import { changeSettings } from '@/services/settings';
-import { binTask } from '@/services/tasks/binning';
-import { completeTask, reopenTask, undoCompletion } from '@/services/tasks/completion';
-import { editTask } from '@/services/tasks/editing';
+import { undoChange } from '@/services/tasks/acting';
+import { deleteSeriesOf, deleteTask } from '@/services/tasks/binning';
+import { completeTask, reopenTask } from '@/services/tasks/completion';
+import { editTask, loadTask } from '@/services/tasks/editing';
 import { DENTIST, openPhone, PLATFORMS, TABLETS } from '@/testing/phone/openPhone';
 import { add, repeating } from '@/testing/sampleTasks';
 
@@ -47,7 +49,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
     const { app, add, ringsUntil } = await openPhone(platform);
     const completing = completeTask(app.core, (await add(DENTIST)).id);
     await app.finish(completing);
-    await app.finish(undoCompletion(app.core, await completing));
+    await app.finish(undoChange(app.core, await completing));
     expect(await ringsUntil('2027-01-06T00:00')).toEqual(['05 08:00']);
   });
 
@@ -68,7 +70,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
     });
     const { id } = await add(app.core, TABLETS);
     await reached;
-    await binTask(app.core, id);
+    await deleteSeriesOf(app.core, id);
     await add(app.core, DENTIST);
     release();
     await app.finish();
@@ -76,14 +78,14 @@ describe.each(PLATFORMS)('%s', (platform) => {
   });
 
   test('a kill at any step of a sync is made good by the next start', async () => {
-    for (let steps = 0; steps < 24; steps++) {
+    for (let steps = 0; steps < 28; steps++) {
       const { app, add, ringsUntil } = await openPhone(platform);
       await add({ ...DENTIST, dueDate: '2027-01-06' });
       const { id } = await add({
         ...TABLETS,
         ...repeating('daily', '2027-01-05', { until: '2027-01-06' }),
       });
-      await editTask(app.core, id, { dueTime: '07:00', occurrenceTime: '07:00' });
+      await editTask(app.core, id, withTime((await loadTask(app.core, id)).draft, '07:00'));
       app.killAfter(steps);
       await app.finish();
       await app.open();
@@ -143,7 +145,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
     const { id } = await add(DENTIST);
     app.onLibraryCall = failing(call);
     await add({ ...DENTIST, dueTime: '09:00' });
-    await app.finish(binTask(app.core, id));
+    await app.finish(deleteTask(app.core, id));
     expect(app.core.reminders.health().failure).toMatch(
       /^Some reminders couldn't be set. .*“Refused”/,
     );

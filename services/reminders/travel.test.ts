@@ -12,7 +12,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
   });
 
   test('a reminder that has rung does not ring again in the west, and is not listed', async () => {
-    const { phone, app, add, until, ringsUntil, missed } = await openPhone(platform);
+    const { phone, app, add, until, ringsUntil, cameDue } = await openPhone(platform);
     const { id } = await add(TABLETS);
     await until('2027-01-05T08:30');
     await app.core.reminders.sync();
@@ -23,17 +23,17 @@ describe.each(PLATFORMS)('%s', (platform) => {
     app.leave();
     expect(await ringsUntil('2027-01-05T12:00')).toEqual([]);
     await app.open();
-    expect(await missed()).toEqual([]);
+    expect(await cameDue()).toEqual([]);
   });
 
   test('a reminder that a flight east jumps over keeps its old instant, and is listed', async () => {
-    const { phone, app, add, until, ringsUntil, missed } = await openPhone(platform);
+    const { phone, app, add, until, ringsUntil, cameDue } = await openPhone(platform);
     await add(TABLETS);
     await until('2027-01-05T06:00');
     await app.core.reminders.sync();
     phone.flyTo('Asia/Kolkata');
     await app.core.reminders.sync();
-    expect(await missed()).toEqual(['Tablets']);
+    expect(await cameDue()).toEqual(['Tablets']);
     app.kill();
     await app.open();
     expect(await ringsUntil('2027-01-07T00:00')).toEqual(['05 13:30', '06 08:00']);
@@ -98,17 +98,17 @@ test('on iOS a reminder that rang across the border does not ring again at home'
   expect(await ringsUntil('2027-01-07T00:00')).toEqual(['06 08:00']);
 });
 
-test.each([0, 1])(
-  'on Android, Done on ring %i covers a dose that rang early in the west',
-  async (index) => {
+test.each([
+  [0, '2027-01-05', '2027-01-06'],
+  [1, '2027-01-06', '2027-01-05'],
+])(
+  'on Android, Done on ring %i, which came early in the west, ticks %s',
+  async (index, done, open) => {
     const { phone, app, add, until, datesOf } = await openPhone('android');
     await add(TABLETS);
     app.kill();
     phone.flyTo('America/New_York');
     await app.press((await until('2027-01-06T04:00'))[index], 'done');
-    expect([await datesOf('done'), await datesOf('open')]).toEqual([
-      ['2027-01-06'],
-      ['2027-01-07'],
-    ]);
+    expect([await datesOf('done'), await datesOf('open')]).toEqual([[done], [open]]);
   },
 );

@@ -1,4 +1,4 @@
-import { binTask } from '@/services/tasks/binning';
+import { deleteTask } from '@/services/tasks/binning';
 import { completeTask } from '@/services/tasks/completion';
 import { storeNote } from '@/testing/notes';
 import { add } from '@/testing/sampleTasks';
@@ -58,7 +58,7 @@ test.each(['%', '_', "'", '"', '\\', '*', '?', '[x]'])('%s is text', async (sign
 test('leaves out the Bin, and puts open tasks and pinned notes first', async () => {
   await add(core, { title: 'rent open' });
   await completeTask(core, (await add(core, { title: 'rent done' })).id);
-  await binTask(core, (await add(core, { title: 'rent binned' })).id);
+  await deleteTask(core, (await add(core, { title: 'rent binned' })).id);
   await storeNote(core, 'rent', { title: 'pinned', pinned: true });
   await storeNote(core, 'rent', { title: 'newer', updatedAt: '2027-02-01T00:00:00.000Z' });
   await storeNote(core, 'rent', { title: 'binned', deletedAt: '2027-01-01T00:00:00.000Z' });

@@ -1,18 +1,19 @@
-import { listTasks } from '@/data/taskList';
-import { findTask } from '@/data/tasks';
+import { seriesWithIds } from '@/data/series';
 import { add, repeating } from '@/testing/sampleTasks';
 import { createTestCore } from '@/testing/testCore';
-import { binTask, restoreTask } from './binning';
+import { deleteTask, restoreTask } from './binning';
 import { completeTask } from './completion';
-import { editTask } from './editing';
-import { moveTask } from './ordering';
+import { editTask, loadTask } from './editing';
+import { loadTaskList } from './lists';
+import { reorderSeries } from './ordering';
 
 let core;
 beforeEach(() => {
   core = createTestCore();
 });
 
-const list = (filter, sort, limit = 100) => listTasks(core.db, { filter, sort, limit });
+const list = (filter, sort, limit = 100) => loadTaskList(core, { filter, sort, limit });
+const seriesOf = async ({ seriesId }) => (await seriesWithIds(core.db, [seriesId]))[0];
 const titles = async (...query) => (await list(...query)).map((task) => task.title).join(' ');
 
 test.each([
@@ -30,7 +31,7 @@ test.each([
 
 test('text stays text', async () => {
   const fields = { title: `'); DROP TABLE tasks; -- ${'😀'.repeat(170)}`, body: '? $1 "%_\\\n' };
-  expect(await findTask(core.db, (await add(core, fields)).id)).toMatchObject(fields);
+  expect((await loadTask(core, (await add(core, fields)).id)).task).toMatchObject(fields);
 });
 
 test('the alarm follows an edit, the Bin and a completion', async () => {
@@ -38,13 +39,13 @@ test('the alarm follows an edit, the Bin and a completion', async () => {
     await core.reminders.sync();
     return core.scheduler.pending().map(({ wallClock, style }) => `${wallClock} ${style}`);
   };
-  const { id } = await add(core, { title: 'Call', dueDate: '2027-01-05' });
+  const { id, seriesId } = await add(core, { title: 'Call', dueDate: '2027-01-05' });
   expect(await armed()).toEqual(['2027-01-05T09:00 both']);
   await editTask(core, id, { dueTime: '15:00', reminders: [10], alertStyle: 'sound' });
   expect(await armed()).toEqual(['2027-01-05T14:50 sound']);
-  await binTask(core, id);
+  await deleteTask(core, id);
   expect(await armed()).toEqual([]);
-  await restoreTask(core, id);
+  await restoreTask(core, seriesId);
   expect(await armed()).toEqual(['2027-01-05T14:50 sound']);
   await completeTask(core, id);
   expect(await armed()).toEqual([]);
@@ -54,7 +55,11 @@ test('an edit is newer than the last even when the clock has gone back', async (
   const task = await add(core, { title: 'a' });
   core.clock.set('2026-01-01T00:00');
   await editTask(core, task.id, { title: 'b' });
-  expect((await findTask(core.db, task.id)).updatedAt > task.updatedAt).toBe(true);
+  expect(await seriesOf(task)).toMatchObject({
+    updatedAt: '2027-01-04T10:00:00.001Z',
+    editedAt: '2027-01-04T10:00:00.001Z',
+    scheduledAt: '2027-01-04T10:00:00.000Z',
+  });
 });
 
 test('each filter and sort', async () => {
@@ -73,7 +78,7 @@ test('each filter and sort', async () => {
   }
   await completeTask(core, ids.e);
   await completeTask(core, ids.f);
-  await binTask(core, ids.g);
+  await deleteTask(core, ids.g);
   expect(await titles('open', 'due')).toBe('d c a b');
   expect(await titles('open', 'color')).toBe('b d c a');
   expect(await titles('open', 'created')).toBe('d c b a');
@@ -88,17 +93,25 @@ test('dragging takes the midpoint, renumbers when the gap runs out, and is no ed
     await add(core, { title: 'b' }),
     await add(core, { title: 'a' }),
   ];
-  await moveTask(core, c.id, { aboveId: a.id, belowId: b.id });
-  expect(await findTask(core.db, c.id)).toEqual({
-    ...c,
+  const before = await seriesOf(c);
+  await reorderSeries(core, c.seriesId, { aboveId: a.seriesId, belowId: b.seriesId });
+  expect(await seriesOf(c)).toEqual({
+    ...before,
     manualOrder: (a.manualOrder + b.manualOrder) / 2,
   });
 
   for (let move = 0; move < 80; move++) {
     const [first, second, third] = await list('open', 'manual');
-    await moveTask(core, third.id, { aboveId: first.id, belowId: second.id });
+    await reorderSeries(core, third.seriesId, {
+      aboveId: first.seriesId,
+      belowId: second.seriesId,
+    });
     const after = await list('open', 'manual');
-    expect(after.map((task) => task.id)).toEqual([first.id, third.id, second.id]);
+    expect(after.map((task) => task.seriesId)).toEqual([
+      first.seriesId,
+      third.seriesId,
+      second.seriesId,
+    ]);
     expect(after[1].manualOrder - after[0].manualOrder).toBeGreaterThanOrEqual(0.5e-6);
   }
 });
@@ -109,6 +122,6 @@ test('dropping under the last loaded row stays above the rows not loaded yet', a
     await add(core, { title: 'b' }),
     await add(core, { title: 'a' }),
   ];
-  await moveTask(core, a.id, { aboveId: b.id, belowId: null });
+  await reorderSeries(core, a.seriesId, { aboveId: b.seriesId, belowId: null });
   expect(await titles('open', 'manual')).toBe('b a c');
 });

@@ -1,0 +1,39 @@
+import { repeating } from '@/testing/sampleTasks';
+import { newDraft, withRepeat } from './draft';
+
+const NEW = { today: '2027-01-06', weekStart: 1, isRunning: false };
+const RUNNING = { ...NEW, isRunning: true };
+
+test('changing only the end date does not shift a rule', () => {
+  const draft = newDraft({ ...repeating('monthly', '2027-01-30'), dueDate: '2027-02-28' });
+  const repeat = { ...draft.repeat, until: '2027-12-31' };
+  expect(withRepeat(draft, repeat, { ...RUNNING, weekStart: 0 })).toEqual({ ...draft, repeat });
+});
+
+test.each([31, 30])('a monthly rule for day %i can start on 28 February', (monthDay) => {
+  const { dueDate, repeat } = repeating('monthly', '2027-02-28');
+  expect(withRepeat(newDraft({ dueDate }), { ...repeat, monthDay }, NEW)).toMatchObject({
+    dueDate,
+    repeat: { startDate: dueDate, monthDay },
+  });
+});
+
+test.each([
+  ['a new task goes to the next', NEW, '2027-01-14'],
+  ['a running one stays in its week', RUNNING, '2027-01-07'],
+])('from Friday to Thursday, %s', (_, context, dueDate) => {
+  const draft = newDraft({ ...repeating('weekly', '2027-01-08'), dueTime: '07:00' });
+  expect(withRepeat(draft, { ...draft.repeat, weekdays: [4] }, context)).toMatchObject({
+    dueDate,
+    dueTime: '07:00',
+    repeat: { times: ['07:00'] },
+  });
+});
+
+test('an undated task that is given a repeat starts on its first day from today', () => {
+  const { repeat } = repeating('weekly', '2027-01-06', { weekdays: [1, 5] });
+  expect(withRepeat(newDraft(), repeat, NEW)).toMatchObject({
+    dueDate: '2027-01-08',
+    reminders: [0],
+  });
+});

@@ -1,0 +1,291 @@
+import { anchorRule } from '@/domain/repeats/rule';
+import { withDate, withTime } from '@/domain/tasks/draft';
+import { changesBetween } from '@/domain/changesBetween';
+import { dueOf, userWith } from '@/testing/user';
+import { undoChange } from './acting';
+import { completeTask, reopenTask, skipTask } from './completion';
+import { editTask, loadTask } from './editing';
+
+const TABLETS = 'tablets every day 08:00';
+const BINS = 'bins every tue 07:00';
+const RENT = 'rent every month on the 5th 09:00';
+
+describe('"Only this time"', () => {
+  test('leaves the others alone, and the moved one is never missed', async () => {
+    const { at, act, move, list, history } = await userWith(BINS);
+    await move('01-05 07:00', '01-14 09:00', 'once');
+    expect(await list()).toEqual(['01-12 07:00', '01-14 09:00']);
+    await act(completeTask, '01-12 07:00');
+    at('01-27 12:00');
+    expect(await list()).toEqual(['01-14 09:00', '01-26 07:00']);
+    expect(await history()).toEqual(['01-19 07:00 missed', '01-12 07:00 done']);
+  });
+
+  test('onto another occurrence gives two, which ring and are ticked apart', async () => {
+    const { act, move, day, rings } = await userWith(TABLETS);
+    await move('01-05 08:00', '01-06 08:00', 'once');
+    expect(await rings(3)).toEqual(['01-06 08:00', '01-06 08:00', '01-07 08:00']);
+    await act(completeTask, '01-06 08:00');
+    expect((await day('01-06')).map(({ status }) => status).sort()).toEqual(['done', 'open']);
+  });
+
+  test('and back again is no move', async () => {
+    const { at, move, history } = await userWith(TABLETS);
+    await move('01-05 08:00', '01-05 12:00', 'once');
+    await move('01-05 12:00', '01-05 08:00', 'once');
+    at('01-06 09:00');
+    expect(await history()).toEqual(['01-05 08:00 missed']);
+  });
+});
+
+describe('"From now on"', () => {
+  test.each([
+    [
+      'a later day',
+      'bins every 2 weeks on tue 07:00',
+      '01-05 07:00',
+      '01-14 07:00',
+      ['01-14 07:00', '01-28 07:00'],
+    ],
+    [
+      'from a later one',
+      BINS,
+      '01-19 07:00',
+      '01-21 18:00',
+      ['01-05 07:00', '01-12 07:00', '01-21 18:00', '01-28 18:00'],
+    ],
+    [
+      'into the week before',
+      BINS,
+      '01-12 07:00',
+      '01-10 07:00',
+      ['01-05 07:00', '01-10 07:00', '01-17 07:00'],
+    ],
+    [
+      'one of two weekdays',
+      'gym every mon and thu 19:00',
+      '01-04 19:00',
+      '01-05 19:00',
+      ['01-05 19:00', '01-07 19:00', '01-12 19:00'],
+    ],
+    [
+      'a time that has passed',
+      'pill every day 20:00',
+      '01-04 20:00',
+      '01-04 08:00',
+      ['01-04 20:00', '01-05 08:00'],
+    ],
+    [
+      'a day that has passed',
+      BINS,
+      '01-05 07:00',
+      '01-03 07:00',
+      ['01-05 07:00', '01-10 07:00', '01-17 07:00'],
+    ],
+    [
+      'a later time, from tomorrow',
+      'pill every day 12:00',
+      '01-05 12:00',
+      '01-05 20:00',
+      ['01-04 12:00', '01-05 20:00'],
+    ],
+    ['all day', TABLETS, '01-06 08:00', '01-06', ['01-05 08:00', '01-06 09:00', '01-07 09:00']],
+  ])('to %s', async (_, phrase, due, to, expected) => {
+    const { move, rings } = await userWith(phrase);
+    await move(due, to, 'onward');
+    expect(await rings(expected.length)).toEqual(expected);
+  });
+
+  test('leaves the past as it was', async () => {
+    const { at, act, move, list, history, rows } = await userWith(TABLETS);
+    await act(completeTask, '01-06 08:00');
+    at('01-08 08:30');
+    await move('01-05 08:00', '01-05 09:00', 'onward');
+    at('01-08 09:00');
+    expect(await history()).toEqual([
+      '01-07 08:00 missed',
+      '01-06 08:00 done',
+      '01-05 08:00 missed',
+    ]);
+    expect([await list(), (await rows())[0].missedCount]).toEqual([['01-08 09:00'], 2]);
+  });
+
+  test('a tablet taken at 08:00 with the editor open is not due again at the new 09:00', async () => {
+    const { core, at, act, find, history, rings } = await userWith(TABLETS);
+    at('01-05 08:05');
+    const { task, draft } = await loadTask(core, (await find('01-05 08:00')).id);
+    await act(completeTask, '01-05 08:00');
+    await editTask(core, task.id, changesBetween(draft, withTime(draft, '09:00')), false);
+    expect([await history(), await rings(1)]).toEqual([['01-05 08:00 done'], ['01-06 09:00']]);
+  });
+
+  test.each([
+    ['01-20', '02-20', '03-20'],
+    ['01-28', '02-28', '03-28'],
+    ['01-02', '02-02', '03-02'],
+  ])('rent paid early stays paid when it moves to %s', async (to, paid, next) => {
+    const { act, move, list, history } = await userWith(RENT);
+    await act(completeTask, '02-05 09:00');
+    await move('01-05 09:00', `${to} 09:00`, 'onward');
+    expect(await history()).toEqual([`${paid} 09:00 done`]);
+    await act(completeTask, (await list())[0]);
+    expect(await list()).toEqual([`${next} 09:00`]);
+  });
+
+  test('from an old unpaid month keeps the unpaid months after it', async () => {
+    const { at, move, day, list } = await userWith(RENT);
+    at('03-10 12:00');
+    await move('01-05 09:00', '03-15 09:00', 'onward');
+    expect(await list()).toEqual(['02-05 09:00', '03-05 09:00']);
+    expect(
+      [await day('01-05'), await day('03-15'), await day('04-05')].map(({ length }) => length),
+    ).toEqual([0, 1, 0]);
+  });
+
+  test('keeps a move of one occurrence, which is not given again', async () => {
+    const { move, rings } = await userWith(BINS);
+    await move('01-12 07:00', '01-16 12:00', 'once');
+    await move('01-05 07:00', '01-06 07:00', 'onward');
+    expect(await rings(3)).toEqual(['01-06 07:00', '01-16 12:00', '01-20 07:00']);
+  });
+
+  test('a new time, set on a moved one, leaves the weekday', async () => {
+    const { move, rings } = await userWith(BINS);
+    await move('01-05 07:00', '01-14 07:00', 'once');
+    await move('01-14 07:00', '01-14 10:00', 'onward');
+    expect(await rings(3)).toEqual(['01-12 10:00', '01-14 10:00', '01-19 10:00']);
+  });
+
+  test('a series put off by weeks does not start on a skip that was meant for another', async () => {
+    const { act, move, rings } = await userWith(BINS);
+    await act(skipTask, '01-19 07:00');
+    await act(skipTask, '01-26 07:00');
+    await move('01-05 07:00', '01-19 07:00', 'onward');
+    expect(await rings(2)).toEqual(['01-19 07:00', '02-02 07:00']);
+  });
+
+  test('onto the slot of one that was moved away keeps both', async () => {
+    const { move, rings } = await userWith(BINS);
+    await move('01-12 07:00', '01-16 12:00', 'once');
+    await move('01-05 07:00', '01-12 07:00', 'onward');
+    expect(await rings(3)).toEqual(['01-12 07:00', '01-16 12:00', '01-19 07:00']);
+  });
+
+  test('a row from before two changes still names its occurrence', async () => {
+    const { core, find, move, history } = await userWith(BINS);
+    const { id } = await find('01-05 07:00');
+    await move('01-05 07:00', '01-06 07:00', 'onward');
+    await move('01-06 07:00', '01-07 09:00', 'onward');
+    await completeTask(core, id);
+    expect(await history()).toEqual(['01-07 09:00 done']);
+  });
+
+  test('can be undone, with the ticks and skips that it carried', async () => {
+    const { core, act, move, history, rings } = await userWith(BINS);
+    await act(completeTask, '01-12 07:00');
+    await act(skipTask, '01-19 07:00');
+    await undoChange(core, await move('01-05 07:00', '01-07 09:00', 'onward'));
+    expect(await history()).toEqual(['01-19 07:00 skipped', '01-12 07:00 done']);
+    expect(await rings(2)).toEqual(['01-05 07:00', '01-26 07:00']);
+  });
+});
+
+describe('a change of rule', () => {
+  test.each([
+    ['another weekday', BINS, '01-05 07:00', { weekdays: [4] }, ['01-07 07:00', '01-14 07:00']],
+    [
+      'an earlier weekday',
+      'bins every fri 07:00',
+      '01-08 07:00',
+      { weekdays: [3] },
+      ['01-06 07:00', '01-13 07:00'],
+    ],
+    [
+      'two other weekdays',
+      'gym every mon and tue 19:00',
+      '01-04 19:00',
+      { weekdays: [4, 5] },
+      ['01-07 19:00', '01-08 19:00', '01-14 19:00'],
+    ],
+    [
+      'one weekday fewer',
+      'gym every mon and thu 19:00',
+      '01-04 19:00',
+      { weekdays: [4] },
+      ['01-07 19:00', '01-14 19:00'],
+    ],
+    ['the last day', RENT, '01-05 09:00', { monthDay: 31 }, ['01-31 09:00', '02-28 09:00']],
+    ['an interval', TABLETS, '01-05 08:00', { interval: 3 }, ['01-05 08:00', '01-08 08:00']],
+  ])('to %s takes the due date along', async (_, phrase, due, changes, expected) => {
+    const { setRule, list, rings } = await userWith(phrase);
+    await setRule(due, changes);
+    expect([await list(), await rings(expected.length)]).toEqual([[expected[0]], expected]);
+  });
+
+  test('an added weekday starts with its next occurrence', async () => {
+    const { at, act, setRule, rings } = await userWith(BINS);
+    await act(completeTask, '01-05 07:00');
+    at('01-06 12:00');
+    await setRule('01-12 07:00', { weekdays: [2, 3, 4] });
+    expect(await rings(3)).toEqual(['01-07 07:00', '01-12 07:00', '01-13 07:00']);
+  });
+
+  test('to fewer days keeps a tick on a day that is gone, and drops a skip', async () => {
+    const { act, setRule, history, rings } = await userWith(TABLETS);
+    await act(completeTask, '01-06 08:00');
+    await act(skipTask, '01-07 08:00');
+    await act(skipTask, '01-12 08:00');
+    await setRule('01-05 08:00', { freq: 'weekly', weekdays: [2] });
+    expect(await history()).toEqual(['01-12 08:00 skipped', '01-06 08:00 done']);
+    expect(await rings(2)).toEqual(['01-05 08:00', '01-19 08:00']);
+  });
+
+  test('a new end, set on one from before a change of time, keeps that change', async () => {
+    const { move, setRule, rings } = await userWith(TABLETS);
+    await move('01-06 08:00', '01-06 09:00', 'onward');
+    await setRule('01-05 08:00', { until: '2027-01-07' });
+    expect(await rings(9)).toEqual(['01-05 08:00', '01-06 09:00', '01-07 09:00']);
+  });
+
+  test('a course that is taken up again has no missed days for its break', async () => {
+    const { at, setRule, list, history } = await userWith('pills every day 08:00 until 6 jan');
+    at('01-20 07:00');
+    await setRule('01-06 08:00', { until: null });
+    expect(await list()).toEqual(['01-06 08:00', '01-20 08:00']);
+    expect(await history()).toEqual(['01-05 08:00 missed']);
+  });
+
+  test.each([
+    ['the repeat', (user) => user.setRule('01-07 08:00', null), '01-07 08:00'],
+    ['the date', (user) => user.edit('01-07 08:00', (draft) => withDate(draft, null)), 'undated'],
+  ])('taking %s off leaves one task and the history', async (_, takeOff, left) => {
+    const user = await userWith(TABLETS);
+    await user.act(completeTask, '01-05 08:00');
+    user.at('01-07 09:00');
+    await takeOff(user);
+    user.at('02-01 09:00');
+    expect((await user.rows()).map((task) => [dueOf(task), task.repeat])).toEqual([[left, null]]);
+    expect(await user.history()).toEqual(['01-06 08:00 missed', '01-05 08:00 done']);
+    await user.act(reopenTask, '01-05 08:00');
+    expect(await user.list()).toEqual([left]);
+  });
+
+  test('taking the date off a later one leaves the earlier ones ringing, and can be undone', async () => {
+    const { core, edit, rings } = await userWith(TABLETS);
+    const change = await edit('01-06 08:00', (draft) => withDate(draft, null));
+    expect(await rings(3)).toEqual(['01-05 08:00']);
+    await undoChange(core, change);
+    expect(await rings(3)).toEqual(['01-05 08:00', '01-06 08:00', '01-07 08:00']);
+  });
+
+  test('a repeat that is given to an overdue task starts today', async () => {
+    const { at, move, setRule, list, history } = await userWith('walk today');
+    await move('01-04', '01-06', 'onward');
+    at('01-20 12:00');
+    await setRule(
+      '01-06',
+      anchorRule({ freq: 'daily', interval: 1, weekdays: [], until: null }, '2027-01-06', 1),
+    );
+    expect([await list(), await history()]).toEqual([['01-20'], ['01-06 missed']]);
+  });
+});
