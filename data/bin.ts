@@ -45,7 +45,7 @@ async function emptySeries(sql: Sql, ids: string): Promise<void> {
   await sql.run(
     `UPDATE series SET title = '', body = '', searchText = '', attachmentIds = '[]', phases = '[]',
        reminders = '[]', isSingle = 0, openFrom = NULL, openUntil = NULL, ringFrom = NULL,
-       deletedAt = NULL, editedAt = ?, styledAt = ?, scheduledAt = ?
+       deletedAt = NULL, heldThrough = NULL, editedAt = ?, styledAt = ?, scheduledAt = ?
      WHERE id IN ${LIST}`,
     [NEVER, NEVER, NEVER, ids],
   );

@@ -19,6 +19,7 @@ export const SERIES = defineTable<Series>('series', {
   attachmentIds: 'json',
   alertStyle: 'plain',
   manualOrder: 'plain',
+  heldThrough: 'plain',
   createdAt: 'plain',
   updatedAt: 'plain',
   editedAt: 'plain',

@@ -18,8 +18,10 @@ function dateAndTime(due: string) {
 
 /** Someone with one repeating task, who does what the screens do. Dues are written as `dueOf` does. */
 export async function userWith(phrase: string, fields = {}, files = {}, core = createTestCore()) {
+  /** So that the clock does not jump under a sync. */
+  const synced = (work) => work.finally(core.reminders.sync);
   const parsed = parsePhrase(phrase, { now: core.clock.now(), weekStart: 1 });
-  const { seriesId } = await addTaskWithFiles(core, { ...parsed, ...fields }, files);
+  const { seriesId } = await synced(addTaskWithFiles(core, { ...parsed, ...fields }, files));
 
   const day = async (due: string) =>
     (await loadCalendar(core, { view: 'day', date: dateAndTime(due)[0], weekStart: 1 }, null))
@@ -33,7 +35,9 @@ export async function userWith(phrase: string, fields = {}, files = {}, core = c
 
   async function edit(due: string, change) {
     const { task, draft } = await loadTask(core, (await find(due)).id);
-    return editTask(core, task.id, changesBetween(draft, change(draft)), task.hasOwnContent);
+    return synced(
+      editTask(core, task.id, changesBetween(draft, change(draft)), task.hasOwnContent),
+    );
   }
 
   const rows = (filter = 'open', sort = 'due') => loadTaskList(core, { filter, sort, limit: 500 });
@@ -47,7 +51,7 @@ export async function userWith(phrase: string, fields = {}, files = {}, core = c
     rows,
     at: (due: string) => core.clock.set(dateAndTime(due).join('T')),
     /** Runs a service on the occurrence that the Calendar shows at `due`. */
-    act: async (service, due: string) => service(core, (await find(due)).id),
+    act: async (service, due: string) => synced(service(core, (await find(due)).id)),
     move: (due: string, to: string, scope: 'once' | 'onward') =>
       edit(due, (draft) => {
         const [date, time] = dateAndTime(to);

@@ -50,8 +50,8 @@ export function* remindersSince(
 
   const found: AwayReminder[] = [];
   yield* forEach(timelines, (timeline) => {
-    const missed = storedOccurrences(timeline, now).filter(({ status }) => status === 'missed');
-    for (const occurrence of [...listedOccurrences(timeline, now), ...missed].filter(
+    const snoozed = storedOccurrences(timeline, now).filter(({ stored }) => stored?.snoozedUntil);
+    for (const occurrence of [...listedOccurrences(timeline, now), ...snoozed].filter(
       awaitsAnswer,
     )) {
       const { seriesId, slot } = occurrence;

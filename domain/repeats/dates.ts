@@ -12,7 +12,7 @@ import type { RepeatRule } from './rule';
 
 /** The start of the period that holds `position`, for periods of `length` counted from `origin`. */
 const periodStart = (position: number, origin: number, length: number): number =>
-  position - ((position - origin) % length);
+  origin + Math.floor((position - origin) / length) * length;
 
 function nextDaily(rule: RepeatRule, after: LocalDate): LocalDate {
   const start = toDayNumber(rule.startDate);
@@ -80,3 +80,7 @@ export function countDates(rule: RepeatRule, from: LocalDate, to: LocalDate): nu
     origins.reduce((sum, origin) => sum + Math.floor((day - origin) / periodDays(rule)), 0);
   return periodsTo(toDayNumber(to)) - periodsTo(toDayNumber(from) - 1);
 }
+
+/** A weekly rule with the same weeks, which starts on its first date from `earliest` on. */
+export const startingFrom = (rule: RepeatRule, earliest: LocalDate): RepeatRule =>
+  rule.weekdays.length > 0 ? { ...rule, startDate: nextWeekly(rule, addDays(earliest, -1)) } : rule;

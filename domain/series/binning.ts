@@ -1,4 +1,4 @@
-import { momentAt, stampAfter, toInstant } from '@/domain/time/moment';
+import { stampAfter, toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { skip } from './actions';
 import type { Action } from './actions';
@@ -10,8 +10,13 @@ import { isSingle } from './series';
 import type { Timeline } from './series';
 import { later, slotAt } from './slot';
 
-export const binSeries: Action = (timeline, _occurrence, now) =>
-  reviseSeries(timeline, { deletedAt: timeline.series.deletedAt ?? toInstant(now.epochMs) }, now);
+export const binSeries: Action = (timeline, _occurrence, now) => {
+  if (timeline.series.deletedAt) return timeline;
+  const heldThrough = listedOccurrences(timeline, now)
+    .flatMap(({ slot, stored }) => (stored?.isMoved ? [] : slot))
+    .reduce(later, slotAt(now.date, now.time));
+  return reviseSeries(timeline, { deletedAt: toInstant(now.epochMs), heldThrough }, now);
+};
 
 /** A done one goes to the Bin. Another is skipped, unless it is all that is left of its series. */
 export const remove: Action = (timeline, occurrence, now) => {
@@ -23,19 +28,12 @@ export const remove: Action = (timeline, occurrence, now) => {
   return (isLast ? binSeries : skip)(timeline, occurrence, now);
 };
 
-/**
- * It comes back with what the list showed when it went, and with nothing for its time in the Bin.
- * The timeline must be that of the day it went.
- */
+/** It comes back with what it held, and with nothing for its time in the Bin. */
 export function restoreSeries(timeline: Timeline, now: Moment): Timeline {
-  const { deletedAt, phases: before, scheduledAt } = timeline.series;
-  if (!deletedAt) return timeline;
-  const restored = reviseSeries(timeline, { deletedAt: null }, now);
-  if (isSingle(restored.series)) return restored;
-  const then = momentAt(Date.parse(deletedAt), now.zone);
-  const held = listedOccurrences(restored, then)
-    .flatMap(({ slot, stored }) => (stored?.isMoved ? [] : slot))
-    .reduce(later, slotAt(then.date, then.time));
+  const { deletedAt, heldThrough, phases: before, scheduledAt } = timeline.series;
+  const restored = reviseSeries(timeline, { deletedAt: null, heldThrough: null }, now);
+  const held = heldThrough ?? before[0]?.from;
+  if (!deletedAt || !held || isSingle(restored.series)) return restored;
   const after = withGap(before, held, firstAhead(before, now));
   if (after === before) return restored;
   return {

@@ -46,21 +46,24 @@ function pairWithin({ slots: old }: Round, { slots: fresh }: Round, pairs: Map<S
 export const reachBetween = (old: RepeatRule, fresh: RepeatRule): number =>
   Math.min(periodDays(old), periodDays(fresh));
 
+/** Slots are paired day by day, or week by week between rules that have several weekdays. */
+export function roundStart(old: RepeatRule, fresh: RepeatRule, date: LocalDate): LocalDate {
+  const isByWeek =
+    old.freq === 'weekly' &&
+    fresh.freq === 'weekly' &&
+    old.weekdays.length + fresh.weekdays.length > 2;
+  return isByWeek ? startOfWeek(date, fresh.weekStart) : date;
+}
+
 /**
  * Which slot of a new rule is the same occurrence as each of an old one. A day that both have is
- * itself, and any other is its neighbour, in order. Rules with several weekdays go week by week.
- * Both lists are dated and in order.
+ * itself, and any other is its neighbour, in order. Both lists are dated and in order.
  */
 export function pairSlots(
   old: { slots: Slot[]; rule: RepeatRule },
   fresh: { slots: Slot[]; rule: RepeatRule },
 ): Map<Slot, Slot> {
-  const rules = [old.rule, fresh.rule];
-  const isByWeek =
-    rules.every(({ freq }) => freq === 'weekly') &&
-    rules.some(({ weekdays }) => weekdays.length > 1);
-  const startOf = (date: LocalDate): LocalDate =>
-    isByWeek ? startOfWeek(date, fresh.rule.weekStart) : date;
+  const startOf = (date: LocalDate): LocalDate => roundStart(old.rule, fresh.rule, date);
   const [olds, news] = [roundsOf(old.slots, startOf), roundsOf(fresh.slots, startOf)];
   const reach = reachBetween(old.rule, fresh.rule);
   const isLeftBehind = (round: Round, next: Round | undefined, other: Round): boolean =>

@@ -21,6 +21,7 @@ export const SERIES_STAMPS: Record<Exclude<keyof Series, SeriesStamp>, SeriesSta
   manualOrder: 'updatedAt',
   createdAt: 'updatedAt',
   deletedAt: 'updatedAt',
+  heldThrough: 'updatedAt',
 };
 
 export type SeriesChanges = Partial<Omit<Series, SeriesStamp>>;

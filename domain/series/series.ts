@@ -32,6 +32,8 @@ export interface Series extends Content {
   manualOrder: number;
   createdAt: Instant;
   deletedAt: Instant | null;
+  /** In the Bin, the last slot that the list had reached. Null stands for its first. */
+  heldThrough: Slot | null;
   /** Any change but a reordering, its occurrences' included. No other stamp of theirs is later. */
   updatedAt: Instant;
   /** The last change of title or body. */

@@ -30,27 +30,41 @@ export function touchedSlots({ before, after }: Revision): Slot[] {
   return [...new Set(touched.map(({ slot }) => slot))];
 }
 
+const hasChanged = (): Refusal => new Refusal('The task has changed since.');
+
+/** What was carried over goes back with its stamps, since nobody ticked or unticked it. */
+function undoRuleChange(current: Timeline, revision: Revision, now: Moment): Timeline {
+  const { before, after } = revision;
+  const slots = new Set(touchedSlots(revision));
+  if ([...slots].some((slot) => !isEqual(stateAt(current, slot), stateAt(after, slot))))
+    throw hasChanged();
+  const { phases } = before.series;
+  const change = { before: after.series.phases, after: phases, renamed: new Map() };
+  const stored = [
+    ...carryOver(
+      current.stored.filter(({ slot }) => !slots.has(slot)),
+      change,
+      now,
+    ),
+    ...before.stored.filter(({ slot }) => slots.has(slot)),
+  ];
+  return reviseSeries({ ...current, stored }, { phases }, now);
+}
+
 /** Takes a revision back, and keeps whatever was edited since. */
 export function undo(current: Timeline, revision: Revision, now: Moment): Timeline {
   const { before, after } = revision;
-  const slots = touchedSlots(revision);
-  const hasStatusOf = (other: Timeline) => (slot: Slot) =>
-    recordAt(current, slot).status === recordAt(other, slot).status;
-  const isAsLeft = slots.every(hasStatusOf(after)) || slots.every(hasStatusOf(before));
-  if (!isAsLeft || !isEqual(current.series.phases, after.series.phases)) {
-    throw new Refusal('The task has changed since.');
-  }
+  if (!isEqual(current.series.phases, after.series.phases)) throw hasChanged();
+  if (before.series.phases !== after.series.phases) return undoRuleChange(current, revision, now);
+  const { deletedAt, heldThrough } = before.series;
+  if (deletedAt !== after.series.deletedAt)
+    return reviseSeries(current, { deletedAt, heldThrough }, now);
 
-  const reverted = slots.reduce((timeline, slot) => {
-    const written = stateAt(after, slot);
-    const editedSince = changesBetween(written, stateAt(current, slot));
-    return reviseOccurrence(timeline, slot, { ...stateAt(before, slot), ...editedSince }, now);
+  return touchedSlots(revision).reduce((timeline, slot) => {
+    const was = stateAt(before, slot);
+    const editedSince = changesBetween(stateAt(after, slot), stateAt(current, slot));
+    if (editedSince.deletedAt || (editedSince.status ?? was.status) !== was.status)
+      throw hasChanged();
+    return reviseOccurrence(timeline, slot, { ...was, ...editedSince }, now);
   }, current);
-  const { phases, deletedAt } = before.series;
-  const change = { before: after.series.phases, after: phases, renamed: new Map() };
-  return reviseSeries(
-    { ...reverted, stored: carryOver(reverted.stored, change, now) },
-    deletedAt === after.series.deletedAt ? { phases } : { deletedAt },
-    now,
-  );
 }

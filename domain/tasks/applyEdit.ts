@@ -33,6 +33,7 @@ export function newTimeline(draft: TaskDraft, identity: Identity, now: Moment): 
     manualOrder: identity.manualOrder,
     createdAt: stamp,
     deletedAt: null,
+    heldThrough: null,
     updatedAt: stamp,
     editedAt: stamp,
     styledAt: stamp,
@@ -99,7 +100,12 @@ function withSchedule(located: Located, draft: Schedule, now: Moment): Located {
     ? reschedule(located.timeline, was.slot, draft, now)
     : { timeline: located.timeline, slot: was.slot };
   const occurrence = findOccurrence(timeline, slot, now);
-  if (!occurrence) return { timeline, occurrence: located.occurrence };
+  if (!occurrence) {
+    return {
+      timeline,
+      occurrence: findOccurrence(timeline, draft.slot, now) ?? located.occurrence,
+    };
+  }
   // The rule leaves one behind that is settled, or whose new time has passed.
   const goesWithRule = isNewRule && !!draft.repeat && slotOf(draft) === draft.slot;
   const hasStayed = goesWithRule && (slot !== draft.slot || !isUnsettled(occurrence));
@@ -117,9 +123,10 @@ export function applyEdit(
   now: Moment,
 ): Located {
   const content = contentOf({ ...draft, title: draft.title.trim(), attachmentIds });
-  const written = isOwn
-    ? withOwnContent(timeline, occurrence.slot, content, now)
-    : reviseSeries(timeline, content, now);
+  // A series that was deleted forever has no content, until a new repeat needs it.
+  const isForSeries = !isOwn || (timeline.series.phases.length === 0 && draft.repeat !== null);
+  const alone = isOwn ? withOwnContent(timeline, occurrence.slot, content, now) : timeline;
+  const written = isForSeries ? reviseSeries(alone, content, now) : alone;
   return withSchedule({ timeline: withAlerts(written, draft, now), occurrence }, draft, now);
 }
 

@@ -1,9 +1,12 @@
+import { startingFrom } from '@/domain/repeats/dates';
 import { restartRule } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { dateOf, slotAt, slotOf, timeOf, UNDATED } from '@/domain/series/slot';
+import { dateOf, earlier, slotAt, slotOf, timeOf, UNDATED } from '@/domain/series/slot';
 import type { Due, Slot } from '@/domain/series/slot';
 import {
+  addDays,
   dayInMonth,
+  daysBetween,
   firstOn,
   firstOnMonthDay,
   startOfWeek,
@@ -50,6 +53,12 @@ export function newDraft(fields: Partial<TaskDraft> = {}): TaskDraft {
   };
 }
 
+/** A move of under a week leaves the other weekdays that it passes. */
+function ruleAfterMove(rule: RepeatRule, from: LocalDate, to: LocalDate): RepeatRule {
+  const isShort = from < to && daysBetween(from, to) < 7;
+  return startingFrom(restartRule(rule, from, to), isShort ? addDays(from, 1) : to);
+}
+
 /** With no date there is no time or repeat either. The reminders stay, for earlier occurrences. */
 export function withDate(
   draft: TaskDraft,
@@ -63,7 +72,7 @@ export function withDate(
     dueDate,
     slot: slotAt(dueDate, timeOf(draft.slot)),
     reminders: draft.dueDate || draft.reminders.length > 0 ? draft.reminders : [0],
-    repeat: draft.repeat && restartRule(draft.repeat, dateOf(draft.slot), dueDate),
+    repeat: draft.repeat && ruleAfterMove(draft.repeat, dateOf(draft.slot), dueDate),
   };
 }
 
@@ -108,8 +117,9 @@ function dateUnder(rule: RepeatRule, running: RepeatRule | null, date: LocalDate
       : firstOnMonthDay(rule.monthDay, date);
   }
   if (rule.weekdays.length === 0 || rule.weekdays.includes(weekdayOf(date))) return date;
-  const added = isSameKind ? rule.weekdays.filter((day) => !running.weekdays.includes(day)) : [];
-  if (!running || added.length === 0) return firstOn(rule.weekdays, date);
+  if (!isSameKind || running.interval !== rule.interval) return firstOn(rule.weekdays, date);
+  const added = rule.weekdays.filter((day) => !running.weekdays.includes(day));
+  if (added.length === 0) return startingFrom({ ...rule, startDate: date }, date).startDate;
   const datesOn = (weekdays: Weekday[]): LocalDate[] =>
     weekdays.map((day) => firstOn([day], startOfWeek(date, rule.weekStart))).sort();
   const removed = datesOn(running.weekdays.filter((day) => !rule.weekdays.includes(day)));
@@ -130,23 +140,16 @@ export function withRepeat(
   if (old && rhythmOf(old) === rhythmOf(edited))
     return { ...draft, repeat: { ...old, until: edited.until } };
 
-  const { today, weekStart, isRunning } = context;
+  const { today, isRunning } = context;
+  const hasSameWeeks = old?.freq === 'weekly' && old.interval === edited.interval;
+  const { weekStart } = hasSameWeeks ? old : context;
   const was = ruleDateOf(draft, today);
   const date = dateUnder({ ...edited, weekStart }, isRunning ? old : null, was);
   const time = old ? timeOf(draft.slot) : draft.dueTime;
-  // Kept where it can be, so that a weekday added earlier in the week starts at once.
-  const keepsCount =
-    old?.freq === 'weekly' &&
-    edited.freq === 'weekly' &&
-    old.interval === edited.interval &&
-    date === was;
-  const repeat = {
-    ...edited,
-    times: old?.times ?? (time ? [time] : []),
-    ...(keepsCount
-      ? { startDate: old.startDate, weekStart: old.weekStart }
-      : { startDate: date, weekStart }),
-  };
+  const times = old?.times ?? (time ? [time] : []);
+  const counted = { ...edited, times, startDate: date, weekStart };
+  // Other weekdays alone leave the start, so that one which is added comes round at once.
+  const repeat = hasSameWeeks ? startingFrom(counted, earlier(old.startDate, date)) : counted;
   const isMoved = old !== null && slotOf(draft) !== draft.slot;
   return { ...(isMoved ? draft : withDate(draft, date)), repeat, slot: slotAt(date, time) };
 }

@@ -90,6 +90,28 @@ test('a series gives nothing for its time in the Bin but the one that it held', 
   expect(await history()).toEqual(['01-06 08:00 missed', '01-05 08:00 missed']);
 });
 
+test('a series that is restored in another zone holds what it held', async () => {
+  const { core, at, act, list } = await userWith('walk every day');
+  at('01-06 01:00');
+  await act(deleteSeriesOf, '01-06');
+  core.clock.zone = 'America/New_York';
+  at('01-20 12:00');
+  await restoreAll(core);
+  await act(completeTask, '01-06');
+  expect(await list('all')).toEqual(['01-20', '01-06']);
+});
+
+test('what is left of a series that was deleted forever can repeat again', async () => {
+  const { core, act, setRule, find } = await userWith(TABLETS);
+  const { repeat } = await find('01-05 08:00');
+  await act(completeTask, '01-05 08:00');
+  await act(deleteSeriesOf, '01-05 08:00');
+  await emptyBin(core);
+  await act(reopenTask, '01-05 08:00');
+  await setRule('01-05 08:00', repeat);
+  expect(await find('01-06 08:00')).toMatchObject({ title: 'tablets' });
+});
+
 test.each([
   ['a single task', 'dentist tomorrow 08:00', deleteTask],
   ['one occurrence', TABLETS, deleteTask],

@@ -3,8 +3,7 @@ import { seriesWithIds } from '@/data/series';
 import { putRevision } from '@/data/writeTimelines';
 import { binSeries, remove, restoreSeries } from '@/domain/series/binning';
 import { reviseOccurrence } from '@/domain/series/revise';
-import { earlier, nameIn } from '@/domain/series/slot';
-import { momentAt } from '@/domain/time/moment';
+import { BEGINNING, dateOf, nameIn } from '@/domain/series/slot';
 import { commit } from '@/services/core';
 import type { Core } from '@/services/core';
 import { act } from './acting';
@@ -24,10 +23,8 @@ export const restoreTask = (core: Core, id: string): Promise<void> =>
     const name = nameIn(id);
     const [series] = await seriesWithIds(tx, [name?.seriesId ?? id]);
     if (!series) return;
-    const binnedOn = series.deletedAt
-      ? momentAt(Date.parse(series.deletedAt), now.zone).date
-      : now.date;
-    const reach = { today: earlier(binnedOn, now.date), names: name ? [name] : [] };
+    const since = series.deletedAt ? dateOf(series.heldThrough ?? BEGINNING) : undefined;
+    const reach = { today: now.date, since, names: name ? [name] : [] };
     const before = (await findTimeline(tx, series.id, reach))!;
     const after = name
       ? reviseOccurrence(before, name.slot, { deletedAt: null }, now)

@@ -11,6 +11,7 @@ import type { TaskDraft } from '@/domain/tasks/draft';
 import { draftErrors } from '@/domain/tasks/draftErrors';
 import type { AttachedFile, Attachment, Task } from '@/domain/tasks/task';
 import { taskOf } from '@/domain/tasks/taskOf';
+import { addDays } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { releaseFiles } from '@/services/attachments/releaseFiles';
 import { commit, query } from '@/services/core';
@@ -42,8 +43,8 @@ const idsOf = (attachments: Attachment[]): string[] => attachments.map(({ id }) 
 
 /** With every stored occurrence that a change of rule from here, or from `slot`, can touch. */
 async function locateForEdit(sql: Sql, id: string, now: Moment, slot = UNDATED): Promise<Located> {
-  const since = dateOf([nameIn(id)?.slot ?? UNDATED, slot].reduce(earlier, now.date));
-  const found = await locate(sql, id, now, since);
+  const first = dateOf([nameIn(id)?.slot ?? UNDATED, slot].reduce(earlier, now.date));
+  const found = await locate(sql, id, now, addDays(first, -14));
   if (!found) throw taskIsGone();
   return found;
 }

@@ -89,6 +89,13 @@ describe('"From now on"', () => {
       '01-05 20:00',
       ['01-04 12:00', '01-05 20:00'],
     ],
+    [
+      'today, at a time that has passed',
+      'pill every day 20:00',
+      '01-05 20:00',
+      '01-04 08:00',
+      ['01-04 20:00', '01-05 08:00', '01-06 08:00'],
+    ],
     ['all day', TABLETS, '01-06 08:00', '01-06', ['01-05 08:00', '01-06 09:00', '01-07 09:00']],
   ])('to %s', async (_, phrase, due, to, expected) => {
     const { move, rings } = await userWith(phrase);
@@ -228,6 +235,74 @@ describe('a change of rule', () => {
     at('01-06 12:00');
     await setRule('01-12 07:00', { weekdays: [2, 3, 4] });
     expect(await rings(3)).toEqual(['01-07 07:00', '01-12 07:00', '01-13 07:00']);
+  });
+
+  test.each([
+    ['past another', 'mon and thu', '01-15 12:00', '01-18', [4, 6], ['01-21', '01-23', '01-28']],
+    [
+      'for one that has passed',
+      'fri and sat',
+      '01-15 06:00',
+      '01-16',
+      [3, 5],
+      ['01-15', '01-16', '01-20'],
+    ],
+    [
+      'for one before the open one',
+      'wed and fri',
+      '01-10 12:00',
+      '01-13',
+      [1, 3],
+      ['01-11', '01-13', '01-18'],
+    ],
+    ['after its day', 'mon and thu', '01-11 12:00', '01-14', [2, 4], ['01-14', '01-19', '01-21']],
+  ])(
+    'a weekday swapped %s leaves its week with two',
+    async (_, days, now, date, weekdays, expected) => {
+      const { at, setRule, rings } = await userWith(`gym every ${days} 08:00`);
+      at(now);
+      await setRule(`${date} 08:00`, { weekdays });
+      expect(await rings(3)).toEqual(expected.map((day) => `${day} 08:00`));
+    },
+  );
+
+  test('taking a weekday out leaves a skip of the next, and the weeks of a fortnight', async () => {
+    const { act, setRule, rings } = await userWith('gym every 2 weeks on tue and fri 08:00');
+    await act(skipTask, '01-19 08:00');
+    await setRule('01-08 08:00', { weekdays: [2] });
+    expect(await rings(2)).toEqual(['01-05 08:00', '02-02 08:00']);
+  });
+
+  test('a repeat that is started again at another time keeps a tick that stood ahead', async () => {
+    const { act, find, move, setRule, rings } = await userWith(BINS);
+    const { repeat } = await find('01-05 07:00');
+    await act(completeTask, '01-12 07:00');
+    await setRule('01-05 07:00', null);
+    await move('01-05 07:00', '01-05 20:00', 'onward');
+    await setRule('01-05 20:00', repeat);
+    expect(await rings(2)).toEqual(['01-05 20:00', '01-19 20:00']);
+  });
+
+  test('a tick from before the one that is changed takes no later month', async () => {
+    const { at, act, move, setRule, list, rings } = await userWith(
+      'rent every month on the 20th 09:00',
+    );
+    await act(completeTask, '01-20 09:00');
+    await move('02-20 09:00', '01-27 09:00', 'onward');
+    at('02-01 12:00');
+    await setRule('01-27 09:00', { monthDay: 5 });
+    expect([await list(), await rings(1)]).toEqual([['01-27 09:00'], ['02-05 09:00']]);
+  });
+
+  test('taking the repeat off from a missed one leaves it missed', async () => {
+    const { at, setRule, list, history, rings } = await userWith(TABLETS);
+    at('01-06 12:00');
+    await setRule('01-05 08:00', null);
+    expect([await list(), await history(), await rings(1)]).toEqual([
+      ['01-06 08:00'],
+      ['01-05 08:00 missed'],
+      [],
+    ]);
   });
 
   test('to fewer days keeps a tick on a day that is gone, and drops a skip', async () => {

@@ -1,0 +1,89 @@
+// Works out a series' phases after a change of rule: which occurrences follow it, and which stay.
+import isEqual from 'fast-deep-equal';
+import type { RepeatRule } from '@/domain/repeats/rule';
+import type { Moment } from '@/domain/time/moment';
+import type { RuleChange } from './carry';
+import { lapsedBefore } from './missedCount';
+import { canBeMissed } from './occurrences';
+import { overlapOf } from './overlap';
+import type { Turn } from './overlap';
+import { firstAhead, gives, phaseAt, phasesBefore, replaceSlot, slotAfter } from './phases';
+import type { Phase, Timeline } from './series';
+import { dateOf, earlier, endOfDay, eveOf, hasPassed, later, UNDATED } from './slot';
+import type { Slot } from './slot';
+
+const withSlot = (phases: Phase[], slot: Slot, repeat: RepeatRule | null): Phase[] =>
+  replaceSlot(phases, slot, { from: slot, through: slot, repeat });
+
+/** What has passed stays. */
+export function stopRepeating(before: Phase[], pivot: Slot, now: Moment): RuleChange {
+  const [next, ahead] = [slotAfter(before, pivot), firstAhead(before, now)];
+  const kept = phasesBefore(before, next && ahead && later(next, ahead));
+  const isMissed =
+    canBeMissed(phaseAt(kept, pivot)?.repeat ?? null) && pivot < lapsedBefore(kept, now);
+  return { before, after: isMissed ? kept : withSlot(kept, pivot, null), renamed: new Map() };
+}
+
+/** A new end alone belongs to the series' latest rule, from whichever occurrence it was set. */
+function aimed(phases: Phase[], turn: Turn): Turn {
+  const { until } = turn.repeat;
+  const last = phases.at(-1);
+  const isEndOnly =
+    turn.slot === turn.pivot &&
+    isEqual({ ...phaseAt(phases, turn.pivot)?.repeat, until }, turn.repeat);
+  return isEndOnly &&
+    last?.repeat &&
+    last.from > turn.pivot &&
+    dateOf(last.from) <= (until ?? UNDATED)
+    ? { pivot: last.from, slot: last.from, repeat: { ...last.repeat, until } }
+    : turn;
+}
+
+/** The old phases as far as `staying` goes, without the others of `old`. */
+function keeping(phases: Phase[], old: Slot[], staying: Slot[], end: Slot): Phase[] {
+  const last = staying.at(-1);
+  const cut = earlier((last ? slotAfter(phases, last) : old[0]) ?? end, end);
+  const stays = new Set(staying);
+  return old
+    .filter((slot) => slot < cut && !stays.has(slot))
+    .reduce((kept, slot) => replaceSlot(kept, slot), phasesBefore(phases, cut));
+}
+
+export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleChange {
+  const before = timeline.series.phases;
+  const turn = aimed(before, asked);
+  const { pivot, slot: target, repeat } = turn;
+  const { planned, old, pairs } = overlapOf(timeline, turn, now);
+
+  // A repeat that starts holds its first date, however old, and then runs from today's.
+  const isStart = !phaseAt(before, pivot)?.repeat;
+  const first = isStart ? slotAfter([planned], eveOf(now.date)) : firstAhead([planned], now);
+  const isFollowing = ([was, slot]: [Slot, Slot]): boolean =>
+    (isStart && was === pivot) || ((isStart || was >= pivot) && first !== null && slot >= first);
+  const renamed = new Map([...pairs].filter(isFollowing));
+
+  const end = endOfDay(repeat.until ?? UNDATED);
+  const staying = old.filter(
+    (slot) =>
+      slot < end && !renamed.has(slot) && (slot < pivot || pairs.has(slot) || hasPassed(slot, now)),
+  );
+  const border = first ?? end;
+  let after = keeping(
+    before,
+    old,
+    staying.filter((slot) => slot < border),
+    border,
+  );
+  if (first) after.push({ ...planned, from: first });
+  if (isStart && target !== first) after = withSlot(after, target, repeat);
+
+  // One that stays takes the place of the slot that it would have had.
+  const left = staying.flatMap((slot) => (pairs.get(slot) === slot ? [] : (pairs.get(slot) ?? [])));
+  for (const slot of left) if (slot >= border) after = replaceSlot(after, slot);
+  for (const slot of staying) {
+    if (slot >= border && gives(before, slot) && !gives(after, slot)) {
+      after = withSlot(after, slot, phaseAt(before, slot)!.repeat);
+    }
+  }
+  return { before, after, renamed };
+}
