@@ -18,6 +18,7 @@ function stateAt(timeline: Timeline, slot: Slot): StoredChanges {
     updatedAt: _updated,
     tickedAt: _ticked,
     movedAt: _moved,
+    formerSlots: _former,
     ...state
   } = recordAt(timeline, slot);
   return state;
@@ -38,6 +39,19 @@ function undoRuleChange(current: Timeline, revision: Revision, now: Moment): Tim
   const slots = new Set(touchedSlots(revision));
   if ([...slots].some((slot) => !isEqual(stateAt(current, slot), stateAt(after, slot))))
     throw hasChanged();
+  const restored = new Map(
+    before.stored.flatMap((record) => (slots.has(record.slot) ? [[record.slot, record]] : [])),
+  );
+  for (const slot of slots) {
+    // A screen may still name it by the slot that it had for a moment.
+    const was = recordAt(after, slot).formerSlots.at(-1);
+    if (!was || isEqual(recordAt(after, slot).formerSlots, recordAt(before, slot).formerSlots))
+      continue;
+    restored.set(was, {
+      ...recordAt(before, was),
+      formerSlots: [...recordAt(current, slot).formerSlots, slot],
+    });
+  }
   const { phases } = before.series;
   const change = { before: after.series.phases, after: phases, renamed: new Map() };
   const stored = [
@@ -46,7 +60,7 @@ function undoRuleChange(current: Timeline, revision: Revision, now: Moment): Tim
       change,
       now,
     ),
-    ...before.stored.filter(({ slot }) => slots.has(slot)),
+    ...restored.values(),
   ];
   return reviseSeries({ ...current, stored }, { phases }, now);
 }

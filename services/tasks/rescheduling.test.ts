@@ -187,6 +187,16 @@ describe('"From now on"', () => {
     expect(await history()).toEqual(['01-07 09:00 done']);
   });
 
+  test('a row from between two changes names its occurrence once both are undone', async () => {
+    const { core, find, move, history } = await userWith(BINS);
+    const first = await move('01-05 07:00', '01-06 07:00', 'onward');
+    const { id } = await find('01-06 07:00');
+    await undoChange(core, await move('01-06 07:00', '01-07 09:00', 'onward'));
+    await undoChange(core, first);
+    await completeTask(core, id);
+    expect(await history()).toEqual(['01-05 07:00 done']);
+  });
+
   test('can be undone, with the ticks and skips that it carried', async () => {
     const { core, act, move, history, rings } = await userWith(BINS);
     await act(completeTask, '01-12 07:00');
