@@ -25,8 +25,17 @@ function floorRules(floor, index) {
   };
 }
 
+const refuseImports = (regex, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
+});
+
 const SOURCE = ['index.ts', ...FLOORS.map((floor) => `${floor}/**/*.{ts,tsx}`)];
 const RELEASED_FORMATS = ['data/migrations/version1.ts', 'domain/backup/version1.ts'];
+/** The simulation's judge, and all that it is built on. */
+const JUDGE = [
+  'testing/simulation/{model,judge}/**',
+  'testing/phone/{FakePhone,ringText,zoneRules}.ts',
+];
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const BROWSER_ONLY = ['window', 'document', 'navigator', 'localStorage', 'Notification'];
 const NOT_IN_HERMES = [
@@ -95,19 +104,25 @@ module.exports = defineConfig([
   },
   {
     files: RELEASED_FORMATS,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: '^(?!(valibot|@/domain/(json|steps))$)',
-              message: "A released format must not follow today's types and rules.",
-            },
-          ],
-        },
-      ],
-    },
+    rules: refuseImports(
+      '^(?!(valibot|@/domain/(json|steps))$)',
+      "A released format must not follow today's types and rules.",
+    ),
+  },
+  {
+    files: ['testing/simulation/**'],
+    ignores: ['testing/simulation/driver/**', ...TESTS],
+    rules: refuseImports(
+      `(^@|\\.\\.)/((testing/)?story|${FLOORS.join('|')})/`,
+      'The simulation reaches the app through its driver only.',
+    ),
+  },
+  {
+    files: JUDGE,
+    rules: refuseImports(
+      '^(?!(\\./|\\.\\./model/)\\w+$|@/testing/phone/(FakePhone|ringText|zoneRules)$)',
+      'The judge shares nothing with the app, or a fault there could hide itself.',
+    ),
   },
   {
     files: ['*.js', ...TESTS, ...TOOLING.map((folder) => `${folder}/**`)],

@@ -19,5 +19,6 @@ export async function inspectImport(path: string): Promise<unknown> {
   const now = momentAt(Date.now(), Intl.DateTimeFormat().resolvedOptions().timeZone);
   const contents = await readContents(source, now);
   const notes = contents.notes.map(({ contentJson: _, ...note }) => note);
-  return { ...contents, notes };
+  const tasks = contents.tasks.map((task) => ({ repeat: null, ...task }));
+  return { ...contents, tasks, notes };
 }

@@ -39,8 +39,9 @@ const ruleOf = (
 ): RepeatRule =>
   anchorRule({ interval: 1, weekdays: [], until: null, ...pattern }, dueDate, weekStart);
 
-const saved = (fields: Partial<TaskDraft>, now: Moment, id = 'typed'): Timeline =>
-  newTimeline(newDraft(fields), { id, attachmentIds: [], manualOrder: 0 }, now);
+/** Its id is its place in the input, whose own ids can be any text. */
+const saved = (fields: Partial<TaskDraft>, now: Moment, place = 0): Timeline =>
+  newTimeline(newDraft(fields), { id: String(place), attachmentIds: [], manualOrder: 0 }, now);
 
 export function inspectPhrase(input: Input): unknown {
   const { text, zone = 'UTC', weekStart = DEFAULT_SETTINGS.weekStart } = input;
@@ -60,16 +61,16 @@ export const inspectRepeat = ({ dueDate, repeat, weekStart, count }: Input): unk
 export async function inspectReminders(input: Input): Promise<unknown> {
   const { zone = 'UTC', limit, tasks, weekStart } = input;
   const now = momentOf(input.now, zone);
-  const timelines = tasks.map(({ id, dueDate, dueTime, reminderOffsetMin = 0, repeat }) => {
+  const timelines = tasks.map(({ dueDate, dueTime, reminderOffsetMin = 0, repeat }, place) => {
     const reminders = reminderOffsetMin === null ? [] : [reminderOffsetMin];
     const rule = repeat && dueDate ? ruleOf(repeat, dueDate, weekStart) : null;
-    return saved({ dueDate, dueTime, reminders, repeat: rule }, now, id);
+    return saved({ dueDate, dueTime, reminders, repeat: rule }, now, place);
   });
   const log = ringLogOf([], timelines, now);
   const { defaultAlert } = DEFAULT_SETTINGS;
   const alarms = await stepThrough(planAlarms({ timelines, log, now, limit, defaultAlert }));
   return alarms.map(({ id, isNotice, fireAt }) => ({
-    taskId: isNotice ? null : nameIn(id)?.seriesId,
+    taskId: isNotice ? null : tasks[Number(nameIn(id)?.seriesId)]?.id,
     fireAt: toInstant(fireAt),
   }));
 }

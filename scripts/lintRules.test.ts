@@ -73,3 +73,26 @@ test.each(['data/migrations/version1.ts', 'domain/backup/version1.ts'])(
     }
   },
 );
+
+test.each([
+  'testing/simulation/judge/any.ts',
+  'testing/simulation/model/any.ts',
+  'testing/phone/zoneRules.ts',
+])('%s cannot reach the app, directly or through the driver', async (path) => {
+  for (const source of [
+    '@/constants/reminders',
+    '../../../domain/series/slot',
+    '../driver/reading',
+    '../World',
+    '@/testing/phone/InstalledApp',
+    'luxon',
+  ]) {
+    expect(await complaints(`import { any } from '${source}'`, path)).toContain('shares nothing');
+  }
+});
+
+test("only the simulation's driver calls services", async () => {
+  const code = "import { completeTask } from '@/services/tasks/completion'";
+  expect(await complaints(code, 'testing/simulation/actions/any.ts')).toContain('its driver only');
+  expect(await complaints(code, 'testing/simulation/driver/any.ts')).toBe('');
+});

@@ -1,14 +1,13 @@
-import { findActiveInSeries } from '@/data/tasks';
-import { tasksWithMissedReminders } from '@/data/reminderHistory';
-import type { Core, Ports } from '@/services/core';
-import { dismissMissedReminders } from '@/services/reminders/overview';
 import { FakePhone } from '@/testing/phone/FakePhone';
 import { InstalledApp } from '@/testing/phone/InstalledApp';
-import { DAY, localDay } from '@/testing/phone/zoneRules';
+import { DAY } from '@/testing/phone/zoneRules';
 import { seededRandom } from '@/testing/seededRandom';
-import { Judge } from './Judge';
-import type { Series } from './series';
-import type { Tally } from './tally';
+import type { Core, Ports } from './driver/doing';
+import { readAndDismissAwayList } from './driver/reading';
+import { AwayList } from './judge/AwayList';
+import { Judge } from './judge/Judge';
+import { Rings } from './judge/Rings';
+import type { Tally } from './judge/tally';
 
 /** Both hemispheres, both sides of the date line, and changes of half an hour and at midnight. */
 export const ZONES = [
@@ -26,52 +25,64 @@ export const ZONES = [
 
 const KILL_CHANCE = 0.08;
 
+export interface Life {
+  platform: 'ios' | 'android';
+  seed: number;
+  days: number;
+  tamper?: (ports: Ports) => Ports;
+  /** Is told of each thing that happens. */
+  trace?: (line: string) => void;
+}
+
 /** One user, their phone, the app on it, and the judge who watches. */
 export class World {
   random: ReturnType<typeof seededRandom>;
   phone: FakePhone;
   app: InstalledApp;
   judge: Judge;
+  rings: Rings;
+  private away: AwayList;
 
   constructor(
-    platform: 'ios' | 'android',
-    seed: number,
+    private life: Life,
     readonly tally: Tally,
-    tamper?: (ports: Ports) => Ports,
   ) {
-    const name = `${platform} ${seed}`;
+    const name = `${life.platform} ${life.seed}`;
     const random = (this.random = seededRandom(name));
     // The user acts half-way through a minute, so never at the very instant of a reminder.
     const start = Date.UTC(2027, 0, 1, 12, 0, 30) + random.between(0, 364) * DAY;
-    this.phone = new FakePhone(platform, start, random.pick(ZONES));
+    this.phone = new FakePhone(life.platform, start, random.pick(ZONES));
     this.phone.ringsWhenJumpedOver = random.chance(0.5);
-    this.app = new InstalledApp(this.phone, tamper);
+    this.app = new InstalledApp(this.phone, life.tamper);
     this.judge = new Judge(this.phone, tally, name);
+    this.away = new AwayList(this.judge);
+    this.rings = new Rings(this.judge, this.away);
   }
 
-  get today() {
-    return localDay(this.phone.epochMs, this.phone.zone);
+  get now() {
+    return this.judge.now;
   }
 
-  count(event: string) {
+  trace(line: string) {
+    this.life.trace?.(`${this.judge.whereAndWhen}: ${line}`);
+  }
+
+  count(event: string, details = '') {
     this.tally.events[event] = (this.tally.events[event] ?? 0) + 1;
+    this.trace(`${event} ${details}`);
   }
-
-  pickSeries(state: Series['state']): Series | undefined {
-    const matching = [...this.judge.series.values()].filter((series) => series.state === state);
-    return this.random.pick(matching);
-  }
-
-  openTask = (series: Series) => findActiveInSeries(this.app.driver, series.id);
 
   async wait(ms: number) {
-    const { phone, app, judge } = this;
+    const { phone, app } = this;
     const end = phone.epochMs + ms;
     do {
       const from = phone.epochMs;
       const to = app.isInFront ? Math.max(from, Math.min(end, phone.nextRingAt())) : end;
       const rings = await phone.passTimeTo(to);
-      judge.timePassed(from, rings);
+      for (const { title, body, at } of rings)
+        this.trace(`rang ${title}, ${body}, at ${new Date(at).toISOString()}`);
+      this.judge.writeAhead();
+      this.rings.timePassed(from, rings);
       // In front, the app syncs after each ring.
       if (app.isInFront && rings.length > 0)
         await this.run(() => app.finish(app.core.reminders.sync()));
@@ -80,33 +91,33 @@ export class World {
 
   /** Lets the app run. If it is killed on the way, the user starts it again within the minute. */
   async run(action: () => Promise<unknown>) {
-    const { app, judge } = this;
-    const wasInFront = app.isInFront;
-    judge.appRan();
+    this.rings.appRan();
     await action();
-    if (!app.core) {
-      this.count('kill in mid-sync');
-      await app.open();
-    }
-    return !wasInFront && app.isInFront;
+    if (this.app.core) return;
+    this.count('kill in mid-sync');
+    await this.app.open();
   }
 
   /** Sometimes arranges for the app to die in the sync that follows its next change. */
-  private maybeKillAfterCommit() {
+  private maybeKillAfterCommit(core: Core) {
     if (!this.random.chance(KILL_CHANCE)) return () => {};
     const steps = this.random.between(0, this.random.pick([15, 80]));
-    return this.app.core.changes.subscribe(['tasks', 'settings'], () => this.app.killAfter(steps));
+    return core.changes.subscribe(['tasks', 'settings'], () => this.app.killAfter(steps));
   }
 
-  /** Has the app make a change. The caller then changes what is expected. */
-  async change(action: (core: Core) => Promise<unknown>) {
-    const { app } = this;
-    return this.run(async () => {
-      app.start();
-      const spare = this.maybeKillAfterCommit();
-      await app.finish(action(app.core));
+  /**
+   * Has the app make a change, and gives its result unless the app died first. The caller then
+   * changes what is expected.
+   */
+  async change<Result>(action: (core: Core) => Promise<Result>) {
+    let result: Result | undefined;
+    await this.run(async () => {
+      const core = this.app.start();
+      const spare = this.maybeKillAfterCommit(core);
+      await this.app.finish(action(core).then((given) => (result = given)));
       spare();
     });
+    return result;
   }
 
   async open() {
@@ -116,12 +127,10 @@ export class World {
       if (random.chance(KILL_CHANCE)) app.killAfter(random.between(0, 80));
       return app.open();
     });
-    await this.readMissedList();
+    await this.readAwayList();
   }
 
-  async readMissedList() {
-    const tasks = await tasksWithMissedReminders(this.app.driver);
-    this.judge.listed(new Set(tasks.map((task) => task.seriesId)));
-    await dismissMissedReminders(this.app.core);
+  async readAwayList() {
+    this.away.check(await readAndDismissAwayList(this.app.core));
   }
 }

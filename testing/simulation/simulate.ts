@@ -1,67 +1,77 @@
-import type { Ports } from '@/services/core';
 import { TAP } from '@/testing/phone/fakeNotifications';
 import { DAY, MINUTE } from '@/testing/phone/zoneRules';
 import { seededRandom } from '@/testing/seededRandom';
-import { bin, press, restore, skip, tick } from './completions';
-import {
-  add,
-  changeDefaultStyle,
-  changeOffset,
-  changeTime,
-  moveFromNowOn,
-  moveOnce,
-  rename,
-  restyle,
-} from './edits';
-import type { Series } from './series';
-import type { Tally } from './tally';
+import type { Undo } from './actions/acting';
+import { deleteOne, deleteSeries, restoreOne, restoreSeries } from './actions/binning';
+import { pressOld, pressShown } from './actions/buttons';
+import { glance, lookAtEverything } from './actions/looking';
+import { moveOnce, skip, tick, undoTheOneBefore, untick } from './actions/occurrences';
+import * as rules from './actions/rules';
+import * as tasks from './actions/tasks';
+import type { Tally } from './judge/tally';
 import { World, ZONES } from './World';
+import type { Life } from './World';
 
-type Event = [weight: number, name: string, happen: (world: World) => Promise<unknown>];
+/** An action that may find nothing to act on counts itself, and so has no name here. */
+type Event = [weight: number, happen: (world: World) => Promise<Undo | void>, name?: string];
 
-const onAnyTask =
-  (act: (world: World, series: Series) => Promise<unknown>) => async (world: World) => {
-    const series = world.pickSeries('open');
-    if (series) await act(world, series);
-  };
-
-const onAnyNotification = (button) => async (world: World) => {
-  const ring = world.random.pick([...world.phone.shown.values()]);
-  if (ring) await press(world, ring, button);
-};
+const UNDO_CHANCE = 0.12;
 
 const minutes = ({ random }: World, least: number, most: number) =>
   random.between(least, most) * MINUTE;
 
 async function happen(world: World, events: Event[]) {
-  let draw = world.random.fraction() * events.reduce((sum, [weight]) => sum + weight, 0);
-  const [, name, action] = events.find(([weight]) => (draw -= weight) < 0);
-  world.count(name);
-  await action(world);
-  world.judge.checkShown();
+  const { random, judge, rings } = world;
+  if (judge.hasFoundFault) return;
+  let draw = random.fraction() * events.reduce((sum, [weight]) => sum + weight, 0);
+  const [, action, name] = events.find(([weight]) => (draw -= weight) < 0);
+  if (name) world.count(name);
+  const undo = await action(world);
+  if (undo && random.chance(UNDO_CHANCE)) await undo();
+  judge.writeAhead();
+  rings.checkShown();
 }
 
 const IN_THE_APP: Event[] = [
-  [12, 'tick', onAnyTask(tick)],
-  [4, 'add', add],
-  [1, 'rename', onAnyTask(rename)],
-  [1, 'alert style', onAnyTask(restyle)],
-  [0.3, 'default alert style', changeDefaultStyle],
-  [1, 'offset', onAnyTask(changeOffset)],
-  [1, 'time', onAnyTask(changeTime)],
-  [1.5, 'move once', onAnyTask(moveOnce)],
-  [1, 'move from now on', onAnyTask(moveFromNowOn)],
-  [1, 'skip', onAnyTask(skip)],
-  [2, 'bin', onAnyTask(bin)],
-  [1, 'restore', restore],
-  [1, 'Done in front', onAnyNotification('done')],
-  [1, 'Snooze in front', onAnyNotification('snooze')],
-  [2, 'stay in front', (world) => world.wait(minutes(world, 1, 90))],
+  [12, tick],
+  [2, untick],
+  [2, skip],
+  [4, moveOnce],
+  [1, undoTheOneBefore],
+  [4, tasks.add],
+  [1, tasks.rename],
+  [1, tasks.restyle],
+  [0.5, tasks.recolour],
+  [0.5, tasks.reorder],
+  [0.3, tasks.changeDefaultStyle],
+  [1, tasks.changeReminders],
+  [2.5, rules.changeTime],
+  [2.5, rules.changeDate],
+  [2, rules.changeWeekdays],
+  [1, rules.changeMonthDay],
+  [1, rules.changeInterval],
+  [1.5, rules.changeFrequency],
+  [1, rules.changeEnd],
+  [0.6, rules.stopRepeat],
+  [0.3, rules.takeDateOff],
+  [1, rules.startRepeat],
+  [1, rules.redate],
+  [1.5, deleteOne],
+  [1.5, deleteSeries],
+  [0.5, restoreOne],
+  [1.3, restoreSeries],
+  [1, pressShown('done')],
+  [2, pressShown('snooze')],
+  [2, pressOld],
+  [2, (world) => world.wait(minutes(world, 1, 90)), 'stay in front'],
+  [1, lookAtEverything, 'look at every screen'],
 ];
 
 async function visitTheApp(world: World) {
+  world.count('open');
   await world.open();
-  for (let left = world.random.between(0, 3); left > 0; left--) await happen(world, IN_THE_APP);
+  for (let left = world.random.between(0, 6); left > 0; left--) await happen(world, IN_THE_APP);
+  await glance(world);
 }
 
 async function switchOff(world: World) {
@@ -84,68 +94,59 @@ async function comeBackSoon(world: World) {
 }
 
 async function fly(world: World) {
-  const { phone, judge, random } = world;
+  const { phone, rings, random } = world;
   phone.flyTo(random.pick(ZONES.filter((zone) => zone !== phone.zone)));
-  judge.flew();
+  rings.flew();
   await comeBackSoon(world);
 }
 
 async function refreshInBackground(world: World) {
   const { app, phone } = world;
-  if (phone.isForceStopped) return;
-  await world.run(() => {
-    app.start();
-    return app.finish(app.core.reminders.sync());
-  });
+  if (!phone.isForceStopped) await world.run(() => app.finish(app.start().reminders.sync()));
 }
 
 const IN_DAILY_LIFE: Event[] = [
-  [30, 'open', visitTheApp],
-  [10, 'Done', onAnyNotification('done')],
-  [6, 'Snooze', onAnyNotification('snooze')],
-  [2, 'tap', onAnyNotification(TAP)],
-  [5, 'swipe away', async ({ phone }) => phone.shown.clear()],
-  [8, 'process ended', async ({ app }) => app.kill()],
-  [2, 'background refresh', refreshInBackground],
-  [3, 'reboot', switchOff],
-  [1.5, 'force-stop', forceStop],
-  [3, 'flight', fly],
-  [0.2, 'weeks away', (world) => world.wait(world.random.between(5, 45) * DAY)],
+  [30, visitTheApp],
+  [10, pressShown('done')],
+  [6, pressShown('snooze')],
+  [2, pressShown(TAP)],
+  [3, pressOld],
+  [5, async ({ phone }) => phone.shown.clear(), 'swipe away'],
+  [8.5, async ({ app }) => app.kill(), 'process ended'],
+  [2, refreshInBackground, 'background refresh'],
+  [3.2, switchOff, 'reboot'],
+  [1.6, forceStop, 'force-stop'],
+  [3.2, fly, 'flight'],
+  [0.22, (world) => world.wait(world.random.between(5, 45) * DAY), 'weeks away'],
 ];
 
-export interface Life {
-  platform: 'ios' | 'android';
-  seed: number;
-  days: number;
-  tamper?: (ports: Ports) => Ports;
-}
-
 async function live(world: World, days: number) {
-  const { phone, app, random } = world;
+  const { phone, app, random, judge } = world;
   const end = phone.epochMs + days * DAY;
   await world.open();
-  for (let left = random.pick([2, 20, 50, 70]); left > 0; left--) await add(world);
-  // After a fault the app and the judge disagree, so the rest would only repeat it.
-  const faultsBefore = world.tally.examples.length;
-  while (phone.epochMs < end && world.tally.examples.length === faultsBefore) {
+  for (let left = random.pick([2, 20, 50, 70]); left > 0; left--) await tasks.add(world);
+  while (phone.epochMs < end && !judge.hasFoundFault) {
     app.leave();
     await world.wait(minutes(world, 1, random.pick([30, 1440, 2880])));
     await happen(world, IN_DAILY_LIFE);
   }
+  if (judge.hasFoundFault) return;
   app.leave();
   await world.open();
-  await app.driver.close();
+  await lookAtEverything(world);
 }
 
 /** Lives one user's months, and adds what was seen to `tally`. The same seed gives the same life. */
-export async function simulate({ platform, seed, days, tamper }: Life, tally: Tally) {
+export async function simulate(life: Life, tally: Tally) {
   // Ids settle the order of reminders in the same minute, so they are seeded too.
   const { randomUUID } = crypto;
-  const ids = seededRandom(seed);
+  const ids = seededRandom(life.seed);
   crypto.randomUUID = () => `${ids.between(1e9, 2e9)}-0-0-0-${ids.between(1e9, 2e9)}`;
+  const world = new World(life, tally);
   try {
-    await live(new World(platform, seed, tally, tamper), days);
+    await live(world, life.days);
   } finally {
     crypto.randomUUID = randomUUID;
+    await world.app.driver.close();
   }
 }

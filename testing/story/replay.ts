@@ -33,9 +33,7 @@ class Replay {
     if ('press' in step) return this.press(step);
     if ('untick' in step)
       return this.touch(step.untick, step.due, reopenTask, (task) => !isUnsettled(task));
-    return this.touch(step.move, step.due, (core, _, task) =>
-      moveTask(core, task, step.to, step.onward),
-    );
+    return this.touch(step.move, step.due, (core, id) => moveTask(core, id, step.to, step.onward));
   }
 
   outcome = () =>
@@ -82,14 +80,14 @@ class Replay {
   private touch(
     title: string,
     due: string | null,
-    action: (core: Core, id: string, task: Task) => Promise<TaskChange | null>,
+    action: (core: Core, id: string) => Promise<TaskChange | null>,
     isMeant: (task: Task) => boolean = isUnsettled,
   ) {
     return this.onScreen(async (core) => {
       const shown = await findShown(core, title, due);
       const task = shown.find(isMeant) ?? shown[0];
       if (!task) throw new Error(`No task "${title}" is ${due ? `due ${due}` : 'undated'}.`);
-      if (!(await action(core, task.id, task)))
+      if (!(await action(core, task.id)))
         throw new Error(`That changed nothing: "${title}" is ${task.status}.`);
     });
   }

@@ -36,21 +36,26 @@ export async function typePhrase(core: Core, { type, remind }: Step<'type'>) {
   return task;
 }
 
-/** From the Calendar's day, or the list if `due` is null. Several if one was moved onto another. */
+/** The Calendar's day, or the list's tasks with no date. */
+export async function tasksShownOn(core: Core, date: string | null) {
+  if (date) return (await loadCalendar(core, { view: 'day', date, weekStart }, null)).tasks;
+  const all = await loadTaskList(core, { filter: 'all', sort: 'due', limit: EVERYTHING });
+  return all.filter(({ dueDate }) => !dueDate);
+}
+
+/** There are several if one was moved onto another. */
 export async function findShown(core: Core, title: string, due: string | null) {
-  const shown = due
-    ? (await loadCalendar(core, { view: 'day', date: dateOf(due), weekStart }, null)).tasks
-    : await loadTaskList(core, { filter: 'all', sort: 'due', limit: EVERYTHING });
+  const shown = await tasksShownOn(core, due && dateOf(due));
   return shown.filter((task) => task.title === title && slotOf(task) === (due ?? UNDATED));
 }
 
-export function moveTask(core: Core, { id, repeat }: Task, to: string, onward = false) {
+export function moveTask(core: Core, id: string, to: string, onward = false) {
   const { dueDate, dueTime } = dueAt(to);
-  // The editor asks which is meant only when there is a repeat.
-  const scope = repeat && !onward ? 'once' : 'onward';
   return saveInEditor(core, id, (draft) => {
+    // The editor asks which is meant only when there is a repeat.
+    const scope = draft.repeat && !onward ? 'once' : 'onward';
     const dated = dueDate === draft.dueDate ? draft : withDate(draft, dueDate, scope);
-    return dueTime === draft.dueTime ? dated : withTime(dated, dueTime, scope);
+    return dueTime === dated.dueTime ? dated : withTime(dated, dueTime, scope);
   });
 }
 

@@ -1,17 +1,22 @@
 export const newTally = () => ({
   onTime: 0,
+  screensChecked: 0,
   faults: {
     missed: 0,
     late: 0,
     doubled: 0,
-    /** Rang, or stayed on show, for a task that was done, binned or moved. */
+    /** Rang, or stayed on show, for an occurrence that was settled, binned or moved. */
     stray: 0,
-    /** Also counts a wrong title. */
     wrongStyle: 0,
-    /** Excused, and not listed at the next opening. */
-    unlisted: 0,
-    /** A tick or a skip left the series on a date other than the expected one. */
-    wrongDate: 0,
+    wrongText: 0,
+    /** The list of what came due while the app was closed. */
+    wrongAwayList: 0,
+    wrongList: 0,
+    wrongOrbit: 0,
+    wrongCalendar: 0,
+    wrongHistory: 0,
+    /** A change of rule lost an occurrence, or its tick or move. */
+    lost: 0,
   },
   /** Reminders that the platform made impossible. There are no other excuses. */
   excused: { phoneOff: 0, forceStopped: 0, zoneChange: 0, pastNotice: 0 },

@@ -1,0 +1,107 @@
+// Adding a task, and the edits that leave its dates alone.
+import { changeSettings, create, reorderSeries, setFields } from '../driver/doing';
+import { NO_DATE, dueText } from '../model/days';
+import { listed } from '../model/listing';
+import { ruleText } from '../model/rule';
+import { COLORS, newOccurrence, writeAhead } from '../model/series';
+import type { Series } from '../model/series';
+import type { World } from '../World';
+import { isUnanswered, perform, pickTarget } from './acting';
+import { anyDay, anyOffsets, anyRule, anyStyle, anyTime, RING_STYLES } from './choices';
+
+export async function add(world: World) {
+  const { random, judge, now } = world;
+  const first = random.chance(0.03) ? NO_DATE : { day: anyDay(world), time: anyTime(world) };
+  const rule = first !== NO_DATE && random.chance(0.8) ? anyRule(world, first) : null;
+  const offsets = first === NO_DATE ? [] : anyOffsets(world);
+  const [title, color, style] = [
+    `Task ${judge.series.length}`,
+    random.pick(COLORS),
+    anyStyle(world),
+  ];
+  const fields = { title, color, alertStyle: style, reminders: offsets };
+  const name = first.day < now.today ? 'add with a past date' : 'add';
+  world.count(name, `${title} ${dueText(first)} ${ruleText(rule)} reminders ${offsets}`);
+  const { seriesId: id } = await world.change((core) => create(core, fields, first, rule));
+  const series: Series = {
+    id,
+    title,
+    color,
+    style,
+    offsets,
+    rule,
+    createdAt: now.epochMs,
+    occurrences: [newOccurrence(first, rule)],
+    writtenTo: Math.max(first.day, now.today - 1),
+    taken: new Set(),
+    held: null,
+  };
+  writeAhead(series, now.today);
+  judge.series.unshift(series);
+}
+
+const pickDated = (world: World) =>
+  pickTarget(world, (each) => isUnanswered(each) && each.due.day !== Infinity);
+
+const edit =
+  (
+    name: string,
+    field: string,
+    inModel: keyof Series,
+    choose: (world: World, series: Series) => unknown,
+  ) =>
+  async (world: World) => {
+    const target = pickDated(world);
+    if (!target) return;
+    const value = choose(world, target.series);
+    const expect = () => Object.assign(target.series, { [inModel]: value });
+    await perform(world, { ...target, name, inApp: setFields({ [field]: value }), expect });
+  };
+
+export const rename = edit('rename', 'title', 'title', (_, { title }) => `${title}.`);
+export const restyle = edit('alert style', 'alertStyle', 'style', anyStyle);
+export const recolour = edit('colour', 'color', 'color', ({ random }) => random.pick(COLORS));
+
+export async function changeReminders(world: World) {
+  const target = pickDated(world);
+  const offsets = anyOffsets(world);
+  if (!target || String(offsets) === String(target.series.offsets)) return;
+  const { series } = target;
+  world.rings.rescheduling(series);
+  await perform(world, {
+    ...target,
+    name: 'reminders',
+    details: String(offsets),
+    inApp: setFields({ reminders: offsets }),
+    expect() {
+      series.offsets = offsets;
+      if (offsets.length === 0) for (const each of series.occurrences) each.snoozeAt = null;
+    },
+  });
+}
+
+export async function reorder(world: World) {
+  const { judge, random } = world;
+  const running = judge.series.filter((series) => listed(series, world.now).length > 0);
+  const dragged = random.pick(running);
+  const others = running.filter((series) => series !== dragged);
+  if (others.length === 0) return;
+  const place = random.between(0, others.length);
+  const [above, below] = [others[place - 1], others[place]];
+  const rest = judge.series.filter((series) => series !== dragged);
+  const index = above ? rest.indexOf(above) + 1 : 0;
+  // Where it lands among tasks that the list does not show is open.
+  if (rest[index] !== below) return;
+  world.count('reorder', dragged.title);
+  const neighbours = { aboveId: above?.id ?? null, belowId: below?.id ?? null };
+  await reorderSeries(world.app.core, dragged.id, neighbours);
+  rest.splice(index, 0, dragged);
+  judge.series = rest;
+}
+
+export async function changeDefaultStyle(world: World) {
+  const defaultAlert = world.random.pick(RING_STYLES);
+  world.count('default alert style');
+  await world.change((core) => changeSettings(core, { defaultAlert }));
+  world.judge.defaultStyle = defaultAlert;
+}

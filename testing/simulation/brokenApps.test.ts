@@ -1,0 +1,145 @@
+import { HOUR } from '@/testing/phone/zoneRules';
+import { newTally } from './judge/tally';
+import { simulate } from './simulate';
+
+const withScheduler = (replace) => (ports) => ({
+  ...ports,
+  scheduler: { ...ports.scheduler, ...replace(ports.scheduler) },
+});
+
+const withAlarms = (change) =>
+  withScheduler(({ schedule }) => ({
+    schedule(id, at, style, details) {
+      const alarm = { at, style, ...details };
+      const changed = { ...alarm, ...change(alarm) };
+      return schedule(id, changed.at, changed.style, changed);
+    },
+  }));
+
+const afterEachTransaction = (statement) => (ports) => ({
+  ...ports,
+  db: {
+    ...ports.db,
+    transaction: (work) => ports.db.transaction((tx) => work(tx).finally(() => tx.run(statement))),
+  },
+});
+
+/** Lives until there is a fault of that kind, and gives their number. */
+async function faultsUntil(wanted, tamper?) {
+  const tally = newTally();
+  for (let seed = 1; seed <= 40 && tally.faults[wanted] === 0; seed++)
+    await simulate({ platform: 'android', seed, days: 60, tamper }, tally);
+  return tally.faults[wanted];
+}
+
+test.each([
+  ['never cancels', 'stray', withScheduler(() => ({ cancel: async () => {} }))],
+  ['never dismisses', 'stray', withScheduler(() => ({ dismiss: async () => {} }))],
+  ['ignores the limit', 'missed', withScheduler(() => ({ limit: 1000 }))],
+  ['gives the notice too early', 'missed', withScheduler(() => ({ limit: 4 }))],
+  [
+    'skips the alarms that the phone lists',
+    'missed',
+    withScheduler(({ schedule, pendingIds }) => ({
+      async schedule(id, ...rest) {
+        if (!(await pendingIds()).includes(id)) await schedule(id, ...rest);
+      },
+    })),
+  ],
+  ['arms an hour late', 'late', withAlarms(({ at }) => ({ at: at + HOUR }))],
+  ['ignores the style', 'wrongStyle', withAlarms(() => ({ style: 'both' }))],
+  ['forgets what rang', 'doubled', afterEachTransaction("DELETE FROM alarms WHERE state = 'rung'")],
+  ['lists nothing', 'wrongAwayList', afterEachTransaction('DELETE FROM away_reminders')],
+  [
+    'keeps an old title',
+    'wrongText',
+    withAlarms(({ title }) => ({ title: title.replace('.', '') })),
+  ],
+  [
+    'leaves the time out',
+    'wrongText',
+    withAlarms(({ body }) => ({ body: body.replace(/ at ..:../, '') })),
+  ],
+])('a sync that %s is caught: %s', async (_, fault, tamper) => {
+  expect(await faultsUntil(fault, tamper)).toBeGreaterThan(0);
+});
+
+/** `broken` is given the real function and then its arguments. */
+const replacing = (path, name, broken) => () => {
+  const module = jest.requireActual(path);
+  const real = module[name];
+  jest.spyOn(module, name).mockImplementation((...args) => broken(real, ...args));
+};
+
+const changingResult = (path, name, change) =>
+  replacing(path, name, async (real, ...args) => change(await real(...args)));
+
+const LISTS = '@/services/tasks/lists';
+
+/** The id of the first open occurrence of the same series. */
+async function firstOpen(core, id) {
+  const list = { filter: 'open', sort: 'due', limit: 1000 };
+  const tasks = await jest.requireActual(LISTS).loadTaskList(core, list);
+  return tasks.find(({ seriesId }) => id.startsWith(seriesId))?.id ?? id;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  [
+    'ticks the first open day, whichever was touched',
+    'wrongHistory',
+    replacing('@/services/tasks/completion', 'completeTask', async (real, core, id) =>
+      real(core, await firstOpen(core, id)),
+    ),
+  ],
+  [
+    'answers for the first open day, whichever rang',
+    'wrongHistory',
+    replacing('@/services/reminders/responses', 'respondToReminder', async (real, core, response) =>
+      real(core, { ...response, alarmId: await firstOpen(core, response.alarmId) }),
+    ),
+  ],
+  [
+    'lists one row for each series',
+    'wrongList',
+    changingResult(LISTS, 'loadTaskList', (tasks) =>
+      tasks.filter((task) => task === tasks.find(({ seriesId }) => seriesId === task.seriesId)),
+    ),
+  ],
+  [
+    'sorts every list by due date',
+    'wrongList',
+    replacing(LISTS, 'loadTaskList', (real, core, list) => real(core, { ...list, sort: 'due' })),
+  ],
+  [
+    'counts no missed days on a row',
+    'wrongList',
+    changingResult(LISTS, 'loadTaskList', (tasks) =>
+      tasks.map((task) => ({ ...task, missedCount: 0 })),
+    ),
+  ],
+  [
+    'leaves missed days out of History',
+    'wrongHistory',
+    changingResult(LISTS, 'loadHistory', (history) => ({
+      ...history,
+      tasks: history.tasks.filter(({ status }) => status !== 'missed'),
+    })),
+  ],
+  [
+    "forgets today's ticks in the Orbit",
+    'wrongOrbit',
+    changingResult('@/services/orbit', 'loadOrbit', (orbit) => ({ ...orbit, doneToday: 0 })),
+  ],
+  [
+    'drops ticks and moves at a change of rule',
+    'lost',
+    replacing('@/domain/series/carry', 'carryOver', (real, ...args) =>
+      real(...args).map((record) => ({ ...record, status: 'dropped' })),
+    ),
+  ],
+])('an app that %s is caught: %s', async (_, fault, breakIt) => {
+  breakIt();
+  expect(await faultsUntil(fault)).toBeGreaterThan(0);
+});

@@ -1,0 +1,59 @@
+// What the user can do, through the services that the screens call.
+import { anchorRule } from '@/domain/repeats/rule';
+import { newDraft, ruleDateOf, withRepeat } from '@/domain/tasks/draft';
+import type { TaskDraft } from '@/domain/tasks/draft';
+import type { Core } from '@/services/core';
+import { addTask } from '@/services/tasks/editing';
+import { moveTask, saveInEditor } from '@/testing/story/screens';
+import { dateText, dueText, timeText } from '../model/days';
+import type { Due } from '../model/days';
+import type { Rule } from '../model/rule';
+
+export type { Core, Ports } from '@/services/core';
+export { changeSettings } from '@/services/settings';
+export { undoChange } from '@/services/tasks/acting';
+export type { TaskChange } from '@/services/tasks/acting';
+export { deleteSeriesOf, deleteTask, restoreTask } from '@/services/tasks/binning';
+export { completeTask, reopenTask, skipTask } from '@/services/tasks/completion';
+export { reorderSeries } from '@/services/tasks/ordering';
+
+const MONDAY = 1;
+
+/** What the Repeat sheet hands over. It is not told what the model expects the rule to count from. */
+const chosen = (rule: Rule, date: string) => ({
+  ...anchorRule({ ...rule, until: dateText(rule.until) }, date, MONDAY),
+  ...(rule.freq === 'monthly' && { monthDay: rule.monthDay }),
+});
+
+export function create(core: Core, fields: object, { day, time }: Due, rule: Rule | null) {
+  const dueDate = dateText(day);
+  const repeat = rule && chosen(rule, dueDate);
+  return addTask(core, newDraft({ ...fields, dueDate, dueTime: timeText(time), repeat }));
+}
+
+export const setFields = (fields: object) => (core: Core, id: string) =>
+  saveInEditor(core, id, (draft) => ({ ...draft, ...fields }));
+
+export const setDate = (due: Due, isOnward: boolean) => (core: Core, id: string) =>
+  moveTask(core, id, dueText(due), isOnward);
+
+/** The sheet starts from the draft's rule, and makes a new one for another frequency. */
+function afterSheet(draft: TaskDraft, rule: Rule, today: string) {
+  const fresh = chosen(rule, ruleDateOf(draft, today));
+  if (draft.repeat?.freq !== rule.freq) return fresh;
+  const { interval, weekdays, until, monthDay } = fresh;
+  return {
+    ...draft.repeat,
+    interval,
+    weekdays,
+    until,
+    ...(rule.freq === 'monthly' && { monthDay }),
+  };
+}
+
+export const setRepeat = (rule: Rule | null) => (core: Core, id: string) =>
+  saveInEditor(core, id, (draft) => {
+    const today = core.clock.now().date;
+    const context = { today, weekStart: MONDAY, isRunning: draft.repeat !== null };
+    return withRepeat(draft, rule && afterSheet(draft, rule, today), context);
+  });

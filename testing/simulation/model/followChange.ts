@@ -1,0 +1,113 @@
+// Carries a change of rule out on the model. Only a choice that is left open is read off the screens.
+import { inOrder, isAhead, isSame } from './days';
+import type { Due, Now } from './days';
+import type { Row } from './row';
+import { gives } from './rule';
+import type { Rule } from './rule';
+import { promisesOf } from './ruleChange';
+import type { Prospect, RuleChange } from './ruleChange';
+import { isTouched, rubOutSpare, setDue, stateOf, writeAhead } from './series';
+import type { Occurrence, Series } from './series';
+
+const isInDoubt = ({ slots, mayGo, mayRoam }: Prospect) =>
+  mayRoam || slots.length + Number(!!mayGo) > 1;
+
+const isSlotOf = (rule: Rule | null, { day, time }: Due) => gives(rule, day) && rule.time === time;
+
+/** Where an occurrence ends up, and the row that showed it there if that was in doubt. */
+type Place = Pick<Row, 'slot' | 'due'> & Partial<Row>;
+
+/** When it may be due in that slot. An answered one that has passed may still show its old time. */
+function duesAt(slot: Due, occurrence: Occurrence, change: RuleChange, now: Now) {
+  if (occurrence === change.edited && change.due) return [change.due];
+  if (occurrence.isMoved) return [occurrence.due];
+  return occurrence.answer && !isAhead(occurrence.due, now) ? [occurrence.due, slot] : [slot];
+}
+
+function findAmong(rows: Row[], prospect: Prospect, change: RuleChange, now: Now): Place {
+  const { occurrence, slots, mayRoam } = prospect;
+  const { answer, tick } = occurrence;
+  const alike = rows.flatMap((row): Place | [] => {
+    const { slot, state } = row;
+    const dues = duesAt(slot, occurrence, change, now);
+    // The Bin shows no more of it than its name.
+    if (state === 'binned') return answer === state ? { slot, due: dues[0] } : [];
+    const hasAnswer = answer ? state === answer : state === 'open' || state === 'missed';
+    const isDue = dues.some((due) => isSame(due, row.due));
+    return hasAnswer && isDue && row.tickedAt === (tick?.at ?? null) ? row : [];
+  });
+  const [named] = slots.flatMap((slot) => alike.filter((row) => isSame(row.slot, slot)));
+  return named ?? alike.find((row) => mayRoam && isSlotOf(change.rule, row.slot));
+}
+
+function put({ occurrence, mayRoam }: Prospect, place: Place, change: RuleChange, now: Now) {
+  const { edited, rule } = change;
+  const { slot, due } = place;
+  const isUnderNewRule = rule ? isSlotOf(rule, slot) : occurrence === edited;
+  if (isUnderNewRule && (isAhead(slot, now) || !occurrence.rule)) {
+    Object.assign(occurrence, { rule, standing: 'given' });
+  } else if (mayRoam && isTouched(occurrence) && isAhead(slot, now)) {
+    occurrence.standing = 'extra';
+  } else if (occurrence.standing !== 'extra') {
+    occurrence.standing = 'kept';
+    // One that has come due and fits both rules may count as of either. Its row says which.
+    if (isUnderNewRule && place.id && place.freq === rule?.freq) occurrence.rule = rule;
+  }
+  occurrence.slot = slot;
+  const isOnlyCarried = isTouched(occurrence) && !(occurrence === edited && change.due);
+  if (isOnlyCarried) occurrence.due = due;
+  else setDue(occurrence, due);
+}
+
+/**
+ * `look` gives the series' rows in the list, History and the Bin, and on these days of the Calendar.
+ * Returns the occurrences that had to be somewhere and were not.
+ */
+export async function followChange(
+  series: Series,
+  change: RuleChange,
+  now: Now,
+  look: (days: number[]) => Promise<Row[]>,
+) {
+  const { edited, rule } = change;
+  const from = edited.slot;
+  rubOutSpare(series, Math.max(from.day, now.today));
+  const { prospects, spokenFor } = promisesOf(series, change, now);
+  const isEditedOpen = stateOf(series, edited, now) === 'open';
+  const doubtful = prospects.filter(
+    (each) => isInDoubt(each) || (each.occurrence === edited && isEditedOpen),
+  );
+  const rows = await look(doubtful.flatMap(({ slots }) => slots.map(({ day }) => day)));
+
+  const places = new Map<Occurrence, Place>(
+    series.occurrences.map((each) => [each, { slot: each.slot, due: each.due }]),
+  );
+  for (const prospect of prospects) {
+    const {
+      occurrence,
+      slots: [slot],
+    } = prospect;
+    if (!slot || doubtful.includes(prospect)) places.delete(occurrence);
+    else places.set(occurrence, { slot, due: duesAt(slot, occurrence, change, now)[0] });
+  }
+  for (const prospect of doubtful) {
+    const used = [...places.values()];
+    const free = rows.filter((row) => !used.some(({ slot }) => isSame(slot, row.slot)));
+    const place = findAmong(free, prospect, change, now);
+    if (place) places.set(prospect.occurrence, place);
+  }
+  for (const prospect of prospects) {
+    const [before, place] = [prospect.occurrence.slot, places.get(prospect.occurrence)];
+    const isLeftAlone = !place || (inOrder(before, from) < 0 && isSame(before, place.slot));
+    if (!isLeftAlone) put(prospect, place, change, now);
+  }
+
+  series.occurrences = [...places.keys()];
+  series.taken = new Set([...spokenFor, ...series.occurrences.map(({ slot }) => slot.day)]);
+  series.rule = rule;
+  series.writtenTo = Math.max((change.slot ?? from).day, now.today) - 1;
+  writeAhead(series, now.today);
+  return doubtful.flatMap(({ occurrence, mayGo }) =>
+    mayGo || places.has(occurrence) ? [] : occurrence,
+  );
+}

@@ -1,0 +1,44 @@
+import { hasComeDue, inOrder, isAhead } from './days';
+import type { Now } from './days';
+import { ringTime } from './reminders';
+import { isTouched, stateOf } from './series';
+import type { Occurrence, Series } from './series';
+
+/** What the list and the Orbit show of a series. */
+export function listed(series: Series, now: Now): Occurrence[] {
+  if (series.held) return [];
+  const open = series.occurrences.filter((each) => stateOf(series, each, now) === 'open');
+  const pressing = open.filter(
+    (each) =>
+      each.due.day <= now.today ||
+      each.isMoved ||
+      series.offsets.some((offset) => ringTime(each.due, offset, now.zone) <= now.epochMs),
+  );
+  const firstLater = open.find((each) => !pressing.includes(each));
+  const isNext = firstLater && !pressing.some(({ due }) => inOrder(due, firstLater.due) < 0);
+  return isNext ? [...pressing, firstLater] : pressing;
+}
+
+/** In the Calendar or, with no date, in the list of open and done tasks. */
+export const isOnShow = ({ answer, due }: Occurrence) =>
+  answer !== 'binned' && !(answer === 'skipped' && due.day === Infinity);
+
+export function sendToBin(series: Series, now: Now) {
+  const { occurrences } = series;
+  const last = listed(series, now)
+    .filter(({ isMoved }) => !isMoved)
+    .at(-1);
+  series.held = occurrences.filter(
+    ({ slot }, index) => hasComeDue(slot, now) || index <= occurrences.indexOf(last),
+  );
+}
+
+/** It gave nothing while it was in the Bin, but what was ticked or moved beforehand stays. */
+export function takeFromBin(series: Series, now: Now) {
+  const { held, occurrences } = series;
+  const inTheGap = occurrences.filter((each) => !held.includes(each) && !isAhead(each.slot, now));
+  const stays = (each: Occurrence) => isTouched(each) && each.answer !== 'skipped';
+  for (const each of inTheGap) if (each.rule) each.standing = 'extra';
+  series.occurrences = occurrences.filter((each) => stays(each) || !inTheGap.includes(each));
+  series.held = null;
+}

@@ -1,0 +1,48 @@
+import { DAY, instantOf, MINUTE } from '@/testing/phone/zoneRules';
+import type { Due } from './days';
+import type { Occurrence, Series } from './series';
+
+export interface Reminder {
+  series: Series;
+  occurrence: Occurrence;
+  /** Null for a snooze. */
+  offset: number | null;
+  /** Tells an occurrence's reminders apart. The same while the user has asked for the same thing. */
+  key: string;
+  at: number;
+}
+
+export const SNOOZE = 10 * MINUTE;
+const NINE_O_CLOCK = 540;
+
+export function ringTime({ day, time }: Due, offset: number, zone: string) {
+  if (day === Infinity) return Infinity;
+  const [wall, lead] = [day * DAY + (time ?? NINE_O_CLOCK) * MINUTE, offset * MINUTE];
+  return lead % DAY === 0 ? instantOf(wall - lead, zone) : instantOf(wall, zone) - lead;
+}
+
+export const timeIn = ({ occurrence, offset, at }: Reminder, zone: string) =>
+  offset === null ? at : ringTime(occurrence.due, offset, zone);
+
+export function remindersOf(series: Series, occurrence: Occurrence, zone: string): Reminder[] {
+  const { due, answer, snoozeAt } = occurrence;
+  if (series.held || answer) return [];
+  const times = series.offsets.map((offset) => ({
+    offset,
+    key: `${due.day} ${due.time} ${offset}`,
+    at: ringTime(due, offset, zone),
+  }));
+  if (snoozeAt) times.push({ offset: null, key: `snooze ${snoozeAt}`, at: snoozeAt });
+  return times.map((time) => ({ series, occurrence, ...time }));
+}
+
+/** Those after `from`, up to and including `to`. */
+export function remindersBetween(series: Series, from: number, to: number, zone: string) {
+  const lastDay = (to + Math.max(...series.offsets) * MINUTE) / DAY + 1;
+  const mayRing = ({ due, snoozeAt }: Occurrence) =>
+    snoozeAt > from || (due.day > from / DAY - 2 && due.day < lastDay);
+  return series.occurrences
+    .filter(mayRing)
+    .flatMap((occurrence) => remindersOf(series, occurrence, zone))
+    .filter(({ at }) => at > from && at <= to);
+}
