@@ -9,7 +9,7 @@ import { selectNotes, selectNoteSummaries } from './notes';
 import { selectTimelines } from './readTimelines';
 import { LIST } from './rows';
 import { DONE, OPEN_SINGLE, RUNNING, SERIES } from './series';
-import { selectStoredTasks } from './tasks';
+import { listedTasks, selectStoredTasks } from './tasks';
 
 /** GLOB skips ahead several times faster than `instr`. Its own wildcards are made text. */
 const patternsOf = (words: string[]): string[] =>
@@ -18,15 +18,17 @@ const patternsOf = (words: string[]): string[] =>
 const holdsAll = (table: string, words: string[]): string =>
   words.map(() => `${table}.searchText GLOB ?`).join(' AND ');
 
-/** The first open occurrence that shows the series' text. */
-function nextTaskOf(timeline: Timeline, now: Moment): Task[] {
+/** Those of the list's rows that show the series' text, or else the first that does. */
+function openTasksOf(timeline: Timeline, now: Moment): Task[] {
+  const listed = listedTasks([timeline], now).filter((task) => !task.hasOwnContent);
+  if (listed.length > 0) return listed;
   for (const occurrence of openOccurrences(timeline, now)) {
     if (!occurrence.stored?.own) return [taskOf(timeline.series, occurrence)];
   }
   return [];
 }
 
-/** Each series once, by its next occurrence, and then the rest, the most recently changed first. */
+/** Open tasks first, then the most recently changed. */
 export async function findTasks(
   sql: Sql,
   words: string[],
@@ -44,7 +46,7 @@ export async function findTasks(
     ],
     { today: now.date },
   );
-  const open = running.flatMap((timeline) => nextTaskOf(timeline, now));
+  const open = running.flatMap((timeline) => openTasksOf(timeline, now));
   if (open.length >= limit) return open;
   // Reading the tables straight through beats any index, since each row's text must be seen.
   const rest = await selectStoredTasks(

@@ -74,16 +74,16 @@ test('ten years of a daily series are counted, and read a page at a time', async
   expect((await loadHistory(core, seriesId, 5000)).tasks).toHaveLength(3652);
 });
 
-test('Search gives a series once, and each done occurrence by its own text', async () => {
+test('Search gives a series as the list does, and each done occurrence by its own text', async () => {
   const { core, at, act, edit } = await userWith('tablets 10mg every day 08:00');
   await act(completeTask, '01-05 08:00');
-  at('01-09 09:00');
+  at('01-09 07:55');
   await edit('01-09 08:00', (draft) => ({ ...draft, title: 'tablets 20mg' }));
   const found = async (text) =>
     (await search(core, { text, limits: FIRST_PAGE })).tasks.hits.map(({ item }) => dueOf(item));
   expect([await found('tablets'), await found('10mg'), await found('20mg')]).toEqual([
-    ['01-09 08:00', '01-05 08:00'],
+    ['01-08 08:00', '01-09 08:00', '01-05 08:00'],
     ['01-05 08:00'],
-    ['01-09 08:00'],
+    ['01-08 08:00', '01-09 08:00'],
   ]);
 });
