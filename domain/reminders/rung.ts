@@ -1,7 +1,9 @@
 // The one place that decides whether a reminder has rung.
 import { findOccurrence } from '@/domain/series/occurrences';
+import type { Occurrence } from '@/domain/series/occurrences';
 import type { Timeline, Timing } from '@/domain/series/series';
-import { nameIn } from '@/domain/series/slot';
+import { dateOf, nameIn } from '@/domain/series/slot';
+import type { Slot } from '@/domain/series/slot';
 import { epochMsAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import type { AlarmRecord } from './alarm';
@@ -62,6 +64,18 @@ export function settle(
   });
 }
 
+/** The occurrence that an alarm is for. A snooze that is named by a date alone goes by who holds it. */
+export function occurrenceOfAlarm(
+  timeline: Timeline<Timing>,
+  named: Slot,
+  record: AlarmRecord | undefined,
+  now: Moment,
+): Occurrence | null {
+  const holders = timeline.stored.filter(({ snoozedUntil }) => snoozedUntil === record?.request);
+  const slot = holders.length === 1 && named === dateOf(named) ? holders[0]!.slot : named;
+  return findOccurrence(timeline, slot, now);
+}
+
 /** Settled records, matched with the reminders that they stand for. */
 export interface RingLog {
   /** When the phone rang it, or null if it has not. */
@@ -86,7 +100,7 @@ export function ringLogOf(
   for (const [index, record] of records.entries()) {
     const name = names[index];
     const timeline = name && bySeries.get(name.seriesId);
-    const occurrence = timeline && findOccurrence(timeline, name.slot, now);
+    const occurrence = timeline && occurrenceOfAlarm(timeline, name.slot, record, now);
     if (!occurrence) continue;
     const reminders = remindersOf(occurrence, timeline.series.reminders, now.zone);
     const reminder = reminders.find(({ request }) => request === record.request);

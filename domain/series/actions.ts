@@ -5,7 +5,7 @@ import { contentOf, isUnsettled } from '@/domain/tasks/task';
 import { toInstant } from '@/domain/time/moment';
 import type { Instant, Moment } from '@/domain/time/moment';
 import type { Occurrence } from './occurrences';
-import { reviseOccurrence } from './revise';
+import { recordAt, reviseOccurrence } from './revise';
 import { isSingle, NEVER } from './series';
 import type { OwnContent, Series, StoredOccurrence, Timeline } from './series';
 import { dueAt, slotOf } from './slot';
@@ -69,15 +69,14 @@ export const snoozeUntil =
       ? reviseOccurrence(timeline, occurrence.slot, { snoozedUntil }, now)
       : timeline;
 
-export const move = (timeline: Timeline, slot: Slot, due: Due, now: Moment): Timeline =>
-  reviseOccurrence(
+export function move(timeline: Timeline, slot: Slot, due: Due, now: Moment): Timeline {
+  const { dueDate, dueTime } = due;
+  const was = recordAt(timeline, slot);
+  const snoozedUntil = slotOf(was) === slotOf(due) ? was.snoozedUntil : null;
+  return reviseOccurrence(
     timeline,
     slot,
-    {
-      dueDate: due.dueDate,
-      dueTime: due.dueTime,
-      isMoved: slotOf(due) !== slot,
-      snoozedUntil: null,
-    },
+    { dueDate, dueTime, isMoved: slotOf(due) !== slot, snoozedUntil },
     now,
   );
+}

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { addDays, DAY_MINUTES } from '@/domain/time/localDate';
+import { addDays, DAY_MINUTES, daysBetween } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { pairSlots, reachBetween, roundStart } from './pairing';
 import {
@@ -46,7 +46,12 @@ function isPivotsSlot(
   const oldRule = phaseAt(phases, pivot)?.repeat;
   if (!oldRule || slot === pivot) return true;
   if (gives(phases, slot) && !isEqual(oldRule.weekdays, repeat.weekdays)) return false;
-  return !hasPassed(slot, now) || (firstAhead([planned], now) ?? UNDATED) > endOfDay(dateOf(pivot));
+  const isInRound = slot >= roundStart(oldRule, repeat, dateOf(pivot));
+  return (
+    isInRound ||
+    !hasPassed(slot, now) ||
+    (firstAhead([planned], now) ?? UNDATED) > endOfDay(dateOf(pivot))
+  );
 }
 
 export function overlapOf({ series, stored }: Timeline, turn: Turn, now: Moment): Overlap {
@@ -55,8 +60,8 @@ export function overlapOf({ series, stored }: Timeline, turn: Turn, now: Moment)
   const oldRule = phaseAt(phases, pivot)?.repeat ?? repeat;
   const reach = reachBetween(oldRule, repeat);
   const eveOfRound = (each: Slot): Slot => eveOf(roundStart(oldRule, repeat, dateOf(each)));
-  const pair = (old: Slot[], fresh: Slot[]): Map<Slot, Slot> =>
-    pairSlots({ slots: old, rule: oldRule }, { slots: fresh, rule: repeat });
+  const pair = (old: Slot[], fresh: Slot[], shiftDays?: number): Map<Slot, Slot> =>
+    pairSlots({ slots: old, rule: oldRule }, { slots: fresh, rule: repeat }, shiftDays);
 
   // A day or time that is added starts with its next occurrence, which may be before the pivot.
   const turnsAt = pivot === UNDATED ? slot : pivot;
@@ -92,9 +97,11 @@ export function overlapOf({ series, stored }: Timeline, turn: Turn, now: Moment)
     fresh.filter((each) => each < divide),
   );
   const usedTo = [...early, ...before.values()].reduce(later, BEGINNING);
+  const shift = daysBetween(dateOf(divide), dateOf(eveOfRound(slot)));
   const after = pair(
     others.slice(early.length),
     fresh.filter((each) => each > usedTo),
+    Math.abs(shift) < reach ? shift : undefined,
   );
   return { planned, old, pairs: new Map([...before, ...after, ...forced]) };
 }

@@ -57,22 +57,32 @@ export function roundStart(old: RepeatRule, fresh: RepeatRule, date: LocalDate):
 
 /**
  * Which slot of a new rule is the same occurrence as each of an old one. A day that both have is
- * itself, and any other is its neighbour, in order. Both lists are dated and in order.
+ * itself, and any other is its neighbour, in order. Both lists are dated and in order. `shiftDays`
+ * is how far the series is known to have moved, which tells the neighbour after a gap.
  */
 export function pairSlots(
   old: { slots: Slot[]; rule: RepeatRule },
   fresh: { slots: Slot[]; rule: RepeatRule },
+  shiftDays?: number,
 ): Map<Slot, Slot> {
   const startOf = (date: LocalDate): LocalDate => roundStart(old.rule, fresh.rule, date);
   const [olds, news] = [roundsOf(old.slots, startOf), roundsOf(fresh.slots, startOf)];
   const reach = reachBetween(old.rule, fresh.rule);
-  const isLeftBehind = (round: Round, next: Round | undefined, other: Round): boolean =>
-    daysBetween(round.start, other.start) >= reach || (!!next && next.start <= other.start);
+
+  function isLeftBehind(rounds: Round[], index: number, other: Round): boolean {
+    const [round, next] = [rounds[index]!, rounds[index + 1]];
+    const days = daysBetween(round.start, other.start);
+    if (days <= 0 || days >= reach || !next) return days >= reach;
+    const nextDays = daysBetween(next.start, other.start);
+    if (nextDays >= 0 || shiftDays === undefined) return nextDays >= 0;
+    const expected = rounds === olds ? shiftDays : -shiftDays;
+    return Math.abs(nextDays - expected) < Math.abs(days - expected);
+  }
 
   const pairs = new Map<Slot, Slot>();
   for (let i = 0, j = 0; i < olds.length && j < news.length;) {
-    if (isLeftBehind(olds[i]!, olds[i + 1], news[j]!)) i++;
-    else if (isLeftBehind(news[j]!, news[j + 1], olds[i]!)) j++;
+    if (isLeftBehind(olds, i, news[j]!)) i++;
+    else if (isLeftBehind(news, j, olds[i]!)) j++;
     else pairWithin(olds[i++]!, news[j++]!, pairs);
   }
   return pairs;

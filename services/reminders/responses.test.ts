@@ -101,6 +101,15 @@ describe.each(PLATFORMS)('%s', (platform) => {
     ]);
   });
 
+  test('a snooze outlasts giving the task a repeat', async () => {
+    const { app, task, ring, ringsUntil } = await afterRing(DENTIST);
+    await app.press(ring, 'snooze');
+    await app.finish(
+      editTask(app.core, task.id, { repeat: { ...TABLETS.repeat, times: ['08:00'] } }),
+    );
+    expect(await ringsUntil('2027-01-06T12:00')).toEqual(['05 08:11', '06 08:00']);
+  });
+
   test('a missed one can be snoozed, and rings under its own date', async () => {
     const { app, ring, until } = await afterRing(TABLETS, 'killed');
     await until('2027-01-15T09:00');

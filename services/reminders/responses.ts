@@ -1,16 +1,20 @@
 import { SNOOZE_MINUTES } from '@/constants/reminders';
+import { readAlarms } from '@/data/alarms';
+import { findTimeline } from '@/data/readTimelines';
 import { claimResponse } from '@/data/reminderHistory';
 import type { Sql } from '@/domain/ports/database';
 import type { ReminderResponse } from '@/domain/ports/reminderScheduler';
+import { occurrenceOfAlarm } from '@/domain/reminders/rung';
 import { snoozeUntil, tick } from '@/domain/series/actions';
-import { occurrenceId } from '@/domain/series/slot';
+import type { Located } from '@/domain/series/occurrences';
+import { nameIn, occurrenceId } from '@/domain/series/slot';
 import { isUnsettled } from '@/domain/tasks/task';
 import { MINUTE_MS } from '@/domain/time/localDate';
 import { toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { commit } from '@/services/core';
 import type { Core } from '@/services/core';
-import { applyAction, locate } from '@/services/tasks/acting';
+import { applyAction } from '@/services/tasks/acting';
 import type { TaskChange } from '@/services/tasks/acting';
 
 export type ResponseOutcome =
@@ -21,10 +25,20 @@ export type ResponseOutcome =
 
 const NOTHING: ResponseOutcome = { kind: 'nothing' };
 
+async function locateAlarm(sql: Sql, alarmId: string, now: Moment): Promise<Located | null> {
+  const name = nameIn(alarmId);
+  const timeline =
+    name && (await findTimeline(sql, name.seriesId, { today: now.date, names: [name] }));
+  if (!timeline) return null;
+  const [record] = await readAlarms(sql, alarmId);
+  const occurrence = occurrenceOfAlarm(timeline, name.slot, record, now);
+  return occurrence && { timeline, occurrence };
+}
+
 async function answer(tx: Sql, response: ReminderResponse, now: Moment): Promise<ResponseOutcome> {
   const { alarmId, action, deliveredAt } = response;
   const isFirst = await claimResponse(tx, `${alarmId} ${action} ${deliveredAt}`, now.epochMs);
-  const found = isFirst && (await locate(tx, alarmId, now));
+  const found = isFirst && (await locateAlarm(tx, alarmId, now));
   if (!found) return NOTHING;
   if (action === 'open') return { kind: 'open', taskId: occurrenceId(found.occurrence) };
   if (!isUnsettled(found.occurrence)) return NOTHING;

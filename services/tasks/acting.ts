@@ -28,7 +28,7 @@ export interface TaskChange {
 
 export const taskIsGone = (): Refusal => new Refusal('This task no longer exists.');
 
-/** Finds the occurrence that a task's or an alarm's id names. Null if it is gone or in the Bin. */
+/** Finds the occurrence that a task's id names. Null if it is gone or in the Bin. */
 export async function locate(
   sql: Sql,
   id: string,

@@ -1,6 +1,7 @@
 import { anchorRule } from '@/domain/repeats/rule';
 import { withDate, withTime } from '@/domain/tasks/draft';
 import { changesBetween } from '@/domain/changesBetween';
+import { repeating } from '@/testing/sampleTasks';
 import { dueOf, userWith } from '@/testing/user';
 import { undoChange } from './acting';
 import { completeTask, reopenTask, skipTask } from './completion';
@@ -265,6 +266,14 @@ describe('a change of rule', () => {
       [1, 3],
       ['01-11', '01-13', '01-18'],
     ],
+    [
+      'in the first week',
+      'wed and fri',
+      '01-04 12:00',
+      '01-06',
+      [2, 3],
+      ['01-05', '01-06', '01-12'],
+    ],
     ['after its day', 'mon and thu', '01-11 12:00', '01-14', [2, 4], ['01-14', '01-19', '01-21']],
   ])(
     'a weekday swapped %s leaves its week with two',
@@ -313,6 +322,12 @@ describe('a change of rule', () => {
       ['01-05 08:00 missed'],
       [],
     ]);
+  });
+
+  test('a day of the month that is set on a first date in the past doubles no month', async () => {
+    const { setRule, rings } = await userWith('rent', repeating('monthly', '2026-10-13'));
+    await setRule('2026-10-13', { monthDay: 28 });
+    expect(await rings(2)).toEqual(['01-28 09:00', '02-28 09:00']);
   });
 
   test('to fewer days keeps a tick on a day that is gone, and drops a skip', async () => {
