@@ -59,7 +59,7 @@ export async function everythingIn({ db, files }: ReturnType<typeof createTestCo
   return {
     settings: await readSettings(db),
     tasks: await selectSeries(db, 'ORDER BY rowid'),
-    occurrences: await selectStored(db, 'occurrences ORDER BY rowid'),
+    occurrences: await selectStored(db, 'occurrences ORDER BY seriesId, slot'),
     notes: await selectNotes(db, 'ORDER BY rowid'),
     attachments: records.map(({ localPath, ...record }) => ({
       ...record,

@@ -1,8 +1,11 @@
 import { putAttachments } from '@/data/attachments';
 import { readDeviceState, writeDeviceState } from '@/data/preferences';
 import { putSeries, putStored } from '@/data/writeTimelines';
-import { upgradeEdit, upgradeTasks } from '@/domain/backup/upgradeTasks';
-import type { Version1Edit, Version1Task } from '@/domain/backup/upgradeTasks';
+import { upgradeEdit } from '@/domain/backup/upgradeEdit';
+import type { Version1Edit } from '@/domain/backup/upgradeEdit';
+import { upgradeSnooze } from '@/domain/backup/upgradeSnooze';
+import { upgradeTasks } from '@/domain/backup/upgradeTasks';
+import type { Version1Task } from '@/domain/backup/version1Rows';
 import type { Sql } from '@/domain/ports/database';
 import { stepThrough } from '@/domain/steps';
 import type { Attachment } from '@/domain/tasks/task';
@@ -27,7 +30,13 @@ export async function convertTasks(tx: Sql): Promise<void> {
     }),
   );
   const files = await tx.all<Attachment>('SELECT * FROM task_attachments ORDER BY rowid');
-  const { timelines, attachments, names } = await stepThrough(upgradeTasks(tasks, files));
+  const { attachments, names, ...upgraded } = await stepThrough(upgradeTasks(tasks, files));
+  const [armed] = await tx.all<{ zone: string }>(
+    'SELECT zone FROM alarms ORDER BY fireAt DESC LIMIT 1',
+  );
+  const timelines = upgraded.timelines.map((each) =>
+    armed ? upgradeSnooze(each, armed.zone) : each,
+  );
 
   await putSeries(tx, timelines);
   await putStored(

@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { createDatabase } from '@/data/database';
 import { sqliteDriver } from '@/testing/sqliteDriver';
 import { VERSION_1 } from './version1';
+import { MIGRATIONS } from './versions';
 
 const REBUILD_TASKS = `
   CREATE TABLE rebuilt (id TEXT PRIMARY KEY NOT NULL, title TEXT NOT NULL, padding BLOB);
@@ -65,6 +66,12 @@ test.each([
   ['a step that orphans attachments', 'DELETE FROM tasks', 'leave attachments without tasks'],
 ])('%s in the last migration leaves the first version whole', async (_, step, message) => {
   await expect(open([...TO_VERSION_3, [step]]).all('SELECT 1')).rejects.toThrow(message);
+  expect(contentsOf(path)).toEqual(before);
+});
+
+test('a failure at the end of the real upgrade leaves version 1 whole', async () => {
+  const failing = [...MIGRATIONS, ['DROP TABLE nothing_here']];
+  await expect(open(failing).all('SELECT 1')).rejects.toThrow('no such table');
   expect(contentsOf(path)).toEqual(before);
 });
 

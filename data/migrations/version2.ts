@@ -17,6 +17,7 @@ export const CREATE_SERIES = `
     styledAt TEXT NOT NULL,
     scheduledAt TEXT NOT NULL,
     deletedAt TEXT,
+    heldThrough TEXT,
     attachmentIds TEXT NOT NULL,
     title TEXT NOT NULL,
     searchText TEXT NOT NULL,

@@ -41,13 +41,13 @@ function collectVersion1(): Collector {
     *end(envelope, files) {
       const { createdAt, settings } = v.parse(version1.Envelope, envelope);
       must(yield* version1.isConsistent({ tasks, notes, attachments: files }));
-      const { timelines, attachments } = yield* upgradeTasks(tasks, files);
+      const { names: _names, ...upgraded } = yield* upgradeTasks(tasks, files);
       const stamped = yield* map(notes, (note) => ({
         ...note,
         editedAt: note.updatedAt,
         styledAt: note.updatedAt,
       }));
-      return { createdAt, settings, timelines, attachments, notes: yield* withText(stamped) };
+      return { createdAt, settings, ...upgraded, notes: yield* withText(stamped) };
     },
   };
 }

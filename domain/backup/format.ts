@@ -17,6 +17,8 @@ export interface Backup {
   timelines: Timeline[];
   notes: NoteWithText[];
   attachments: Attachment[];
+  /** Version 1 only: when the row that each series had got to was created, by the series' id. */
+  lastRowsCreatedAt?: Map<string, Instant>;
 }
 
 export const unreadableBackup = (): Refusal => new Refusal("This backup can't be read.");

@@ -85,12 +85,13 @@ export function createBackupReader(): BackupReader {
     '$.attachments.*.base64.*',
   ]);
   parser.onValue = ({ value, key, parent, stack }) => {
+    // What should be a list and is not is left for its schema to refuse.
+    if (stack.length > 1 && !Array.isArray(parent)) return;
     bytesSinceValue = 0;
     if (stack.length === 0) envelope = value;
     else if (stack.length === 1 && key === 'format') must(value === BACKUP_FORMAT);
     else if (stack.length === 1) offer(({ version }) => must(value === version));
-    else {
-      must(Array.isArray(parent));
+    else if (Array.isArray(parent)) {
       parent.pop();
       const list = String(stack[1]?.key);
       if (list !== 'attachments') offer((collector) => collector.take(list, value));

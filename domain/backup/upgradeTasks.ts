@@ -1,143 +1,132 @@
 // Version 1 kept a row for each done occurrence of a repeat, and one open row that held the rule.
 // Nothing here reads a clock or makes an id, so two phones name the same occurrence alike.
-import type { RepeatRule } from '@/domain/repeats/rule';
+import { gives, ruleSlotAfter, slotsIn, startPhases } from '@/domain/series/phases';
 import { isSingle, NEVER, untouched } from '@/domain/series/series';
-import type { Series, StoredOccurrence, Timeline } from '@/domain/series/series';
-import {
-  BEGINNING,
-  compareSlots,
-  earlier,
-  later,
-  occurrenceId,
-  slotAt,
-  slotOf,
-} from '@/domain/series/slot';
+import type { Phase, Series, StoredOccurrence, Timeline } from '@/domain/series/series';
+import { BEGINNING, compareSlots, dateOf, earlier, later, slotOf } from '@/domain/series/slot';
 import type { OccurrenceName, Slot } from '@/domain/series/slot';
-import { forEach, map } from '@/domain/steps';
+import { filter, forEach, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
-import type { TaskDraft } from '@/domain/tasks/draft';
-import type { TaskEdit } from '@/domain/tasks/edit';
 import { contentOf } from '@/domain/tasks/task';
 import type { Attachment } from '@/domain/tasks/task';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/localDate';
 import { toInstant } from '@/domain/time/moment';
 import type { Instant } from '@/domain/time/moment';
-import type { Records } from './version1';
+import { endsInEdit, lastChange, remindersOfRow, ruleOfRow, slotOfRow } from './version1Rows';
+import type { Version1Task } from './version1Rows';
 
-export type Version1Task = Records['tasks'][number];
-type Version1Draft = Version1Task & Pick<TaskDraft, 'attachments'>;
-export interface Version1Edit {
-  task: Version1Task | null;
-  initial: Version1Draft;
-  draft: Version1Draft;
-}
-
-/** The rows of one series. `head` is the one that it went on from or ended with. */
+/** The rows of one series. */
 interface Family {
   id: string;
+  /** The row that it had got to or ended with, unless that was deleted forever. */
   head: Version1Task | undefined;
-  rows: Version1Task[];
+  /** Its other rows, which are done. Newest first. */
+  past: Version1Task[];
 }
 
-const slotOfRow = (row: Version1Task): Slot =>
-  row.occurrenceDate ? slotAt(row.occurrenceDate, row.occurrenceTime) : slotOf(row);
-
-const ruleOf = ({ repeat, occurrenceTime }: Version1Task): RepeatRule | null =>
-  repeat && { ...repeat, times: occurrenceTime ? [occurrenceTime] : [] };
-
-/** Whether `updatedAt` is that of an edit, and not of a tick or a deletion. */
-function endsInEdit({ updatedAt, deletedAt, completedAt }: Version1Task): boolean {
-  const closedAt = deletedAt ?? completedAt;
-  return !closedAt || Date.parse(updatedAt) > Date.parse(closedAt) + 1000;
+/** An open row in the Bin that another has replaced is a single task, as restoring it made it. */
+function familiesOf(id: string, rows: Version1Task[]): Family[] {
+  const [open, ...replaced] = rows
+    .filter(({ status }) => status === 'open')
+    .sort((a, b) => compareSlots(`${b.deletedAt ?? '~'}${b.id}`, `${a.deletedAt ?? '~'}${a.id}`));
+  const past = rows
+    .filter(({ status }) => status === 'done')
+    .sort(
+      (a, b) =>
+        compareSlots(b.createdAt, a.createdAt) ||
+        compareSlots(slotOfRow(b), slotOfRow(a)) ||
+        compareSlots(b.id, a.id),
+    );
+  const head = open ?? past.find(({ successorId }) => !successorId);
+  return [
+    { id, head, past: past.filter((row) => row !== head) },
+    ...replaced.map((row) => ({ id: row.id, head: { ...row, repeat: null }, past: [] })),
+  ];
 }
 
-/**
- * The earliest that the user can last have edited a series. A tick hid the real time, and taking the
- * tick's would let it put old text back in a merge.
- */
-function lastEdit(head: Version1Task, rows: Version1Task[]): Instant {
-  const forerunners = new Map(head.pristine ? rows.map((row) => [row.successorId, row]) : []);
-  let row = head;
-  for (let before; row.pristine && (before = forerunners.get(row.id)); row = before) {
-    forerunners.delete(row.id);
-  }
-  if (row !== head || row.pristine || !endsInEdit(row)) return row.createdAt;
-  // One that was certainly never edited gives way to a copy that may have been.
-  return row.updatedAt === row.createdAt ? toInstant(Date.parse(row.createdAt) - 1) : row.updatedAt;
+/** They start at the head, so that no day before it can be missed. */
+function phasesOf(head: Version1Task, hasPast: boolean, createdAt: Instant): Phase[] {
+  const [from, repeat] = [slotOfRow(head), ruleOfRow(head)];
+  const isCutShort = repeat ? head.status === 'done' && ruleSlotAfter(repeat, from) : hasPast;
+  if (isCutShort) return [{ from, through: from, repeat }];
+  // The zone is not known, so this is the earliest day on which it can have been added.
+  const addedOn = dateOf(toInstant(Math.max(Date.parse(createdAt) - DAY_MS / 2, 0)));
+  return startPhases(from, repeat, addedOn);
 }
 
-function seriesOf({ id, head, rows }: Family): Series {
-  const { title, body, color, attachmentIds, alertStyle, manualOrder } = head ?? rows.at(-1)!;
-  const editedAt = head ? lastEdit(head, rows) : NEVER;
-  const from = head && slotOfRow(head);
-  const isOver = head?.repeat ? head.status === 'done' : rows.length > 1;
+function seriesOf({ id, head, past }: Family): Series {
+  const latest = head ?? past[0]!;
+  const { color, alertStyle, manualOrder } = latest;
+  const createdAt = earlier(latest.createdAt, (past.at(-1) ?? latest).createdAt);
+  const updatedAt = past.reduce((stamp, row) => later(stamp, row.updatedAt), latest.updatedAt);
+  const changeOf = (...fields: (keyof Version1Task)[]): Instant =>
+    head ? lastChange(head, past, fields) : NEVER;
   return {
     id,
-    title: head ? title : '',
-    body: head ? body : '',
+    title: head?.title ?? '',
+    body: head?.body ?? '',
     color,
-    attachmentIds: head ? attachmentIds : [],
-    phases: from ? [{ from, through: isOver ? from : null, repeat: ruleOf(head) }] : [],
-    reminders: typeof head?.reminderOffsetMin === 'number' ? [head.reminderOffsetMin] : [],
+    attachmentIds: head?.attachmentIds ?? [],
+    phases: head ? phasesOf(head, past.length > 0, createdAt) : [],
+    reminders: head ? remindersOfRow(head) : [],
     alertStyle,
     manualOrder,
-    createdAt: rows.map((row) => row.createdAt).reduce(earlier),
+    createdAt,
     deletedAt: head?.status === 'open' ? head.deletedAt : null,
-    updatedAt: head ? rows.map((row) => row.updatedAt).reduce(later) : NEVER,
-    editedAt,
-    styledAt: editedAt,
-    scheduledAt: editedAt,
+    heldThrough: null,
+    updatedAt,
+    editedAt: changeOf('title', 'body'),
+    styledAt: changeOf('color', 'alertStyle', 'reminderOffsetMin'),
+    scheduledAt: changeOf('occurrenceTime', 'repeat'),
   };
 }
 
-function recordOf(row: Version1Task, seriesId: string, isAlone: boolean): StoredOccurrence | null {
+/**
+ * A row keeps its slot, unless an earlier row has it or the series was sent back over it. It is then
+ * named by a free minute of its day, so that it stays done and what was open stays open.
+ */
+function* slotsOfPast(past: Version1Task[], phases: Phase[]): Steps<Map<Slot, Version1Task>> {
+  const rows = new Map<Slot, Version1Task>();
+  const isFree = (slot: Slot): boolean => !rows.has(slot) && !gives(phases, slot);
+  const displaced = yield* filter([...past].reverse(), (row) => {
+    const slot = slotOfRow(row);
+    // An alarm of version 1 names an open occurrence by its date alone.
+    const isAlarmName = slot === row.occurrenceDate && slotsIn(phases, slot, slot).length > 0;
+    if (isAlarmName || !isFree(slot)) return true;
+    rows.set(slot, row);
+    return false;
+  });
+
+  const dayOf = ({ occurrenceDate }: Version1Task): number => Date.parse(occurrenceDate ?? NEVER);
+  const slotAtMinute = (epochMs: number): Slot => toInstant(epochMs).slice(0, 16);
+  let minute = -Infinity;
+  displaced.sort((a, b) => dayOf(a) - dayOf(b));
+  yield* forEach(displaced, (row) => {
+    minute = Math.max(minute, dayOf(row));
+    while (!isFree(slotAtMinute(minute))) minute += MINUTE_MS;
+    rows.set(slotAtMinute(minute), row);
+  });
+  return rows;
+}
+
+/** Null if the rule says it all. */
+function recordOf(row: Version1Task, slot: Slot, series: Series): StoredOccurrence | null {
   const { status, dueDate, dueTime, snoozedUntil, updatedAt } = row;
-  const slot = slotOfRow(row);
   const isMoved = slotOf(row) !== slot;
   if (status === 'open' && !isMoved && !snoozedUntil) return null;
   const movedAt = isMoved ? updatedAt : NEVER;
-  const record = Object.assign(untouched({ seriesId, slot }), {
-    status,
-    dueDate,
-    dueTime,
-    isMoved,
-    updatedAt,
-    movedAt,
-  });
+  const state = { status, dueDate, dueTime, isMoved, updatedAt, movedAt };
+  const record = Object.assign(untouched({ seriesId: series.id, slot }), state);
   if (status === 'open') return Object.assign(record, { snoozedUntil });
+  const editedAt = endsInEdit(row) ? updatedAt : NEVER;
   return Object.assign(record, {
-    own: isAlone ? null : { ...contentOf(row), editedAt: endsInEdit(row) ? updatedAt : NEVER },
+    own: isSingle(series) ? null : { ...contentOf(row), editedAt },
     completedAt: row.completedAt,
     completedOn: row.completedOn,
     deletedAt: row.deletedAt,
     tickedAt: row.completedAt ?? updatedAt,
+    movedAt: later(movedAt, editedAt),
   });
-}
-
-/** A row that has no slot to itself behind the head becomes a task of its own. */
-function familiesOf(id: string, rows: Version1Task[]): Family[] {
-  if (rows.length > 1) {
-    const rank = (row: Version1Task): string =>
-      `${row.deletedAt ?? ''} ${row.completedAt} ${row.id}`;
-    rows.sort((a, b) => compareSlots(rank(a), rank(b)));
-  }
-  const head =
-    rows.find(({ status }) => status === 'open') ??
-    rows.filter(({ successorId }) => !successorId).at(-1);
-  const family: Family = { id, head, rows: [] };
-  const families = [family];
-  const taken = new Set<Slot>();
-  for (const row of rows) {
-    const slot = slotOfRow(row);
-    const isBehind = row.status === 'done' && !taken.has(slot) && (!head || slot < slotOfRow(head));
-    if (row === head || isBehind) {
-      family.rows.push(row);
-      taken.add(slot);
-    } else {
-      const single = { ...row, repeat: null };
-      families.push({ id: row.id, head: single, rows: [single] });
-    }
-  }
-  return families;
 }
 
 interface Upgraded {
@@ -145,6 +134,8 @@ interface Upgraded {
   attachments: Attachment[];
   /** What each row became, by its id. */
   names: Map<string, OccurrenceName>;
+  /** When each series' head was created, by the series' id. */
+  lastRowsCreatedAt: Map<string, Instant>;
 }
 
 export function* upgradeTasks(tasks: Version1Task[], files: Attachment[]): Steps<Upgraded> {
@@ -155,44 +146,30 @@ export function* upgradeTasks(tasks: Version1Task[], files: Attachment[]): Steps
   );
 
   const timelines: Timeline[] = [];
-  function* members(): Generator<[Version1Task, Timeline]> {
-    for (const [id, rows] of bySeries) {
-      for (const family of familiesOf(id, rows)) {
-        const timeline = { series: seriesOf(family), stored: [], from: BEGINNING };
-        timelines.push(timeline);
-        for (const row of family.rows) yield [row, timeline];
+  const names = new Map<string, OccurrenceName>();
+  const lastRowsCreatedAt = new Map<string, Instant>();
+  for (const [id, rows] of bySeries) {
+    for (const family of familiesOf(id, rows)) {
+      const { head, past } = family;
+      const series = seriesOf(family);
+      yield;
+      const slots = yield* slotsOfPast(past, series.phases);
+      if (head) {
+        slots.set(slotOfRow(head), head);
+        lastRowsCreatedAt.set(series.id, head.createdAt);
       }
+      const stored: StoredOccurrence[] = [];
+      yield* forEach(slots, ([slot, row]) => {
+        const record = recordOf(row, slot, series);
+        if (record) stored.push(record);
+        names.set(row.id, { seriesId: series.id, slot });
+      });
+      timelines.push({ series, stored, from: BEGINNING });
     }
   }
-  const names = new Map<string, OccurrenceName>();
-  yield* forEach(members(), ([row, { series, stored }]) => {
-    const record = recordOf(row, series.id, isSingle(series));
-    if (record) stored.push(record);
-    names.set(row.id, record ?? { seriesId: series.id, slot: slotOfRow(row) });
-  });
   const attachments = yield* map(files, (file) => ({
     ...file,
     taskId: names.get(file.taskId)!.seriesId,
   }));
-  return { timelines, attachments, names };
-}
-
-function upgradeDraft(draft: Version1Draft): TaskDraft {
-  const { title, body, color, alertStyle, attachments, dueDate, dueTime, reminderOffsetMin } =
-    draft;
-  const reminders = reminderOffsetMin === null ? [] : [reminderOffsetMin];
-  const schedule = { dueDate, dueTime, slot: slotOfRow(draft), repeat: ruleOf(draft) };
-  return { title, body, color, alertStyle, attachments, reminders, ...schedule };
-}
-
-export function upgradeEdit(
-  { task, initial, draft }: Version1Edit,
-  names: Upgraded['names'],
-): TaskEdit {
-  const name = task && names.get(task.id);
-  return {
-    task: name ? { id: occurrenceId(name), hasOwnContent: task.status === 'done' } : null,
-    initial: upgradeDraft(initial),
-    draft: upgradeDraft(draft),
-  };
+  return { timelines, attachments, names, lastRowsCreatedAt };
 }

@@ -37,6 +37,7 @@ const repeat = v.pipe(
   v.check(
     ({ freq, weekdays, times }) =>
       (freq !== 'weekly' || weekdays.length > 0) &&
+      isDistinct(weekdays) &&
       times.length <= TIMES_PER_DAY &&
       isAscending(times),
   ),
@@ -69,6 +70,7 @@ export const SeriesRecord: v.GenericSchema<unknown, Series> = v.pipe(
     manualOrder: task.manualOrder,
     createdAt: instant,
     deletedAt: v.nullable(instant),
+    heldThrough: v.nullable(slot),
     updatedAt: instant,
     editedAt: instant,
     styledAt: instant,

@@ -1,7 +1,8 @@
 import { ATTACHMENTS_PER_TASK } from '@/constants/limits';
 import { newId } from '@/domain/ids';
 import type { Timeline } from '@/domain/series/series';
-import { runsOf } from '@/domain/steps';
+import { forEach, keyed, map, runsOf } from '@/domain/steps';
+import type { Steps } from '@/domain/steps';
 import { newTimeline } from '@/domain/tasks/applyEdit';
 import { newDraft } from '@/domain/tasks/draft';
 import type { Content } from '@/domain/tasks/task';
@@ -25,28 +26,23 @@ function copyInBin(
 }
 
 /** Copies for the Bin: of the phone's text that a merge replaced, and with the files it had no room for. */
-export function binCopies(
+export function* binCopies(
   ours: Timeline,
   merged: Timeline,
   overflow: string[],
   now: Moment,
-): Timeline[] {
+): Steps<Timeline[]> {
   const kept = contentsOf(merged);
-  const keptTexts = new Set(kept.map(textOf));
-  const isReplaced = (content: Content): boolean =>
-    content === ours.series
-      ? textOf(content) !== textOf(merged.series)
-      : !keptTexts.has(textOf(content));
-  const replaced = new Map(
-    contentsOf(ours)
-      .filter(isReplaced)
-      .map((content) => [textOf(content), content]),
-  );
+  const replaced = yield* keyed(contentsOf(ours), textOf);
+  yield* forEach(kept, (content) => replaced.delete(textOf(content)));
+  // A done occurrence that still says it is no place to look for the series' text.
+  const { series } = ours;
+  if (series.title !== '' && textOf(series) !== textOf(merged.series)) {
+    replaced.set(textOf(series), series);
+  }
+  const fileLists = runsOf(overflow, () => 1, ATTACHMENTS_PER_TASK);
   return [
-    ...Array.from(replaced.values(), (content) => copyInBin(content, [], merged, now)),
-    ...Array.from(
-      runsOf(overflow, () => 1, ATTACHMENTS_PER_TASK),
-      (ids) => copyInBin(kept[0]!, ids, merged, now),
-    ),
+    ...(yield* map(replaced.values(), (content) => copyInBin(content, [], merged, now))),
+    ...(yield* map(fileLists, (ids) => copyInBin(kept[0]!, ids, merged, now))),
   ];
 }

@@ -2,7 +2,9 @@ import { ATTACHMENTS_PER_TASK } from '@/constants/limits';
 import { filter, forEach, keyed, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import type { Attachment } from '@/domain/tasks/task';
-import type { JoinFiles } from './mergeSeries';
+
+/** The attachment ids of both sides as one list. */
+export type JoinFiles = (ours: string[], theirs: string[]) => string[];
 
 export interface FileMerge {
   /** The backup's records that the phone lacks, or has lost the file of. */

@@ -1,42 +1,54 @@
-import { copyOfContent, isSpareCopy } from '@/domain/series/actions';
+import isEqual from 'fast-deep-equal';
+import { copyOfContent } from '@/domain/series/actions';
 import { SERIES_STAMPS } from '@/domain/series/revise';
-import { isSingle } from '@/domain/series/series';
-import type { OwnContent, Series, StoredOccurrence, Timeline } from '@/domain/series/series';
+import { isSingle, takesSlot } from '@/domain/series/series';
+import type { Series, StoredOccurrence, Timeline } from '@/domain/series/series';
 import { earlier } from '@/domain/series/slot';
 import { forEach, keyed, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import type { Moment } from '@/domain/time/moment';
 import { alignSlots } from './alignSlots';
+import { withDroppedUnticks } from './droppedUnticks';
+import type { JoinFiles } from './mergeFiles';
 import { mergeOccurrence } from './mergeOccurrence';
 
-/** The attachment ids of both sides as one list. */
-export type JoinFiles = (ours: string[], theirs: string[]) => string[];
+/** Whether the merge keeps the backup's phases. Both phones must choose alike. */
+function backupLeads(ours: Series, theirs: Series): boolean {
+  const rule = ours.phases[0]?.repeat;
+  const keepsToRule = ({ phases }: Series): boolean =>
+    phases.at(-1)?.through === null && phases.every(({ repeat }) => isEqual(repeat, rule));
+  // Under one rule they differ only in when they ran, and the later start invents no missed days.
+  const isOneRule = !!rule && keepsToRule(ours) && keepsToRule(theirs);
+  const rank = ({ scheduledAt, phases }: Series): string =>
+    phases.length > 0
+      ? JSON.stringify([isOneRule || scheduledAt, phases.at(-1)!.from, phases])
+      : '';
+  return rank(theirs) > rank(ours);
+}
 
-/** Both phones must choose alike, since the slots depend on it. A later start invents no missed days. */
-const scheduleRank = ({ scheduledAt, phases }: Series): string =>
-  `${scheduledAt} ${phases[0]?.from ?? ''} ${JSON.stringify(phases)}`;
-
-function mergeFields(ours: Series, theirs: Series, leader: Series, joinFiles: JoinFiles): Series {
+function mergeFields(ours: Series, theirs: Series, joinFiles: JoinFiles): Series {
   const merged = { ...ours };
   for (const [field, stamp] of Object.entries(SERIES_STAMPS)) {
     if (theirs[stamp] > ours[stamp]) {
       Object.assign(merged, { [field]: theirs[field as keyof Series], [stamp]: theirs[stamp] });
     }
   }
-  merged.phases = leader.phases;
+  // Deleting it forever on one side does not take it out of the other's Bin.
+  const living = [ours, theirs].filter(({ phases }) => phases.length > 0);
+  if (living.length === 1) merged.deletedAt = living[0]!.deletedAt;
   merged.createdAt = earlier(ours.createdAt, theirs.createdAt);
   merged.attachmentIds = joinFiles(ours.attachmentIds, theirs.attachmentIds);
   return merged;
 }
 
-function mergeOwn(
-  ours: OwnContent | null,
-  theirs: OwnContent | null,
-  joinFiles: JoinFiles,
-): OwnContent | null {
-  if (!ours || !theirs) return ours ?? theirs;
-  const newer = theirs.editedAt > ours.editedAt ? theirs : ours;
-  return { ...newer, attachmentIds: joinFiles(ours.attachmentIds, theirs.attachmentIds) };
+/** A single task that gains other occurrences becomes the last of a series. */
+function phasesHolding(records: StoredOccurrence[], { phases }: Series): Series['phases'] {
+  const [only] = phases;
+  const isOutgrown =
+    only &&
+    isSingle({ phases }) &&
+    records.some((each) => takesSlot(each) && each.slot !== only.from);
+  return isOutgrown ? [{ ...only, through: only.from }] : phases;
 }
 
 /** A single task is in one place: if it is done, it is its occurrence that is in the Bin. */
@@ -56,36 +68,33 @@ function inOnePlace(timeline: Timeline): Timeline {
 
 /** One series from the whole of it on the phone and in a backup. No stamp is moved on. */
 export function* mergeSeries(
-  ours: Timeline,
-  theirs: Timeline,
+  onPhone: Timeline,
+  inBackup: Timeline,
   joinFiles: JoinFiles,
   now: Moment,
 ): Steps<Timeline> {
-  const leader = scheduleRank(theirs.series) > scheduleRank(ours.series) ? theirs : ours;
-  const series = mergeFields(ours.series, theirs.series, leader.series, joinFiles);
+  const ours = yield* withDroppedUnticks(onPhone, inBackup);
+  const theirs = yield* withDroppedUnticks(inBackup, onPhone);
+  const [leader, follower] = backupLeads(ours.series, theirs.series)
+    ? [theirs, ours]
+    : [ours, theirs];
+  const aligned = yield* alignSlots(follower, leader, now);
+  const series = {
+    ...mergeFields(ours.series, theirs.series, joinFiles),
+    phases: phasesHolding(aligned, leader.series),
+  };
 
   function recordsOf(side: Timeline): Steps<StoredOccurrence[]> {
     // A task that was done as a single one needs its own content once it is one of several.
     const own = isSingle(side.series) && !isSingle(series) ? copyOfContent(side.series) : null;
-    return map(side === leader ? side.stored : alignSlots(side, leader, now), (record) =>
+    return map(side === leader ? side.stored : aligned, (record) =>
       own && record.status === 'done' && !record.own ? { ...record, own } : record,
     );
   }
   const bySlot = yield* keyed(yield* recordsOf(ours), ({ slot }) => slot);
   yield* forEach(yield* recordsOf(theirs), (record) => {
     const held = bySlot.get(record.slot);
-    if (!held) return bySlot.set(record.slot, record);
-    const merged = mergeOccurrence(held, record);
-    const own = mergeOwn(held.own, record.own, joinFiles);
-    if (merged.own || (own && !isSpareCopy(own, series))) merged.own = own;
-    merged.formerSlots = (leader === ours ? held : record).formerSlots;
-    return bySlot.set(record.slot, merged);
+    bySlot.set(record.slot, held ? mergeOccurrence(held, record, series, joinFiles) : record);
   });
-
-  const stored = [...bySlot.values()];
-  const [only] = series.phases;
-  if (only && isSingle(series) && stored.some(({ slot }) => slot !== only.from)) {
-    series.phases = [{ ...only, through: only.from }];
-  }
-  return inOnePlace({ ...ours, series, stored });
+  return inOnePlace({ ...ours, series, stored: [...bySlot.values()] });
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { completeTask } from '@/services/tasks/completion';
+import { tasksIn } from '@/testing/backup/phones';
 import { everythingIn, restore } from '@/testing/backups';
 import { sqliteDriver } from '@/testing/sqliteDriver';
 import { createTestCore } from '@/testing/testCore';
@@ -11,11 +12,9 @@ const RENT = {
   title: 'Rent',
   body: 'Flat 2, Café Row',
   color: 'orange',
-  alertStyle: 'sound',
   dueTime: '20:00',
   reminders: [1440],
   repeat: { freq: 'monthly', interval: 1, startDate: '2027-01-31', monthDay: 31 },
-  deletedAt: null,
 };
 const LEASE = { fileName: 'lease.txt', sizeBytes: 20 };
 
@@ -37,22 +36,22 @@ test.each([
   const stored = await everythingIn(core);
   expect(stored).toMatchObject({
     settings: { theme: 'dark', weekStart: 0, defaultAlert: 'vibration', taskSort: 'manual' },
-    tasks: [
-      { ...RENT, dueDate: '2027-01-31', status: 'done', completedOn: '2027-01-04' },
-      { ...RENT, dueDate: '2027-02-28', status: 'open', pristine: true },
-      { title: 'Old errand', dueDate: null, deletedAt: STAMP },
-    ],
+    tasks: [{ alertStyle: 'sound' }, { title: 'Old errand', deletedAt: STAMP }],
     notes: [
       { title: 'Ideas', typeface: 'lora', pinned: true, createdAt: STAMP, deletedAt: null },
       { title: 'Draft', deletedAt: STAMP },
     ],
-    attachments: stored.tasks
-      .slice(0, 2)
-      .map(({ id }) => ({ ...LEASE, taskId: id, content, sharedWith: stored.attachments[0].id })),
+    attachments: Array(2).fill({ ...LEASE, content, sharedWith: stored.attachments[0].id }),
   });
   expect(stored.notes[0].contentJson).toContain('Paint the gate');
+  const tasks = await tasksIn(core, 'all');
+  const [paid, owed] = stored.attachments.map(({ id }) => ({ ...RENT, attachmentIds: [id] }));
+  expect(tasks).toMatchObject([
+    { ...owed, dueDate: '2027-02-28', status: 'open' },
+    { ...paid, dueDate: '2027-01-31', status: 'done', completedOn: '2027-01-04' },
+  ]);
 
   await core.reminders.opened();
   expect(core.scheduler.pending()[0].fireAt).toBe(Date.parse('2027-02-27T20:00Z'));
-  expect((await completeTask(core, stored.tasks[1].id)).successor.dueDate).toBe('2027-03-31');
+  expect((await completeTask(core, tasks[0].id)).next.dueDate).toBe('2027-03-31');
 });

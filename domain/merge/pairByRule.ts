@@ -1,0 +1,109 @@
+import { anchorRule } from '@/domain/repeats/rule';
+import type { RepeatRule } from '@/domain/repeats/rule';
+import { pairSlots, reachBetween } from '@/domain/series/pairing';
+import { phaseAt, ruleGives, slotsIn } from '@/domain/series/phases';
+import { isSingle, takesSlot } from '@/domain/series/series';
+import type { Phase, Timeline } from '@/domain/series/series';
+import { dateOf, earlier, endOfDay, UNDATED } from '@/domain/series/slot';
+import type { Slot } from '@/domain/series/slot';
+import type { Steps } from '@/domain/steps';
+import { addDays } from '@/domain/time/localDate';
+import type { LocalDate } from '@/domain/time/localDate';
+
+/** How far a stretch reaches each way, so that no step's cost follows the series' age. */
+const PERIODS_AROUND = 50;
+const MOST_DAYS_AROUND = 1100;
+/** Slots are paired a day or a week at a time, so those this near a stretch's ends are unsure. */
+const WEEK_DAYS = 7;
+/** For a series that has no rule left on either side. */
+const DAY_BY_DAY = anchorRule(
+  { freq: 'daily', interval: 1, weekdays: [], until: null },
+  '1970-01-01',
+  1,
+);
+
+interface Side {
+  phases: Phase[];
+  /** These count too, since a series that came from version 1 has no phase for its past. */
+  storedSlots: Slot[];
+  lastRule: RepeatRule | undefined;
+}
+
+interface Stretch {
+  rules: [RepeatRule, RepeatRule];
+  pairs: Map<Slot, Slot>;
+  /** The pairs are sure up to here. */
+  end: Slot;
+}
+
+const sideOf = ({ series: { phases }, stored }: Timeline): Side => ({
+  phases,
+  storedSlots: stored.filter(takesSlot).map(({ slot }) => slot),
+  lastRule: phases.flatMap(({ repeat }) => repeat ?? []).at(-1),
+});
+
+const fits = (rule: RepeatRule | null | undefined, slot: Slot): boolean =>
+  !!rule && ruleGives(rule, slot);
+
+const firstSlotOf = ({ phases, storedSlots }: Side): Slot =>
+  storedSlots.reduce(earlier, phases[0]!.from);
+
+function slotsOf({ phases, storedSlots }: Side, from: LocalDate, to: LocalDate): Slot[] {
+  const end = endOfDay(to);
+  const stored = storedSlots.filter((slot) => slot >= from && slot < end);
+  return [...new Set([...slotsIn(phases, from, to), ...stored])].sort();
+}
+
+/** It goes on from a pair of the stretch before, which knows whether Tuesday became the next Friday or the last. */
+function stretchAround(
+  day: LocalDate,
+  [follower, leader]: [Side, Side],
+  rules: Stretch['rules'],
+  previous: Stretch | undefined,
+): Stretch {
+  const reach = Math.min(reachBetween(...rules), MOST_DAYS_AROUND);
+  const days = Math.min(reach * PERIODS_AROUND, MOST_DAYS_AROUND);
+  const [start, lastWeek] = [addDays(day, -days), addDays(day, -WEEK_DAYS)];
+  const known = [...(previous?.pairs ?? [])].filter(([slot]) => slot >= start && slot < lastWeek);
+  const [oldStart, newStart] = known.at(-1) ?? [start, start];
+  const to = addDays(day, days + reach + WEEK_DAYS);
+  const pairs = pairSlots(
+    { slots: slotsOf(follower, dateOf(oldStart), to), rule: rules[0] },
+    { slots: slotsOf(leader, dateOf(newStart), to), rule: rules[1] },
+  );
+  return { rules, pairs, end: endOfDay(addDays(day, days)) };
+}
+
+/** The slots that a change from the follower's rule to the leader's would give to these of the follower's. */
+export function* pairByRule(
+  slots: Slot[],
+  follower: Timeline,
+  leader: Timeline,
+): Steps<Map<Slot, Slot>> {
+  const partners = new Map<Slot, Slot>();
+  if (slots.length === 0) return partners;
+  const [old, fresh] = [sideOf(follower), sideOf(leader)];
+  const [oldEnd, newEnd] = [old.phases.at(-1), fresh.phases.at(-1)];
+  if (oldEnd && newEnd && (isSingle(follower.series) || isSingle(leader.series))) {
+    return partners.set(firstSlotOf(old), firstSlotOf(fresh));
+  }
+  const eitherRule = fresh.lastRule ?? old.lastRule;
+  if (oldEnd && newEnd && !eitherRule) partners.set(oldEnd.from, newEnd.from);
+
+  let stretch: Stretch | undefined;
+  for (const slot of slots.filter((each) => each !== UNDATED).sort()) {
+    const [oldRule, newRule] = [old, fresh].map(({ phases }) => phaseAt(phases, slot)?.repeat);
+    const rules: Stretch['rules'] = [
+      oldRule ?? old.lastRule ?? eitherRule ?? DAY_BY_DAY,
+      newRule ?? eitherRule ?? DAY_BY_DAY,
+    ];
+    if (stretch?.rules[0] !== rules[0] || stretch.rules[1] !== rules[1] || slot > stretch.end) {
+      stretch = stretchAround(dateOf(slot), [old, fresh], rules, stretch);
+      yield;
+    }
+    const partner = stretch.pairs.get(slot);
+    // A slot that fits both rules is itself, even where one side was not running.
+    if (partner && !fits(newRule, slot) && !fits(oldRule, partner)) partners.set(slot, partner);
+  }
+  return partners;
+}
