@@ -10,15 +10,16 @@ import { TaskForm } from './TaskForm';
 
 function SavedTaskEditor({ id, resumed }: { id: string; resumed?: TaskEdit }): ReactElement {
   const { data: saved, failure, retry } = useSavedTask(id);
-  if (!saved) {
-    return (
-      <Page title="Edit task">
-        {failure ? <LoadFailure what="the task" cause={failure} retry={retry} /> : null}
-      </Page>
-    );
+  const opened = resumed ?? (saved && beginEdit(saved.task, saved.draft));
+  // A resumed edit opens even if its task is gone, so that its text can be copied or discarded.
+  if (opened && (saved || failure)) {
+    return <TaskForm opened={opened} saved={saved ?? null} isResumed={!!resumed} />;
   }
-  const opened = resumed ?? beginEdit(saved.task, saved.draft);
-  return <TaskForm opened={opened} saved={saved} isResumed={!!resumed} />;
+  return (
+    <Page title="Edit task">
+      {failure ? <LoadFailure what="the task" cause={failure} retry={retry} /> : null}
+    </Page>
+  );
 }
 
 export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactElement {

@@ -97,7 +97,7 @@ export function TaskForm({ opened, saved, isResumed }: TaskFormProps): ReactElem
   );
 
   return (
-    <Page title={task ? 'Edit task' : 'New task'} actions={actions}>
+    <Page title={edit.task ? 'Edit task' : 'New task'} actions={actions}>
       <Form ref={form}>
         <TextField
           label="Title"

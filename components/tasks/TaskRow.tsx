@@ -2,14 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { layout } from '@/components/common/layout';
 import { Words } from '@/components/common/Words';
 import { Hexagon } from '@/components/icons/Hexagon';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/Icon';
 import { GAP, SWATCHES } from '@/constants/theme';
+import { repeatInBrief } from '@/domain/repeats/repeatWords';
 import { isOverdue } from '@/domain/series/slot';
 import type { Task } from '@/domain/tasks/task';
-import { scheduleInBrief } from '@/domain/tasks/taskWords';
+import { scheduleInBrief, whenInBrief } from '@/domain/tasks/taskWords';
 import { capitalised } from '@/domain/words';
 import { useNow, useToday } from '@/stores/now';
 import { useTheme } from '@/stores/settings';
@@ -69,11 +71,13 @@ export const TaskRow = memo(function TaskRow({
   const theme = useTheme();
   const isLate = useNow((now) => status === 'open' && isOverdue(task, now));
   const tone = isLate || status === 'missed' ? 'error' : 'secondText';
-  const schedule = scheduleInBrief(task, useToday(), withDate || !!task.repeat);
+  const today = useToday();
+  const isDated = withDate || !!task.repeat;
+  const when = whenInBrief(task, today, isDated);
   const marks = marksOf(task);
   const spoken = [
     status === 'open' ? isLate && 'overdue' : status,
-    schedule,
+    scheduleInBrief(task, today, isDated),
     ...marks.map((mark) => mark.words),
     task.color,
   ];
@@ -91,17 +95,26 @@ export const TaskRow = memo(function TaskRow({
           {title ?? task.title}
         </Words>
         {excerpt}
-        {(schedule !== '' || marks.length > 0) && (
+        {(when !== '' || marks.length > 0) && (
+          // In two parts, so that a narrow row breaks after the time.
           <View style={styles.details}>
-            <Words size="small" tone={tone} style={styles.schedule}>
+            <Words size="small" tone={tone} style={styles.part}>
               {(status === 'skipped' || status === 'missed') && (
                 <Words size="small" tone={tone} bold>{`${capitalised(status)} · `}</Words>
               )}
-              {schedule}
+              {when}
+              {task.repeat && ' · '}
             </Words>
-            {marks.map(({ icon }) => (
-              <Icon key={icon} name={icon} size={14} color={theme[tone]} />
-            ))}
+            <View style={[layout.centredRow, styles.part, !task.repeat && styles.spaced]}>
+              {task.repeat && (
+                <Words size="small" tone={tone} style={styles.part}>
+                  {repeatInBrief(task.repeat)}
+                </Words>
+              )}
+              {marks.map(({ icon }) => (
+                <Icon key={icon} name={icon} size={14} color={theme[tone]} />
+              ))}
+            </View>
           </View>
         )}
       </View>
@@ -112,7 +125,8 @@ export const TaskRow = memo(function TaskRow({
 
 const styles = StyleSheet.create({
   lines: { flex: 1, gap: 2 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  schedule: { flexShrink: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  part: { flexShrink: 1 },
+  spaced: { marginLeft: GAP },
   struck: { textDecorationLine: 'line-through' },
 });

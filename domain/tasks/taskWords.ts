@@ -19,21 +19,27 @@ export const dueInWords = ({ dueDate, dueTime }: Due, today: LocalDate): string 
 export const taskName = (task: Task, today: LocalDate): string =>
   task.repeat ? `${task.title}, ${dueInWords(task, today)}` : task.title;
 
-/** "Done yesterday at 08:05", or "Missed" */
-export const statusInWords = ({ status, completedAt }: Task, now: Moment): string =>
-  status === 'done' && completedAt
-    ? `Done ${onDayAt(momentAt(Date.parse(completedAt), now.zone), now.date)}`
-    : capitalised(status);
+/** "Missed", "Done at 08:05", or if that was not on its own day, "Done yesterday at 08:05". */
+export function statusInWords({ status, completedAt, dueDate }: Task, now: Moment): string {
+  if (status !== 'done' || !completedAt) return capitalised(status);
+  const ticked = momentAt(Date.parse(completedAt), now.zone);
+  return `Done ${ticked.date === dueDate ? `at ${ticked.time}` : onDayAt(ticked, now.date)}`;
+}
 
-/** "Tue 5 Jan 07:00 · every 2 weeks". The date is left out where a heading already gives it. */
+/** The date is left out where a heading already gives it. */
+export function whenInBrief(due: Due, today: LocalDate, withDate: boolean): string {
+  if (!due.dueDate) return '';
+  return withDate ? dueInWords(due, today) : (due.dueTime ?? 'All day');
+}
+
+/** "Tue 5 Jan 07:00 · every 2 weeks" */
 export function scheduleInBrief(
-  { dueDate, dueTime, repeat }: Omit<Schedule, 'slot'>,
+  schedule: Omit<Schedule, 'slot'>,
   today: LocalDate,
   withDate: boolean,
 ): string {
-  if (!dueDate) return '';
-  const when = withDate ? dueInWords({ dueDate, dueTime }, today) : (dueTime ?? 'All day');
-  return repeat ? `${when} · ${repeatInBrief(repeat)}` : when;
+  const when = whenInBrief(schedule, today, withDate);
+  return when && schedule.repeat ? `${when} · ${repeatInBrief(schedule.repeat)}` : when;
 }
 
 /** "Then 19 Jan, 2 Feb, 16 Feb" */
