@@ -28,7 +28,7 @@ test('a typed task is armed on the phone, and a tick cancels it', async () => {
 
 test('a failed write is shown and loses no typed text', async () => {
   await core.db.run(
-    "CREATE TRIGGER full BEFORE INSERT ON tasks BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END",
+    "CREATE TRIGGER full BEFORE INSERT ON series BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END",
   );
   render(<App />);
   await type('pay rent');

@@ -125,7 +125,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
 
     await pickWith(phone, 'Restore', [asUpload(text)]);
     await phone.button('Merge').click();
-    await expect(phone.text('Merged 1 task, 0 notes and 1 file.')).toBeVisible();
+    await expect(phone.text('Merged. Added 1 task and 1 file.')).toBeVisible();
     await phone.restart();
     await expect(page.getByRole('checkbox')).toHaveCount(2);
     expect(await storedSizes(phone)).toEqual([600_000]);

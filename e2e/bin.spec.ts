@@ -1,5 +1,5 @@
 import { binNote } from '@/services/notes/binning';
-import { binTask } from '@/services/tasks/binning';
+import { deleteTask } from '@/services/tasks/binning';
 import { storeNote } from '@/testing/notes';
 import { addTaskWithFiles } from '@/testing/records';
 import { attach, storedSizes } from './support/files';
@@ -9,7 +9,7 @@ async function fillBin(core) {
   const fields = { title: 'Tablets', dueDate: '2027-01-04', dueTime: '10:30' };
   const task = await addTaskWithFiles(core, fields);
   const note = await storeNote(core, 'Ideas for the garden\nPlant beans');
-  await binTask(core, task.id);
+  await deleteTask(core, task.id);
   core.clock.set('2025-12-24T10:00');
   await binNote(core, note.id);
 }

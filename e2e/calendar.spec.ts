@@ -91,7 +91,7 @@ test('+ opens the editor with the day filled in', async ({ phone }) => {
   await expect(day(phone, 'Friday 22 January')).toHaveAccessibleName(/1 task/);
 });
 
-test("the panel shows later occurrences without a checkbox, and the day's notes", async ({
+test("the panel shows later occurrences with their checkboxes, and the day's notes", async ({
   phone,
 }) => {
   const stamp = '2026-12-30T09:00:00.000Z';
@@ -107,7 +107,7 @@ test("the panel shows later occurrences without a checkbox, and the day's notes"
   });
   await day(phone, 'Tuesday 19 January').click();
   await expect(phone.taskRow('Bins')).toBeVisible();
-  await expect(phone.checkbox('Bins')).toBeHidden();
+  await expect(phone.checkbox('Bins, Tue 19 Jan')).toBeVisible();
   await day(phone, 'Wednesday 30 December 2026').click();
   await expect(phone.button(/^Open Plans/)).toBeVisible();
 });

@@ -1,12 +1,15 @@
+import { editTask } from '@/services/tasks/editing';
 import { add } from '@/testing/sampleTasks';
 import { attach, downloadWith, storedSizes } from './support/files';
 import { expect, test } from './support/fixtures';
 import { mailFrom } from './support/mail';
 
-/** A repeat with no words for it, which a task's row cannot draw. */
+/** An occurrence whose own title is not text, which its row cannot draw. */
 async function undrawableTask(core) {
-  await add(core, { title: 'Clinic', dueDate: '2027-01-05', reminders: [] });
-  await core.db.run('UPDATE tasks SET repeat = ?', ['{"interval":1,"freq":{"toString":null}}']);
+  const { id } = await add(core, { title: 'Clinic', dueDate: '2027-01-05', reminders: [] });
+  await editTask(core, id, { dueDate: '2027-01-06' });
+  const own = { title: { toString: null }, body: '', color: 'red', attachmentIds: [] };
+  await core.db.run('UPDATE occurrences SET own = ?', [JSON.stringify(own)]);
 }
 
 for (const colorScheme of ['light', 'dark'] as const) {
@@ -31,7 +34,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await phone.launch({
       seed: (core) =>
-        core.db.run(`CREATE TRIGGER broken BEFORE INSERT ON tasks
+        core.db.run(`CREATE TRIGGER broken BEFORE INSERT ON series
           BEGIN SELECT RAISE(ABORT, 'disk I/O error at Clinic'); END`),
     });
     await phone.field('Add a task').fill('Clinic');

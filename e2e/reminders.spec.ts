@@ -42,7 +42,7 @@ test('a typed repeat rings, snoozes over a restart, and Done arms the next', asy
   await expectNext(phone, 'tablets, today at 10:40');
   await phone.passTime('10:00');
   await phone.button('Done').click();
-  await expect(phone.text('Done · next on Tue 5 Jan')).toBeVisible();
+  await expect(phone.text('Done · next on Tue 5 Jan · tablets')).toBeVisible();
   await expectNext(phone, 'tablets, tomorrow at 10:30');
 });
 

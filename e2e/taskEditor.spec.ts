@@ -69,8 +69,8 @@ test('rent on the last day of the month', async ({ phone }) => {
   await expect(phone.text('Then 31 Mar, 30 Apr, 31 May')).toBeVisible();
   await phone.button('Save').click();
   await expect(phone.taskRow('Rent')).toContainText('Sun 28 Feb · monthly');
-  await phone.checkbox('Rent').click();
-  await expect(phone.text('Done · next on Wed 31 Mar')).toBeVisible();
+  await phone.checkbox('Rent, Sun 28 Feb').click();
+  await expect(phone.text('Done · next on Wed 31 Mar · Rent')).toBeVisible();
 });
 
 test('weekdays, an end date, and no more repeating', async ({ page, phone }) => {
@@ -87,6 +87,7 @@ test('weekdays, an end date, and no more repeating', async ({ page, phone }) => 
   await page.keyboard.press('Escape');
   await phone.button(/^Repeat:/).click();
   await phone.button("Don't repeat").click();
+  await phone.button('Stop repeating').click();
   await expect(phone.button('Repeat: Never')).toBeVisible();
 });
 
@@ -106,4 +107,18 @@ test('moving one occurrence, moving the series, and skipping', async ({ phone })
   await phone.button('From now on').click();
   await expect(phone.button('Repeat: Every 2 weeks on Thu')).toBeVisible();
   await expect(phone.text('Then 4 Feb, 18 Feb, 4 Mar')).toBeVisible();
+});
+
+test('a repeat gives an undated task a date and a reminder', async ({ phone }) => {
+  await phone.launch({ seed: (core) => add(core, { title: 'Stretch' }) });
+  await phone.taskRow('Stretch').click();
+  await phone.button('Repeat: Never').click();
+  await phone.option('Daily').click();
+  await phone.button('Set').click();
+  await expect(phone.text('The next one rings tomorrow at 09:00')).toBeVisible();
+  await phone.button('Save').click();
+  await expect(phone.text('Repeat set · Stretch')).toBeVisible();
+  await expect(phone.checkbox('Stretch, Mon 4 Jan')).toBeVisible();
+  await phone.button('Undo').click();
+  await expect(phone.checkbox('Stretch')).toBeVisible();
 });

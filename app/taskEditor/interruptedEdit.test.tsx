@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import * as ImagePicker from 'expo-image-picker';
 import { AppState } from 'react-native';
 import { App, core, press, type } from '@/testing/wholeApp';
+import { completeTask } from '@/services/tasks/completion';
 import { Directory, disk, filesOnDisk } from '@/testing/fakeExpoFiles';
 
 jest.mock('expo-image-picker', () => ({
@@ -11,7 +12,7 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 beforeEach(async () => {
-  await core.db.run('DELETE FROM tasks');
+  await core.db.run('DELETE FROM series');
   filesOnDisk().forEach((uri) => disk.delete(uri));
 });
 
@@ -35,17 +36,17 @@ async function endAppUnderCamera(photo) {
   await endAndStartApp();
 }
 
-async function endAndStartApp() {
+async function endAndStartApp(meanwhile?: () => Promise<unknown>) {
   AppState.currentState = 'background';
   screen.unmount();
-  await act(async () => {});
+  await act(async () => void (await meanwhile?.()));
   AppState.currentState = 'active';
   render(<App />);
 }
 
 const contents = () => filesOnDisk().map((uri) => String(disk.get(uri)));
 const savedFiles = () =>
-  core.db.all('SELECT title, fileName FROM attachments JOIN tasks ON tasks.id = taskId');
+  core.db.all('SELECT title, fileName FROM attachments JOIN series ON series.id = taskId');
 
 test('a new task comes back with its text, its earlier photo and the one being taken', async () => {
   render(<App />);
@@ -82,7 +83,7 @@ test("a stored task comes back with the library's result, once", async () => {
   await endAppUnderCamera('leak');
   await press('button', 'Save');
   await screen.findByRole('checkbox', { name: 'Boiler leak' });
-  expect(await core.db.all('SELECT title FROM tasks')).toEqual([{ title: 'Boiler leak' }]);
+  expect(await core.db.all('SELECT title FROM series')).toEqual([{ title: 'Boiler leak' }]);
   expect(await savedFiles()).toEqual([{ title: 'Boiler leak', fileName: 'copy.jpg' }]);
   expect(contents()).toEqual(['leak']);
 });
@@ -102,6 +103,41 @@ test.each([
   await screen.findByLabelText('Add a task');
   await waitFor(() => expect(contents()).toEqual([]));
 
+  await endAndStartApp();
+  await screen.findByText('No tasks yet — type one above');
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
+test('an edit of a repeat stays one of the series, though a notification ticks it meanwhile', async () => {
+  render(<App />);
+  await type('tablets every day 20:00');
+  await press('button', /^Edit tablets/);
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'tablets 20mg');
+  await openCamera(() => new Promise(() => {}));
+  const [{ id }] = await core.db.all('SELECT id FROM series');
+  await endAndStartApp(() => completeTask(core, `${id}_2027-01-04T20:00`));
+
+  expect(await screen.findByText('Done at 10:00')).toBeOnTheScreen();
+  await press('button', 'Save');
+  await press('radio', 'All');
+  await screen.findByRole('checkbox', { name: 'tablets, Mon 4 Jan 20:00', checked: true });
+  expect(screen.getByRole('checkbox', { name: 'tablets 20mg, Tue 5 Jan 20:00' })).not.toBeChecked();
+});
+
+test('an edit whose task is gone shows its text, and once discarded stays away', async () => {
+  render(<App />);
+  await type('Boiler');
+  await press('button', /^Edit Boiler/);
+  fireEvent.changeText(await screen.findByLabelText('Notes'), 'serial 4471');
+  await openCamera(() => new Promise(() => {}));
+  await endAndStartApp(() => core.db.run('DELETE FROM series'));
+
+  expect(await screen.findByDisplayValue('serial 4471')).toBeOnTheScreen();
+  await press('button', 'Save');
+  expect(await screen.findByText('This task no longer exists.')).toBeOnTheScreen();
+  await press('button', 'Back');
+  await press('button', 'Discard');
+  await screen.findByLabelText('Add a task');
   await endAndStartApp();
   await screen.findByText('No tasks yet — type one above');
   expect(screen.queryByLabelText('Title')).toBeNull();

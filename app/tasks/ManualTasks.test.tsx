@@ -20,6 +20,6 @@ test('a dropped row keeps its new place, and the list lets go of it', async () =
   // Without its patch the library throws as the order changes.
   expect(globalThis.reportError).not.toHaveBeenCalled();
   expect(titles()).toEqual(['b', 'c', 'a']);
-  const stored = await core.db.all('SELECT title FROM tasks ORDER BY manualOrder');
+  const stored = await core.db.all('SELECT title FROM series ORDER BY manualOrder');
   expect(stored.map(({ title }) => title)).toEqual(['b', 'c', 'a']);
 });

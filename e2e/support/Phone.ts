@@ -51,6 +51,12 @@ export class Phone {
     await this.page.clock.pauseAt(time);
   }
 
+  /** Jumps to `time`, ringing whatever comes due on the way, and runs on from there. */
+  async liveUntil(time: string) {
+    await this.stopClockAt(time);
+    await this.page.clock.resume();
+  }
+
   tab = (name: string) => this.page.getByRole('tab', { name });
 
   button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
@@ -60,6 +66,9 @@ export class Phone {
   field = (name: string) => this.page.getByRole('textbox', { name, exact: true });
 
   checkbox = (title: string) => this.page.getByRole('checkbox', { name: title, exact: true });
+
+  /** A label-and-value row or a figure, as "Missed: 2". */
+  fact = (name: string | RegExp) => this.page.getByRole('group', { name, exact: true });
 
   /** Screens underneath stay in the page, so only what shows counts. */
   text = (text: string | RegExp) =>
