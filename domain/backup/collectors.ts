@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { textOf } from '@/domain/notes/longDocument';
 import type { Note, NoteWithText } from '@/domain/notes/note';
-import type { StoredOccurrence, Timeline } from '@/domain/series/series';
+import type { Series, StoredOccurrence, Timeline } from '@/domain/series/series';
 import { BEGINNING, occurrenceId } from '@/domain/series/slot';
 import { forEach, keyed, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
@@ -53,37 +53,41 @@ function collectVersion1(): Collector {
 }
 
 function collectVersion2(): Collector {
-  const timelines: Timeline[] = [];
+  const tasks: Series[] = [];
   const occurrences: StoredOccurrence[] = [];
   const notes: Note[] = [];
   return {
     version: 2,
     take(list, record) {
+      if (list === 'tasks') tasks.push(v.parse(version2.SeriesRecord, record));
+      if (list === 'occurrences') occurrences.push(v.parse(version2.OccurrenceRecord, record));
       if (list === 'notes') notes.push(v.parse(version2.NoteRecord, record));
-      else if (list === 'occurrences') occurrences.push(v.parse(version2.OccurrenceRecord, record));
-      else
-        timelines.push({
-          series: v.parse(version2.SeriesRecord, record),
-          stored: [],
-          from: BEGINNING,
-        });
     },
     *end(envelope, attachments) {
       const { createdAt, settings } = v.parse(version2.Envelope, envelope);
+      const timelines = yield* map(tasks, (series): Timeline => ({
+        series,
+        stored: [],
+        from: BEGINNING,
+      }));
       const files = yield* keyed(attachments, ({ id }) => id);
       const bySeries = yield* keyed(timelines, ({ series }) => series.id);
       const [ids, listed] = [new Set<string>(), new Set<string>()];
       function check(id: string, content?: Content | null): void {
         must(!ids.has(id));
         ids.add(id);
-        for (const file of content?.attachmentIds ?? [])
-          must(files.has(file) && !!listed.add(file));
+        for (const file of content?.attachmentIds ?? []) {
+          must(files.has(file));
+          listed.add(file);
+        }
       }
       yield* forEach(notes, ({ id }) => check(id));
       yield* forEach(timelines, ({ series }) => check(series.id, series));
       yield* forEach(occurrences, (record) => {
         check(occurrenceId(record), record.own);
-        must(!!bySeries.get(record.seriesId)?.stored.push(record));
+        const timeline = bySeries.get(record.seriesId);
+        must(timeline !== undefined);
+        timeline.stored.push(record);
       });
       must(listed.size === attachments.length);
       return { createdAt, settings, timelines, attachments, notes: yield* withText(notes) };

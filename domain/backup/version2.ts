@@ -1,7 +1,8 @@
 // Backup file version 2: what differs from version 1. The types hold each schema to its record.
 import * as v from 'valibot';
-import { NEVER, STORED_STATUSES } from '@/domain/series/series';
 import type { Note } from '@/domain/notes/note';
+import { slotBefore } from '@/domain/series/phases';
+import { NEVER, STORED_STATUSES } from '@/domain/series/series';
 import type { Phase, Series, StoredOccurrence } from '@/domain/series/series';
 import { dateOf, timeOf, slotAt, UNDATED } from '@/domain/series/slot';
 import * as version1 from './version1';
@@ -55,6 +56,18 @@ function areInOrder(phases: Phase[]): boolean {
   });
 }
 
+/** The app takes `through` to be one of the phase's own slots. */
+const endingOnSlot = (phase: Phase): Phase => ({
+  ...phase,
+  through: phase.through && slotBefore([{ ...phase, through: null }], `${phase.through} `),
+});
+
+const phaseList = v.pipe(
+  v.array(v.object({ from: slot, through: v.nullable(slot), repeat: v.nullable(repeat) })),
+  v.check((list) => areInOrder(list)),
+  v.transform((list) => list.map(endingOnSlot)),
+);
+
 export const SeriesRecord: v.GenericSchema<unknown, Series> = v.pipe(
   v.object({
     id,
@@ -62,9 +75,7 @@ export const SeriesRecord: v.GenericSchema<unknown, Series> = v.pipe(
     body,
     color,
     attachmentIds,
-    phases: v.array(
-      v.object({ from: slot, through: v.nullable(slot), repeat: v.nullable(repeat) }),
-    ),
+    phases: phaseList,
     reminders: v.array(task.reminderOffsetMin.wrapped),
     alertStyle: task.alertStyle,
     manualOrder: task.manualOrder,
@@ -78,7 +89,6 @@ export const SeriesRecord: v.GenericSchema<unknown, Series> = v.pipe(
   }),
   v.check(
     (series) =>
-      areInOrder(series.phases) &&
       (series.title !== '' || (series.phases.length === 0 && series.editedAt === NEVER)) &&
       series.reminders.length <= REMINDERS_PER_TASK &&
       isDistinct(series.reminders),

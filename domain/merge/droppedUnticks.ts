@@ -1,7 +1,7 @@
 import { isSpareCopy } from '@/domain/series/actions';
 import { NEVER, takesSlot } from '@/domain/series/series';
 import type { Timeline } from '@/domain/series/series';
-import { later } from '@/domain/series/slot';
+import { dueAt, later } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
 import { forEach, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
@@ -31,7 +31,15 @@ export function* withDroppedUnticks(side: Timeline, other: Timeline): Steps<Time
     );
     if (record.status !== 'done' || tickedAt <= record.tickedAt) return record;
     const own = record.own && !isSpareCopy(record.own, side.series) ? record.own : null;
-    return { ...record, ...UNTICKED, own, tickedAt, updatedAt: later(record.updatedAt, tickedAt) };
+    const due = record.isMoved ? {} : dueAt(record.slot);
+    return {
+      ...record,
+      ...UNTICKED,
+      ...due,
+      own,
+      tickedAt,
+      updatedAt: later(record.updatedAt, tickedAt),
+    };
   });
   return { ...side, stored };
 }

@@ -48,15 +48,14 @@ export function mergeOccurrence(
   const own = content && (state.own || !isSpareCopy(content, series)) ? content : null;
   // Text and files of its own stay in sight, whatever the rule gives.
   const status = own && !takesSlot(state) ? 'open' : state.status;
+  const known = new Set(ours.formerSlots);
   return {
     ...state,
     ...(isMoved || status !== 'open' ? { dueDate, dueTime } : dueAt(state.slot)),
     status,
     isMoved,
     own,
-    formerSlots: ours.formerSlots.concat(
-      theirs.formerSlots.filter((slot) => !ours.formerSlots.includes(slot)),
-    ),
+    formerSlots: ours.formerSlots.concat(theirs.formerSlots.filter((slot) => !known.has(slot))),
     deletedAt: (isBinnedLater ? other : state).deletedAt,
     updatedAt: later(ours.updatedAt, theirs.updatedAt),
     tickedAt: later(ours.tickedAt, theirs.tickedAt),

@@ -34,8 +34,11 @@ function mergeFields(ours: Series, theirs: Series, joinFiles: JoinFiles): Series
     }
   }
   // Deleting it forever on one side does not take it out of the other's Bin.
-  const living = [ours, theirs].filter(({ phases }) => phases.length > 0);
-  if (living.length === 1) merged.deletedAt = living[0]!.deletedAt;
+  const [living, another] = [ours, theirs].filter(({ phases }) => phases.length > 0);
+  if (living && !another) {
+    merged.deletedAt = living.deletedAt;
+    merged.heldThrough = living.heldThrough;
+  }
   merged.createdAt = earlier(ours.createdAt, theirs.createdAt);
   merged.attachmentIds = joinFiles(ours.attachmentIds, theirs.attachmentIds);
   return merged;
@@ -59,7 +62,7 @@ function inOnePlace(timeline: Timeline): Timeline {
     return timeline;
   return {
     ...timeline,
-    series: { ...series, deletedAt: null },
+    series: { ...series, deletedAt: null, heldThrough: null },
     stored: stored.map((record) =>
       record.status === 'done' ? { ...record, deletedAt, updatedAt } : record,
     ),
