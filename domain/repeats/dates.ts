@@ -46,7 +46,7 @@ const NEXT = { daily: nextDaily, weekly: nextWeekly, monthly: nextByMonths, year
 /** Worked out from the rule's start and not by stepping, so a series' age costs nothing. */
 export function nextDate(rule: RepeatRule, after: LocalDate): LocalDate | null {
   const next = after < rule.startDate ? rule.startDate : NEXT[rule.freq](rule, after);
-  // A date past the year 9999 sorts first.
+  // Dates run out with the year 9999.
   return next <= after || (rule.until !== null && next > rule.until) ? null : next;
 }
 

@@ -3,8 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Moment } from '@/domain/time/moment';
 import type { RuleChange } from './carry';
-import { lapsedBefore } from './missedCount';
-import { canBeMissed } from './occurrences';
+import { findOccurrence } from './occurrences';
 import { overlapOf } from './overlap';
 import type { Turn } from './overlap';
 import { firstAhead, gives, phaseAt, phasesBefore, replaceSlot, slotAfter } from './phases';
@@ -16,12 +15,13 @@ const withSlot = (phases: Phase[], slot: Slot, repeat: RepeatRule | null): Phase
   replaceSlot(phases, slot, { from: slot, through: slot, repeat });
 
 /** What has passed stays. */
-export function stopRepeating(before: Phase[], pivot: Slot, now: Moment): RuleChange {
+export function stopRepeating(timeline: Timeline, pivot: Slot, now: Moment): RuleChange {
+  const before = timeline.series.phases;
   const [next, ahead] = [slotAfter(before, pivot), firstAhead(before, now)];
-  const kept = phasesBefore(before, next && ahead && later(next, ahead));
-  const isMissed =
-    canBeMissed(phaseAt(kept, pivot)?.repeat ?? null) && pivot < lapsedBefore(kept, now);
-  return { before, after: isMissed ? kept : withSlot(kept, pivot, null), renamed: new Map() };
+  const phases = phasesBefore(before, next && ahead && later(next, ahead));
+  const left = findOccurrence({ ...timeline, series: { ...timeline.series, phases } }, pivot, now);
+  const after = left?.status === 'missed' ? phases : withSlot(phases, pivot, null);
+  return { before, after, renamed: new Map() };
 }
 
 /** A new end alone belongs to the series' latest rule, from whichever occurrence it was set. */

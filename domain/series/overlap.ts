@@ -1,8 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { addDays, DAY_MINUTES, daysBetween } from '@/domain/time/localDate';
+import { addDays, DAY_MINUTES, weekdayOf } from '@/domain/time/localDate';
+import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
-import { pairSlots, reachBetween, roundStart } from './pairing';
+import { pairSlots, reachBetween, roundsBetween } from './pairing';
 import {
   firstAhead,
   gives,
@@ -17,6 +18,9 @@ import type { Phase, Timeline } from './series';
 import { BEGINNING, dateOf, earlier, endOfDay, eveOf, hasPassed, later, UNDATED } from './slot';
 import type { Slot } from './slot';
 
+/** A tick or skip that is further ahead stays where it is. */
+const FURTHEST_CARRIED_DAYS = 3660;
+
 /** The occurrence at `pivot` goes to `slot`, and `repeat` gives those after it. */
 export interface Turn {
   pivot: Slot;
@@ -24,7 +28,7 @@ export interface Turn {
   repeat: RepeatRule;
 }
 
-/** The stretch in which the old rule gives way to the new, as far as anything is stored or has rung. */
+/** The stretch in which the old rule gives way to the new. */
 interface Overlap {
   /** The new rule, from the first slot that it could give. */
   planned: Phase;
@@ -33,75 +37,69 @@ interface Overlap {
   pairs: Map<Slot, Slot>;
 }
 
-/**
- * The slot is another occurrence's if the pivot's weekday was only taken out, or if it has passed and
- * the new rule falls again by the pivot's day.
- */
-function isPivotsSlot(
-  phases: Phase[],
-  planned: Phase,
-  { pivot, slot, repeat }: Turn,
+/** The old slots after `floor`, as far as any is stored or has rung and `reach` days more. */
+function oldSlots(
+  { series, stored }: Timeline,
+  pivot: Slot,
+  floor: Slot,
+  reach: number,
   now: Moment,
-): boolean {
-  const oldRule = phaseAt(phases, pivot)?.repeat;
-  if (!oldRule || slot === pivot) return true;
-  if (gives(phases, slot) && !isEqual(oldRule.weekdays, repeat.weekdays)) return false;
-  const isInRound = slot >= roundStart(oldRule, repeat, dateOf(pivot));
-  return (
-    isInRound ||
-    !hasPassed(slot, now) ||
-    (firstAhead([planned], now) ?? UNDATED) > endOfDay(dateOf(pivot))
+): { old: Slot[]; to: LocalDate } {
+  const limit = addDays(later(dateOf(floor), now.date), FURTHEST_CARRIED_DAYS);
+  const known = [pivot, ...stored.filter(takesSlot).map(({ slot }) => slot)].filter(
+    (slot) => dateOf(slot) <= limit,
   );
+  const remindedTo = addDays(now.date, Math.ceil(Math.max(0, ...series.reminders) / DAY_MINUTES));
+  const to = addDays(dateOf(known.reduce(later, remindedTo)), reach);
+  const slots = new Set([...slotsIn(series.phases, dateOf(floor), to), ...known]);
+  return { old: [...slots].filter((slot) => slot > floor).sort(), to };
 }
 
-export function overlapOf({ series, stored }: Timeline, turn: Turn, now: Moment): Overlap {
-  const { phases, reminders } = series;
-  const { pivot, slot, repeat } = turn;
-  const oldRule = phaseAt(phases, pivot)?.repeat ?? repeat;
-  const reach = reachBetween(oldRule, repeat);
-  const eveOfRound = (each: Slot): Slot => eveOf(roundStart(oldRule, repeat, dateOf(each)));
-  const pair = (old: Slot[], fresh: Slot[], shiftDays?: number): Map<Slot, Slot> =>
-    pairSlots({ slots: old, rule: oldRule }, { slots: fresh, rule: repeat }, shiftDays);
+export function overlapOf(timeline: Timeline, { pivot, slot, repeat }: Turn, now: Moment): Overlap {
+  const { phases } = timeline.series;
+  const running = phaseAt(phases, pivot)?.repeat;
+  const oldRule = running ?? repeat;
+  const turnsAt = pivot === UNDATED ? slot : pivot;
+  const startOf = roundsBetween(oldRule, repeat, [dateOf(turnsAt), dateOf(slot)]);
+  const divide = eveOf(startOf(dateOf(turnsAt)));
 
   // A day or time that is added starts with its next occurrence, which may be before the pivot.
-  const turnsAt = pivot === UNDATED ? slot : pivot;
   const previous = slotBefore(phases, turnsAt);
-  const floor = eveOfRound(
-    earlier(previous && ruleGives(repeat, previous) ? previous : turnsAt, slot),
-  );
+  const earliest = earlier(previous && ruleGives(repeat, previous) ? previous : turnsAt, slot);
+  const floor = eveOf(startOf(dateOf(earliest)));
   const planned = {
     from: earlier(slot, ruleSlotAfter(repeat, floor) ?? slot),
     through: null,
     repeat,
   };
 
-  const known = [pivot, ...stored.filter(takesSlot).map((each) => each.slot)].filter(
-    (each) => each !== UNDATED,
-  );
-  const remindedTo = addDays(now.date, Math.ceil(Math.max(0, ...reminders) / DAY_MINUTES));
-  const to = addDays(dateOf(known.reduce(later, remindedTo)), reach);
-  const old = [...new Set([...slotsIn(phases, dateOf(floor), to), ...known])]
-    .filter((each) => each > floor)
-    .sort();
+  // The slot is another occurrence's if the pivot's weekday was only taken out, or if it passed in an
+  // earlier round and the new rule falls again by the pivot's day.
+  const isTakenOut = gives(phases, slot) && !isEqual(oldRule.weekdays, repeat.weekdays);
+  const isOvertaken =
+    slot < divide &&
+    hasPassed(slot, now) &&
+    (firstAhead([planned], now) ?? UNDATED) < endOfDay(dateOf(pivot));
+  const isAnothers = running && slot !== pivot && (isTakenOut || isOvertaken);
+  const forced = new Map(isAnothers ? [] : [[pivot, slot]]);
 
-  const forced = new Map(isPivotsSlot(phases, planned, turn, now) ? [[pivot, slot]] : []);
-  const others = old.filter((each) => !forced.has(each));
-  const fresh = (
-    others[0] ? slotsIn([planned], addDays(dateOf(others[0]), -reach), to) : []
-  ).filter((each) => each !== forced.get(pivot));
+  const reach = reachBetween(oldRule, repeat);
+  const { old, to } = oldSlots(timeline, pivot, floor, reach, now);
+  const isOnKeptWeekday = (each: Slot): boolean =>
+    each < repeat.startDate && repeat.weekdays.includes(weekdayOf(dateOf(each)));
+  const others = old.filter((each) => !forced.has(each) && !isOnKeptWeekday(each));
+  const fresh = others[0] ? slotsIn([planned], addDays(dateOf(others[0]), -reach), to) : [];
+  const pair = (slots: Slot[], isFree: (each: Slot) => boolean): Map<Slot, Slot> =>
+    pairSlots(
+      { slots, rule: oldRule },
+      { slots: fresh.filter((each) => isFree(each) && each !== forced.get(pivot)), rule: repeat },
+      startOf,
+    );
+
   // Apart, so that one from before the pivot cannot take the slot of one after it.
-  const divide = eveOfRound(turnsAt);
   const early = others.filter((each) => each < divide);
-  const before = pair(
-    early,
-    fresh.filter((each) => each < divide),
-  );
+  const before = pair(early, (each) => each < divide);
   const usedTo = [...early, ...before.values()].reduce(later, BEGINNING);
-  const shift = daysBetween(dateOf(divide), dateOf(eveOfRound(slot)));
-  const after = pair(
-    others.slice(early.length),
-    fresh.filter((each) => each > usedTo),
-    Math.abs(shift) < reach ? shift : undefined,
-  );
+  const after = pair(others.slice(early.length), (each) => each > usedTo);
   return { planned, old, pairs: new Map([...before, ...after, ...forced]) };
 }

@@ -1,27 +1,33 @@
 import { ALL_DAY_TIME } from '@/constants/reminders';
 import { periodDays } from '@/domain/repeats/dates';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { DAY_MINUTES, daysBetween, startOfWeek } from '@/domain/time/localDate';
+import { daysBetween, startOfMonth, startOfWeek, toDayNumber } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import { dateOf, timeOf } from './slot';
 import type { Slot } from './slot';
 
-/** The slots of one day or week, by their minutes into it. */
+/** The slots of one day, week or month, by their day numbers. */
 interface Round {
   start: LocalDate;
-  slots: Map<number, Slot>;
+  days: Map<number, Slot[]>;
 }
 
-function roundsOf(slots: Slot[], startOf: (date: LocalDate) => LocalDate): Round[] {
+type RoundStart = (date: LocalDate) => LocalDate;
+
+function roundsOf(slots: Slot[], startOf: RoundStart): Round[] {
   const rounds: Round[] = [];
   for (const slot of slots) {
-    const start = startOf(dateOf(slot));
-    if (rounds.at(-1)?.start !== start) rounds.push({ start, slots: new Map() });
-    const [hours = 0, minutes = 0] = (timeOf(slot) ?? ALL_DAY_TIME).split(':').map(Number);
-    const place = daysBetween(start, dateOf(slot)) * DAY_MINUTES + hours * 60 + minutes;
-    rounds.at(-1)!.slots.set(place, slot);
+    const [start, day] = [startOf(dateOf(slot)), toDayNumber(dateOf(slot))];
+    if (rounds.at(-1)?.start !== start) rounds.push({ start, days: new Map() });
+    const { days } = rounds.at(-1)!;
+    days.set(day, [...(days.get(day) ?? []), slot]);
   }
   return rounds;
+}
+
+function byMinute(slots: Slot[]): Map<number, Slot> {
+  const minuteOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return new Map(slots.map((slot) => [minuteOf(timeOf(slot) ?? ALL_DAY_TIME), slot]));
 }
 
 /** As many of `places` as there are `others`: the nearest to them, in their own order. */
@@ -32,58 +38,60 @@ function nearest(places: number[], others: number[]): number[] {
   return kept.sort((a, b) => a - b);
 }
 
-function pairWithin({ slots: old }: Round, { slots: fresh }: Round, pairs: Map<Slot, Slot>): void {
+/** What is in the same place on both sides, and then the rest in order. */
+function match<Item>(old: Map<number, Item>, fresh: Map<number, Item>): [Item, Item][] {
   const gone = [...old.keys()].filter((place) => !fresh.has(place));
   const added = [...fresh.keys()].filter((place) => !old.has(place));
-  const [leaving, arriving] = [nearest(gone, added), nearest(added, gone)];
-  for (const [place, slot] of old) {
+  const [leaving, arriving] =
+    gone.length === added.length ? [gone, added] : [nearest(gone, added), nearest(added, gone)];
+  return [...old].flatMap(([place, item]): [Item, Item][] => {
     const partner = fresh.get(place) ?? fresh.get(arriving[leaving.indexOf(place)] ?? NaN);
-    if (partner) pairs.set(slot, partner);
-  }
+    return partner ? [[item, partner]] : [];
+  });
 }
 
 /** No occurrence is taken for one this many days away. */
 export const reachBetween = (old: RepeatRule, fresh: RepeatRule): number =>
   Math.min(periodDays(old), periodDays(fresh));
 
-/** Slots are paired day by day, or week by week between rules that have several weekdays. */
-export function roundStart(old: RepeatRule, fresh: RepeatRule, date: LocalDate): LocalDate {
-  const isByWeek =
-    old.freq === 'weekly' &&
-    fresh.freq === 'weekly' &&
-    old.weekdays.length + fresh.weekdays.length > 2;
-  return isByWeek ? startOfWeek(date, fresh.weekStart) : date;
+/**
+ * Rounds are weeks or months where a known `move` stays inside one, weeks between rules with several
+ * weekdays, and otherwise days.
+ */
+export function roundsBetween(
+  old: RepeatRule,
+  fresh: RepeatRule,
+  move?: [LocalDate, LocalDate],
+): RoundStart {
+  const week: RoundStart = (date) => startOfWeek(date, fresh.weekStart);
+  const period = fresh.freq === 'weekly' ? week : fresh.freq === 'monthly' && startOfMonth;
+  const hasSeveral = old.weekdays.length + fresh.weekdays.length > 2;
+  const isByPeriod =
+    period &&
+    old.freq === fresh.freq &&
+    (hasSeveral || (move && period(move[0]) === period(move[1])));
+  return isByPeriod ? period : (date) => date;
 }
 
 /**
- * Which slot of a new rule is the same occurrence as each of an old one. A day that both have is
- * itself, and any other is its neighbour, in order. Both lists are dated and in order. `shiftDays`
- * is how far the series is known to have moved, which tells the neighbour after a gap.
+ * Which slot of a new rule is the same occurrence as each of an old one. A round that both have is
+ * itself, and any other is its neighbour, in order. Both lists are dated and in order.
  */
 export function pairSlots(
   old: { slots: Slot[]; rule: RepeatRule },
   fresh: { slots: Slot[]; rule: RepeatRule },
-  shiftDays?: number,
+  startOf: RoundStart = roundsBetween(old.rule, fresh.rule),
 ): Map<Slot, Slot> {
-  const startOf = (date: LocalDate): LocalDate => roundStart(old.rule, fresh.rule, date);
   const [olds, news] = [roundsOf(old.slots, startOf), roundsOf(fresh.slots, startOf)];
   const reach = reachBetween(old.rule, fresh.rule);
+  const isLeftBehind = (round: Round, next: Round | undefined, other: Round): boolean =>
+    daysBetween(round.start, other.start) >= reach || (!!next && next.start <= other.start);
 
-  function isLeftBehind(rounds: Round[], index: number, other: Round): boolean {
-    const [round, next] = [rounds[index]!, rounds[index + 1]];
-    const days = daysBetween(round.start, other.start);
-    if (days <= 0 || days >= reach || !next) return days >= reach;
-    const nextDays = daysBetween(next.start, other.start);
-    if (nextDays >= 0 || shiftDays === undefined) return nextDays >= 0;
-    const expected = rounds === olds ? shiftDays : -shiftDays;
-    return Math.abs(nextDays - expected) < Math.abs(days - expected);
-  }
-
-  const pairs = new Map<Slot, Slot>();
+  const days: [Slot[], Slot[]][] = [];
   for (let i = 0, j = 0; i < olds.length && j < news.length;) {
-    if (isLeftBehind(olds, i, news[j]!)) i++;
-    else if (isLeftBehind(news, j, olds[i]!)) j++;
-    else pairWithin(olds[i++]!, news[j++]!, pairs);
+    if (isLeftBehind(olds[i]!, olds[i + 1], news[j]!)) i++;
+    else if (isLeftBehind(news[j]!, news[j + 1], olds[i]!)) j++;
+    else days.push(...match(olds[i++]!.days, news[j++]!.days));
   }
-  return pairs;
+  return new Map(days.flatMap(([was, becomes]) => match(byMinute(was), byMinute(becomes))));
 }

@@ -19,10 +19,10 @@ export function reschedule(
   { slot, repeat }: { slot: Slot; repeat: RepeatRule | null },
   now: Moment,
 ): { timeline: Timeline; slot: Slot } {
-  const { phases, reminders } = timeline.series;
+  const { reminders } = timeline.series;
   const change = repeat
     ? changeRule(timeline, { pivot, slot, repeat }, now)
-    : stopRepeating(phases, pivot, now);
+    : stopRepeating(timeline, pivot, now);
   const { renamed } = change;
 
   // If a tick or a move holds its new slot, the occurrence goes there as a moved one.

@@ -19,8 +19,11 @@ export const twoDigits = (value: number): string => (value < 10 ? `0${value}` : 
 /** Days since 1970-01-01. */
 export const toDayNumber = remembered((date: LocalDate): number => Date.parse(date) / DAY_MS);
 
+const LAST_DAY = toDayNumber('9999-12-31');
+
+/** Stops at the last date that sorts as text. */
 export const fromDayNumber = remembered((day: number): LocalDate =>
-  new Date(day * DAY_MS).toISOString().slice(0, 10),
+  new Date(Math.min(day, LAST_DAY) * DAY_MS).toISOString().slice(0, 10),
 );
 
 export const addDays = (date: LocalDate, days: number): LocalDate =>

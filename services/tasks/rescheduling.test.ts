@@ -330,6 +330,25 @@ describe('a change of rule', () => {
     expect(await rings(2)).toEqual(['01-28 09:00', '02-28 09:00']);
   });
 
+  test('of the time and a weekday at once leaves a tick on its own day', async () => {
+    const { act, edit, history } = await userWith('gym every mon, wed and thu 19:00');
+    await act(completeTask, '01-06 19:00');
+    await edit('01-04 19:00', (draft) =>
+      withTime({ ...draft, repeat: { ...draft.repeat, weekdays: [1, 2, 3] } }, '20:00'),
+    );
+    expect(await history()).toEqual(['01-06 20:00 done']);
+  });
+
+  test('from an old unpaid month leaves each tick in its month', async () => {
+    const { at, act, move, setRule, rings } = await userWith(RENT);
+    await move('02-05 09:00', '02-28 09:00', 'onward');
+    await act(completeTask, '02-28 09:00');
+    await act(completeTask, '04-28 09:00');
+    at('03-04 12:00');
+    await setRule('01-05 09:00', { monthDay: 8 });
+    expect(await rings(2)).toEqual(['03-08 09:00', '05-08 09:00']);
+  });
+
   test('to fewer days keeps a tick on a day that is gone, and drops a skip', async () => {
     const { act, setRule, history, rings } = await userWith(TABLETS);
     await act(completeTask, '01-06 08:00');
