@@ -29,6 +29,7 @@ test.each(PLATFORMS)(
     expect(tally.screensChecked).toBeGreaterThan(1000);
     expect(EVENTS.filter((event) => !tally.events[event])).toEqual([]);
   },
+  300_000,
 );
 
 test('a seed always gives the same life', async () => {

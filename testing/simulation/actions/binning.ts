@@ -13,10 +13,12 @@ export async function deleteOne(world: World) {
   if (!target) return undefined;
   const { series, occurrence } = target;
   const isAllThatIsLeft =
-    !occurrence.rule &&
+    !series.rule &&
     series.occurrences.every(
       (each) => each === occurrence || stateOf(series, each, world.now) !== 'open',
     );
+  // Whether the last of a stopped repeat is skipped or takes its series to the Bin is open.
+  if (!isDone && isAllThatIsLeft && !isSingle(series)) return undefined;
   function expect() {
     if (isDone) occurrence.answer = 'binned';
     else if (isAllThatIsLeft) sendToBin(series, world.now);

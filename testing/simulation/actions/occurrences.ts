@@ -33,6 +33,8 @@ const answering =
 const hasItsPlace = ({ isMoved, standing, slot, due }: Occurrence) =>
   isMoved || (standing !== 'extra' && isSame(slot, due));
 
+const saysTheSame = (a, b) => a.title === b.title && a.color === b.color;
+
 const TICK: Kind = {
   suits: (each) => each.answer !== 'done',
   act: answering('tick', completeTask, 'done'),
@@ -44,11 +46,11 @@ const SKIP: Kind = {
 };
 
 const UNTICK: Kind = {
-  // Which text a past one then has, its own or that of a series since renamed, is open.
-  suits: (each, { title }, { today }) =>
+  // Which text a past one then has, its own or that of a series since edited, is open.
+  suits: (each, series, { today }) =>
     !isUnanswered(each) &&
     hasItsPlace(each) &&
-    (each.due.day >= today || (each.tick?.title ?? title) === title),
+    (each.due.day >= today || saysTheSame(each.tick ?? series, series)),
   act: answering('untick', reopenTask, null),
 };
 

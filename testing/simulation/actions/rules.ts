@@ -2,11 +2,11 @@
 import { setDate, setRepeat } from '../driver/doing';
 import { dateInMonth, dueText, isAhead, isSame, NO_DATE, weekdayOf } from '../model/days';
 import { followChange } from '../model/followChange';
-import { countingFrom, fits, periodAround, ruleText } from '../model/rule';
+import { countingFrom, fits, haveOneRhythm, periodAround, ruleText } from '../model/rule';
 import type { Rule } from '../model/rule';
 import type { RuleChange } from '../model/ruleChange';
-import { isSingle, stateOf } from '../model/series';
-import type { Series } from '../model/series';
+import { isSingle, isTouched, stateOf } from '../model/series';
+import type { Occurrence, Series } from '../model/series';
 import type { World } from '../World';
 import { isUnanswered, perform, pickTarget } from './acting';
 import type { Action, Suits, Target } from './acting';
@@ -33,6 +33,13 @@ async function expectChange(world: World, series: Series, change: RuleChange) {
   for (const day of new Set([...daysBefore, ...nextDays()])) await lookAtDay(world, day);
 }
 
+function maybeAtAnotherTime(world: World, wish: Wish, edited: Occurrence): Wish {
+  const { rule, slot = edited.slot, inApp } = wish;
+  if (!rule || inApp || edited.isMoved || !edited.rule || !world.random.chance(0.25)) return wish;
+  const time = anyTime(world);
+  return { rule: { ...rule, time }, slot: slot && { ...slot, time }, inApp: setRepeat(rule, time) };
+}
+
 /** `wishFor` is given the rule as the editor states it: the occurrence's own, with the series' end. */
 const changeOf =
   (
@@ -46,7 +53,12 @@ const changeOf =
     const { series, occurrence: edited } = target;
     const wish = wishFor(world, { ...edited.rule, until: series.rule?.until }, target);
     if (!wish) return undefined;
-    const { rule, slot = edited.slot, due, inApp = setRepeat(rule) } = wish;
+    const {
+      rule,
+      slot = edited.slot,
+      due,
+      inApp = setRepeat(rule),
+    } = maybeAtAnotherTime(world, wish, edited);
     // The editor refuses a rule that ends before it starts.
     if (rule?.until < (slot?.day ?? edited.slot.day + 7 * rule.interval)) return undefined;
     // Whether a moved one follows a rule into the past is open.
@@ -62,9 +74,12 @@ const changeOf =
     });
   };
 
-/** Which rule the editor states for one that an earlier change left behind is open. */
-const repeats: Suits = ({ rule, standing }, series) =>
-  !!rule && !!series.rule && standing === 'given';
+/**
+ * Which rule the editor states for one that a change left behind is open. So is which occurrence is
+ * which, when a change from an earlier one overrides a later change of days.
+ */
+const repeats = ({ rule, standing }: Occurrence, series: Series) =>
+  !!rule && !!series.rule && standing === 'given' && haveOneRhythm(rule, series.rule);
 
 const repeatsEvery =
   (freq: Rule['freq']): Suits =>
@@ -101,6 +116,7 @@ export const changeDate = changeOf('date from now on', repeats, (world, shown, t
   const earlier = series.occurrences.slice(0, series.occurrences.indexOf(occurrence));
   const isOpenCorner =
     others.includes(weekdayOf(day)) ||
+    series.occurrences.some((each) => each.slot.day === day && isTouched(each)) ||
     (shown.monthDay > dateInMonth(day) && dateInMonth(day + 1) === 1) ||
     (periodAround(shown, was).includes(day)
       ? earlier.some((each) => each.slot.day >= day && !others.includes(weekdayOf(each.slot.day)))

@@ -1,6 +1,6 @@
 // What the user can do, through the services that the screens call.
 import { anchorRule } from '@/domain/repeats/rule';
-import { newDraft, ruleDateOf, withRepeat } from '@/domain/tasks/draft';
+import { newDraft, ruleDateOf, withRepeat, withTime } from '@/domain/tasks/draft';
 import type { TaskDraft } from '@/domain/tasks/draft';
 import type { Core } from '@/services/core';
 import { addTask } from '@/services/tasks/editing';
@@ -51,8 +51,10 @@ function afterSheet(draft: TaskDraft, rule: Rule, today: string) {
   };
 }
 
-export const setRepeat = (rule: Rule | null) => (core: Core, id: string) =>
-  saveInEditor(core, id, (draft) => {
+/** With `time`, that is changed from now on in the same save. */
+export const setRepeat = (rule: Rule | null, time?: number | null) => (core: Core, id: string) =>
+  saveInEditor(core, id, (loaded) => {
+    const draft = time === undefined ? loaded : withTime(loaded, timeText(time));
     const today = core.clock.now().date;
     const context = { today, weekStart: MONDAY, isRunning: draft.repeat !== null };
     return withRepeat(draft, rule && afterSheet(draft, rule, today), context);

@@ -14,9 +14,18 @@ export interface Fate {
 /** What became of each reminder. */
 export class Fates {
   private all = new WeakMap<Occurrence, Record<string, Fate>>();
+  private optional = new Set<string>();
 
-  of({ occurrence, key }: Reminder): Fate {
+  of({ series, occurrence, key }: Reminder): Fate {
     if (!this.all.has(occurrence)) this.all.set(occurrence, {});
-    return (this.all.get(occurrence)[key] ??= {});
+    const fates = this.all.get(occurrence);
+    const isOptional = () => this.optional.has(`${series.id} ${key}`);
+    return (fates[key] ??= isOptional() ? { isExcused: true, wasDropped: true } : {});
+  }
+
+  /** It has rung, and may or may not ring again for whichever occurrence comes to have its time. */
+  makeOptional({ series, occurrence, key }: Reminder) {
+    this.optional.add(`${series.id} ${key}`);
+    delete this.all.get(occurrence)[key];
   }
 }

@@ -183,8 +183,7 @@ export class Rings {
   rescheduling(series: Series) {
     const { epochMs, zone } = this.judge.phone;
     for (const reminder of remindersBetween(series, epochMs, epochMs + WIDEST_JUMP, zone)) {
-      const fate = this.fates.of(reminder);
-      if (fate.hasRung) Object.assign(fate, { hasRung: false, isExcused: true, wasDropped: true });
+      if (this.fates.of(reminder).hasRung) this.fates.makeOptional(reminder);
     }
   }
 

@@ -4,7 +4,7 @@ import type { Due, Now } from './days';
 import type { Row } from './row';
 import { gives } from './rule';
 import type { Rule } from './rule';
-import { promisesOf } from './ruleChange';
+import { isShift, promisesOf } from './ruleChange';
 import type { Prospect, RuleChange } from './ruleChange';
 import { isTouched, rubOutSpare, setDue, stateOf, writeAhead } from './series';
 import type { Occurrence, Series } from './series';
@@ -43,10 +43,11 @@ function findAmong(rows: Row[], prospect: Prospect, change: RuleChange, now: Now
 function put({ occurrence, mayRoam }: Prospect, place: Place, change: RuleChange, now: Now) {
   const { edited, rule } = change;
   const { slot, due } = place;
-  const isUnderNewRule = rule ? isSlotOf(rule, slot) : occurrence === edited;
+  const isBeforeStart = isShift(change) && slot.day < change.slot.day;
+  const isUnderNewRule = rule ? isSlotOf(rule, slot) && !isBeforeStart : occurrence === edited;
   if (isUnderNewRule && (isAhead(slot, now) || !occurrence.rule)) {
     Object.assign(occurrence, { rule, standing: 'given' });
-  } else if (mayRoam && isTouched(occurrence) && isAhead(slot, now)) {
+  } else if (mayRoam && (isAhead(slot, now) || slot.day > rule?.until)) {
     occurrence.standing = 'extra';
   } else if (occurrence.standing !== 'extra') {
     occurrence.standing = 'kept';
@@ -100,6 +101,12 @@ export async function followChange(
     const [before, place] = [prospect.occurrence.slot, places.get(prospect.occurrence)];
     const isLeftAlone = !place || (inOrder(before, from) < 0 && isSame(before, place.slot));
     if (!isLeftAlone) put(prospect, place, change, now);
+  }
+
+  // The new rule may begin ahead of the edited one, so one before it that fits both is of either.
+  for (const each of series.occurrences) {
+    const fitsBoth = each.rule !== rule && isSlotOf(rule, each.slot) && isAhead(each.slot, now);
+    if (fitsBoth && each.standing === 'given') each.standing = 'kept';
   }
 
   series.occurrences = [...places.keys()];

@@ -45,6 +45,13 @@ export function fits({ freq, interval, weekdays, monthDay, countsFrom }: Rule, d
 export const gives = (rule: Rule | null, day: number) =>
   rule !== null && day <= rule.until && fits(rule, day);
 
+/** Whether the two give the same days, whatever their times and ends. */
+export const haveOneRhythm = (a: Rule, b: Rule) =>
+  a.freq === b.freq &&
+  a.interval === b.interval &&
+  (a.freq === 'daily' || a.freq === 'weekly' || a.monthDay === b.monthDay) &&
+  periodAround(a, a.countsFrom).every((day) => fits(a, day) === fits(b, day));
+
 /** The days of the week, month or year that holds `day`. */
 export const periodAround = ({ freq }: Rule, day: number) =>
   daysFrom(day - LONGEST_PERIODS[freq], day + LONGEST_PERIODS[freq]).filter(

@@ -28,14 +28,19 @@ export interface Prospect {
 }
 
 /** The edited one left its week or month, so nothing says which of the later ones is which. */
-const isShift = ({ edited, rule, slot }: RuleChange) =>
+export const isShift = ({ edited, rule, slot }: RuleChange) =>
   !!rule && !!slot && !periodAround(rule, edited.slot.day).includes(slot.day);
 
 /** The new rule's day for the same occurrence: its own, or the one that replaced it in its period. */
-function counterpartDay({ slot: { day }, rule: old }: Occurrence, rule: Rule) {
+function counterpartDay(
+  { slot: { day }, rule: old }: Occurrence,
+  { rule, edited, slot }: RuleChange,
+) {
   if (fits(rule, day)) return day;
-  if (old?.freq !== rule.freq) return undefined;
-  const period = periodAround(rule, day);
+  if (old?.freq !== rule.freq || old.interval !== rule.interval) return undefined;
+  const period = periodAround(rule, day).filter(
+    (each) => !slot || (each !== slot.day && each !== edited.slot.day),
+  );
   const added = period.filter((each) => fits(rule, each) && !fits(old, each));
   const removed = period.filter((each) => fits(old, each) && !fits(rule, each));
   return added.length === removed.length ? added[removed.indexOf(day)] : undefined;
@@ -45,7 +50,7 @@ function counterparts(affected: Occurrence[], change: RuleChange) {
   const { edited, rule, slot } = change;
   const found = new Map<Occurrence, Due>(slot ? [[edited, slot]] : []);
   for (const occurrence of rule ? affected.filter((each) => each !== edited) : []) {
-    const day = counterpartDay(occurrence, rule);
+    const day = counterpartDay(occurrence, change);
     const isOwnDay = day === occurrence.slot.day;
     const isFree = isShift(change)
       ? isOwnDay && day > slot.day
@@ -66,12 +71,22 @@ function withCounterpart(series: Series, occurrence: Occurrence, next: Due, now:
 }
 
 function withNoCounterpart(occurrence: Occurrence, now: Now): Prospect {
-  const { slot, answer } = occurrence;
+  const { slot } = occurrence;
   if (!isAhead(slot, now)) return { occurrence, slots: [slot] };
-  if (isTouched(occurrence))
-    return { occurrence, slots: [slot], mayRoam: true, mayGo: answer === 'skipped' };
-  return { occurrence, slots: hasComeDue(slot, now) ? [slot] : [], mayGo: true };
+  const prospect = noLongerGiven(occurrence);
+  return hasComeDue(slot, now) ? { ...prospect, slots: [slot] } : prospect;
 }
+
+/** A tick or a move stays, somewhere. */
+const noLongerGiven = (occurrence: Occurrence): Prospect =>
+  isTouched(occurrence)
+    ? {
+        occurrence,
+        slots: [occurrence.slot],
+        mayRoam: true,
+        mayGo: occurrence.answer === 'skipped',
+      }
+    : { occurrence, slots: [], mayGo: true };
 
 /** The new rule may start today though its time has passed, and a new weekday before the edited one. */
 function optionalDays({ edited, rule, slot }: RuleChange, now: Now) {
@@ -88,7 +103,7 @@ function optionalDays({ edited, rule, slot }: RuleChange, now: Now) {
 
 /** One with no counterpart may be taken for the one whose new time has passed, and so stay. */
 function mayHavePassed({ day }: Due, { edited, rule, slot }: RuleChange, now: Now) {
-  if (!rule || day > rule.until) return false;
+  if (!rule) return false;
   const isOneAhead = (each: number) => isAhead({ day: each, time: rule.time }, now);
   const given = (days: number[]) => days.filter((each) => gives(rule, each));
   if (!given(periodAround(rule, day)).every(isOneAhead)) return true;
@@ -110,17 +125,20 @@ export function promisesOf(series: Series, change: RuleChange, now: Now) {
     if (isEarlier(occurrence))
       return { occurrence, slots: next && isAhead(next, now) ? [slot, next] : [slot] };
     if (occurrence === edited && change.due) return { occurrence, slots: [slot, next] };
+    // Even in the past, since the user says that it ended then.
+    if (slot.day > rule?.until) return noLongerGiven(occurrence);
     if (!next) {
       const prospect = withNoCounterpart(occurrence, now);
 
+      // An overdue one may follow the new rule to its next slot.
+      const isOverdue = !isAhead(slot, now) && stateOf(series, occurrence, now) === 'open';
+      if (rule && isOverdue && !occurrence.isMoved) return { ...prospect, mayGo: true };
       if (occurrence !== edited)
         return mayHavePassed(slot, change, now) ? { ...prospect, slots: [slot] } : prospect;
       return { ...prospect, mayRoam: edited.isMoved, mayGo: !edited.isMoved };
     }
-    if (next.day > rule?.until) {
-      const prospect = withNoCounterpart(occurrence, now);
-      return slot.day > rule.until ? prospect : { ...prospect, slots: [slot, next] };
-    }
+    if (next.day > rule?.until)
+      return { ...withNoCounterpart(occurrence, now), slots: [slot, next] };
     // A later one whose counterpart lies before the edited one may wait a week.
     if (occurrence !== edited && next.day < Math.min(slot.day, edited.slot.day))
       return {

@@ -21,7 +21,7 @@ export interface Occurrence {
   standing: 'given' | 'kept' | 'extra';
   /** `binned` is done and then deleted. */
   answer: 'done' | 'skipped' | 'binned' | null;
-  tick: { at: number; day: number; title: string } | null;
+  tick: { at: number; day: number; title: string; color: string } | null;
   snoozeAt: number | null;
 }
 
@@ -107,7 +107,10 @@ export function answer(
   given: Occurrence['answer'],
   now: Now,
 ) {
-  const tick = given === 'done' ? { at: now.epochMs, day: now.today, title: series.title } : null;
+  const tick =
+    given === 'done'
+      ? { at: now.epochMs, day: now.today, title: series.title, color: series.color }
+      : null;
   Object.assign(occurrence, { answer: given, tick, snoozeAt: null });
 }
 
