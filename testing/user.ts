@@ -77,7 +77,9 @@ export async function userWith(phrase: string, fields = {}, files = {}, core = c
       const pending = core.scheduler.pending().sort((a, b) => a.fireAt - b.fireAt);
       return pending
         .slice(0, count)
-        .map(({ fireAt }) => new Date(fireAt).toISOString().slice(5, 16).replace('T', ' '));
+        .map(({ fireAt }) =>
+          new Date(fireAt).toLocaleString('sv', { timeZone: core.clock.zone }).slice(5, 16),
+        );
     },
   };
 }
