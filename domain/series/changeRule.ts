@@ -59,7 +59,7 @@ export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleCh
   const isStart = !phaseAt(before, pivot)?.repeat;
   const first = isStart ? slotAfter([planned], eveOf(now.date)) : firstAhead([planned], now);
   const isFollowing = ([was, slot]: [Slot, Slot]): boolean =>
-    (isStart && was === pivot) || ((isStart || was >= pivot) && first !== null && slot >= first);
+    (isStart && was === pivot) || (was >= pivot && first !== null && slot >= first);
   const renamed = new Map([...pairs].filter(isFollowing));
 
   const end = endOfDay(repeat.until ?? UNDATED);

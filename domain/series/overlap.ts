@@ -66,7 +66,7 @@ export function overlapOf(timeline: Timeline, { pivot, slot, repeat }: Turn, now
   // A day or time that is added starts with its next occurrence, which may be before the pivot.
   const previous = slotBefore(phases, turnsAt);
   const earliest = earlier(previous && ruleGives(repeat, previous) ? previous : turnsAt, slot);
-  const floor = eveOf(startOf(dateOf(earliest)));
+  const floor = eveOf(running ? startOf(dateOf(earliest)) : dateOf(earliest));
   const planned = {
     from: earlier(slot, ruleSlotAfter(repeat, floor) ?? slot),
     through: null,

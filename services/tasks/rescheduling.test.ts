@@ -349,6 +349,14 @@ describe('a change of rule', () => {
     expect(await rings(2)).toEqual(['03-08 09:00', '05-08 09:00']);
   });
 
+  test('a repeat that is started again leaves those before it', async () => {
+    const { find, setRule, rings } = await userWith(TABLETS);
+    const { repeat } = await find('01-07 08:00');
+    await setRule('01-07 08:00', null);
+    await setRule('01-07 08:00', { ...repeat, freq: 'weekly', weekdays: [4, 5] });
+    expect(await rings(4)).toEqual(['01-05 08:00', '01-06 08:00', '01-07 08:00', '01-08 08:00']);
+  });
+
   test('to fewer days keeps a tick on a day that is gone, and drops a skip', async () => {
     const { act, setRule, history, rings } = await userWith(TABLETS);
     await act(completeTask, '01-06 08:00');
