@@ -1,92 +1,36 @@
-// Changes to a rule, from any unanswered occurrence and at any time of day.
-import { setDate, setRepeat } from '../driver/doing';
-import { dateInMonth, dueText, isAhead, isSame, NO_DATE, weekdayOf } from '../model/days';
-import { followChange } from '../model/followChange';
-import { countingFrom, fits, haveOneRhythm, periodAround, ruleText } from '../model/rule';
+// The changes of rule that a user makes, from any unanswered occurrence and at any time of day.
+import { setDate } from '../driver/doing';
+import { dateInMonth, endsMonth, isAhead, isSame, NO_DATE, weekdayOf } from '../model/days';
+import type { Due, Now } from '../model/days';
+import { countingFrom, fits, haveOneRhythm, periodAround, shareAPeriod } from '../model/rule';
 import type { Rule } from '../model/rule';
-import type { RuleChange } from '../model/ruleChange';
 import { isSingle, isTouched, stateOf } from '../model/series';
 import type { Occurrence, Series } from '../model/series';
-import type { World } from '../World';
-import { isUnanswered, perform, pickTarget } from './acting';
-import type { Action, Suits, Target } from './acting';
+import type { Suits, Target } from './acting';
+import { changeOf } from './changingRules';
 import { anyDay, anyRule, anyTime, WEEKDAYS } from './choices';
-import { lookAtDay, rowsOf } from './looking';
 
-/** Made in the Repeat sheet, and leaving the edited one where it is, unless it says otherwise. */
-type Wish = Pick<RuleChange, 'rule'> & Partial<RuleChange & Pick<Action, 'inApp'>>;
+/** Which rule the editor states for one that a change left behind is open. */
+const isRunning = ({ rule, standing }: Occurrence, series: Series) =>
+  !!rule && !!series.rule && standing === 'given';
 
-const DAYS_LOOKED_AT = 4;
-
-async function expectChange(world: World, series: Series, change: RuleChange) {
-  const { now, judge } = world;
-  const { edited, slot } = change;
-  const from = Math.max(now.today, Math.min(edited.slot.day, slot?.day ?? Infinity));
-  const nextDays = () =>
-    series.occurrences
-      .flatMap(({ slot: { day } }) => (day < from ? [] : day))
-      .slice(0, DAYS_LOOKED_AT);
-  const daysBefore = nextDays();
-  if (edited.due.day === Infinity && series.offsets.length === 0) series.offsets = [0];
-  const lost = await followChange(series, change, now, (days) => rowsOf(world, series, days));
-  for (const each of lost) judge.fault('lost', `${series.title} ${dueText(each.due)}`);
-  for (const day of new Set([...daysBefore, ...nextDays()])) await lookAtDay(world, day);
+/** Which is which is open too where an earlier change of days began in its week or month, or later. */
+function repeats(occurrence: Occurrence, series: Series) {
+  if (!isRunning(occurrence, series) || !haveOneRhythm(occurrence.rule, series.rule)) return false;
+  return series.occurrences.every(
+    ({ rule, slot }) =>
+      !rule ||
+      !shareAPeriod(series.rule, slot.day, occurrence.slot.day) ||
+      haveOneRhythm(rule, series.rule),
+  );
 }
-
-function maybeAtAnotherTime(world: World, wish: Wish, edited: Occurrence): Wish {
-  const { rule, slot = edited.slot, inApp } = wish;
-  if (!rule || inApp || edited.isMoved || !edited.rule || !world.random.chance(0.25)) return wish;
-  const time = anyTime(world);
-  return { rule: { ...rule, time }, slot: slot && { ...slot, time }, inApp: setRepeat(rule, time) };
-}
-
-/** `wishFor` is given the rule as the editor states it: the occurrence's own, with the series' end. */
-const changeOf =
-  (
-    name: string,
-    suits: Suits,
-    wishFor: (world: World, shown: Rule, target: Target) => Wish | false,
-  ) =>
-  async (world: World) => {
-    const target = pickTarget(world, (each, series) => isUnanswered(each) && suits(each, series));
-    if (!target) return undefined;
-    const { series, occurrence: edited } = target;
-    const wish = wishFor(world, { ...edited.rule, until: series.rule?.until }, target);
-    if (!wish) return undefined;
-    const {
-      rule,
-      slot = edited.slot,
-      due,
-      inApp = setRepeat(rule),
-    } = maybeAtAnotherTime(world, wish, edited);
-    // The editor refuses a rule that ends before it starts.
-    if (rule?.until < (slot?.day ?? edited.slot.day + 7 * rule.interval)) return undefined;
-    // Whether a moved one follows a rule into the past is open.
-    if (rule && due && !isAhead(due, world.now)) return undefined;
-    world.rings.rescheduling(series);
-    return perform(world, {
-      ...target,
-      name,
-      details: `to ${slot && dueText(slot)}, ${ruleText(rule)}`,
-      inApp,
-      expect: () => expectChange(world, series, { edited, rule, slot, due }),
-      isSeriesWide: true,
-    });
-  };
-
-/**
- * Which rule the editor states for one that a change left behind is open. So is which occurrence is
- * which, when a change from an earlier one overrides a later change of days.
- */
-const repeats = ({ rule, standing }: Occurrence, series: Series) =>
-  !!rule && !!series.rule && standing === 'given' && haveOneRhythm(rule, series.rule);
 
 const repeatsEvery =
   (freq: Rule['freq']): Suits =>
   (each, series) =>
     repeats(each, series) && each.rule.freq === freq;
 
-const hasNoRepeat: Suits = ({ rule, standing }, series) =>
+const hasNoRepeat = ({ rule, standing }: Occurrence, series: Series) =>
   !rule && !series.rule && standing !== 'extra';
 
 export const changeTime = changeOf('time from now on', repeats, (world, shown, { occurrence }) => {
@@ -103,32 +47,35 @@ export const changeTime = changeOf('time from now on', repeats, (world, shown, {
   );
 });
 
+const otherWeekdays = ({ rule, slot }: Occurrence) =>
+  rule.freq === 'weekly' ? rule.weekdays.filter((each) => each !== weekdayOf(slot.day)) : [];
+
+/** Whether it is settled what the rule becomes, and what else moves, when the occurrence goes there. */
+function isPlainMove({ series: { occurrences }, occurrence }: Target, to: Due, now: Now) {
+  const { rule, slot } = occurrence;
+  const others = otherWeekdays(occurrence);
+  const isOntoAnother =
+    others.includes(weekdayOf(to.day)) ||
+    occurrences.some((each) => each.slot.day === to.day && isTouched(each));
+  const mayMeanLastDay = endsMonth(to.day) && dateInMonth(to.day) < rule.monthDay;
+  const overtakes = occurrences.some(
+    ({ slot: { day } }) => day >= to.day && day < slot.day && !others.includes(weekdayOf(day)),
+  );
+  if (isOntoAnother || mayMeanLastDay || overtakes) return false;
+  return shareAPeriod(rule, slot.day, to.day) || (others.length === 0 && isAhead(to, now));
+}
+
 export const changeDate = changeOf('date from now on', repeats, (world, shown, target) => {
-  const { series, occurrence } = target;
-  const was = occurrence.slot.day;
-  const day = world.random.chance(0.6) ? was + world.random.between(-4, 4) : anyDay(world);
-  const [slot, due] = [
-    { ...occurrence.slot, day },
-    { ...occurrence.due, day },
-  ];
-  const others =
-    shown.freq === 'weekly' ? shown.weekdays.filter((each) => each !== weekdayOf(was)) : [];
-  const earlier = series.occurrences.slice(0, series.occurrences.indexOf(occurrence));
-  const isOpenCorner =
-    others.includes(weekdayOf(day)) ||
-    series.occurrences.some((each) => each.slot.day === day && isTouched(each)) ||
-    (shown.monthDay > dateInMonth(day) && dateInMonth(day + 1) === 1) ||
-    (periodAround(shown, was).includes(day)
-      ? earlier.some((each) => each.slot.day >= day && !others.includes(weekdayOf(each.slot.day)))
-      : others.length > 0 ||
-        !isAhead(slot, world.now) ||
-        earlier.some((each) => each.slot.day >= day));
-  if (isOpenCorner || day === was || day === occurrence.due.day) return false;
+  const { slot, due, isMoved } = target.occurrence;
+  const day = world.random.chance(0.6) ? slot.day + world.random.between(-4, 4) : anyDay(world);
+  if (day === slot.day || day === due.day || !isPlainMove(target, { ...slot, day }, world.now))
+    return false;
+  const weekdays = [...otherWeekdays(target.occurrence), weekdayOf(day)];
   return {
-    rule: { ...shown, ...countingFrom(day), weekdays: [...others, weekdayOf(day)] },
-    slot,
-    due: occurrence.isMoved ? due : undefined,
-    inApp: setDate(due, true),
+    rule: { ...shown, ...countingFrom(day), weekdays },
+    slot: { ...slot, day },
+    due: isMoved ? { ...due, day } : undefined,
+    inApp: setDate({ ...due, day }, true),
   };
 });
 
@@ -188,11 +135,11 @@ export const changeEnd = changeOf(
   },
 );
 
-export const stopRepeat = changeOf('stop a repeat', repeats, () => ({ rule: null }));
+export const stopRepeat = changeOf('stop a repeat', isRunning, () => ({ rule: null }));
 
 export const takeDateOff = changeOf(
   'take the date off',
-  (each, series) => repeats(each, series) || (isSingle(series) && each.due.day !== Infinity),
+  (each, series) => isRunning(each, series) || (isSingle(series) && each.due.day !== Infinity),
   ({ now }, _, { series, occurrence }) =>
     stateOf(series, occurrence, now) === 'open' && {
       rule: null,
@@ -204,7 +151,11 @@ export const takeDateOff = changeOf(
 
 export const startRepeat = changeOf(
   'start a repeat',
-  (each, series) => hasNoRepeat(each, series) && each.due.day !== Infinity && !each.isMoved,
+  (each, series) =>
+    hasNoRepeat(each, series) &&
+    each === series.occurrences.at(-1) &&
+    each.due.day !== Infinity &&
+    !each.isMoved,
   (world, _, { occurrence }) => ({ rule: anyRule(world, occurrence.due) }),
 );
 

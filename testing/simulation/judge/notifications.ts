@@ -9,7 +9,7 @@ import type { Judge } from './Judge';
 export interface Notification {
   ring: Ring;
   series: Series;
-  /** Undefined if two said the same, because one was moved onto the other. */
+  /** Undefined if it cannot be told, as when one was moved onto another and both say the same. */
   occurrence: Occurrence | undefined;
   /** The occurrence's, when it rang. */
   slot: Due;

@@ -97,7 +97,9 @@ export async function followChange(
     const place = findAmong(free, prospect, change, now);
     if (place) places.set(prospect.occurrence, place);
   }
-  for (const prospect of prospects) {
+  // The edited one goes last, since the change is read from where it was.
+  const isEdited = ({ occurrence }: Prospect) => Number(occurrence === edited);
+  for (const prospect of prospects.sort((a, b) => isEdited(a) - isEdited(b))) {
     const [before, place] = [prospect.occurrence.slot, places.get(prospect.occurrence)];
     const isLeftAlone = !place || (inOrder(before, from) < 0 && isSame(before, place.slot));
     if (!isLeftAlone) put(prospect, place, change, now);

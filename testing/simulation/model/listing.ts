@@ -1,7 +1,7 @@
 import { hasComeDue, inOrder, isAhead } from './days';
 import type { Now } from './days';
-import { ringTime } from './reminders';
-import { isTouched, stateOf } from './series';
+import { hasReachedReminder } from './reminders';
+import { isSingle, isTouched, stateOf } from './series';
 import type { Occurrence, Series } from './series';
 
 /** What the list and the Orbit show of a series. */
@@ -9,10 +9,7 @@ export function listed(series: Series, now: Now): Occurrence[] {
   if (series.held) return [];
   const open = series.occurrences.filter((each) => stateOf(series, each, now) === 'open');
   const pressing = open.filter(
-    (each) =>
-      each.due.day <= now.today ||
-      each.isMoved ||
-      series.offsets.some((offset) => ringTime(each.due, offset, now.zone) <= now.epochMs),
+    (each) => each.due.day <= now.today || each.isMoved || hasReachedReminder(series, each, now),
   );
   const firstLater = open.find((each) => !pressing.includes(each));
   const isNext = firstLater && !pressing.some(({ due }) => inOrder(due, firstLater.due) < 0);
@@ -38,7 +35,7 @@ export function takeFromBin(series: Series, now: Now) {
   const { held, occurrences } = series;
   const inTheGap = occurrences.filter((each) => !held.includes(each) && !isAhead(each.slot, now));
   const stays = (each: Occurrence) => isTouched(each) && each.answer !== 'skipped';
-  for (const each of inTheGap) if (each.rule) each.standing = 'extra';
+  for (const each of inTheGap) if (!isSingle(series)) each.standing = 'extra';
   series.occurrences = occurrences.filter((each) => stays(each) || !inTheGap.includes(each));
   series.held = null;
 }

@@ -1,5 +1,5 @@
 import { DAY, instantOf, MINUTE } from '@/testing/phone/zoneRules';
-import type { Due } from './days';
+import type { Due, Now } from './days';
 import type { Occurrence, Series } from './series';
 
 export interface Reminder {
@@ -15,11 +15,14 @@ export interface Reminder {
 export const SNOOZE = 10 * MINUTE;
 const NINE_O_CLOCK = 540;
 
-export function ringTime({ day, time }: Due, offset: number, zone: string) {
+function ringTime({ day, time }: Due, offset: number, zone: string) {
   if (day === Infinity) return Infinity;
   const [wall, lead] = [day * DAY + (time ?? NINE_O_CLOCK) * MINUTE, offset * MINUTE];
   return lead % DAY === 0 ? instantOf(wall - lead, zone) : instantOf(wall, zone) - lead;
 }
+
+export const hasReachedReminder = ({ offsets }: Series, { due }: Occurrence, now: Now) =>
+  offsets.some((offset) => ringTime(due, offset, now.zone) <= now.epochMs);
 
 export const timeIn = ({ occurrence, offset, at }: Reminder, zone: string) =>
   offset === null ? at : ringTime(occurrence.due, offset, zone);

@@ -47,15 +47,19 @@ export const gives = (rule: Rule | null, day: number) =>
 
 /** Whether the two give the same days, whatever their times and ends. */
 export const haveOneRhythm = (a: Rule, b: Rule) =>
-  a.freq === b.freq &&
-  a.interval === b.interval &&
-  (a.freq === 'daily' || a.freq === 'weekly' || a.monthDay === b.monthDay) &&
-  periodAround(a, a.countsFrom).every((day) => fits(a, day) === fits(b, day));
+  a === b ||
+  (a.freq === b.freq &&
+    a.interval === b.interval &&
+    (a.freq === 'daily' || a.freq === 'weekly' || a.monthDay === b.monthDay) &&
+    periodAround(a, a.countsFrom).every((day) => fits(a, day) === fits(b, day)));
+
+export const shareAPeriod = ({ freq }: Rule, day: number, other: number) =>
+  PERIODS[freq](day) === PERIODS[freq](other);
 
 /** The days of the week, month or year that holds `day`. */
-export const periodAround = ({ freq }: Rule, day: number) =>
-  daysFrom(day - LONGEST_PERIODS[freq], day + LONGEST_PERIODS[freq]).filter(
-    (other) => PERIODS[freq](other) === PERIODS[freq](day),
+export const periodAround = (rule: Rule, day: number) =>
+  daysFrom(day - LONGEST_PERIODS[rule.freq], day + LONGEST_PERIODS[rule.freq]).filter((other) =>
+    shareAPeriod(rule, day, other),
   );
 
 export function ruleText(rule: Rule | null) {
