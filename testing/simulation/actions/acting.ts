@@ -29,6 +29,12 @@ export type Undo = () => Promise<void>;
 /** Changes to a few tasks pile up, as they would not if each action chose among seventy. */
 const FAVOURITES = 4;
 
+const FURTHEST_DAYS = 5 * 365;
+
+const isInReach = (occurrence: Occurrence, { today }: Now) =>
+  isOnShow(occurrence) &&
+  (occurrence.due.day <= today + FURTHEST_DAYS || occurrence.due.day === Infinity);
+
 /** A row of the list, or a day of the Calendar: mostly a near one, and often one already touched. */
 export function pickTarget(
   { judge, random, now }: World,
@@ -36,7 +42,7 @@ export function pickTarget(
   among = judge.series,
 ): Target | undefined {
   const choicesIn = (series: Series) =>
-    series.occurrences.filter((each) => isOnShow(each) && suits(each, series, now));
+    series.occurrences.filter((each) => isInReach(each, now) && suits(each, series, now));
   const running = among.filter((series) => !series.held && choicesIn(series).length > 0);
   const series = random.pick(random.chance(0.5) ? running.slice(-FAVOURITES) : running);
   if (!series) return undefined;

@@ -132,6 +132,15 @@ export class Rings {
       else if (!fates.of(reminder).isExcused || owed.includes(reminder))
         judge.fault('missed', describe(reminder));
     }
+    this.excuseDroppedAbroad(from);
+  }
+
+  /** Android keeps an alarm at its old instant after a flight, and drops it if the phone is off then. */
+  private excuseDroppedAbroad(from: number) {
+    const { platform, isOn, epochMs } = this.judge.phone;
+    if (platform !== 'android' || isOn) return;
+    for (const reminder of this.judge.remindersBetween(from, epochMs, this.home))
+      this.excuse(reminder, 'phoneOff');
   }
 
   flew() {

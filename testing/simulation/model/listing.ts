@@ -34,8 +34,10 @@ export function sendToBin(series: Series, now: Now) {
 export function takeFromBin(series: Series, now: Now) {
   const { held, occurrences } = series;
   const inTheGap = occurrences.filter((each) => !held.includes(each) && !isAhead(each.slot, now));
-  const stays = (each: Occurrence) => isTouched(each) && each.answer !== 'skipped';
+  const gone = inTheGap.filter(
+    (each) => !isTouched(each) || (each.answer === 'skipped' && each.standing !== 'extra'),
+  );
   for (const each of inTheGap) if (!isSingle(series)) each.standing = 'extra';
-  series.occurrences = occurrences.filter((each) => stays(each) || !inTheGap.includes(each));
+  series.occurrences = occurrences.filter((each) => !gone.includes(each));
   series.held = null;
 }
