@@ -52,14 +52,14 @@ function keeping(phases: Phase[], old: Slot[], staying: Slot[], end: Slot): Phas
 export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleChange {
   const before = timeline.series.phases;
   const turn = aimed(before, asked);
-  const { pivot, slot: target, repeat } = turn;
+  const { pivot, repeat } = turn;
   const { planned, old, pairs } = overlapOf(timeline, turn, now);
 
   // A repeat that starts holds its first date, however old, and then runs from today's.
   const isStart = !phaseAt(before, pivot)?.repeat;
   const first = isStart ? slotAfter([planned], eveOf(now.date)) : firstAhead([planned], now);
   const isFollowing = ([was, slot]: [Slot, Slot]): boolean =>
-    (isStart && was === pivot) || (was >= pivot && first !== null && slot >= first);
+    was >= pivot && (isStart ? was === pivot || slot >= now.date : !hasPassed(slot, now));
   const renamed = new Map([...pairs].filter(isFollowing));
 
   const end = endOfDay(repeat.until ?? UNDATED);
@@ -75,7 +75,7 @@ export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleCh
     border,
   );
   if (first) after.push({ ...planned, from: first });
-  if (isStart && target !== first) after = withSlot(after, target, repeat);
+  for (const slot of renamed.values()) if (slot < border) after = withSlot(after, slot, repeat);
 
   // One that stays takes the place of the slot that it would have had.
   const left = staying.flatMap((slot) => (pairs.get(slot) === slot ? [] : (pairs.get(slot) ?? [])));

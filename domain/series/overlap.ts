@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { addDays, DAY_MINUTES, weekdayOf } from '@/domain/time/localDate';
+import { addDays, DAY_MINUTES, daysFrom, startOfWeek, weekdayOf } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { pairSlots, reachBetween, roundsBetween } from './pairing';
@@ -15,7 +15,17 @@ import {
 } from './phases';
 import { takesSlot } from './series';
 import type { Phase, Timeline } from './series';
-import { BEGINNING, dateOf, earlier, endOfDay, eveOf, hasPassed, later, UNDATED } from './slot';
+import {
+  BEGINNING,
+  dateOf,
+  earlier,
+  endOfDay,
+  eveOf,
+  hasPassed,
+  later,
+  slotAt,
+  UNDATED,
+} from './slot';
 import type { Slot } from './slot';
 
 /** A tick or skip that is further ahead stays where it is. */
@@ -55,6 +65,19 @@ function oldSlots(
   return { old: [...slots].filter((slot) => slot > floor).sort(), to };
 }
 
+/** In its first week, a rule's new weekdays can stand in for old ones even before its start. */
+function addedBeforeStart(
+  old: RepeatRule,
+  { weekdays, startDate, weekStart, times }: RepeatRule,
+): Slot[] {
+  if (old.freq !== 'weekly') return [];
+  const isAdded = (date: LocalDate): boolean =>
+    weekdays.includes(weekdayOf(date)) && !old.weekdays.includes(weekdayOf(date));
+  return daysFrom(startOfWeek(startDate, weekStart), 7)
+    .filter((date) => date < startDate && isAdded(date))
+    .flatMap((date) => (times.length > 0 ? times.map((time) => slotAt(date, time)) : date));
+}
+
 export function overlapOf(timeline: Timeline, { pivot, slot, repeat }: Turn, now: Moment): Overlap {
   const { phases } = timeline.series;
   const running = phaseAt(phases, pivot)?.repeat;
@@ -89,6 +112,8 @@ export function overlapOf(timeline: Timeline, { pivot, slot, repeat }: Turn, now
     each < repeat.startDate && repeat.weekdays.includes(weekdayOf(dateOf(each)));
   const others = old.filter((each) => !forced.has(each) && !isOnKeptWeekday(each));
   const fresh = others[0] ? slotsIn([planned], addDays(dateOf(others[0]), -reach), to) : [];
+  if (repeat.startDate <= addDays(dateOf(divide), 7))
+    fresh.unshift(...addedBeforeStart(oldRule, repeat));
   const pair = (slots: Slot[], isFree: (each: Slot) => boolean): Map<Slot, Slot> =>
     pairSlots(
       { slots, rule: oldRule },

@@ -126,14 +126,6 @@ function dateUnder(rule: RepeatRule, running: RepeatRule | null, date: LocalDate
   return datesOn(added)[removed.indexOf(date)] ?? datesOn(added).at(-1)!;
 }
 
-/** A weekday that takes the place of another may come before the rule's first date, in its week. */
-function startAfterSwap(old: RepeatRule, { weekdays }: RepeatRule): LocalDate {
-  const added = weekdays.filter((day) => !old.weekdays.includes(day));
-  if (added.length === 0 || old.weekdays.every((day) => weekdays.includes(day)))
-    return old.startDate;
-  return earlier(old.startDate, firstOn(added, startOfWeek(old.startDate, old.weekStart)));
-}
-
 const rhythmOf = ({ freq, interval, weekdays, monthDay }: RepeatRule): string =>
   [freq, interval, monthDay, ...weekdays].join();
 
@@ -157,9 +149,7 @@ export function withRepeat(
   const times = old?.times ?? (time ? [time] : []);
   const counted = { ...edited, times, startDate: date, weekStart };
   // Other weekdays alone leave the start, so that one which is added comes round at once.
-  const repeat = hasSameWeeks
-    ? startingFrom(counted, earlier(startAfterSwap(old, counted), date))
-    : counted;
+  const repeat = hasSameWeeks ? startingFrom(counted, earlier(old.startDate, date)) : counted;
   const isMoved = old !== null && slotOf(draft) !== draft.slot;
   return { ...(isMoved ? draft : withDate(draft, date)), repeat, slot: slotAt(date, time) };
 }

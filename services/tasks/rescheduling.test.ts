@@ -357,6 +357,15 @@ describe('a change of rule', () => {
     expect(await rings(4)).toEqual(['01-05 08:00', '01-06 08:00', '01-07 08:00', '01-08 08:00']);
   });
 
+  test('a weekday that is swapped brings no other in before the first date', async () => {
+    const { setRule, rings } = await userWith(
+      'gym',
+      repeating('weekly', '2027-01-16', { weekdays: [3, 5, 6] }),
+    );
+    await setRule('01-16', { weekdays: [4, 5, 6] });
+    expect(await rings(2)).toEqual(['01-16 09:00', '01-21 09:00']);
+  });
+
   test('to fewer days keeps a tick on a day that is gone, and drops a skip', async () => {
     const { act, setRule, history, rings } = await userWith(TABLETS);
     await act(completeTask, '01-06 08:00');
