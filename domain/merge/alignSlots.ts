@@ -1,7 +1,7 @@
 // Of a series' two sides, the leader is the one whose rule the merge keeps. Where the rules differ,
 // the follower has other names for the same occurrences.
 import { carryOver } from '@/domain/series/carry';
-import { takesSlot } from '@/domain/series/series';
+import { isSingle, takesSlot } from '@/domain/series/series';
 import type { StoredOccurrence, Timeline } from '@/domain/series/series';
 import type { Slot } from '@/domain/series/slot';
 import { filter, map } from '@/domain/steps';
@@ -53,8 +53,9 @@ export function* alignSlots(
   const change = { before: follower.series.phases, after: leader.series.phases, renamed };
   return yield* map(placed, (record) => {
     const carried = carryOver([record], change, now)[0]!;
-    // Whatever has a former slot is read with every tick, so the past is given none.
-    const isHistory = record.status !== 'open' && record.slot < now.date;
+    // Whatever has a former slot is read with every tick, so a repeat's past is given none.
+    const isHistory =
+      !isSingle(leader.series) && record.status !== 'open' && record.slot < now.date;
     return isHistory ? { ...carried, formerSlots: record.formerSlots } : carried;
   });
 }

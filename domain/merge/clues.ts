@@ -1,4 +1,3 @@
-import { endsInEdit } from '@/domain/backup/version1Rows';
 import { gives, slotsIn } from '@/domain/series/phases';
 import { NEVER, takesSlot } from '@/domain/series/series';
 import type { Phase, StoredOccurrence, Timeline } from '@/domain/series/series';
@@ -24,6 +23,9 @@ function ticksOf(record: StoredOccurrence): string[] {
 
 const completionOf = ({ completedAt }: StoredOccurrence): string[] =>
   completedAt ? [completedAt] : [];
+
+const isChangedSinceTick = ({ updatedAt, tickedAt }: StoredOccurrence): boolean =>
+  Date.parse(updatedAt) > Date.parse(tickedAt) + 1000;
 
 const hasDayOf = (phases: Phase[], slot: Slot): boolean =>
   slot !== UNDATED && slotsIn(phases, dateOf(slot), dateOf(slot)).length > 0;
@@ -60,6 +62,8 @@ export function* cluesBetween(follower: Timeline, leader: Timeline): Steps<Clue[
     );
   // In version 1, giving a done row another date left it nothing else to be known by.
   const redated: Clue = (record) =>
-    slotsOf(under(completionOf(record)).filter((other) => [record, other].some(endsInEdit)));
+    slotsOf(
+      under(completionOf(record)).filter((other) => [record, other].some(isChangedSinceTick)),
+    );
   return [sameTick, sameSlot, sharedName, redated];
 }

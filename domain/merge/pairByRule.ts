@@ -1,3 +1,4 @@
+import { periodDays } from '@/domain/repeats/dates';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { pairSlots, reachBetween } from '@/domain/series/pairing';
@@ -7,7 +8,7 @@ import type { Phase, Timeline } from '@/domain/series/series';
 import { dateOf, earlier, endOfDay, UNDATED } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
 import type { Steps } from '@/domain/steps';
-import { addDays } from '@/domain/time/localDate';
+import { addDays, addMonths } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 
 /** How far a stretch reaches each way, so that no step's cost follows the series' age. */
@@ -42,9 +43,6 @@ const sideOf = ({ series: { phases }, stored }: Timeline): Side => ({
   lastRule: phases.flatMap(({ repeat }) => repeat ?? []).at(-1),
 });
 
-const fits = (rule: RepeatRule | null | undefined, slot: Slot): boolean =>
-  !!rule && ruleGives(rule, slot);
-
 const firstSlotOf = ({ phases, storedSlots }: Side): Slot =>
   storedSlots.reduce(earlier, phases[0]!.from);
 
@@ -54,7 +52,25 @@ function slotsOf({ phases, storedSlots }: Side, from: LocalDate, to: LocalDate):
   return [...new Set([...slotsIn(phases, from, to), ...stored])].sort();
 }
 
-/** It goes on from a pair of the stretch before, which knows whether Tuesday became the next Friday or the last. */
+/** Slots are paired in order, so each period in which a side was not running gets a stand-in. */
+function withGapsFilled(real: Slot[], rule: RepeatRule): { slots: Slot[]; rule: RepeatRule } {
+  const periodsAfter = (slot: Slot, count: number): LocalDate =>
+    rule.freq === 'monthly'
+      ? addMonths(dateOf(slot), count * rule.interval)
+      : addDays(dateOf(slot), count * periodDays(rule));
+  const slots = real.flatMap((slot, index) => {
+    const [run, next] = [[slot], dateOf(real[index + 1] ?? slot)];
+    const isWithin = (date: LocalDate): boolean => date <= next && date > run.at(-1)!;
+    while (isWithin(periodsAfter(slot, run.length + 1))) run.push(periodsAfter(slot, run.length));
+    return run;
+  });
+  return { slots, rule };
+}
+
+/**
+ * It goes on from a pair of the stretch before, which knows whether Tuesday became the next Friday or
+ * the last.
+ */
 function stretchAround(
   day: LocalDate,
   [follower, leader]: [Side, Side],
@@ -67,10 +83,12 @@ function stretchAround(
   const known = [...(previous?.pairs ?? [])].filter(([slot]) => slot >= start && slot < lastWeek);
   const [oldStart, newStart] = known.at(-1) ?? [start, start];
   const to = addDays(day, days + reach + WEEK_DAYS);
+  const targets = new Set(slotsOf(leader, dateOf(newStart), to));
   const pairs = pairSlots(
-    { slots: slotsOf(follower, dateOf(oldStart), to), rule: rules[0] },
-    { slots: slotsOf(leader, dateOf(newStart), to), rule: rules[1] },
+    withGapsFilled(slotsOf(follower, dateOf(oldStart), to), rules[0]),
+    withGapsFilled([...targets], rules[1]),
   );
+  for (const [slot, partner] of pairs) if (!targets.has(partner)) pairs.delete(slot);
   return { rules, pairs, end: endOfDay(addDays(day, days)) };
 }
 
@@ -89,21 +107,21 @@ export function* pairByRule(
   }
   const eitherRule = fresh.lastRule ?? old.lastRule;
   if (oldEnd && newEnd && !eitherRule) partners.set(oldEnd.from, newEnd.from);
+  const ruleAt = ({ phases, lastRule }: Side, slot: Slot): RepeatRule =>
+    phaseAt(phases, slot)?.repeat ?? lastRule ?? eitherRule ?? DAY_BY_DAY;
 
   let stretch: Stretch | undefined;
   for (const slot of slots.filter((each) => each !== UNDATED).sort()) {
-    const [oldRule, newRule] = [old, fresh].map(({ phases }) => phaseAt(phases, slot)?.repeat);
-    const rules: Stretch['rules'] = [
-      oldRule ?? old.lastRule ?? eitherRule ?? DAY_BY_DAY,
-      newRule ?? eitherRule ?? DAY_BY_DAY,
-    ];
+    const rules: Stretch['rules'] = [ruleAt(old, slot), ruleAt(fresh, slot)];
     if (stretch?.rules[0] !== rules[0] || stretch.rules[1] !== rules[1] || slot > stretch.end) {
       stretch = stretchAround(dateOf(slot), [old, fresh], rules, stretch);
       yield;
     }
     const partner = stretch.pairs.get(slot);
-    // A slot that fits both rules is itself, even where one side was not running.
-    if (partner && !fits(newRule, slot) && !fits(oldRule, partner)) partners.set(slot, partner);
+    if (!partner) continue;
+    // Two slots of one rule are two occurrences, even where a side was not running for both.
+    const areApart = rules.some((rule) => ruleGives(rule, slot) && ruleGives(rule, partner));
+    if (!areApart) partners.set(slot, partner);
   }
   return partners;
 }

@@ -120,6 +120,17 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
     ]);
   });
 
+  test('a day is done once when the phones went over to the new time a day apart', async () => {
+    const { A, B, merged } = await twoPhones(TABLETS);
+    await A.on('01-05', onwardAt('09:00'), completeTask);
+    await B.on('01-05', completeTask);
+    await B.on('01-06', onwardAt('09:00'));
+    expect(await listOf(await merged(into))).toEqual([
+      '01-06 09:00 Tablets open',
+      '01-05 08:00 Tablets done',
+    ]);
+  });
+
   test('of two doses a day, the one whose time changed keeps its tick', async () => {
     const repeat = { ...TABLETS.repeat, times: ['08:00', '20:00'] };
     const { A, B, merged } = await twoPhones({ ...TABLETS, repeat });
@@ -163,6 +174,19 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
     expect(await listOf(await merged(into))).toEqual([
       '01-06 08:00 Tablets open',
       '01-05 08:00 Tablets done',
+    ]);
+  });
+
+  test('a month that one phone no longer has does not shift the ticks after it', async () => {
+    const { A, B, merged } = await twoPhones(RENT);
+    await A.on('02-01', newRule({ freq: 'monthly', monthDay: 23 }));
+    await A.on('03-23', completeTask);
+    await B.on('02-01', completeTask);
+    await B.on('04-01', completeTask, forever(deleteSeriesOf));
+    expect(inWords(await tasksIn(await merged(into), 'done'))).toEqual([
+      '04-23 Rent done',
+      '03-23 Rent done',
+      '02-23 Rent done',
     ]);
   });
 

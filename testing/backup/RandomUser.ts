@@ -70,7 +70,7 @@ export class RandomUser {
   /** One from the list, a History or a day of the Calendar. */
   private async lookAtTask() {
     const { core, random } = this;
-    const listed = random.pick(await tasksIn(core, 'all'));
+    const listed = random.pick(await tasksIn(core, random.pick(['open', 'open', 'all'])));
     if (!listed || random.chance(0.5)) return listed;
     const others = random.chance(0.3)
       ? (await loadHistory(core, listed.seriesId, 10)).tasks
@@ -98,6 +98,15 @@ export class RandomUser {
     const untick = async () =>
       (await reopenTask(core, id)) && task.status === 'done' && this.note('untick', task);
     const toggle = task.status === 'done' ? untick : tick;
+    const tickAhead = async () => {
+      const listed = await tasksIn(core, 'open');
+      const next = listed.filter(({ seriesId }) => seriesId === task.seriesId).at(-1);
+      if (!next) return;
+      await completeTask(core, next.id);
+      this.note('tick', next);
+      core.clock.epochMs += 60_000;
+      if (random.chance(0.6)) await tickAhead();
+    };
     const changeRule = async () => {
       const change = await edit(core, id, random.pick(this.ruleChanges(task)));
       if (change && random.chance(0.1)) await undoChange(core, change);
@@ -105,7 +114,8 @@ export class RandomUser {
     const room = 10 - task.attachmentIds.length;
     const newFiles = Array.from({ length: Math.min(room, random.pick([1, 6])) }, text);
     return [
-      ...Array(7).fill(toggle),
+      ...Array(3).fill(toggle),
+      ...Array(3).fill(tickAhead),
       ...Array(6).fill(changeRule),
       untick,
       () => skipTask(core, id),
@@ -133,7 +143,7 @@ export class RandomUser {
       (draft) => ({ ...draft, repeat: null }),
       (draft) => ({ ...draft, repeat: draft.repeat && { ...draft.repeat, until } }),
     ];
-    if (repeat) changes.push(repeatingBy(core, { freq, ...day[freq] }));
+    if (repeat) changes.push(changes[0], repeatingBy(core, { freq, ...day[freq] }));
     else if (freq && slot.startsWith(dueDate)) changes.push(repeatingBy(core, { freq }));
     if (rhythms) return changes;
     return [
