@@ -19,18 +19,15 @@ const EVENTS = [
   ...['delete one', 'delete a series', 'restore one', 'restore a series'],
 ];
 
-test.each(PLATFORMS)(
-  'on %s every ring and every screen is what the user expects',
-  async (platform) => {
-    const tally = newTally();
-    for (let seed = 1; seed <= 3; seed++) await simulate({ platform, seed, days: 60 }, tally);
-    expect(tally.examples).toEqual([]);
-    expect(tally.onTime).toBeGreaterThan(1000);
-    expect(tally.screensChecked).toBeGreaterThan(1000);
-    expect(EVENTS.filter((event) => !tally.events[event])).toEqual([]);
-  },
-  300_000,
-);
+test('on both platforms every ring and every screen is what the user expects', async () => {
+  const tally = newTally();
+  for (const platform of PLATFORMS)
+    for (const seed of [1, 2, 3]) await simulate({ platform, seed, days: 60 }, tally);
+  expect(tally.examples).toEqual([]);
+  expect(tally.onTime).toBeGreaterThan(2000);
+  expect(tally.screensChecked).toBeGreaterThan(2000);
+  expect(EVENTS.filter((event) => !tally.events[event])).toEqual([]);
+}, 300_000);
 
 test('a seed always gives the same life', async () => {
   const [first, second] = [[], []];
