@@ -3,13 +3,13 @@ import reminderCases from '@/domain/reminders/cases.json';
 import stories from '@/testing/story/cases.json';
 
 function inspect(kind, inputs) {
-  const { status, stdout, stderr } = spawnSync(
+  const { status, stdout } = spawnSync(
     process.execPath,
     ['scripts/run.mjs', 'scripts/inspect.ts', kind],
     { input: inputs.map((input) => JSON.stringify(input)).join('\n'), encoding: 'utf8' },
   );
   const lines = stdout.split('\n').filter(Boolean);
-  return { status, stderr, answers: lines.map((line) => JSON.parse(line)) };
+  return { status, answers: lines.map((line) => JSON.parse(line)) };
 }
 
 test.each([
@@ -36,11 +36,11 @@ test('a repeat gives its next dates', () => {
   expect(inspect('repeat', [input]).answers).toEqual([['2027-02-28', '2027-03-31']]);
 });
 
-test('a story that cannot be carried out exits 1 and says why', () => {
-  const story = { ...stories[0].input, steps: [{ tick: 'rent', due: '2027-01-05' }] };
-  expect(inspect('story', [story])).toEqual({
+test('a line that is refused says why, the next is answered, and the exit code is 1', () => {
+  const [{ input, expected }] = stories;
+  const story = { ...input, steps: [{ tick: 'rent', due: '2027-01-05' }] };
+  expect(inspect('story', [story, input])).toEqual({
     status: 1,
-    stderr: expect.stringContaining('No task "rent" is due 2027-01-05.'),
-    answers: [],
+    answers: [{ error: expect.stringContaining('No task "rent" is due 2027-01-05.') }, expected],
   });
 });

@@ -19,7 +19,13 @@ async function main([kind = '', path]: string[]): Promise<void> {
     throw new Error(`Usage: npm run -s inspect -- ${kinds.join(' | ')}`);
   }
   for await (const line of createInterface({ input: process.stdin })) {
-    if (line.trim()) console.log(JSON.stringify(await answer(JSON.parse(line) as never)));
+    if (!line.trim()) continue;
+    try {
+      console.log(JSON.stringify(await answer(JSON.parse(line) as never)));
+    } catch (error) {
+      console.log(JSON.stringify({ error: (error as Error).message }));
+      process.exitCode = 1;
+    }
   }
 }
 

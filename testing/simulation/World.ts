@@ -29,6 +29,8 @@ export interface Life {
   platform: 'ios' | 'android';
   seed: number;
   days: number;
+  /** How many the user starts with, unless the seed is to choose. */
+  taskCount?: number;
   tamper?: (ports: Ports) => Ports;
   /** Is told of each thing that happens. */
   trace?: (line: string) => void;

@@ -25,17 +25,17 @@ const afterEachTransaction = (statement) => (ports) => ({
 });
 
 /** Lives until there is a fault of that kind, and gives their number. */
-async function faultsUntil(wanted, tamper?) {
+async function faultsUntil(wanted, { tamper = undefined, taskCount = 8 } = {}) {
   const tally = newTally();
   for (let seed = 1; seed <= 40 && tally.faults[wanted] === 0; seed++)
-    await simulate({ platform: 'android', seed, days: 60, tamper }, tally);
+    await simulate({ platform: 'android', seed, days: 60, tamper, taskCount }, tally);
   return tally.faults[wanted];
 }
 
 test.each([
   ['never cancels', 'stray', withScheduler(() => ({ cancel: async () => {} }))],
   ['never dismisses', 'stray', withScheduler(() => ({ dismiss: async () => {} }))],
-  ['ignores the limit', 'missed', withScheduler(() => ({ limit: 1000 }))],
+
   ['gives the notice too early', 'missed', withScheduler(() => ({ limit: 4 }))],
   [
     'skips the alarms that the phone lists',
@@ -61,7 +61,12 @@ test.each([
     withAlarms(({ body }) => ({ body: body.replace(/ at ..:../, '') })),
   ],
 ])('a sync that %s is caught: %s', async (_, fault, tamper) => {
-  expect(await faultsUntil(fault, tamper)).toBeGreaterThan(0);
+  expect(await faultsUntil(fault, { tamper })).toBeGreaterThan(0);
+});
+
+test('a sync that ignores the limit is caught: missed', async () => {
+  const tamper = withScheduler(() => ({ limit: 1000 }));
+  expect(await faultsUntil('missed', { tamper, taskCount: 70 })).toBeGreaterThan(0);
 });
 
 /** `broken` is given the real function and then its arguments. */

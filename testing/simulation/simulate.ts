@@ -120,11 +120,12 @@ const IN_DAILY_LIFE: Event[] = [
   [0.22, (world) => world.wait(world.random.between(5, 45) * DAY), 'weeks away'],
 ];
 
-async function live(world: World, days: number) {
+async function live(world: World, { days, taskCount }: Life) {
   const { phone, app, random, judge } = world;
   const end = phone.epochMs + days * DAY;
   await world.open();
-  for (let left = random.pick([2, 20, 50, 70]); left > 0; left--) await tasks.add(world);
+  for (let left = taskCount ?? random.pick([2, 20, 50, 70]); left > 0; left--)
+    await tasks.add(world);
   while (phone.epochMs < end && !judge.hasFoundFault) {
     app.leave();
     await world.wait(minutes(world, 1, random.pick([30, 1440, 2880])));
@@ -144,7 +145,7 @@ export async function simulate(life: Life, tally: Tally) {
   crypto.randomUUID = () => `${ids.between(1e9, 2e9)}-0-0-0-${ids.between(1e9, 2e9)}`;
   const world = new World(life, tally);
   try {
-    await live(world, life.days);
+    await live(world, life);
   } finally {
     crypto.randomUUID = randomUUID;
     await world.app.driver.close();

@@ -3,7 +3,7 @@ import { setRepeat } from '../driver/doing';
 import { dueText, isAhead } from '../model/days';
 import { followChange } from '../model/followChange';
 import { hasReachedReminder } from '../model/reminders';
-import { ruleText } from '../model/rule';
+import { haveOneRhythm, ruleText } from '../model/rule';
 import type { Rule } from '../model/rule';
 import type { RuleChange } from '../model/ruleChange';
 import type { Occurrence, Series } from '../model/series';
@@ -78,6 +78,14 @@ export const changeOf =
     } = maybeAtAnotherTime(world, wish, edited);
     // The editor refuses a rule that ends before it starts.
     if (rule?.until < (slot?.day ?? edited.slot.day + 7 * rule.interval)) return undefined;
+    // Whether an end moves along with the days, to keep their number, is open.
+    const isSamePace = rule?.freq === edited.rule?.freq && rule?.interval === edited.rule?.interval;
+    if (
+      rule?.until < Infinity &&
+      isSamePace &&
+      (slot?.day !== edited.slot.day || !haveOneRhythm(rule, edited.rule))
+    )
+      return undefined;
     // Whether a moved one follows a rule into the past is open.
     if (rule && due && !isAhead(due, world.now)) return undefined;
     world.rings.rescheduling(series);

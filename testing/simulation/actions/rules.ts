@@ -14,16 +14,15 @@ import { anyDay, anyRule, anyTime, WEEKDAYS } from './choices';
 const isRunning = ({ rule, standing }: Occurrence, series: Series) =>
   !!rule && !!series.rule && standing === 'given';
 
-/** Which is which is open too where an earlier change of days began in its week or month, or later. */
-function repeats(occurrence: Occurrence, series: Series) {
-  if (!isRunning(occurrence, series) || !haveOneRhythm(occurrence.rule, series.rule)) return false;
-  return series.occurrences.every(
+/** Which is which is open too in a week or month where an earlier change of days began. */
+const isInSettledPeriod = ({ slot: { day } }: Occurrence, series: Series) =>
+  series.occurrences.every(
     ({ rule, slot }) =>
-      !rule ||
-      !shareAPeriod(series.rule, slot.day, occurrence.slot.day) ||
-      haveOneRhythm(rule, series.rule),
+      !rule || !shareAPeriod(series.rule, slot.day, day) || haveOneRhythm(rule, series.rule),
   );
-}
+
+const repeats = (occurrence: Occurrence, series: Series) =>
+  isRunning(occurrence, series) && isInSettledPeriod(occurrence, series);
 
 const repeatsEvery =
   (freq: Rule['freq']): Suits =>
@@ -82,7 +81,9 @@ export const changeDate = changeOf('date from now on', repeats, (world, shown, t
 /** Takes one weekday away, adds one, or both. */
 export const changeWeekdays = changeOf(
   'weekdays',
-  repeatsEvery('weekly'),
+  (each, series, now) =>
+    repeatsEvery('weekly')(each, series, now) &&
+    isInSettledPeriod(series.occurrences[series.occurrences.indexOf(each) - 1] ?? each, series),
   ({ random }, shown, { occurrence: { slot } }) => {
     const taken = random.chance(0.7) ? random.pick(shown.weekdays) : undefined;
     const free = WEEKDAYS.filter((each) => !shown.weekdays.includes(each));

@@ -1,6 +1,6 @@
 import type { Ring } from '@/testing/phone/FakePhone';
 import { isNotice } from '@/testing/phone/ringText';
-import { HOUR, MINUTE } from '@/testing/phone/zoneRules';
+import { HOUR, instantOf, MINUTE, wallOf } from '@/testing/phone/zoneRules';
 import { dueText } from '../model/days';
 import { remindersBetween, remindersOf, timeIn } from '../model/reminders';
 import type { Reminder } from '../model/reminders';
@@ -47,15 +47,15 @@ export class Rings {
     this.away.expect(reminder);
   }
 
-  /** Where a flight may have put it: at its old instant, or at the moment of the jump over it. */
+  /** Where a flight may have put it: at its old instant or clock time, or at the jump over that. */
   private isDisplacedTo(at: number, reminder: Reminder) {
-    const jumps = this.flights.filter((flight) => timeIn(reminder, flight.zone) <= flight.at);
-    const times = [
-      this.fates.of(reminder).owedAt,
-      timeIn(reminder, this.home),
-      ...jumps.map((flight) => flight.at),
-    ];
-    return times.some((time) => isSameMinute(time, at));
+    const armedFor = timeIn(reminder, this.home);
+    const abroad = this.flights.map((flight) =>
+      Math.max(flight.at, instantOf(wallOf(armedFor, this.home), flight.zone)),
+    );
+    return [this.fates.of(reminder).owedAt, armedFor, ...abroad].some((time) =>
+      isSameMinute(time, at),
+    );
   }
 
   private reminderBehind(ring: Ring) {

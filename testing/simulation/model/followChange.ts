@@ -6,7 +6,7 @@ import { gives } from './rule';
 import type { Rule } from './rule';
 import { isShift, promisesOf } from './ruleChange';
 import type { Prospect, RuleChange } from './ruleChange';
-import { isTouched, rubOutSpare, setDue, stateOf, writeAhead } from './series';
+import { hasLapsed, isTouched, rubOutSpare, setDue, stateOf, writeAhead } from './series';
 import type { Occurrence, Series } from './series';
 
 const isInDoubt = ({ slots, mayGo, mayRoam }: Prospect) =>
@@ -73,6 +73,8 @@ export async function followChange(
   const { edited, rule } = change;
   const from = edited.slot;
   rubOutSpare(series, Math.max(from.day, now.today));
+  if (rule || series.rule)
+    for (const each of series.occurrences) each.staysLapsed = hasLapsed(series, each, now);
   const { prospects, spokenFor } = promisesOf(series, change, now);
   const isEditedOpen = stateOf(series, edited, now) === 'open';
   const doubtful = prospects.filter(

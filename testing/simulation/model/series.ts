@@ -19,6 +19,8 @@ export interface Occurrence {
    * - `extra`: no rule gives it any more. It is there for its tick, skip or move.
    */
   standing: 'given' | 'kept' | 'extra';
+  /** It had lapsed when the rule changed, which leaves the past as it was. */
+  staysLapsed: boolean;
   /** `binned` is done and then deleted. */
   answer: 'done' | 'skipped' | 'binned' | null;
   tick: { at: number; day: number; title: string; color: string } | null;
@@ -54,6 +56,7 @@ export const newOccurrence = (slot: Due, rule: Rule | null): Occurrence => ({
   isMoved: false,
   rule,
   standing: 'given',
+  staysLapsed: false,
   answer: null,
   tick: null,
   snoozeAt: null,
@@ -90,16 +93,22 @@ export function writeAhead(series: Series, today: number) {
   occurrences.sort((a, b) => inOrder(a.slot, b.slot));
 }
 
-export function stateOf({ occurrences }: Series, occurrence: Occurrence, now: Now): State {
-  const { answer, rule, slot, standing } = occurrence;
-  if (answer) return answer;
+/** Whether it is missed, unless it is answered or moved. */
+export function hasLapsed({ occurrences }: Series, occurrence: Occurrence, now: Now) {
+  const { rule, slot, standing, staysLapsed } = occurrence;
+
   const canLapse = (rule?.freq === 'daily' || rule?.freq === 'weekly') && standing !== 'extra';
-  if (!canLapse || occurrence.isMoved || slot.day >= now.today) return 'open';
+  if (!canLapse || slot.day >= now.today) return false;
+  if (staysLapsed) return true;
   const next = occurrences.find(
     (each) => each.standing !== 'extra' && inOrder(each.slot, slot) > 0,
   );
-  return next && hasComeDue(next.slot, now) ? 'missed' : 'open';
+  return !!next && hasComeDue(next.slot, now);
 }
+
+export const stateOf = (series: Series, occurrence: Occurrence, now: Now): State =>
+  occurrence.answer ??
+  (!occurrence.isMoved && hasLapsed(series, occurrence, now) ? 'missed' : 'open');
 
 export function answer(
   series: Series,
