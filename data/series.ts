@@ -7,6 +7,7 @@ import type { Row } from './table';
 export const TIMING_COLUMNS = {
   id: 'plain',
   phases: 'json',
+  missedBefore: 'plain',
   reminders: 'json',
   deletedAt: 'plain',
 } as const;

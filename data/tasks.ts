@@ -42,9 +42,7 @@ export async function missedCounts(
   now: Moment,
 ): Promise<Map<string, number>> {
   if (timelines.length === 0) return new Map();
-  const bounds = timelines.map(
-    ({ series }) => [series.id, lapsedBefore(series.phases, now)] as const,
-  );
+  const bounds = timelines.map(({ series }) => [series.id, lapsedBefore(series, now)] as const);
   const rows = await sql.all<{ answered: number }>(
     `SELECT (SELECT count(*) FROM occurrences INDEXED BY occurrences_answering
        WHERE answersForSlot = 1 AND seriesId = value ->> 0 AND slot < value ->> 1) AS answered

@@ -1,6 +1,7 @@
 // What can be done to one occurrence. Each leaves the others alone, and gives back the same timeline
 // when there is nothing to do.
 import isEqual from 'fast-deep-equal';
+import { Refusal } from '@/domain/errors';
 import { contentOf, isUnsettled } from '@/domain/tasks/task';
 import { toInstant } from '@/domain/time/moment';
 import type { Instant, Moment } from '@/domain/time/moment';
@@ -44,13 +45,18 @@ function ownOnceOpen(
   now: Moment,
 ): OwnContent | null {
   if (!own || isEqual(contentOf(own), contentOf(series))) return null;
-  return isSpareCopy(own, series) && (dueDate ?? now.date) >= now.date ? null : own;
+  if (own.editedAt !== NEVER || series.phases.length === 0 || (dueDate ?? now.date) < now.date)
+    return own;
+  return isSpareCopy(own, series)
+    ? null
+    : { ...copyOfContent(series), attachmentIds: own.attachmentIds };
 }
 
 /** Takes back a tick or a skip. */
 export const reopen: Action = (timeline, occurrence, now) => {
   const { slot, stored } = occurrence;
   if (!stored || isUnsettled(occurrence)) return timeline;
+  if (timeline.series.deletedAt) throw new Refusal('Its series is in the Bin. Restore that first.');
   const due = stored.isMoved ? {} : dueAt(slot);
   const own = ownOnceOpen({ ...stored, ...due }, timeline.series, now);
   const open = { status: 'open', completedAt: null, completedOn: null, own } as const;

@@ -6,7 +6,15 @@ import type { RuleChange } from './carry';
 import { findOccurrence } from './occurrences';
 import { overlapOf } from './overlap';
 import type { Turn } from './overlap';
-import { firstAhead, gives, phaseAt, phasesBefore, replaceSlot, slotAfter } from './phases';
+import {
+  firstAhead,
+  gives,
+  phaseAt,
+  phasesBefore,
+  replaceSlot,
+  ruleAhead,
+  slotAfter,
+} from './phases';
 import type { Phase, Timeline } from './series';
 import { dateOf, earlier, endOfDay, eveOf, hasPassed, later, UNDATED } from './slot';
 import type { Slot } from './slot';
@@ -24,19 +32,18 @@ export function stopRepeating(timeline: Timeline, pivot: Slot, now: Moment): Rul
   return { before, after, renamed: new Map() };
 }
 
-/** A new end alone belongs to the series' latest rule, from whichever occurrence it was set. */
-function aimed(phases: Phase[], turn: Turn): Turn {
+/** A new end alone belongs to the last rule before it, from whichever occurrence it was set. */
+function aimed(phases: Phase[], turn: Turn, now: Moment): Turn {
   const { until } = turn.repeat;
-  const last = phases.at(-1);
   const isEndOnly =
     turn.slot === turn.pivot &&
-    isEqual({ ...phaseAt(phases, turn.pivot)?.repeat, until }, turn.repeat);
-  return isEndOnly &&
-    last?.repeat &&
-    last.from > turn.pivot &&
-    dateOf(last.from) <= (until ?? UNDATED)
-    ? { pivot: last.from, slot: last.from, repeat: { ...last.repeat, until } }
-    : turn;
+    isEqual({ ...ruleAhead(phases, turn.pivot, now), until }, turn.repeat);
+  const last = phases
+    .filter(({ from, repeat }) => repeat && dateOf(from) <= (until ?? UNDATED))
+    .at(-1);
+  if (!isEndOnly || !last?.repeat) return turn;
+  const pivot = later(turn.pivot, last.from);
+  return { pivot, slot: pivot, repeat: { ...last.repeat, until } };
 }
 
 /** The old phases as far as `staying` goes, without the others of `old`. */
@@ -51,7 +58,7 @@ function keeping(phases: Phase[], old: Slot[], staying: Slot[], end: Slot): Phas
 
 export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleChange {
   const before = timeline.series.phases;
-  const turn = aimed(before, asked);
+  const turn = aimed(before, asked, now);
   const { pivot, repeat } = turn;
   const { planned, old, pairs } = overlapOf(timeline, turn, now);
 
@@ -75,7 +82,8 @@ export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleCh
     border,
   );
   if (first) after.push({ ...planned, from: first });
-  for (const slot of renamed.values()) if (slot < border) after = withSlot(after, slot, repeat);
+  for (const slot of renamed.values())
+    if (!gives(after, slot)) after = withSlot(after, slot, repeat);
 
   // One that stays takes the place of the slot that it would have had.
   const left = staying.flatMap((slot) => (pairs.get(slot) === slot ? [] : (pairs.get(slot) ?? [])));

@@ -4,7 +4,7 @@ import type { Moment } from '@/domain/time/moment';
 import { canBeMissed, storedOccurrences } from './occurrences';
 import { countSlots, gives, slotAfter, slotBefore } from './phases';
 import type { Phase, StoredOccurrence, Timeline, Timing } from './series';
-import { BEGINNING, eveOf, hasComeDue } from './slot';
+import { BEGINNING, earlier, eveOf, hasComeDue, later } from './slot';
 import type { Slot } from './slot';
 
 const missable = (phases: Phase[]): Phase[] => phases.filter(({ repeat }) => canBeMissed(repeat));
@@ -14,10 +14,14 @@ export const answersForSlot = (record: StoredOccurrence, phases: Phase[]): boole
   record.status !== 'dropped' && gives(missable(phases), record.slot);
 
 /** Each slot before this has had its day, and its next has come due. */
-export function lapsedBefore(phases: Phase[], now: Moment): Slot {
+export function lapsedBefore({ phases, missedBefore }: Timing, now: Moment): Slot {
   if (!phases.some(({ from, repeat }) => from < now.date && canBeMissed(repeat))) return BEGINNING;
   const first = slotAfter(phases, eveOf(now.date));
-  return first && hasComeDue(first, now) ? now.date : (slotBefore(phases, now.date) ?? BEGINNING);
+  if (first && hasComeDue(first, now)) return now.date;
+  return later(
+    slotBefore(phases, now.date) ?? BEGINNING,
+    earlier(missedBefore ?? BEGINNING, now.date),
+  );
 }
 
 /** `answered` is how many stored occurrences answer for a slot before `before`. */

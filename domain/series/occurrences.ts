@@ -30,7 +30,7 @@ function isShown({ status, deletedAt }: StoredOccurrence, series: Timing): boole
 }
 
 function occurrenceAt(
-  { id, phases }: Timing,
+  { id, phases, missedBefore }: Timing,
   slot: Slot,
   stored: StoredOccurrence | null,
   now: Moment,
@@ -40,7 +40,7 @@ function occurrenceAt(
   if (stored?.status === 'done' || stored?.status === 'skipped') status = stored.status;
   else if (slot < now.date && canBeMissed(repeat) && !stored?.isMoved) {
     const next = slotAfter(phases, slot);
-    if (next && hasComeDue(next, now)) status = 'missed';
+    if ((next && hasComeDue(next, now)) || (missedBefore && slot < missedBefore)) status = 'missed';
   }
   const dueDate = stored ? stored.dueDate : slot === UNDATED ? null : dateOf(slot);
   const dueTime = stored ? stored.dueTime : timeOf(slot);

@@ -7,7 +7,7 @@ import { pairSlots, reachBetween, roundsBetween } from './pairing';
 import {
   firstAhead,
   gives,
-  phaseAt,
+  ruleAhead,
   ruleGives,
   ruleSlotAfter,
   slotBefore,
@@ -80,7 +80,7 @@ function addedBeforeStart(
 
 export function overlapOf(timeline: Timeline, { pivot, slot, repeat }: Turn, now: Moment): Overlap {
   const { phases } = timeline.series;
-  const running = phaseAt(phases, pivot)?.repeat;
+  const running = ruleAhead(phases, pivot, now);
   const oldRule = running ?? repeat;
   const turnsAt = pivot === UNDATED ? slot : pivot;
   const startOf = roundsBetween(oldRule, repeat, [dateOf(turnsAt), dateOf(slot)]);

@@ -4,7 +4,7 @@ import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import type { Phase } from './series';
-import { dateOf, earlier, endOfDay, eveOf, hasPassed, slotAt, UNDATED } from './slot';
+import { dateOf, earlier, endOfDay, eveOf, hasPassed, later, slotAt, UNDATED } from './slot';
 import type { Slot } from './slot';
 
 export function ruleSlotAfter(rule: RepeatRule, after: Slot): Slot | null {
@@ -80,6 +80,14 @@ export function phaseAt(phases: Phase[], slot: Slot): Phase | undefined {
   return phases.find(reaches) ?? phases.at(-1);
 }
 
+/** The rule of what is still to come after a slot, which may not be the one that gave it. */
+export function ruleAhead(phases: Phase[], slot: Slot, now: Moment): RepeatRule | null {
+  const own = phaseAt(phases, slot)?.repeat;
+  if (!own) return null;
+  const next = later(slotAfter(phases, slot) ?? slot, firstAhead(phases, now) ?? UNDATED);
+  return phaseAt(phases, next)?.repeat ?? own;
+}
+
 export function gives(phases: Phase[], slot: Slot): boolean {
   return phases.some(
     ({ from, through, repeat }) =>
@@ -116,7 +124,7 @@ export function phasesBefore(phases: Phase[], before: Slot | null): Phase[] {
 }
 
 /** Only the slots after `after`. */
-export const phasesAfter = (phases: Phase[], after: Slot): Phase[] =>
+const phasesAfter = (phases: Phase[], after: Slot): Phase[] =>
   phases.flatMap((phase) => {
     const from = nextIn(phase, after);
     return from ? [{ ...phase, from }] : [];

@@ -1,9 +1,10 @@
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Moment } from '@/domain/time/moment';
-import { move } from './actions';
+import { copyOfContent, move } from './actions';
 import { carryOver, standsAlone } from './carry';
 import { changeRule, stopRepeating } from './changeRule';
 import { hasReachedReminder } from './listing';
+import { lapsedBefore } from './missedCount';
 import { recordAt, reviseSeries } from './revise';
 import type { Timeline } from './series';
 import { dueAt } from './slot';
@@ -40,9 +41,15 @@ export function reschedule(
     const isKnown = was === pivot || hasReachedReminder(dueAt(was), reminders, now);
     if (was !== becomes && isKnown) bySlot.set(was, recordAt(placed, was));
   }
-  const stored = carryOver([...bySlot.values()], change, now);
+  // A single task that is done has had no need of its own content until now.
+  const stored = carryOver([...bySlot.values()], change, now).map((record) =>
+    record.status === 'done' && !record.own
+      ? { ...record, own: copyOfContent(timeline.series) }
+      : record,
+  );
+  const missedBefore = lapsedBefore(timeline.series, now) || null;
   return {
-    timeline: reviseSeries({ ...placed, stored }, { phases: change.after }, now),
+    timeline: reviseSeries({ ...placed, stored }, { phases: change.after, missedBefore }, now),
     slot: renamed.get(pivot) ?? pivot,
   };
 }

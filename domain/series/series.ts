@@ -26,6 +26,8 @@ export interface Series extends Content {
    * was deleted forever has none, and no text: it only holds its done occurrences together.
    */
   phases: Phase[];
+  /** What was missed at the last change of rule lies before this, and stays missed. */
+  missedBefore: Slot | null;
   /** Minutes before each occurrence is due. */
   reminders: number[];
   alertStyle: AlertStyle;
@@ -78,7 +80,7 @@ export interface StoredOccurrence extends OccurrenceName, Due {
 }
 
 /** What says when a series falls and rings. */
-export type Timing = Pick<Series, 'id' | 'phases' | 'reminders' | 'deletedAt'>;
+export type Timing = Pick<Series, 'id' | 'phases' | 'missedBefore' | 'reminders' | 'deletedAt'>;
 
 /** A series with as many of its stored occurrences as the work in hand needs. */
 export interface Timeline<Fields extends Timing = Series> {

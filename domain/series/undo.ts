@@ -52,7 +52,7 @@ function undoRuleChange(current: Timeline, revision: Revision, now: Moment): Tim
       formerSlots: [...recordAt(current, slot).formerSlots, slot],
     });
   }
-  const { phases } = before.series;
+  const { phases, missedBefore } = before.series;
   const change = { before: after.series.phases, after: phases, renamed: new Map() };
   const stored = [
     ...carryOver(
@@ -62,7 +62,7 @@ function undoRuleChange(current: Timeline, revision: Revision, now: Moment): Tim
     ),
     ...restored.values(),
   ];
-  return reviseSeries({ ...current, stored }, { phases }, now);
+  return reviseSeries({ ...current, stored }, { phases, missedBefore }, now);
 }
 
 /** Takes a revision back, and keeps whatever was edited since. */

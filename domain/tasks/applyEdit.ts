@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { move } from '@/domain/series/actions';
 import { findOccurrence } from '@/domain/series/occurrences';
 import type { Located } from '@/domain/series/occurrences';
-import { endOf, startPhases } from '@/domain/series/phases';
+import { endOf, ruleAhead, startPhases } from '@/domain/series/phases';
 import { reschedule } from '@/domain/series/reschedule';
 import { recordAt, reviseOccurrence, reviseSeries } from '@/domain/series/revise';
 import type { Series, Timeline } from '@/domain/series/series';
@@ -34,6 +34,7 @@ export function newTimeline(draft: TaskDraft, identity: Identity, now: Moment): 
     createdAt: stamp,
     deletedAt: null,
     heldThrough: null,
+    missedBefore: null,
     updatedAt: stamp,
     editedAt: stamp,
     styledAt: stamp,
@@ -48,9 +49,10 @@ export function startSeries(draft: TaskDraft, identity: Identity, now: Moment): 
   return { timeline, occurrence: findOccurrence(timeline, slotOf(draft), now)! };
 }
 
-/** The rule is the occurrence's own, with the end of the whole series. */
-function scheduleOf({ timeline, occurrence }: Located): Schedule {
-  const { slot, dueDate, dueTime, repeat } = occurrence;
+/** The rule is the one that follows the occurrence, with the end of the whole series. */
+function scheduleOf({ timeline, occurrence }: Located, now: Moment): Schedule {
+  const { slot, dueDate, dueTime } = occurrence;
+  const repeat = ruleAhead(timeline.series.phases, slot, now);
   const last = timeline.series.phases.at(-1);
   const end = last ? endOf(last) : null;
   return {
@@ -65,9 +67,10 @@ export function draftOf(
   located: Located,
   { title, body, color }: Content,
   attachments: AttachedFile[],
+  now: Moment,
 ): TaskDraft {
   const { alertStyle, reminders } = located.timeline.series;
-  return { ...scheduleOf(located), title, body, color, attachments, alertStyle, reminders };
+  return { ...scheduleOf(located, now), title, body, color, attachments, alertStyle, reminders };
 }
 
 function withOwnContent(timeline: Timeline, slot: Slot, content: Content, now: Moment): Timeline {
@@ -93,7 +96,7 @@ function withAlerts(
 }
 
 function withSchedule(located: Located, draft: Schedule, now: Moment): Located {
-  const was = scheduleOf(located);
+  const was = scheduleOf(located, now);
   const isNewRule =
     !isEqual(draft.repeat, was.repeat) || (!!draft.repeat && draft.slot !== was.slot);
   const { timeline, slot } = isNewRule

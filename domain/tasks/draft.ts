@@ -1,18 +1,7 @@
-import { startingFrom } from '@/domain/repeats/dates';
-import { restartRule } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { dateOf, earlier, slotAt, slotOf, timeOf, UNDATED } from '@/domain/series/slot';
+import { ruleAfterEdit, ruleAfterMove } from '@/domain/repeats/ruleEdits';
+import { dateOf, slotAt, slotOf, timeOf, UNDATED } from '@/domain/series/slot';
 import type { Due, Slot } from '@/domain/series/slot';
-import {
-  addDays,
-  dayInMonth,
-  daysBetween,
-  firstOn,
-  firstOnMonthDay,
-  startOfWeek,
-  toMonthNumber,
-  weekdayOf,
-} from '@/domain/time/localDate';
 import type { LocalDate, LocalTime, Weekday } from '@/domain/time/localDate';
 import type { AlertStyle, AttachedFile, Content } from './task';
 
@@ -53,10 +42,19 @@ export function newDraft(fields: Partial<TaskDraft> = {}): TaskDraft {
   };
 }
 
-/** A move of under a week leaves the other weekdays that it passes. */
-function ruleAfterMove(rule: RepeatRule, from: LocalDate, to: LocalDate): RepeatRule {
-  const isShort = from < to && daysBetween(from, to) < 7;
-  return startingFrom(restartRule(rule, from, to), isShort ? addDays(from, 1) : to);
+/** One that an earlier change left behind takes the rule's time too. */
+function onRule(draft: TaskDraft, repeat: RepeatRule | null, dueDate: LocalDate): TaskDraft {
+  const ownTime = timeOf(draft.slot);
+  const time =
+    !repeat || (ownTime && repeat.times.includes(ownTime)) ? ownTime : (repeat.times[0] ?? null);
+  return {
+    ...draft,
+    repeat,
+    slot: slotAt(dueDate, time),
+    dueDate,
+    dueTime: draft.dueTime === ownTime ? time : draft.dueTime,
+    reminders: draft.dueDate || draft.reminders.length > 0 ? draft.reminders : [0],
+  };
 }
 
 /** With no date there is no time or repeat either. The reminders stay, for earlier occurrences. */
@@ -67,13 +65,11 @@ export function withDate(
 ): TaskDraft {
   if (!dueDate) return { ...draft, dueDate, dueTime: null, slot: UNDATED, repeat: null };
   if (scope === 'once') return { ...draft, dueDate };
-  return {
-    ...draft,
+  return onRule(
+    draft,
+    draft.repeat && ruleAfterMove(draft.repeat, dateOf(draft.slot), dueDate),
     dueDate,
-    slot: slotAt(dueDate, timeOf(draft.slot)),
-    reminders: draft.dueDate || draft.reminders.length > 0 ? draft.reminders : [0],
-    repeat: draft.repeat && ruleAfterMove(draft.repeat, dateOf(draft.slot), dueDate),
-  };
+  );
 }
 
 export function withTime(
@@ -105,27 +101,6 @@ export interface RepeatContext {
 export const ruleDateOf = ({ repeat, slot, dueDate }: Schedule, today: LocalDate): LocalDate =>
   repeat ? dateOf(slot) : (dueDate ?? today);
 
-/**
- * Where a rule puts the occurrence that was on `date`. In a running series it stays in its week or
- * month, so that none of those gets two or none.
- */
-function dateUnder(rule: RepeatRule, running: RepeatRule | null, date: LocalDate): LocalDate {
-  const isSameKind = running?.freq === rule.freq;
-  if (rule.freq === 'monthly') {
-    return isSameKind
-      ? dayInMonth(toMonthNumber(date), rule.monthDay)
-      : firstOnMonthDay(rule.monthDay, date);
-  }
-  if (rule.weekdays.length === 0 || rule.weekdays.includes(weekdayOf(date))) return date;
-  if (!isSameKind || running.interval !== rule.interval) return firstOn(rule.weekdays, date);
-  const added = rule.weekdays.filter((day) => !running.weekdays.includes(day));
-  if (added.length === 0) return startingFrom({ ...rule, startDate: date }, date).startDate;
-  const datesOn = (weekdays: Weekday[]): LocalDate[] =>
-    weekdays.map((day) => firstOn([day], startOfWeek(date, rule.weekStart))).sort();
-  const removed = datesOn(running.weekdays.filter((day) => !rule.weekdays.includes(day)));
-  return datesOn(added)[removed.indexOf(date)] ?? datesOn(added).at(-1)!;
-}
-
 const rhythmOf = ({ freq, interval, weekdays, monthDay }: RepeatRule): string =>
   [freq, interval, monthDay, ...weekdays].join();
 
@@ -140,16 +115,14 @@ export function withRepeat(
   if (old && rhythmOf(old) === rhythmOf(edited))
     return { ...draft, repeat: { ...old, until: edited.until } };
 
-  const { today, isRunning } = context;
-  const hasSameWeeks = old?.freq === 'weekly' && old.interval === edited.interval;
-  const { weekStart } = hasSameWeeks ? old : context;
-  const was = ruleDateOf(draft, today);
-  const date = dateUnder({ ...edited, weekStart }, isRunning ? old : null, was);
-  const time = old ? timeOf(draft.slot) : draft.dueTime;
-  const times = old?.times ?? (time ? [time] : []);
-  const counted = { ...edited, times, startDate: date, weekStart };
-  // Other weekdays alone leave the start, so that one which is added comes round at once.
-  const repeat = hasSameWeeks ? startingFrom(counted, earlier(old.startDate, date)) : counted;
+  const { rule, date } = ruleAfterEdit({
+    ...context,
+    old,
+    edited,
+    was: ruleDateOf(draft, context.today),
+  });
+  const repeat = { ...rule, times: old?.times ?? (draft.dueTime ? [draft.dueTime] : []) };
+  const placed = onRule(draft, repeat, date);
   const isMoved = old !== null && slotOf(draft) !== draft.slot;
-  return { ...(isMoved ? draft : withDate(draft, date)), repeat, slot: slotAt(date, time) };
+  return isMoved ? { ...draft, repeat, slot: placed.slot } : placed;
 }

@@ -47,6 +47,7 @@ test('the whole series leaves its done occurrences, also once it is deleted fore
   await act(completeTask, '01-05 08:00');
   await edit('01-06 08:00', (draft) => ({ ...draft, body: 'private' }));
   await act(deleteSeriesOf, '01-05 08:00');
+  await expect(act(reopenTask, '01-05 08:00')).rejects.toThrow('Restore that first');
   for (const step of [() => {}, emptyBin]) {
     await step(core);
     expect(await rows('all')).toMatchObject([{ title: 'tablets', status: 'done' }]);

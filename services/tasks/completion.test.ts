@@ -172,6 +172,25 @@ describe('the content of a done occurrence', () => {
     ]);
   });
 
+  test('keeps a file that the series has dropped, under the series’ text, when it is unticked', async () => {
+    const { act, edit, find } = await userWith(TABLETS, { title: '10mg' }, { leaflet: 'old' });
+    await act(completeTask, '01-05 08:00');
+    await edit('01-06 08:00', (draft) => ({ ...draft, title: '20mg', attachments: [] }));
+    await act(reopenTask, '01-05 08:00');
+    expect(await find('01-05 08:00')).toMatchObject({
+      title: '20mg',
+      attachmentIds: [expect.any(String)],
+    });
+  });
+
+  test('is its own once a single task that is done becomes a series', async () => {
+    const { act, edit, setRule, find } = await userWith('10mg today');
+    await act(completeTask, '01-04');
+    await setRule('01-04', repeating('daily', '2027-01-04').repeat);
+    await edit('01-05', retitled('20mg'));
+    expect(await find('01-04')).toMatchObject({ title: '10mg', status: 'done' });
+  });
+
   test('is not what an editor changes that was opened before the tick', async () => {
     const { core, act, find } = await userWith(TABLETS, { title: '10mg' });
     const { task } = await loadTask(core, (await find('01-05 08:00')).id);

@@ -63,7 +63,7 @@ export const loadTask = (core: Core, id: string): Promise<LoadedTask> =>
     return {
       task,
       located,
-      draft: draftOf(located, task, await attachmentsWithIds(sql, task.attachmentIds)),
+      draft: draftOf(located, task, await attachmentsWithIds(sql, task.attachmentIds), now),
     };
   });
 
@@ -101,7 +101,7 @@ export async function editTask(
     const { series } = located.timeline;
     const own = wasOwn ? located.occurrence.stored?.own : null;
     const recorded = await attachmentsWithIds(tx, (own ?? series).attachmentIds);
-    const draft = { ...draftOf(located, own ?? series, recorded), ...changes };
+    const draft = { ...draftOf(located, own ?? series, recorded, now), ...changes };
     requireValid(draft);
     const attachments = recordsOf(draft.attachments, series.id, recorded);
     const content = { attachmentIds: idsOf(attachments), isOwn: !!own };

@@ -109,7 +109,6 @@ describe('"From now on"', () => {
     await act(completeTask, '01-06 08:00');
     at('01-08 08:30');
     await move('01-05 08:00', '01-05 09:00', 'onward');
-    at('01-08 09:00');
     expect(await history()).toEqual([
       '01-07 08:00 missed',
       '01-06 08:00 done',
@@ -423,5 +422,54 @@ describe('a change of rule', () => {
       anchorRule({ freq: 'daily', interval: 1, weekdays: [], until: null }, '2027-01-06', 1),
     );
     expect([await list(), await history()]).toEqual([['01-20'], ['01-06 missed']]);
+  });
+});
+
+describe('a second change, from one that the first left behind, keeps the first:', () => {
+  test('a day of the month, then a time', async () => {
+    const { move, setRule, rings } = await userWith('rent every month on the 25th 09:00');
+    await setRule('01-25 09:00', { monthDay: 1 });
+    await move('01-25 09:00', '01-25 10:00', 'onward');
+    expect(await rings(3)).toEqual(['01-25 10:00', '02-01 10:00', '03-01 10:00']);
+  });
+
+  test('a weekday, then another one more', async () => {
+    const { at, setRule, list, rings } = await userWith(BINS);
+    at('01-07 12:00');
+    await setRule('01-05 07:00', { weekdays: [3] });
+    await setRule('01-05 07:00', { weekdays: [3, 5] });
+    expect([await list(), await rings(2)]).toEqual([
+      ['01-05 07:00'],
+      ['01-08 07:00', '01-13 07:00'],
+    ]);
+  });
+
+  test.each([
+    ['08:00', { interval: 2 }, ['01-04 20:00', '01-06 08:00', '01-08 08:00']],
+    ['21:00', { interval: 2 }, ['01-04 21:00', '01-06 21:00', '01-08 21:00']],
+    ['21:00', { until: '2027-01-04' }, ['01-04 20:00']],
+  ])('%s from tomorrow, then %j', async (time, changes, expected) => {
+    const { move, setRule, rings } = await userWith('pill every day 20:00');
+    await move('01-05 20:00', `01-05 ${time}`, 'onward');
+    await setRule('01-04 20:00', changes);
+    expect(await rings(3)).toEqual(expected);
+  });
+});
+
+describe('a course keeps its length when it moves', () => {
+  test.each([
+    ['a day on', '01-05', '01-06', ['01-06', '01-13', '01-20']],
+    ['from its last', '01-19', '01-21', ['01-05', '01-12', '01-21']],
+    ['a week on', '01-12', '01-19', ['01-05', '01-19', '01-26']],
+  ])('%s', async (_, from, to, expected) => {
+    const { move, rings } = await userWith(`${BINS} until 19 jan`);
+    await move(`${from} 07:00`, `${to} 07:00`, 'onward');
+    expect(await rings(9)).toEqual(expected.map((date) => `${date} 07:00`));
+  });
+
+  test('to another day of the month', async () => {
+    const { setRule, rings } = await userWith(`${RENT} until 5 feb`);
+    await setRule('01-05 09:00', { monthDay: 7 });
+    expect(await rings(9)).toEqual(['01-07 09:00', '02-07 09:00']);
   });
 });
