@@ -22,6 +22,6 @@ const WHAT_STAYS = {
 export const confirmStop = (rule: RepeatRule, takenOff: 'date' | 'repeat'): Promise<boolean> =>
   confirmLoss(
     'Stop the repeat?',
-    `This task repeats ${repeatInBrief(rule)}. The repeat will stop: none after this one will come due or ring. ${WHAT_STAYS[takenOff]}`,
+    `This task repeats ${repeatInBrief(rule)}. The repeat will stop: none after this one will come due or ring, unless you moved it. ${WHAT_STAYS[takenOff]}`,
     'Stop repeating',
   );

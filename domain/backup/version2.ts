@@ -82,6 +82,7 @@ export const SeriesRecord: v.GenericSchema<unknown, Series> = v.pipe(
     createdAt: instant,
     deletedAt: v.nullable(instant),
     heldThrough: v.nullable(slot),
+    missedBefore: v.nullable(slot),
     updatedAt: instant,
     editedAt: instant,
     styledAt: instant,
