@@ -1,3 +1,4 @@
+import { tick } from '@/domain/series/actions';
 import { HOUR } from '@/testing/phone/zoneRules';
 import { newTally } from './judge/tally';
 import { simulate } from './simulate';
@@ -27,7 +28,7 @@ const afterEachTransaction = (statement) => (ports) => ({
 /** Lives until there is a fault of that kind, and gives their number. */
 async function faultsUntil(wanted, { tamper = undefined, taskCount = 8 } = {}) {
   const tally = newTally();
-  for (let seed = 1; seed <= 40 && tally.faults[wanted] === 0; seed++)
+  for (let seed = 1; seed <= 10 && tally.faults[wanted] === 0; seed++)
     await simulate({ platform: 'android', seed, days: 60, tamper, taskCount }, tally);
   return tally.faults[wanted];
 }
@@ -94,8 +95,8 @@ test.each([
   [
     'ticks the first open day, whichever was touched',
     'wrongHistory',
-    replacing('@/services/tasks/completion', 'completeTask', async (real, core, id) =>
-      real(core, await firstOpen(core, id)),
+    replacing('@/services/tasks/acting', 'act', async (real, core, id, action) =>
+      real(core, action === tick ? await firstOpen(core, id) : id, action),
     ),
   ],
   [

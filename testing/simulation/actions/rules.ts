@@ -21,8 +21,14 @@ const isInSettledPeriod = ({ slot: { day } }: Occurrence, series: Series) =>
       !rule || !shareAPeriod(series.rule, slot.day, day) || haveOneRhythm(rule, series.rule),
   );
 
+/** The editor of one before a change of time states the later time, and not its own. */
+const hasTheTimeAhead = ({ slot }: Occurrence, { occurrences }: Series) =>
+  occurrences.every((each) => each.slot.day < slot.day || each.slot.time === slot.time);
+
 const repeats = (occurrence: Occurrence, series: Series) =>
-  isRunning(occurrence, series) && isInSettledPeriod(occurrence, series);
+  isRunning(occurrence, series) &&
+  isInSettledPeriod(occurrence, series) &&
+  hasTheTimeAhead(occurrence, series);
 
 const repeatsEvery =
   (freq: Rule['freq']): Suits =>

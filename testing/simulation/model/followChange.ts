@@ -54,6 +54,7 @@ function put({ occurrence, mayRoam }: Prospect, place: Place, change: RuleChange
     // One that has come due and fits both rules may count as of either. Its row says which.
     if (isUnderNewRule && place.id && place.freq === rule?.freq) occurrence.rule = rule;
   }
+  occurrence.staysLapsed &&= isSame(occurrence.slot, slot);
   occurrence.slot = slot;
   const isOnlyCarried = isTouched(occurrence) && !(occurrence === edited && change.due);
   if (isOnlyCarried) occurrence.due = due;
