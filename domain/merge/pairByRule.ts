@@ -2,7 +2,7 @@ import { periodDays } from '@/domain/repeats/dates';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { pairSlots, reachBetween } from '@/domain/series/pairing';
-import { phaseAt, ruleGives, slotsIn } from '@/domain/series/phases';
+import { gives, phaseAt, ruleGives, slotsIn } from '@/domain/series/phases';
 import { isSingle, takesSlot } from '@/domain/series/series';
 import type { Phase, Timeline } from '@/domain/series/series';
 import { dateOf, earlier, endOfDay, UNDATED } from '@/domain/series/slot';
@@ -92,7 +92,7 @@ function stretchAround(
   return { rules, pairs, end: endOfDay(addDays(day, days)) };
 }
 
-/** The slots that a change from the follower's rule to the leader's would give to these of the follower's. */
+/** Where a change from the follower's rule to the leader's would take these slots. */
 export function* pairByRule(
   slots: Slot[],
   follower: Timeline,
@@ -103,7 +103,8 @@ export function* pairByRule(
   const [old, fresh] = [sideOf(follower), sideOf(leader)];
   const [oldEnd, newEnd] = [old.phases.at(-1), fresh.phases.at(-1)];
   if (oldEnd && newEnd && (isSingle(follower.series) || isSingle(leader.series))) {
-    return partners.set(firstSlotOf(old), firstSlotOf(fresh));
+    const partner = firstSlotOf(fresh);
+    return gives(old.phases, partner) ? partners : partners.set(firstSlotOf(old), partner);
   }
   const eitherRule = fresh.lastRule ?? old.lastRule;
   if (oldEnd && newEnd && !eitherRule) partners.set(oldEnd.from, newEnd.from);
