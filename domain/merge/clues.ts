@@ -24,11 +24,15 @@ function ticksOf(record: StoredOccurrence): string[] {
 const completionOf = ({ completedAt }: StoredOccurrence): string[] =>
   completedAt ? [completedAt] : [];
 
+const dayKey = (slot: Slot): string => `day ${dateOf(slot)}`;
+
+const formerDaysOf = ({ formerSlots }: StoredOccurrence): string[] => formerSlots.map(dayKey);
+
 const isChangedSinceTick = ({ updatedAt, tickedAt }: StoredOccurrence): boolean =>
   Date.parse(updatedAt) > Date.parse(tickedAt) + 1000;
 
-const hasDayOf = (phases: Phase[], slot: Slot): boolean =>
-  slot !== UNDATED && slotsIn(phases, dateOf(slot), dateOf(slot)).length > 0;
+const countOnDayOf = (phases: Phase[], slot: Slot): number =>
+  slot === UNDATED ? 0 : slotsIn(phases, dateOf(slot), dateOf(slot)).length;
 
 /** What the stored occurrences themselves tell of which is which, the surest first. */
 export function* cluesBetween(follower: Timeline, leader: Timeline): Steps<Clue[]> {
@@ -37,7 +41,9 @@ export function* cluesBetween(follower: Timeline, leader: Timeline): Steps<Clue[
   const storedSlots = new Set(slotsOf(stored));
   const index = new Map<string, StoredOccurrence[]>();
   yield* forEach(stored, (record) => {
-    for (const key of [...namesOf(record), ...ticksOf(record), ...completionOf(record)]) {
+    for (const key of [namesOf, ticksOf, completionOf, formerDaysOf].flatMap((keysOf) =>
+      keysOf(record),
+    )) {
       const records = index.get(key) ?? [];
       if (records.length < MOST_PER_KEY) index.set(key, [...records, record]);
     }
@@ -54,11 +60,14 @@ export function* cluesBetween(follower: Timeline, leader: Timeline): Steps<Clue[
   const sharedName: Clue = (record) =>
     [
       ...slotsOf(under(namesOf(record))),
+      ...slotsOf(under([dayKey(record.slot)])).filter(
+        () => countOnDayOf(before, record.slot) === 1,
+      ),
       ...record.formerSlots.filter((slot) => gives(after, slot)),
     ].filter(
       (slot) =>
         dateOf(slot) === dateOf(record.slot) ||
-        !(hasDayOf(before, slot) || hasDayOf(after, record.slot)),
+        countOnDayOf(before, slot) + countOnDayOf(after, record.slot) === 0,
     );
   // In version 1, giving a done row another date left it nothing else to be known by.
   const redated: Clue = (record) =>
