@@ -21,14 +21,11 @@ const isInSettledPeriod = ({ slot: { day } }: Occurrence, series: Series) =>
       !rule || !shareAPeriod(series.rule, slot.day, day) || haveOneRhythm(rule, series.rule),
   );
 
-/** The editor of one before a change of time states the later time, and not its own. */
-const hasTheTimeAhead = ({ slot }: Occurrence, { occurrences }: Series) =>
-  occurrences.every((each) => each.slot.day < slot.day || each.slot.time === slot.time);
-
+/** The editor of one from before the latest change states the rule ahead, and not its own. */
 const repeats = (occurrence: Occurrence, series: Series) =>
   isRunning(occurrence, series) &&
-  isInSettledPeriod(occurrence, series) &&
-  hasTheTimeAhead(occurrence, series);
+  occurrence.rule === series.rule &&
+  isInSettledPeriod(occurrence, series);
 
 const repeatsEvery =
   (freq: Rule['freq']): Suits =>
@@ -132,15 +129,11 @@ export const changeFrequency = changeOf(
   },
 );
 
-export const changeEnd = changeOf(
-  'end',
-  (each, series) => repeats(each, series) && each.rule === series.rule,
-  ({ random }, shown, { occurrence }) => {
-    const until =
-      occurrence.slot.day + random.pick([Infinity, random.between(0, 5), random.between(0, 60)]);
-    return until !== shown.until && { rule: { ...shown, until } };
-  },
-);
+export const changeEnd = changeOf('end', repeats, ({ random }, shown, { occurrence }) => {
+  const until =
+    occurrence.slot.day + random.pick([Infinity, random.between(0, 5), random.between(0, 60)]);
+  return until !== shown.until && { rule: { ...shown, until } };
+});
 
 export const stopRepeat = changeOf('stop a repeat', isRunning, () => ({ rule: null }));
 
