@@ -43,7 +43,8 @@ async function emptySeries(sql: Sql, ids: string): Promise<void> {
   );
   await sql.run(`UPDATE occurrences SET answersForSlot = 0 WHERE seriesId IN ${LIST}`, [ids]);
   await sql.run(
-    `UPDATE series SET title = '', body = '', searchText = '', attachmentIds = '[]', phases = '[]',
+    `UPDATE series SET title = '', body = '', searchText = '', attachmentIds = '[]',
+       formerPhases = coalesce(nullif(phases, '[]'), formerPhases), phases = '[]',
        reminders = '[]', isSingle = 0, openFrom = NULL, openUntil = NULL, ringFrom = NULL,
        deletedAt = NULL, heldThrough = NULL, editedAt = ?, styledAt = ?, scheduledAt = ?
      WHERE id IN ${LIST}`,

@@ -21,6 +21,7 @@ export const SERIES = defineTable<Series>('series', {
   alertStyle: 'plain',
   manualOrder: 'plain',
   heldThrough: 'plain',
+  formerPhases: 'json',
   createdAt: 'plain',
   updatedAt: 'plain',
   editedAt: 'plain',

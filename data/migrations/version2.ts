@@ -18,6 +18,7 @@ export const CREATE_SERIES = `
     scheduledAt TEXT NOT NULL,
     deletedAt TEXT,
     heldThrough TEXT,
+    formerPhases TEXT,
     missedBefore TEXT,
     attachmentIds TEXT NOT NULL,
     title TEXT NOT NULL,

@@ -74,6 +74,7 @@ function seriesOf({ id, head, past }: Family): Series {
     createdAt,
     deletedAt: head?.status === 'open' ? head.deletedAt : null,
     heldThrough: null,
+    formerPhases: null,
     missedBefore: null,
     updatedAt,
     editedAt: changeOf('title', 'body'),

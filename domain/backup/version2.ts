@@ -76,6 +76,7 @@ export const SeriesRecord: v.GenericSchema<unknown, Series> = v.pipe(
     color,
     attachmentIds,
     phases: phaseList,
+    formerPhases: v.nullable(phaseList),
     reminders: v.array(task.reminderOffsetMin.wrapped),
     alertStyle: task.alertStyle,
     manualOrder: task.manualOrder,

@@ -11,6 +11,13 @@ import { cluesBetween } from './clues';
 import type { Clue } from './clues';
 import { pairByRule } from './pairByRule';
 
+function withRule(side: Timeline): Timeline {
+  const { phases, formerPhases } = side.series;
+  return phases.length > 0
+    ? side
+    : { ...side, series: { ...side.series, phases: formerPhases ?? [] } };
+}
+
 /** The leader's slot for each of the follower's stored occurrences that has one. No two share it. */
 function* matchSlots(follower: Timeline, leader: Timeline): Steps<Map<Slot, Slot>> {
   const matches = new Map<Slot, Slot>();
@@ -39,7 +46,7 @@ export function* alignSlots(
   leader: Timeline,
   now: Moment,
 ): Steps<StoredOccurrence[]> {
-  const renamed = yield* matchSlots(follower, leader);
+  const renamed = yield* matchSlots(withRule(follower), withRule(leader));
   const cameFrom = new Map(Array.from(renamed, ([from, to]) => [to, from]));
   // One whose slot went to another occurrence takes the slot that was left free.
   const placed = yield* filter(follower.stored, (record) => {

@@ -69,10 +69,15 @@ export function* cluesBetween(follower: Timeline, leader: Timeline): Steps<Clue[
         dateOf(slot) === dateOf(record.slot) ||
         countOnDayOf(before, slot) + countOnDayOf(after, record.slot) === 0,
     );
+  // Before the others that share a name, so that a second merge finds what the first matched.
+  const formerName: Clue = (record) => {
+    const renamed = slotsOf(under([record.slot]));
+    return sharedName(record).filter((slot) => renamed.includes(slot));
+  };
   // In version 1, giving a done row another date left it nothing else to be known by.
   const redated: Clue = (record) =>
     slotsOf(
       under(completionOf(record)).filter((other) => [record, other].some(isChangedSinceTick)),
     );
-  return [sameTick, sameSlot, sharedName, redated];
+  return [sameTick, sameSlot, formerName, sharedName, redated];
 }

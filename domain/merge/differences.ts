@@ -13,6 +13,7 @@ const BOOKKEEPING = {
   tickedAt: null,
   movedAt: null,
   formerSlots: null,
+  formerPhases: null,
 };
 
 /** Whether the user could not tell two states of a record apart. */

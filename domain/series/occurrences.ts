@@ -88,7 +88,7 @@ function currentSlot(phases: Phase[], stored: StoredOccurrence[], slot: Slot): S
   if (gives(phases, slot) || stored.some((record) => record.slot === slot)) return slot;
   const isNamed = (each: Slot | null): each is Slot => !!each?.startsWith(slot);
   const renamed = stored.find(({ formerSlots }) => formerSlots.some(isNamed));
-  if (renamed || slot === UNDATED) return renamed?.slot;
+  if (renamed) return renamed.slot;
   return [slotAfter(phases, slot), ...stored.map((record) => record.slot)].find(isNamed);
 }
 

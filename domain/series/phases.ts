@@ -22,7 +22,7 @@ export const ruleGives = (rule: RepeatRule, slot: Slot): boolean =>
 
 function nextIn({ from, through, repeat }: Phase, after: Slot): Slot | null {
   if (after < from) return from;
-  return !repeat || (through !== null && through <= after) ? null : ruleSlotAfter(repeat, after);
+  return !repeat || (through ?? UNDATED) <= after ? null : ruleSlotAfter(repeat, after);
 }
 
 function previousIn(phase: Phase, before: Slot): Slot | null {
@@ -72,8 +72,9 @@ export function firstAhead(phases: Phase[], now: Moment): Slot | null {
   return slot;
 }
 
-/** The phase that a slot lies in, or else the nearest after it, or else the last. */
+/** The phase that a dated slot lies in, or else the nearest after it, or else the last. */
 export function phaseAt(phases: Phase[], slot: Slot): Phase | undefined {
+  if (slot === UNDATED) return undefined;
   if (phases.length === 1) return phases[0];
   const reaches = ({ from, through, repeat }: Phase): boolean =>
     slot <= (through ?? (repeat ? UNDATED : from));

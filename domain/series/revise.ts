@@ -17,6 +17,7 @@ export const SERIES_STAMPS: Record<Exclude<keyof Series, SeriesStamp>, SeriesSta
   alertStyle: 'styledAt',
   reminders: 'styledAt',
   phases: 'scheduledAt',
+  formerPhases: 'scheduledAt',
   missedBefore: 'scheduledAt',
   attachmentIds: 'updatedAt',
   manualOrder: 'updatedAt',

@@ -26,6 +26,8 @@ export interface Series extends Content {
    * was deleted forever has none, and no text: it only holds its done occurrences together.
    */
   phases: Phase[];
+  /** Those that it had when it was deleted forever, by which a merge places its done occurrences. */
+  formerPhases: Phase[] | null;
   /** What was missed at the last change of rule lies before this, and stays missed. */
   missedBefore: Slot | null;
   /** Minutes before each occurrence is due. */

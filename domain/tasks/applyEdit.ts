@@ -34,6 +34,7 @@ export function newTimeline(draft: TaskDraft, identity: Identity, now: Moment): 
     createdAt: stamp,
     deletedAt: null,
     heldThrough: null,
+    formerPhases: null,
     missedBefore: null,
     updatedAt: stamp,
     editedAt: stamp,
