@@ -13,7 +13,7 @@ import { SERIES } from './series';
 const RESPONSES_KEPT_MS = 60 * DAY_MS;
 
 export const putAwayReminders = (sql: Sql, reminders: AwayReminder[]): Promise<void> =>
-  upsertRows(sql, 'away_reminders', ['seriesId', 'slot', 'fireAt'], reminders);
+  upsertRows(sql, 'away_reminders', ['seriesId', 'slot', 'due', 'fireAt'], reminders);
 
 export const clearAwayReminders = (sql: Sql): Promise<void> =>
   sql.run('DELETE FROM away_reminders');
@@ -21,7 +21,7 @@ export const clearAwayReminders = (sql: Sql): Promise<void> =>
 /** Reminders that came due while the user was away and still have no answer, latest first. */
 export async function unansweredReminders(sql: Sql, now: Moment): Promise<(Task & AwayReminder)[]> {
   const names = await sql.all<AwayReminder>(
-    'SELECT seriesId, slot, fireAt FROM away_reminders ORDER BY fireAt',
+    'SELECT seriesId, slot, due, fireAt FROM away_reminders ORDER BY fireAt',
   );
   if (names.length === 0) return [];
   const timelines = await selectTimelines(
@@ -33,12 +33,12 @@ export async function unansweredReminders(sql: Sql, now: Moment): Promise<(Task 
   const byId = new Map(timelines.map((timeline) => [timeline.series.id, timeline]));
   const tasks = new Map<string, Task & AwayReminder>();
   for (const reminder of names) {
-    const { seriesId, slot, fireAt } = reminder;
+    const { seriesId, slot, due, fireAt } = reminder;
     const timeline = byId.get(seriesId);
     const occurrence = timeline && findOccurrence(timeline, slot, now);
     if (!occurrence || !isUnanswered(reminder, occurrence)) continue;
     const task = taskOf(timeline.series, occurrence);
-    tasks.set(task.id, { ...task, fireAt });
+    tasks.set(task.id, { ...task, due, fireAt });
   }
   return [...tasks.values()].sort((a, b) => b.fireAt - a.fireAt);
 }

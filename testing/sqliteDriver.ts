@@ -1,6 +1,10 @@
 import Sqlite from 'better-sqlite3';
 import type { SqlDriver } from '@/domain/ports/database';
 
+/** Under Jest the addon's arrays and objects are another realm's, and so equal to none of ours. */
+const inThisRealm = (rows) =>
+  rows instanceof Array ? rows : Array.from(rows, (row: object) => ({ ...row }));
+
 /** Real SQLite behind the interface that expo-sqlite fulfils in the app. */
 export function sqliteDriver(
   source: string | Buffer = ':memory:',
@@ -17,7 +21,7 @@ export function sqliteDriver(
   return {
     raw,
     run: (statement, params = []) => call(() => void raw.prepare(statement).run(params)),
-    all: (query, params = []) => call(() => raw.prepare(query).all(params) as never),
+    all: (query, params = []) => call(() => inThisRealm(raw.prepare(query).all(params)) as never),
     script: (statements) => call(() => void raw.exec(statements)),
     close: () => call(() => void raw.close()),
   };

@@ -61,10 +61,18 @@ export const CREATE_SERIES = `
   CREATE TABLE away_reminders (
     seriesId TEXT NOT NULL,
     slot TEXT NOT NULL,
+    due TEXT NOT NULL,
     fireAt INTEGER NOT NULL,
     PRIMARY KEY (seriesId, slot)
   );
-  INSERT INTO away_reminders SELECT seriesId, occurrenceDate, fireAt FROM missed_reminders;
+  INSERT INTO away_reminders
+    SELECT seriesId, missed.occurrenceDate,
+      iif(missed.occurrenceDate = tasks.occurrenceDate,
+        dueDate || coalesce('T' || dueTime, ''),
+        missed.occurrenceDate || coalesce('T' || occurrenceTime, '')),
+      fireAt
+    FROM missed_reminders AS missed JOIN tasks USING (seriesId)
+    WHERE status = 'open' AND deletedAt IS NULL AND dueDate IS NOT NULL;
   ALTER TABLE alarms ADD COLUMN noticedAt INTEGER;
 
   ALTER TABLE notes ADD COLUMN editedAt TEXT NOT NULL DEFAULT '';

@@ -31,7 +31,7 @@ const formerDaysOf = ({ formerSlots }: StoredOccurrence): string[] => formerSlot
 const isChangedSinceTick = ({ updatedAt, tickedAt }: StoredOccurrence): boolean =>
   Date.parse(updatedAt) > Date.parse(tickedAt) + 1000;
 
-const countOnDayOf = (phases: Phase[], slot: Slot): number =>
+export const countOnDayOf = (phases: Phase[], slot: Slot): number =>
   slot === UNDATED ? 0 : slotsIn(phases, dateOf(slot), dateOf(slot)).length;
 
 /** What the stored occurrences themselves tell of which is which, the surest first. */

@@ -1,12 +1,12 @@
 import { isSpareCopy } from '@/domain/series/actions';
 import { NEVER, takesSlot } from '@/domain/series/series';
-import type { Timeline } from '@/domain/series/series';
-import { dueAt, later } from '@/domain/series/slot';
+import type { StoredOccurrence, Timeline } from '@/domain/series/series';
+import { dateOf, dueAt, later } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
 import { forEach, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import type { Instant } from '@/domain/time/moment';
-import { namesOf } from './clues';
+import { countOnDayOf, namesOf } from './clues';
 
 const UNTICKED = { status: 'open', completedAt: null, completedOn: null, deletedAt: null } as const;
 
@@ -14,18 +14,23 @@ const UNTICKED = { status: 'open', completedAt: null, completedOn: null, deleted
 export function* withDroppedUnticks(side: Timeline, other: Timeline): Steps<Timeline> {
   const dropped = other.stored.filter((record) => !takesSlot(record));
   if (dropped.length === 0) return side;
+  // The two sides may have the occurrence at different times of its day.
+  const isAloneOnDay = (slot: Slot): boolean =>
+    [side, other].every(({ series }) => countOnDayOf(series.phases, slot) <= 1);
+  const keysOf = (record: StoredOccurrence): string[] =>
+    namesOf(record).map((slot) => (isAloneOnDay(slot) ? dateOf(slot) : slot));
   const unticks = new Map<Slot, Instant>();
   yield* forEach(dropped, (record) => {
-    for (const name of namesOf(record))
+    for (const name of keysOf(record))
       unticks.set(name, later(record.tickedAt, unticks.get(name) ?? NEVER));
   });
   // One that lives on under any of those names speaks for itself.
   yield* forEach(other.stored.filter(takesSlot), (record) => {
-    for (const name of namesOf(record)) unticks.delete(name);
+    for (const name of keysOf(record)) unticks.delete(name);
   });
 
   const stored = yield* map(side.stored, (record) => {
-    const tickedAt = namesOf(record).reduce(
+    const tickedAt = keysOf(record).reduce(
       (at, name) => later(at, unticks.get(name) ?? NEVER),
       NEVER,
     );

@@ -1,9 +1,9 @@
 import { listedOccurrences } from '@/domain/series/listing';
 import { storedOccurrences } from '@/domain/series/occurrences';
 import type { Occurrence } from '@/domain/series/occurrences';
-import { NEVER } from '@/domain/series/series';
 import type { Timeline, Timing } from '@/domain/series/series';
-import type { OccurrenceName } from '@/domain/series/slot';
+import { slotOf } from '@/domain/series/slot';
+import type { OccurrenceName, Slot } from '@/domain/series/slot';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import { epochMsAt, wallClockAt } from '@/domain/time/moment';
@@ -15,6 +15,8 @@ import type { Reminder } from './taskReminders';
 /** An occurrence's latest reminder that came due while the app was not open. */
 export interface AwayReminder extends OccurrenceName {
   fireAt: number;
+  /** When the occurrence was due then. */
+  due: Slot;
 }
 
 export type LastOpen = Pick<Moment, 'epochMs' | 'zone'>;
@@ -24,10 +26,8 @@ const awaitsAnswer = ({ status, dueDate, stored }: Occurrence): boolean =>
   dueDate !== null && (status === 'open' || (status === 'missed' && !!stored?.snoozedUntil));
 
 /** Moving it, alone or with its rule, is an answer too. */
-export const isUnanswered = ({ slot, fireAt }: AwayReminder, occurrence: Occurrence): boolean =>
-  awaitsAnswer(occurrence) &&
-  occurrence.slot.startsWith(slot) &&
-  Date.parse(occurrence.stored?.movedAt ?? NEVER) < fireAt;
+export const isUnanswered = ({ due }: AwayReminder, occurrence: Occurrence): boolean =>
+  awaitsAnswer(occurrence) && slotOf(occurrence) === due;
 
 /** Read from the series as well as the log, to catch reminders that were never armed. */
 export function* remindersSince(
@@ -56,7 +56,8 @@ export function* remindersSince(
     )) {
       const { seriesId, slot } = occurrence;
       const times = remindersOf(occurrence, timeline.series.reminders, now.zone).flatMap(cameDueAt);
-      if (times.length > 0) found.push({ seriesId, slot, fireAt: Math.max(...times) });
+      if (times.length > 0)
+        found.push({ seriesId, slot, due: slotOf(occurrence), fireAt: Math.max(...times) });
     }
   });
   return found;

@@ -1,5 +1,6 @@
 // Works out a series' phases after a change of rule: which occurrences follow it, and which stay.
 import isEqual from 'fast-deep-equal';
+import { fallsOn } from '@/domain/repeats/dates';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Moment } from '@/domain/time/moment';
 import type { RuleChange } from './carry';
@@ -14,6 +15,7 @@ import {
   replaceSlot,
   ruleAhead,
   slotAfter,
+  slotsIn,
 } from './phases';
 import type { Phase, Timeline } from './series';
 import { dateOf, earlier, endOfDay, eveOf, hasPassed, later, UNDATED } from './slot';
@@ -27,8 +29,8 @@ export function stopRepeating(timeline: Timeline, pivot: Slot, now: Moment): Rul
   const before = timeline.series.phases;
   const [next, ahead] = [slotAfter(before, pivot), firstAhead(before, now)];
   const phases = phasesBefore(before, next && ahead && later(next, ahead));
-  const left = findOccurrence({ ...timeline, series: { ...timeline.series, phases } }, pivot, now);
-  const after = left?.status === 'missed' ? phases : withSlot(phases, pivot, null);
+  const isMissed = findOccurrence(timeline, pivot, now)?.status === 'missed';
+  const after = isMissed ? phases : withSlot(phases, pivot, null);
   return { before, after, renamed: new Map() };
 }
 
@@ -54,6 +56,17 @@ function keeping(phases: Phase[], old: Slot[], staying: Slot[], end: Slot): Phas
   return old
     .filter((slot) => slot < cut && !stays.has(slot))
     .reduce((kept, slot) => replaceSlot(kept, slot), phasesBefore(phases, cut));
+}
+
+/** New slots on days that the running rule falls on, and that an earlier change or the Bin left out. */
+function leftOutBefore({ before, after, renamed }: RuleChange, pivot: Slot, now: Moment): Slot[] {
+  const running = ruleAhead(before, pivot, now);
+  if (!running) return [];
+  const taken = new Set(renamed.values());
+  return slotsIn(after, now.date, dateOf(before.at(-1)!.from)).filter((slot) => {
+    const date = dateOf(slot);
+    return !taken.has(slot) && fallsOn(running, date) && slotsIn(before, date, date).length === 0;
+  });
 }
 
 export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleChange {
@@ -87,6 +100,7 @@ export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleCh
 
   // One that stays takes the place of the slot that it would have had.
   const left = staying.flatMap((slot) => (pairs.get(slot) === slot ? [] : (pairs.get(slot) ?? [])));
+  left.push(...leftOutBefore({ before, after, renamed }, pivot, now));
   for (const slot of left) if (slot >= border) after = replaceSlot(after, slot);
   for (const slot of staying) {
     if (slot >= border && gives(before, slot) && !gives(after, slot)) {

@@ -433,6 +433,14 @@ describe('a second change, from one that the first left behind, keeps the first:
     expect(await rings(3)).toEqual(['01-25 10:00', '02-01 10:00', '03-01 10:00']);
   });
 
+  test('a weekday from next week, then a time', async () => {
+    const { at, move, setRule, rings } = await userWith(BINS);
+    at('01-06 12:00');
+    await setRule('01-12 07:00', { weekdays: [4] });
+    await move('01-05 07:00', '01-05 08:00', 'onward');
+    expect(await rings(1)).toEqual(['01-14 08:00']);
+  });
+
   test('a weekday, then another one more', async () => {
     const { at, setRule, list, rings } = await userWith(BINS);
     at('01-07 12:00');
