@@ -2,8 +2,8 @@ import Sqlite from 'better-sqlite3';
 import type { SqlDriver } from '@/domain/ports/database';
 
 /** Under Jest the addon's arrays and objects are another realm's, and so equal to none of ours. */
-const inThisRealm = (rows) =>
-  rows instanceof Array ? rows : Array.from(rows, (row: object) => ({ ...row }));
+const inThisRealm = (rows: Iterable<unknown>) =>
+  rows instanceof Array ? rows : Array.from(rows, (row) => ({ ...(row as object) }));
 
 /** Real SQLite behind the interface that expo-sqlite fulfils in the app. */
 export function sqliteDriver(

@@ -24,16 +24,16 @@ export function* withDroppedUnticks(side: Timeline, other: Timeline): Steps<Time
     for (const name of keysOf(record))
       unticks.set(name, later(record.tickedAt, unticks.get(name) ?? NEVER));
   });
-  // One that lives on under any of those names speaks for itself.
+  // One that lives on under any of its names speaks for itself.
+  const living = new Set<string>();
   yield* forEach(other.stored.filter(takesSlot), (record) => {
-    for (const name of keysOf(record)) unticks.delete(name);
+    for (const key of keysOf(record)) living.add(key);
   });
 
   const stored = yield* map(side.stored, (record) => {
-    const tickedAt = keysOf(record).reduce(
-      (at, name) => later(at, unticks.get(name) ?? NEVER),
-      NEVER,
-    );
+    const keys = keysOf(record);
+    if (keys.some((key) => living.has(key))) return record;
+    const tickedAt = keys.reduce((at, name) => later(at, unticks.get(name) ?? NEVER), NEVER);
     if (record.status !== 'done' || tickedAt <= record.tickedAt) return record;
     const own = record.own && !isSpareCopy(record.own, side.series) ? record.own : null;
     const due = record.isMoved ? {} : dueAt(record.slot);

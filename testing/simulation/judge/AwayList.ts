@@ -10,11 +10,15 @@ import type { Judge } from './Judge';
 export class AwayList {
   private cameDue: Reminder[] = [];
   private cameRoundAgain: Reminder[] = [];
+  private expectedKeys = new Set<string>();
   private hasFlown = false;
 
   constructor(private judge: Judge) {}
 
+  /** It is owed once, also if iOS passes it over in one flight and rings it after the next. */
   expect(reminder: Reminder) {
+    if (this.expectedKeys.has(reminder.key)) return this.allow(reminder);
+    this.expectedKeys.add(reminder.key);
     this.cameDue.push(reminder);
   }
 
