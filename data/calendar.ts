@@ -5,13 +5,14 @@ import type { Sql } from '@/domain/ports/database';
 import type { Timeline } from '@/domain/series/series';
 import { endOfDay } from '@/domain/series/slot';
 import type { TaskColor } from '@/domain/tasks/task';
+import type { ShownSeries } from '@/domain/tasks/taskOf';
 import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import { epochMsAt, toInstant } from '@/domain/time/moment';
 import { selectNoteSummaries } from './notes';
 import { addStored } from './readTimelines';
 import { LIST } from './rows';
-import { DONE, OPEN_SINGLE, RUNNING, selectSeries, selectStored } from './series';
+import { DONE, OPEN_SINGLE, RUNNING, selectSeries, selectStored, SHOWN } from './series';
 
 /**
  * Single tasks and stored occurrences that are open or done. Colours with open ones come first, since
@@ -51,7 +52,7 @@ export async function timelinesOn(
   sql: Sql,
   date: LocalDate,
   recurringIds: string[],
-): Promise<Timeline[]> {
+): Promise<Timeline<ShownSeries>[]> {
   const day = [date, endOfDay(date)];
   const stored = await selectStored(
     sql,
@@ -60,6 +61,7 @@ export async function timelinesOn(
   );
   const found = await selectSeries(
     sql,
+    SHOWN,
     `WHERE id IN (SELECT value FROM json_each(?)
        UNION ALL SELECT id FROM series WHERE ${OPEN_SINGLE} AND openFrom BETWEEN ? AND ?)`,
     [JSON.stringify([...recurringIds, ...stored.map(({ seriesId }) => seriesId)]), ...day],

@@ -8,7 +8,7 @@ import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { COMPLETED } from './completions';
 import { selectTimelines } from './readTimelines';
-import { OPEN_SINGLE, RUNNING, SERIES } from './series';
+import { OPEN_SINGLE, RUNNING, SHOWN } from './series';
 import { listedTasks } from './tasks';
 
 const IN_PLACE = `FROM series WHERE ${OPEN_SINGLE} AND openFrom BETWEEN ? AND ?`;
@@ -31,7 +31,7 @@ export async function firstTasksIn(
   );
   const timelines = await selectTimelines(
     sql,
-    SERIES,
+    SHOWN,
     [
       `WHERE rowid IN (${firsts.join(' UNION ALL ')} UNION ALL SELECT rowid FROM series WHERE ${RUNNING})`,
       [...places.flatMap((place) => [...boundsOf(place, now.date), limit]), now.date],

@@ -16,10 +16,12 @@ export interface Reach {
   names?: OccurrenceName[];
 }
 
+/** Slots from a day on, what is open or renamed, and named days. */
 const WITHIN_REACH = `occurrences WHERE rowid IN (
-  SELECT recent.rowid FROM json_each(?) CROSS JOIN occurrences AS recent
+  WITH firstDays AS MATERIALIZED (SELECT key, value FROM json_each(?))
+  SELECT recent.rowid FROM firstDays CROSS JOIN occurrences AS recent
     ON seriesId = key AND slot >= value
-  UNION ALL SELECT lasting.rowid FROM json_each(?)
+  UNION ALL SELECT lasting.rowid FROM firstDays
     CROSS JOIN occurrences AS lasting INDEXED BY occurrences_lasting
     WHERE seriesId = key AND (status = 'open' OR formerSlots <> '[]')
   UNION ALL SELECT named.rowid FROM json_each(?) CROSS JOIN occurrences AS named
@@ -58,7 +60,7 @@ export async function selectTimelines<Fields extends Timing>(
   });
   const days = JSON.stringify(firstDays);
   const named = JSON.stringify(names.map(({ seriesId, slot }) => [seriesId, dateOf(slot)]));
-  return addStored(timelines, await selectStored(sql, WITHIN_REACH, [days, days, named]));
+  return addStored(timelines, await selectStored(sql, WITHIN_REACH, [days, named]));
 }
 
 export const findTimeline = async (

@@ -8,7 +8,7 @@ import { DAY_MS } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { selectTimelines } from './readTimelines';
 import { upsertRows } from './rows';
-import { SERIES } from './series';
+import { SHOWN } from './series';
 
 const RESPONSES_KEPT_MS = 60 * DAY_MS;
 
@@ -26,7 +26,7 @@ export async function unansweredReminders(sql: Sql, now: Moment): Promise<(Task 
   if (names.length === 0) return [];
   const timelines = await selectTimelines(
     sql,
-    SERIES,
+    SHOWN,
     ['WHERE id IN (SELECT seriesId FROM away_reminders)', []],
     { today: now.date, names },
   );

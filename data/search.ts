@@ -4,11 +4,12 @@ import { openOccurrences } from '@/domain/series/listing';
 import type { Timeline } from '@/domain/series/series';
 import type { Task } from '@/domain/tasks/task';
 import { taskOf } from '@/domain/tasks/taskOf';
+import type { ShownSeries } from '@/domain/tasks/taskOf';
 import type { Moment } from '@/domain/time/moment';
 import { selectNotes, selectNoteSummaries } from './notes';
 import { selectTimelines } from './readTimelines';
 import { LIST } from './rows';
-import { DONE, OPEN_SINGLE, RUNNING, SERIES } from './series';
+import { DONE, OPEN_SINGLE, RUNNING, SHOWN } from './series';
 import { listedTasks, selectStoredTasks } from './tasks';
 
 /** GLOB skips ahead several times faster than `instr`. Its own wildcards are made text. */
@@ -19,7 +20,7 @@ const holdsAll = (table: string, words: string[]): string =>
   words.map(() => `${table}.searchText GLOB ?`).join(' AND ');
 
 /** Those of the list's rows that show the series' text, or else the first that does. */
-function openTasksOf(timeline: Timeline, now: Moment): Task[] {
+function openTasksOf(timeline: Timeline<ShownSeries>, now: Moment): Task[] {
   const listed = listedTasks([timeline], now).filter((task) => !task.hasOwnContent);
   if (listed.length > 0) return listed;
   for (const occurrence of openOccurrences(timeline, now)) {
@@ -38,7 +39,7 @@ export async function findTasks(
   const patterns = patternsOf(words);
   const running = await selectTimelines(
     sql,
-    SERIES,
+    SHOWN,
     [
       `INDEXED BY open_by_order WHERE openFrom IS NOT NULL AND (${OPEN_SINGLE} OR ${RUNNING})
        AND ${holdsAll('series', words)} ORDER BY updatedAt DESC, manualOrder LIMIT ?`,

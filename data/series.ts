@@ -1,8 +1,9 @@
 import type { Sql, SqlValue } from '@/domain/ports/database';
 import type { Series, StoredOccurrence } from '@/domain/series/series';
+import type { ShownSeries } from '@/domain/tasks/taskOf';
 import { LIST } from './rows';
 import { defineTable } from './table';
-import type { Row } from './table';
+import type { Row, Table } from './table';
 
 export const TIMING_COLUMNS = {
   id: 'plain',
@@ -12,14 +13,20 @@ export const TIMING_COLUMNS = {
   deletedAt: 'plain',
 } as const;
 
-export const SERIES = defineTable<Series>('series', {
+const SHOWN_COLUMNS = {
   ...TIMING_COLUMNS,
   title: 'plain',
   body: 'plain',
   color: 'plain',
   attachmentIds: 'json',
-  alertStyle: 'plain',
   manualOrder: 'plain',
+} as const;
+
+export const SHOWN = defineTable<ShownSeries>('series', SHOWN_COLUMNS);
+
+export const SERIES = defineTable<Series>('series', {
+  ...SHOWN_COLUMNS,
+  alertStyle: 'plain',
   heldThrough: 'plain',
   formerPhases: 'json',
   createdAt: 'plain',
@@ -55,17 +62,18 @@ export const RUNNING = "openFrom IS NOT NULL AND isSingle = 0 AND coalesce(openU
 export const DONE = "status = 'done' AND occurrences.deletedAt IS NULL";
 
 /** `clauses` is what follows `FROM series`. */
-export async function selectSeries(
+export async function selectSeries<Fields>(
   sql: Sql,
+  table: Table<Fields>,
   clauses: string,
   params: SqlValue[] = [],
-): Promise<Series[]> {
-  const rows = await sql.all<Row>(`SELECT ${SERIES.columns} FROM series ${clauses}`, params);
-  return rows.map(SERIES.fromRow);
+): Promise<Fields[]> {
+  const rows = await sql.all<Row>(`SELECT ${table.columns} FROM series ${clauses}`, params);
+  return rows.map(table.fromRow);
 }
 
 export const seriesWithIds = (sql: Sql, ids: string[]): Promise<Series[]> =>
-  selectSeries(sql, `WHERE id IN ${LIST}`, [JSON.stringify(ids)]);
+  selectSeries(sql, SERIES, `WHERE id IN ${LIST}`, [JSON.stringify(ids)]);
 
 /** `source` is what follows `FROM`, and has `occurrences` in it. */
 export async function selectStored(

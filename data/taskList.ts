@@ -3,7 +3,7 @@ import { soonestFirst } from '@/domain/tasks/task';
 import type { Task, TaskFilter, TaskSort } from '@/domain/tasks/task';
 import type { Moment } from '@/domain/time/moment';
 import { selectTimelines } from './readTimelines';
-import { DONE, OPEN_SINGLE, RUNNING, SERIES } from './series';
+import { DONE, OPEN_SINGLE, RUNNING, SHOWN } from './series';
 import { listedTasks, missedCounts, selectStoredTasks } from './tasks';
 
 export interface TaskListQuery {
@@ -39,7 +39,7 @@ async function listOpen(sql: Sql, { sort, limit }: TaskListQuery, now: Moment): 
       UNION ALL SELECT rowid FROM series WHERE ${RUNNING}
         AND coalesce(${key} ${within} (SELECT ${key} ${singles} LIMIT 1 OFFSET ?), TRUE))
     ORDER BY ${order}`;
-  const timelines = await selectTimelines(sql, SERIES, [clauses, [limit, now.date, limit - 1]], {
+  const timelines = await selectTimelines(sql, SHOWN, [clauses, [limit, now.date, limit - 1]], {
     today: now.date,
   });
   const listed = listedTasks(timelines, now);

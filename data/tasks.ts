@@ -6,10 +6,11 @@ import type { Timeline, Timing } from '@/domain/series/series';
 import { UNDATED } from '@/domain/series/slot';
 import type { Task } from '@/domain/tasks/task';
 import { taskOf } from '@/domain/tasks/taskOf';
+import type { ShownSeries } from '@/domain/tasks/taskOf';
 import type { Moment } from '@/domain/time/moment';
 import { selectStored, seriesWithIds } from './series';
 
-export const listedTasks = (timelines: Timeline[], now: Moment): Task[] =>
+export const listedTasks = (timelines: Timeline<ShownSeries>[], now: Moment): Task[] =>
   timelines.flatMap((timeline) =>
     listedOccurrences(timeline, now).map((occurrence) => taskOf(timeline.series, occurrence)),
   );

@@ -6,7 +6,7 @@ import { weeksOnShow } from '@/domain/calendar/period';
 import type { Period } from '@/domain/calendar/period';
 import type { Holiday } from '@/domain/holidays/holiday';
 import type { NoteSummary } from '@/domain/notes/note';
-import { slotsIn } from '@/domain/series/phases';
+import { hasSlotOn } from '@/domain/series/phases';
 import type { Task } from '@/domain/tasks/task';
 import type { LocalDate } from '@/domain/time/localDate';
 import { query } from './core';
@@ -34,9 +34,7 @@ export function loadCalendar(
     const recurring = await recurringIn(sql, range);
     const counts = await countDueByColor(sql, range);
     const marks = markDays(range, counts, recurring, await holidaysIn(sql, country, range));
-    const recurringIds = recurring.flatMap(({ id, phases }) =>
-      slotsIn(phases, date, date).length > 0 ? id : [],
-    );
+    const recurringIds = recurring.flatMap(({ id, phases }) => (hasSlotOn(phases, date) ? id : []));
     return {
       ...period,
       weeks,

@@ -1,7 +1,7 @@
 import { allAttachments } from '@/data/attachments';
 import { selectNotes } from '@/data/notes';
 import { readSettings } from '@/data/preferences';
-import { selectSeries, selectStored } from '@/data/series';
+import { selectSeries, selectStored, SERIES } from '@/data/series';
 import { createBackup } from '@/services/backup/createBackup';
 import { openBackup } from '@/services/backup/openBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
@@ -58,7 +58,7 @@ export async function everythingIn({ db, files }: ReturnType<typeof createTestCo
   const firstUser = (name: string) => records.find(({ localPath }) => localPath === name)?.id;
   return {
     settings: await readSettings(db),
-    tasks: await selectSeries(db, 'ORDER BY rowid'),
+    tasks: await selectSeries(db, SERIES, 'ORDER BY rowid'),
     occurrences: await selectStored(db, 'occurrences ORDER BY seriesId, slot'),
     notes: await selectNotes(db, 'ORDER BY rowid'),
     attachments: records.map(({ localPath, ...record }) => ({

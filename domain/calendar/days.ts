@@ -1,12 +1,12 @@
 import type { Holiday } from '@/domain/holidays/holiday';
 import { occurrencesOf } from '@/domain/series/occurrences';
-import { slotsIn } from '@/domain/series/phases';
+import { forEachSlot } from '@/domain/series/phases';
 import type { Series, Timeline } from '@/domain/series/series';
-import { dateOf } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
 import { soonestFirst, TASK_COLORS } from '@/domain/tasks/task';
 import type { Task, TaskColor } from '@/domain/tasks/task';
 import { taskOf } from '@/domain/tasks/taskOf';
+import type { ShownSeries } from '@/domain/tasks/taskOf';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import type { DateRange } from './period';
@@ -53,9 +53,9 @@ export function markDays(
   for (const { date, colorRank, count } of due) add(date, TASK_COLORS[colorRank]!, count);
   for (const { color, phases, storedSlots } of recurring) {
     const stored = new Set(storedSlots);
-    for (const slot of slotsIn(phases, range.from, range.to)) {
-      if (!stored.has(slot)) add(dateOf(slot), color, 1);
-    }
+    forEachSlot(phases, range.from, range.to, (slot, date) => {
+      if (stored.size === 0 || !stored.has(slot)) add(date, color, 1);
+    });
   }
   for (const holiday of holidays) marksOf(holiday.date).holidays.push(holiday);
   return days;
@@ -72,7 +72,11 @@ export function dotsOf({ colors }: DayMarks, room: number): TaskColor[] {
 }
 
 /** All-day tasks first, then by time. A tick does not change the order. */
-export const tasksOfDay = (date: LocalDate, timelines: Timeline[], now: Moment): Task[] =>
+export const tasksOfDay = (
+  date: LocalDate,
+  timelines: Timeline<ShownSeries>[],
+  now: Moment,
+): Task[] =>
   timelines
     .flatMap((timeline) =>
       Array.from(occurrencesOf(timeline, { from: date, to: date }, now), (occurrence) =>

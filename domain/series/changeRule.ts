@@ -10,6 +10,7 @@ import type { Turn } from './overlap';
 import {
   firstAhead,
   gives,
+  hasSlotOn,
   phaseAt,
   phasesBefore,
   replaceSlot,
@@ -65,7 +66,7 @@ function leftOutBefore({ before, after, renamed }: RuleChange, pivot: Slot, now:
   const taken = new Set(renamed.values());
   return slotsIn(after, now.date, dateOf(before.at(-1)!.from)).filter((slot) => {
     const date = dateOf(slot);
-    return !taken.has(slot) && fallsOn(running, date) && slotsIn(before, date, date).length === 0;
+    return !taken.has(slot) && fallsOn(running, date) && !hasSlotOn(before, date);
   });
 }
 

@@ -1,6 +1,6 @@
 import { reminderEpochMs } from '@/domain/reminders/ringTime';
 import { periodDays } from '@/domain/repeats/dates';
-import { addDays } from '@/domain/time/localDate';
+import { addDays, DAY_MINUTES, daysBetween } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { canBeMissed, occurrencesOf, storedOccurrences } from './occurrences';
@@ -56,8 +56,13 @@ export function openAfter(
   return found;
 }
 
-export const hasReachedReminder = (due: Due, reminders: number[], now: Moment): boolean =>
-  reminders.some((offsetMin) => reminderEpochMs(due, offsetMin, now.zone) <= now.epochMs);
+export function hasReachedReminder(due: Due, reminders: number[], now: Moment): boolean {
+  if (!due.dueDate || reminders.length === 0) return false;
+  const offsetMin = Math.max(...reminders);
+  // Most are days away, which is quicker to tell.
+  const isNear = daysBetween(now.date, due.dueDate) < offsetMin / DAY_MINUTES + 2;
+  return isNear && reminderEpochMs(due, offsetMin, now.zone) <= now.epochMs;
+}
 
 /**
  * What the list and the Orbit show of a series: each open occurrence that is due by today, was moved

@@ -52,19 +52,40 @@ export function slotBefore(phases: Phase[], before: Slot): Slot | null {
   return phase ? previousIn(phase, before) : null;
 }
 
-/** The slots from one day to another, both included. */
+/** Goes through the slots from one day to another, both included. */
+export function forEachSlot(
+  phases: Phase[],
+  from: LocalDate,
+  to: LocalDate,
+  visit: (slot: Slot, date: LocalDate) => void,
+): void {
+  for (const phase of phases) {
+    const { through, repeat } = phase;
+    const first = nextIn(phase, eveOf(from));
+    if (!first || dateOf(first) > to) continue;
+    const [firstDay, lastDay] = [dateOf(first), earlier(to, dateOf(through ?? to))];
+    visit(first, firstDay);
+    if (!repeat) continue;
+    const times = repeat.times.length > 0 ? repeat.times : [null];
+    let date = nextDate(repeat, addDays(firstDay, -1));
+    for (; date && date <= lastDay; date = nextDate(repeat, date)) {
+      const isWholeDay = date !== firstDay && date !== lastDay;
+      for (let index = 0; index < times.length; index++) {
+        const slot = slotAt(date, times[index]);
+        if (isWholeDay || (slot > first && slot <= (through ?? slot))) visit(slot, date);
+      }
+    }
+  }
+}
+
 export function slotsIn(phases: Phase[], from: LocalDate, to: LocalDate): Slot[] {
   const slots: Slot[] = [];
-  const end = endOfDay(to);
-  for (
-    let slot = slotAfter(phases, eveOf(from));
-    slot && slot < end;
-    slot = slotAfter(phases, slot)
-  ) {
-    slots.push(slot);
-  }
+  forEachSlot(phases, from, to, (slot) => slots.push(slot));
   return slots;
 }
+
+export const hasSlotOn = (phases: Phase[], date: LocalDate): boolean =>
+  !!slotAfter(phases, eveOf(date))?.startsWith(date);
 
 export function firstAhead(phases: Phase[], now: Moment): Slot | null {
   let slot = slotAfter(phases, eveOf(now.date));

@@ -1,3 +1,4 @@
+import { remembered } from '@/domain/remembered';
 import { addDays } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import { epochMsAt } from '@/domain/time/moment';
@@ -49,10 +50,10 @@ export const dueAt = (slot: Slot): Due => ({
 export const endOfDay = (date: LocalDate): Slot => `${date}T24:00`;
 
 /** Sorts just before every slot of the day. */
-export function eveOf(date: LocalDate): Slot {
+export const eveOf = remembered((date: LocalDate): Slot => {
   if (date === BEGINNING) return BEGINNING;
   return endOfDay(date === UNDATED ? '9999-12-31' : addDays(date, -1));
-}
+});
 
 export const earlier = (a: Slot, b: Slot): Slot => (a < b ? a : b);
 

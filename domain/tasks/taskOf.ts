@@ -1,10 +1,13 @@
 import type { Occurrence } from '@/domain/series/occurrences';
 import { isSingle } from '@/domain/series/series';
-import type { Series } from '@/domain/series/series';
+import type { Series, Timing } from '@/domain/series/series';
 import { occurrenceId } from '@/domain/series/slot';
-import type { Task } from './task';
+import type { Content, Task } from './task';
 
-export function taskOf(series: Series, occurrence: Occurrence): Task {
+/** As much of a series as a row needs. */
+export type ShownSeries = Timing & Content & Pick<Series, 'manualOrder'>;
+
+export function taskOf(series: ShownSeries, occurrence: Occurrence): Task {
   const { seriesId, slot, dueDate, dueTime, status, repeat, stored } = occurrence;
   const { title, body, color, attachmentIds } = stored?.own ?? series;
   return {

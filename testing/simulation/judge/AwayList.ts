@@ -17,8 +17,9 @@ export class AwayList {
 
   /** It is owed once, also if iOS passes it over in one flight and rings it after the next. */
   expect(reminder: Reminder) {
-    if (this.expectedKeys.has(reminder.key)) return this.allow(reminder);
-    this.expectedKeys.add(reminder.key);
+    const key = `${reminder.series.id} ${reminder.key}`;
+    if (this.expectedKeys.has(key)) return this.allow(reminder);
+    this.expectedKeys.add(key);
     this.cameDue.push(reminder);
   }
 
