@@ -19,9 +19,21 @@ const SHARED = {
 const HEADING = { ...SHARED, title: 'plain', createdAt: 'plain' } as const;
 const STAMPS = { editedAt: 'plain', styledAt: 'plain' } as const;
 
-export const NOTES = defineTable<Note>('notes', { ...HEADING, ...STAMPS, contentJson: 'plain' });
+/** A null stamp stands for `updatedAt`, which spares an upgrade from rewriting every note. */
+const withStamps = <Item>(table: Table<Item>): Table<Item> => ({
+  ...table,
+  fromRow(row) {
+    row.editedAt ??= row.updatedAt!;
+    row.styledAt ??= row.updatedAt!;
+    return table.fromRow(row);
+  },
+});
+
+export const NOTES = withStamps(
+  defineTable<Note>('notes', { ...HEADING, ...STAMPS, contentJson: 'plain' }),
+);
 const SUMMARIES = defineTable<NoteSummary>('notes', { ...HEADING, excerpt: 'plain' });
-const STATES = defineTable<NoteState>('notes', { ...SHARED, ...STAMPS });
+const STATES = withStamps(defineTable<NoteState>('notes', { ...SHARED, ...STAMPS }));
 
 async function select<Shape>(
   sql: Sql,

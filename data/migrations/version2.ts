@@ -75,9 +75,8 @@ export const CREATE_SERIES = `
     WHERE status = 'open' AND deletedAt IS NULL AND dueDate IS NOT NULL;
   ALTER TABLE alarms ADD COLUMN noticedAt INTEGER;
 
-  ALTER TABLE notes ADD COLUMN editedAt TEXT NOT NULL DEFAULT '';
-  ALTER TABLE notes ADD COLUMN styledAt TEXT NOT NULL DEFAULT '';
-  UPDATE notes SET editedAt = updatedAt, styledAt = updatedAt;
+  ALTER TABLE notes ADD COLUMN editedAt TEXT;
+  ALTER TABLE notes ADD COLUMN styledAt TEXT;
 `;
 
 /** The indexes come after the rows, which is quicker. */
