@@ -13,7 +13,7 @@ import { attempt, showToast } from './toasts';
 
 function cameToFront(): void {
   refreshNow();
-  void core.reminders.opened();
+  void core.reminders.cameToFront();
 }
 
 function minutePassed(): void {
@@ -57,7 +57,7 @@ async function resumeAndTidy(): Promise<void> {
 export function runLifecycle(): () => void {
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') cameToFront();
-    else if (state === 'background') core.reminders.closed();
+    else if (state === 'background') core.reminders.leftFront();
   });
   // Before listening, so that a button's sync cannot mark the user present ahead of the list of what came due.
   if (AppState.currentState !== 'background') cameToFront();

@@ -78,12 +78,30 @@ function addedBeforeStart(
     .flatMap((date) => (times.length > 0 ? times.map((time) => slotAt(date, time)) : date));
 }
 
-export function overlapOf(timeline: Timeline, { pivot, slot, repeat }: Turn, now: Moment): Overlap {
+/**
+ * The turn's slot is not the pivot's own if the pivot's weekday was only taken out, or if the slot
+ * passed before `divide` and the new rule falls again by the pivot's day.
+ */
+function isAnothersSlot(
+  phases: Phase[],
+  { pivot, slot, repeat }: Turn,
+  { running, planned, divide }: { running: RepeatRule; planned: Phase; divide: Slot },
+  now: Moment,
+): boolean {
+  if (slot === pivot) return false;
+  if (gives(phases, slot) && !isEqual(running.weekdays, repeat.weekdays)) return true;
+  const next = firstAhead([planned], now) ?? UNDATED;
+  return slot < divide && hasPassed(slot, now) && next < endOfDay(dateOf(pivot));
+}
+
+export function overlapOf(timeline: Timeline, turn: Turn, now: Moment): Overlap {
+  const { pivot, slot, repeat } = turn;
   const { phases } = timeline.series;
   const running = ruleAhead(phases, pivot, now);
   const oldRule = running ?? repeat;
   const turnsAt = pivot === UNDATED ? slot : pivot;
   const startOf = roundsBetween(oldRule, repeat, [dateOf(turnsAt), dateOf(slot)]);
+  // The pivot's own day, week or month begins after this.
   const divide = eveOf(startOf(dateOf(turnsAt)));
 
   // A day or time that is added starts with its next occurrence, which may be before the pivot.
@@ -96,15 +114,11 @@ export function overlapOf(timeline: Timeline, { pivot, slot, repeat }: Turn, now
     repeat,
   };
 
-  // The slot is another occurrence's if the pivot's weekday was only taken out, or if it passed in an
-  // earlier round and the new rule falls again by the pivot's day.
-  const isTakenOut = gives(phases, slot) && !isEqual(oldRule.weekdays, repeat.weekdays);
-  const isOvertaken =
-    slot < divide &&
-    hasPassed(slot, now) &&
-    (firstAhead([planned], now) ?? UNDATED) < endOfDay(dateOf(pivot));
-  const isAnothers = running && slot !== pivot && (isTakenOut || isOvertaken);
-  const forced = new Map(isAnothers ? [] : [[pivot, slot]]);
+  const forced = new Map(
+    running && isAnothersSlot(phases, turn, { running, planned, divide }, now)
+      ? []
+      : [[pivot, slot]],
+  );
 
   const reach = reachBetween(oldRule, repeat);
   const { old, to } = oldSlots(timeline, pivot, floor, reach, now);

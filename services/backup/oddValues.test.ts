@@ -75,7 +75,7 @@ test.each(seeds(12))('the app works on whatever the reader accepts (seed %i)', a
 
     const restarted = createTestCore(core);
     const failed = jest.spyOn(restarted.failures, 'report');
-    await restarted.reminders.opened();
+    await restarted.reminders.cameToFront();
     expect(failed).not.toHaveBeenCalled();
     await restore(quietCore(), await backupOf(core), 'replace');
   }

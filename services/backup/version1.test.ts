@@ -51,7 +51,7 @@ test.each([
     { ...paid, dueDate: '2027-01-31', status: 'done', completedOn: '2027-01-04' },
   ]);
 
-  await core.reminders.opened();
+  await core.reminders.cameToFront();
   expect(core.scheduler.pending()[0].fireAt).toBe(Date.parse('2027-02-27T20:00Z'));
   expect((await completeTask(core, tasks[0].id)).next.dueDate).toBe('2027-03-31');
 });

@@ -15,10 +15,8 @@ export interface ReminderHealth {
 export interface ReminderSync {
   /** Resolves once the phone matches everything committed before the call. */
   sync(): Promise<void>;
-  /** The app came to the front. */
-  opened(): Promise<void>;
-  /** The app left the front. */
-  closed(): void;
+  cameToFront(): Promise<void>;
+  leftFront(): void;
   /** Shows the system's question, unless the user has already answered it. */
   askPermissionOnce(): Promise<void>;
   health(): ReminderHealth;
@@ -91,12 +89,12 @@ export function createReminderSync(
 
   return {
     sync,
-    async opened() {
+    async cameToFront() {
       isInFront = owesAwayList = true;
       await readPermission().catch(keepLastKnown);
       await sync();
     },
-    closed() {
+    leftFront() {
       isInFront = false;
     },
     async askPermissionOnce() {

@@ -119,7 +119,7 @@ export class InstalledApp {
   async open() {
     const core = this.start();
     this.phone.askApp = this.notifications.ringInFront;
-    this.track(core.reminders.opened());
+    this.track(core.reminders.cameToFront());
     if (this.core && !this.isListening) {
       this.isListening = true;
       core.scheduler.listen({
@@ -132,7 +132,7 @@ export class InstalledApp {
 
   leave() {
     this.phone.askApp = null;
-    this.core?.reminders.closed();
+    this.core?.reminders.leftFront();
   }
 
   private respond(response: ReminderResponse) {
