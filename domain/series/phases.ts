@@ -4,7 +4,7 @@ import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import type { Phase } from './series';
-import { dateOf, earlier, endOfDay, eveOf, hasPassed, later, slotAt, UNDATED } from './slot';
+import { dateOf, earlier, eveOf, hasPassed, later, slotAt, UNDATED } from './slot';
 import type { Slot } from './slot';
 
 export function ruleSlotAfter(rule: RepeatRule, after: Slot): Slot | null {
