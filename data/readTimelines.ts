@@ -1,7 +1,7 @@
 import type { Sql, SqlValue } from '@/domain/ports/database';
 import { firstLiveDay } from '@/domain/series/listing';
 import type { StoredOccurrence, Timeline, Timing } from '@/domain/series/series';
-import { BEGINNING, dateOf, earlier, UNDATED } from '@/domain/series/slot';
+import { BEGINNING, dateOf, earlier, nameIn, UNDATED } from '@/domain/series/slot';
 import type { OccurrenceName, Slot } from '@/domain/series/slot';
 import type { LocalDate } from '@/domain/time/localDate';
 import { selectStored, SERIES } from './series';
@@ -69,3 +69,14 @@ export const findTimeline = async (
   reach: Reach,
 ): Promise<Timeline | undefined> =>
   (await selectTimelines(sql, SERIES, ['WHERE id = ?', [id]], reach))[0];
+
+/** The series that a task's or an alarm's id names, with what is stored for that slot. */
+export async function timelineNamedBy(
+  sql: Sql,
+  id: string,
+  reach: Omit<Reach, 'names'>,
+): Promise<{ timeline: Timeline; slot: Slot } | null> {
+  const name = nameIn(id);
+  const timeline = name && (await findTimeline(sql, name.seriesId, { ...reach, names: [name] }));
+  return timeline ? { timeline, slot: name.slot } : null;
+}

@@ -1,6 +1,6 @@
 // Version 1 kept a row for each done occurrence of a repeat, and one open row that held the rule.
 // Nothing here reads a clock or makes an id, so two phones name the same occurrence alike.
-import { gives, ruleSlotAfter, slotsIn, startPhases } from '@/domain/series/phases';
+import { gives, hasSlotOn, ruleSlotAfter, startPhases } from '@/domain/series/phases';
 import { isSingle, NEVER, untouched } from '@/domain/series/series';
 import type { Phase, Series, StoredOccurrence, Timeline } from '@/domain/series/series';
 import { BEGINNING, compareSlots, dateOf, earlier, later, slotOf } from '@/domain/series/slot';
@@ -93,7 +93,7 @@ function* slotsOfPast(past: Version1Task[], phases: Phase[]): Steps<Map<Slot, Ve
   const displaced = yield* filter([...past].reverse(), (row) => {
     const slot = slotOfRow(row);
     // An alarm of version 1 names an open occurrence by its date alone.
-    const isAlarmName = slot === row.occurrenceDate && slotsIn(phases, slot, slot).length > 0;
+    const isAlarmName = slot === row.occurrenceDate && hasSlotOn(phases, slot);
     if (isAlarmName || !isFree(slot)) return true;
     rows.set(slot, row);
     return false;

@@ -1,13 +1,13 @@
 import { SNOOZE_MINUTES } from '@/constants/reminders';
 import { readAlarms } from '@/data/alarms';
-import { findTimeline } from '@/data/readTimelines';
+import { timelineNamedBy } from '@/data/readTimelines';
 import { claimResponse } from '@/data/reminderHistory';
 import type { Sql } from '@/domain/ports/database';
 import type { ReminderResponse } from '@/domain/ports/reminderScheduler';
 import { occurrenceOfAlarm } from '@/domain/reminders/rung';
 import { snoozeUntil, tick } from '@/domain/series/actions';
 import type { Located } from '@/domain/series/occurrences';
-import { nameIn, occurrenceId } from '@/domain/series/slot';
+import { occurrenceId } from '@/domain/series/slot';
 import { isUnsettled } from '@/domain/tasks/task';
 import { MINUTE_MS } from '@/domain/time/localDate';
 import { toInstant } from '@/domain/time/moment';
@@ -26,12 +26,11 @@ export type ResponseOutcome =
 const NOTHING: ResponseOutcome = { kind: 'nothing' };
 
 async function locateAlarm(sql: Sql, alarmId: string, now: Moment): Promise<Located | null> {
-  const name = nameIn(alarmId);
-  const timeline =
-    name && (await findTimeline(sql, name.seriesId, { today: now.date, names: [name] }));
-  if (!timeline) return null;
+  const named = await timelineNamedBy(sql, alarmId, { today: now.date });
+  if (!named) return null;
+  const { timeline, slot } = named;
   const [record] = await readAlarms(sql, alarmId);
-  const occurrence = occurrenceOfAlarm(timeline, name.slot, record, now);
+  const occurrence = occurrenceOfAlarm(timeline, slot, record, now);
   return occurrence && { timeline, occurrence };
 }
 

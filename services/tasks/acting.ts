@@ -1,4 +1,4 @@
-import { findTimeline } from '@/data/readTimelines';
+import { findTimeline, timelineNamedBy } from '@/data/readTimelines';
 import { putRevision } from '@/data/writeTimelines';
 import { Refusal } from '@/domain/errors';
 import type { Sql } from '@/domain/ports/database';
@@ -6,7 +6,6 @@ import type { Action } from '@/domain/series/actions';
 import { openAfter } from '@/domain/series/listing';
 import { findOccurrence } from '@/domain/series/occurrences';
 import type { Located } from '@/domain/series/occurrences';
-import { nameIn } from '@/domain/series/slot';
 import type { Due } from '@/domain/series/slot';
 import { touchedSlots, undo } from '@/domain/series/undo';
 import type { Revision } from '@/domain/series/undo';
@@ -35,11 +34,9 @@ export async function locate(
   now: Moment,
   since?: LocalDate,
 ): Promise<Located | null> {
-  const name = nameIn(id);
-  const timeline =
-    name && (await findTimeline(sql, name.seriesId, { today: now.date, since, names: [name] }));
-  const occurrence = timeline && findOccurrence(timeline, name.slot, now);
-  return occurrence ? { timeline, occurrence } : null;
+  const named = await timelineNamedBy(sql, id, { today: now.date, since });
+  const occurrence = named && findOccurrence(named.timeline, named.slot, now);
+  return occurrence ? { timeline: named.timeline, occurrence } : null;
 }
 
 /** Null if it changed nothing, as after a double tap. */
