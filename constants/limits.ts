@@ -2,6 +2,13 @@ const MB = 1024 * 1024;
 
 export const TITLE_MAX_LENGTH = 200;
 export const REPEAT_MAX_INTERVAL = 99;
+export const TIMES_PER_DAY = 12;
+export const DAYS_PER_MONTH = 31;
+/** February can have as few working days. */
+export const WORKDAY_MAX_NTH = 20;
+export const CYCLE_MAX_DAYS = 365;
+export const COURSE_MAX_COUNT = 999;
+export const REMINDERS_PER_TASK = 5;
 export const REMINDER_MAX_OFFSET_DAYS = 365;
 
 export const ATTACHMENT_MAX_BYTES = 25 * MB;

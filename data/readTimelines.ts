@@ -54,7 +54,7 @@ export async function selectTimelines<Fields extends Timing>(
     const openFrom = (row.openFrom as Slot | null) ?? BEGINNING;
     delete row.openFrom;
     const series = table.fromRow(row);
-    const from = earlier(firstLiveDay(series.phases, openFrom, today), since);
+    const from = earlier(firstLiveDay(series, openFrom, today), since);
     firstDays[series.id] = from;
     return { series, stored: [], from };
   });

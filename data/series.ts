@@ -44,6 +44,7 @@ export const OCCURRENCES = defineTable<StoredOccurrence>('occurrences', {
   dueTime: 'plain',
   isMoved: 'flag',
   formerSlots: 'json',
+  follows: 'plain',
   own: 'json',
   completedAt: 'plain',
   completedOn: 'plain',

@@ -18,26 +18,23 @@ import type { Moment } from '@/domain/time/moment';
 
 const OCCURRENCES_SHOWN = 8;
 
-type Pattern = Pick<RepeatPattern, 'freq'> & Partial<RepeatPattern>;
-
 interface Input {
   text: string;
   now: string;
   zone?: string;
   weekStart?: number;
   dueDate: string;
-  repeat: Pattern;
+  repeat: RepeatPattern;
   count: number;
   limit: number;
-  tasks: (Due & { id: string; reminderOffsetMin?: number | null; repeat?: Pattern | null })[];
+  tasks: (Due & { id: string; reminderOffsetMin?: number | null; repeat?: RepeatPattern | null })[];
 }
 
 const ruleOf = (
-  pattern: Pattern,
+  pattern: RepeatPattern,
   dueDate: string,
   weekStart = DEFAULT_SETTINGS.weekStart,
-): RepeatRule =>
-  anchorRule({ interval: 1, weekdays: [], until: null, ...pattern }, dueDate, weekStart);
+): RepeatRule => anchorRule(pattern, dueDate, weekStart);
 
 /** Its id is its place in the input, whose own ids can be any text. */
 const saved = (fields: Partial<TaskDraft>, now: Moment, place = 0): Timeline =>

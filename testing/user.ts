@@ -62,7 +62,7 @@ export async function userWith(phrase: string, fields = {}, files = {}, core = c
     setRule: (due: string, changes) =>
       edit(due, (draft) =>
         withRepeat(draft, changes && { ...draft.repeat, ...changes }, {
-          today: core.clock.now().date,
+          now: core.clock.now(),
           weekStart: 1,
           isRunning: !!draft.repeat,
         }),

@@ -24,7 +24,7 @@ export function RepeatRow({
   const now = useNow();
   const weekStart = useSettings((settings) => settings.weekStart);
   const running = saved?.task.repeat;
-  const context = { today: now.date, weekStart, isRunning: !!running };
+  const context = { now, weekStart, isRunning: !!running };
   const nextDates = useMemo(
     () => (preview ? nextDatesInWords(preview, now) : undefined),
     [preview, now],

@@ -11,8 +11,9 @@ import { TextField } from '@/components/common/TextField';
 import { Words } from '@/components/common/Words';
 import { pickDate } from '@/components/dates/pickDate';
 import { GAP } from '@/constants/theme';
-import { FREQUENCY_UNITS, ordinal, repeatInWords } from '@/domain/repeats/repeatWords';
-import { anchorRule, FREQUENCIES, LAST_DAY_OF_MONTH } from '@/domain/repeats/rule';
+import { LAST_DAY_OF_MONTH, onDates } from '@/domain/repeats/monthDays';
+import { nthInWords, repeatInWords } from '@/domain/repeats/repeatWords';
+import { anchorRule, FREQUENCIES, FREQUENCY_UNITS } from '@/domain/repeats/rule';
 import type { Frequency, RepeatRule } from '@/domain/repeats/rule';
 import type { Located } from '@/domain/series/occurrences';
 import { ruleDateOf, withRepeat } from '@/domain/tasks/draft';
@@ -74,7 +75,8 @@ export function RepeatSheet({
   close,
 }: RepeatSheetProps): ReactElement {
   const now = useNow();
-  const { today, weekStart } = context;
+  const { weekStart } = context;
+  const today = now.date;
   const dueDate = ruleDateOf(draft, today);
   const [edited, setEdited] = useState(initial);
   const [intervalText, setIntervalText] = useState(`${initial.interval}`);
@@ -88,12 +90,19 @@ export function RepeatSheet({
     setEdited((current) =>
       current.freq === freq ? current : anchorRule({ ...current, freq }, dueDate, weekStart),
     );
-  const monthDays = [...new Set([dayOfMonth(dueDate), initial.monthDay, LAST_DAY_OF_MONTH])].map(
-    (value) => ({
-      value,
-      label: value === LAST_DAY_OF_MONTH ? 'Last day of the month' : `The ${ordinal(value)}`,
-    }),
-  );
+  const monthDays = [
+    ...new Set([
+      dayOfMonth(dueDate),
+      ...initial.monthDays.map(({ nth }) => nth),
+      LAST_DAY_OF_MONTH,
+    ]),
+  ].map((value) => ({
+    value,
+    label:
+      value === LAST_DAY_OF_MONTH
+        ? 'Last day of the month'
+        : `The ${nthInWords({ nth: value, of: 'day' })}`,
+  }));
 
   async function editEnd(): Promise<void> {
     const until = await pickDate({
@@ -148,8 +157,8 @@ export function RepeatSheet({
         <ChoiceRow
           label="On"
           options={monthDays}
-          value={rule.monthDay}
-          onChange={(monthDay) => change({ monthDay })}
+          value={rule.monthDays[0]!.nth}
+          onChange={(date) => change({ monthDays: onDates(date) })}
         />
       )}
       <FormRow label="Ends">

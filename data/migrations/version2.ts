@@ -36,6 +36,7 @@ export const CREATE_SERIES = `
     dueTime TEXT,
     isMoved INTEGER NOT NULL,
     formerSlots TEXT NOT NULL,
+    follows TEXT,
     completedAt TEXT,
     completedOn TEXT,
     snoozedUntil TEXT,

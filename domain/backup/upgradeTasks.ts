@@ -1,10 +1,11 @@
 // Version 1 kept a row for each done occurrence of a repeat, and one open row that held the rule.
 // Nothing here reads a clock or makes an id, so two phones name the same occurrence alike.
-import { gives, hasSlotOn, ruleSlotAfter, startPhases } from '@/domain/series/phases';
+import { gives, hasSlotOn, ruleSlotAfter } from '@/domain/series/phases';
 import { isSingle, NEVER, untouched } from '@/domain/series/series';
 import type { Phase, Series, StoredOccurrence, Timeline } from '@/domain/series/series';
 import { BEGINNING, compareSlots, dateOf, earlier, later, slotOf } from '@/domain/series/slot';
 import type { OccurrenceName, Slot } from '@/domain/series/slot';
+import { startPhases } from '@/domain/series/start';
 import { filter, forEach, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import { contentOf } from '@/domain/tasks/task';

@@ -1,5 +1,7 @@
 // What a task row of version 1 says, in today's terms.
 import isEqual from 'fast-deep-equal';
+import { onDates } from '@/domain/repeats/monthDays';
+import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { slotAt, slotOf } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
@@ -14,12 +16,12 @@ type Stamps = Pick<Version1Task, 'updatedAt' | 'deletedAt' | 'completedAt'>;
 export const slotOfRow = (row: Version1Task): Slot =>
   row.occurrenceDate ? slotAt(row.occurrenceDate, row.occurrenceTime) : slotOf(row);
 
-export const ruleOfRow = ({ repeat, occurrenceTime }: Version1Task): RepeatRule | null =>
-  repeat && {
-    ...repeat,
-    weekdays: [...new Set(repeat.weekdays)].sort(),
-    times: occurrenceTime ? [occurrenceTime] : [],
-  };
+export function ruleOfRow({ repeat, occurrenceTime }: Version1Task): RepeatRule | null {
+  if (!repeat) return null;
+  const { monthDay, startDate, weekStart } = repeat;
+  const times = occurrenceTime ? [occurrenceTime] : [];
+  return anchorRule({ ...repeat, monthDays: onDates(monthDay), times }, startDate, weekStart);
+}
 
 export const remindersOfRow = ({ reminderOffsetMin }: Version1Task): number[] =>
   reminderOffsetMin === null ? [] : [reminderOffsetMin];

@@ -1,6 +1,8 @@
 // Backup file version 2: what differs from version 1. The types hold each schema to its record.
 import * as v from 'valibot';
 import type { Note } from '@/domain/notes/note';
+import { COURSE_UNITS } from '@/domain/repeats/rule';
+import { ruleError } from '@/domain/repeats/ruleError';
 import { slotBefore } from '@/domain/series/phases';
 import { NEVER, STORED_STATUSES } from '@/domain/series/series';
 import type { Phase, Series, StoredOccurrence } from '@/domain/series/series';
@@ -8,7 +10,6 @@ import { dateOf, timeOf, slotAt, UNDATED } from '@/domain/series/slot';
 import * as version1 from './version1';
 
 const REMINDERS_PER_TASK = 5;
-const TIMES_PER_DAY = 12;
 const FILES_PER_TASK = 10;
 
 const task = version1.TaskRecord.entries;
@@ -33,15 +34,25 @@ const attachmentIds = v.pipe(
   v.check((ids) => ids.length <= FILES_PER_TASK && isDistinct(ids)),
 );
 
+const { monthDay: _monthDay, ...ruleOfVersion1 } = task.repeat.wrapped.entries;
+
 const repeat = v.pipe(
-  v.object({ ...task.repeat.wrapped.entries, times: v.array(dueTime.wrapped) }),
-  v.check(
-    ({ freq, weekdays, times }) =>
-      (freq !== 'weekly' || weekdays.length > 0) &&
-      isDistinct(weekdays) &&
-      times.length <= TIMES_PER_DAY &&
-      isAscending(times),
-  ),
+  v.object({
+    ...ruleOfVersion1,
+    fromCompletion: v.boolean(),
+    cycle: v.nullable(v.object({ on: v.number(), off: v.number() })),
+    cycleOffset: v.pipe(v.number(), v.integer()),
+    monthDays: v.array(
+      v.object({
+        nth: v.number(),
+        of: v.union([v.picklist(['day', 'workday']), ruleOfVersion1.weekStart]),
+      }),
+    ),
+    month: v.nullable(v.number()),
+    times: v.array(dueTime.wrapped),
+    course: v.nullable(v.object({ count: v.number(), unit: v.picklist(COURSE_UNITS) })),
+  }),
+  v.check((rule) => !ruleError(rule) && isDistinct(rule.weekdays) && isAscending(rule.times)),
 );
 
 function areInOrder(phases: Phase[]): boolean {
@@ -63,7 +74,15 @@ const endingOnSlot = (phase: Phase): Phase => ({
 });
 
 const phaseList = v.pipe(
-  v.array(v.object({ from: slot, through: v.nullable(slot), repeat: v.nullable(repeat) })),
+  v.array(
+    v.object({
+      from: slot,
+      through: v.nullable(slot),
+      repeat: v.nullable(repeat),
+      tally: v.optional(v.object({ start: slot, slot, number: v.number() })),
+      follows: v.optional(slot),
+    }),
+  ),
   v.check((list) => areInOrder(list)),
   v.transform((list) => list.map(endingOnSlot)),
 );
@@ -106,6 +125,7 @@ export const OccurrenceRecord: v.GenericSchema<unknown, StoredOccurrence> = v.pi
     dueTime,
     isMoved: v.boolean(),
     formerSlots: v.array(slot),
+    follows: v.nullable(slot),
     own: v.nullable(v.object({ title, body, color, attachmentIds, editedAt: instant })),
     completedAt: v.nullable(instant),
     completedOn: task.completedOn,

@@ -1,4 +1,4 @@
-import { isSpareCopy } from '@/domain/series/actions';
+import { isSpareCopy } from '@/domain/series/ownContent';
 import { NEVER, takesSlot } from '@/domain/series/series';
 import type { StoredOccurrence, Timeline } from '@/domain/series/series';
 import { dateOf, dueAt, later } from '@/domain/series/slot';

@@ -1,4 +1,4 @@
-import { isSpareCopy } from '@/domain/series/actions';
+import { isSpareCopy } from '@/domain/series/ownContent';
 import { takesSlot } from '@/domain/series/series';
 import type { OwnContent, Series, StoredOccurrence } from '@/domain/series/series';
 import { dueAt, later } from '@/domain/series/slot';

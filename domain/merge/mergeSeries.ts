@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { copyOfContent } from '@/domain/series/actions';
+import { copyOfContent } from '@/domain/series/ownContent';
 import { SERIES_STAMPS } from '@/domain/series/revise';
 import { isSingle, takesSlot } from '@/domain/series/series';
 import type { Series, StoredOccurrence, Timeline } from '@/domain/series/series';

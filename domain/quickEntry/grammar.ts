@@ -1,5 +1,5 @@
 import { REPEAT_MAX_INTERVAL } from '@/constants/limits';
-import { LAST_DAY_OF_MONTH } from '@/domain/repeats/rule';
+import { LAST_DAY_OF_MONTH, onDates, WORKDAYS } from '@/domain/repeats/monthDays';
 import type { Frequency, RepeatPattern } from '@/domain/repeats/rule';
 import {
   addDays,
@@ -26,7 +26,9 @@ export interface Meaning {
   /** A weekday alone, whose date depends on the time typed with it. */
   weekday?: Weekday;
   time?: LocalTime;
-  repeat?: RepeatPattern & { monthDay?: number };
+  /** A repeat's further times of day. */
+  otherTimes?: LocalTime[];
+  repeat?: RepeatPattern;
   until?: Pick<Meaning, 'date' | 'weekday'>;
   /** Could be ordinary words, so it counts only at the end or beside another part. */
   isDoubtful?: boolean;
@@ -76,7 +78,8 @@ function repeating(
     interval <= REPEAT_MAX_INTERVAL &&
     (monthDay ?? 1) >= 1 &&
     (monthDay ?? 1) <= 31;
-  return isPossible ? { repeat: { freq, interval, weekdays, until: null, monthDay } } : null;
+  const monthDays = monthDay ? onDates(monthDay) : [];
+  return isPossible ? { repeat: { freq, interval, weekdays, monthDays } } : null;
 }
 
 function inAWhile(count: number, unit: string, now: Moment): Meaning {
@@ -115,7 +118,7 @@ const form = (source: string, read: Form['read']): Form => ({
 
 /** Tried in this order, on lower-case text. */
 export const FORMS: Form[] = [
-  // "The first Monday of every month" is a rule that the app does not have.
+  // "The first Monday of every month" is set in the editor.
   form(
     `(?:every\\s+)?(?:first|second|third|fourth|last|[1-4](?:st|nd|rd|th))\\s+${DAY}\\s+of\\s+(?:the|each|every)\\s+month`,
     () => null,
@@ -145,10 +148,17 @@ export const FORMS: Form[] = [
     `every\\s+(?:(${OTHER}|\\d+)\\s+)?months?\\s+on\\s+the\\s+(?:last\\s+day|(\\d\\d?)(?:st|nd|rd|th))`,
     ([count, day]) => repeating('monthly', count, [], day ? Number(day) : LAST_DAY_OF_MONTH),
   ),
+  form(
+    '(?:every\\s+|(?=\\d))(?:(\\d+)\\s+)?(day|week|month|year)s?\\s+(?:after|from)\\s+completion',
+    ([count, unit = '']) => {
+      const repeat = repeating(FREQUENCY_OF[unit] ?? 'daily', count, [])?.repeat;
+      return repeat ? { repeat: { ...repeat, fromCompletion: true } } : null;
+    },
+  ),
   form(`every\\s+(?:(${OTHER}|\\d+)\\s+)?(day|week|month|year)s?`, ([count, unit = '']) =>
     repeating(FREQUENCY_OF[unit] ?? 'daily', count, []),
   ),
-  form('every\\s+weekday', () => repeating('weekly', undefined, [1, 2, 3, 4, 5])),
+  form('every\\s+weekday', () => repeating('weekly', undefined, WORKDAYS)),
   form(`every\\s+(?:(${OTHER})\\s+)?(${DAYS})`, ([count, days]) =>
     repeating('weekly', count, weekdaysIn(days)),
   ),

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { onDates } from '@/domain/repeats/monthDays';
 import { momentOf } from '@/domain/time/moment';
 import cases from './cases.json';
 import { parsePhrase } from './parsePhrase';
@@ -61,11 +62,15 @@ test.each([
   ['pills every day till sat', '2027-01-04', { freq: 'daily', until: '2027-01-09' }],
   ['gym every day except sunday', '2027-01-04', { weekdays: [1, 2, 3, 4, 5, 6] }],
   ['gym every fri to mon', '2027-01-04', { weekdays: [0, 1, 5, 6] }],
-  ['rent on the 1st of every month', '2027-02-01', { freq: 'monthly', monthDay: 1 }],
-  ['rent on the last day of every month', '2027-01-31', { freq: 'monthly', monthDay: 31 }],
-  ['MOT every year 3 March', '2027-03-03', { freq: 'yearly', monthDay: 3 }],
-  ['rent every month on the 1st', '2027-02-01', { freq: 'monthly', monthDay: 1 }],
-  ['rent every month on the last day', '2027-01-31', { freq: 'monthly', monthDay: 31 }],
+  ['rent on the 1st of every month', '2027-02-01', { freq: 'monthly', monthDays: onDates(1) }],
+  [
+    'rent on the last day of every month',
+    '2027-01-31',
+    { freq: 'monthly', monthDays: onDates(31) },
+  ],
+  ['MOT every year 3 March', '2027-03-03', { freq: 'yearly', monthDays: onDates(3) }],
+  ['rent every month on the 1st', '2027-02-01', { freq: 'monthly', monthDays: onDates(1) }],
+  ['rent every month on the last day', '2027-01-31', { freq: 'monthly', monthDays: onDates(31) }],
 ])('%s', (text, dueDate, repeat) => {
   expect(parse(text)).toMatchObject({ title: text.split(' ')[0], dueDate, repeat });
 });

@@ -1,8 +1,8 @@
+import { firstDateFrom } from '@/domain/repeats/dates';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { addDays, firstOn, firstOnMonthDay } from '@/domain/time/localDate';
+import { addDays, firstOn } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime } from '@/domain/time/localDate';
-import type { Moment } from '@/domain/time/moment';
 import type { Meaning, PhraseContext } from './grammar';
 import { findParts } from './parts';
 import type { Span } from './parts';
@@ -17,14 +17,17 @@ export interface ParsedPhrase {
 /** No title is this long, so a longer paste is not searched. */
 const LONGEST_PHRASE = 1000;
 
-function dueDateOf({ date, weekday, time, repeat }: Meaning, now: Moment): LocalDate | null {
+function dueDateOf(
+  { date, weekday, repeat }: Meaning,
+  times: LocalTime[],
+  { now, weekStart }: PhraseContext,
+): LocalDate | null {
   if (date) return date;
-  const todayCounts = time ? time > now.time : repeat !== undefined;
+  const todayCounts = times.length > 0 ? times.at(-1)! > now.time : repeat !== undefined;
   const from = todayCounts ? now.date : addDays(now.date, 1);
   if (weekday !== undefined) return firstOn([weekday], from);
-  if (repeat?.weekdays.length) return firstOn(repeat.weekdays, from);
-  if (repeat?.monthDay) return firstOnMonthDay(repeat.monthDay, from);
-  return time || repeat ? from : null;
+  if (repeat) return firstDateFrom(anchorRule(repeat, from, weekStart), from);
+  return times.length > 0 ? from : null;
 }
 
 const untilOf = ({ until }: Meaning, startDate: LocalDate): LocalDate | null =>
@@ -45,9 +48,10 @@ function titleWithout(phrase: string, spans: Span[]): string {
 export function parsePhrase(phrase: string, context: PhraseContext): ParsedPhrase {
   const parts = phrase.length <= LONGEST_PHRASE ? findParts(phrase, context) : [];
   const meaning: Meaning = Object.assign({}, ...parts);
-  const dueDate = dueDateOf(meaning, context.now);
-  const rule =
-    meaning.repeat && dueDate ? anchorRule(meaning.repeat, dueDate, context.weekStart) : null;
+  const { now, weekStart } = context;
+  const { time, otherTimes = [], repeat } = meaning;
+  const times = time ? [...new Set([time, ...otherTimes])].sort() : [];
+  const dueDate = dueDateOf(meaning, times, context);
   return {
     title:
       titleWithout(
@@ -55,11 +59,10 @@ export function parsePhrase(phrase: string, context: PhraseContext): ParsedPhras
         parts.filter((part) => !part.staysInTitle),
       ) || phrase.trim(),
     dueDate,
-    dueTime: meaning.time ?? null,
-    repeat: rule && {
-      ...rule,
-      monthDay: meaning.repeat?.monthDay ?? rule.monthDay,
-      until: untilOf(meaning, rule.startDate),
-    },
+    dueTime: times.find((each) => dueDate !== now.date || each > now.time) ?? times.at(-1) ?? null,
+    repeat:
+      repeat && dueDate
+        ? anchorRule({ ...repeat, times, until: untilOf(meaning, dueDate) }, dueDate, weekStart)
+        : null,
   };
 }

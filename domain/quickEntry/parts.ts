@@ -17,6 +17,7 @@ const LEAD = /(?:due\s+)?(on|at|by|due)\s+/y;
 const DESCRIBING = /(?:^|\s)(?:the|last|except|good|black|easter)\s+$/;
 const UNTIL = /\b(?:until|till?)\s+$/;
 const RANGE = /^\s*(?:to|until|till?|[-–])\s*$/;
+const LIST = /^\s*(?:[,&]|(?:,\s*)?and)\s*$/;
 const ONLY_PUNCTUATION = /^[\s,.;:!?()]*$/;
 
 /** A match that means nothing still has an `end`, so that no piece of it is read again. */
@@ -81,11 +82,25 @@ function withEnds(candidates: Part[], text: string): Part[] {
   return parts;
 }
 
+/** Times that are listed together are one part, if the repeat can have several. */
+function withTimeLists(candidates: Part[], text: string): Part[] {
+  if (!candidates.some(({ repeat }) => repeat && !repeat.fromCompletion)) return candidates;
+  const parts: Part[] = [];
+  for (const part of candidates) {
+    const list = parts.at(-1);
+    if (part.time && !part.date && list?.time && LIST.test(text.slice(list.end, part.start))) {
+      list.otherTimes = [...(list.otherTimes ?? []), part.time];
+      list.end = part.end;
+    } else parts.push(part);
+  }
+  return parts;
+}
+
 /** The date, time and repeat in a phrase, in the order typed. Of two alike, the later one counts. */
 export function findParts(phrase: string, context: PhraseContext): Part[] {
   // ASCII only: lower-casing other letters can change the length and so the positions.
   const text = phrase.replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
-  const candidates = withEnds(candidatesIn(text, context), text).reverse();
+  const candidates = withEnds(withTimeLists(candidatesIn(text, context), text), text).reverse();
   const chosen: Part[] = [];
 
   const touch = (end: number, start: number): boolean =>

@@ -1,6 +1,8 @@
 import { ARMED_AHEAD_PER_TASK } from '@/constants/reminders';
+import type { Occurrence } from '@/domain/series/occurrences';
+import { positionOf } from '@/domain/series/position';
+import { positionInWords } from '@/domain/series/positionWords';
 import type { Timeline } from '@/domain/series/series';
-import type { Due } from '@/domain/series/slot';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import type { RingStyle } from '@/domain/tasks/task';
@@ -50,8 +52,11 @@ function* unrungReminders(
 }
 
 /** Never "today": the notification may be read a day later. */
-const dueInWords = ({ dueDate, dueTime }: Due): string =>
-  `Due ${shortDate(dueDate!)}${dueTime ? ` at ${dueTime}` : ''}`;
+function dueInWords({ phases }: RemindedSeries, occurrence: Occurrence): string {
+  const { dueDate, dueTime } = occurrence;
+  const due = `Due ${shortDate(dueDate!)}${dueTime ? ` at ${dueTime}` : ''}`;
+  return [due, ...positionInWords(positionOf(phases, occurrence), false)].join(' · ');
+}
 
 function toAlarm(candidate: Candidate, isNotice: boolean, { now, defaultAlert }: PlanInput): Alarm {
   const { id, series, reminder, fireAt } = candidate;
@@ -60,6 +65,7 @@ function toAlarm(candidate: Candidate, isNotice: boolean, { now, defaultAlert }:
   const isFixed = reminder.isSnooze || fireAt !== reminder.fireAt;
   // The second pass through a repeated hour has no wall-clock time of its own.
   const followsClock = !isFixed && epochMsAt(wallClock, now.zone) === fireAt;
+  const due = dueInWords(series, occurrence);
   return {
     id,
     request,
@@ -67,7 +73,7 @@ function toAlarm(candidate: Candidate, isNotice: boolean, { now, defaultAlert }:
     wallClock: followsClock ? wallClock : null,
     style: series.alertStyle === 'default' ? defaultAlert : series.alertStyle,
     title: (occurrence.stored?.own ?? series).title,
-    body: isNotice ? `${dueInWords(occurrence)}. ${NOTICE_TEXT}` : dueInWords(occurrence),
+    body: isNotice ? `${due}. ${NOTICE_TEXT}` : due,
     isNotice,
   };
 }

@@ -11,7 +11,7 @@ export function reminderEpochMs(
 ): number {
   if (!dueDate) return Infinity;
   const time = dueTime ?? ALL_DAY_TIME;
-  if (offsetMin > 0 && offsetMin % DAY_MINUTES === 0) {
+  if (offsetMin !== 0 && offsetMin % DAY_MINUTES === 0) {
     return epochMsAt(`${addDays(dueDate, -offsetMin / DAY_MINUTES)}T${time}`, zone);
   }
   return epochMsAt(`${dueDate}T${time}`, zone) - offsetMin * MINUTE_MS;

@@ -102,7 +102,8 @@ export function ringLogOf(
     const timeline = name && bySeries.get(name.seriesId);
     const occurrence = timeline && occurrenceOfAlarm(timeline, name.slot, record, now);
     if (!occurrence) continue;
-    const reminders = remindersOf(occurrence, timeline.series.reminders, now.zone);
+    const around = { epochMs: record.fireAt, zone: now.zone };
+    const reminders = remindersOf(occurrence, timeline.series.reminders, around);
     const reminder = reminders.find(({ request }) => request === record.request);
     if (reminder) byReminder.set(reminder.id, record);
   }

@@ -1,13 +1,24 @@
-import { occurrencesOf, storedOccurrences } from '@/domain/series/occurrences';
+import { headOf } from '@/domain/series/chain';
+import { findOccurrence, occurrencesOf, storedOccurrences } from '@/domain/series/occurrences';
 import type { Occurrence } from '@/domain/series/occurrences';
 import type { Timeline, Timing } from '@/domain/series/series';
 import { BEGINNING, dateOf, later, occurrenceId, UNDATED } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
 import { isUnsettled } from '@/domain/tasks/task';
-import { addDays, DAY_MINUTES, DAY_MS, fromDayNumber, MINUTE_MS } from '@/domain/time/localDate';
+import {
+  addDays,
+  DAY_MINUTES,
+  DAY_MS,
+  fromDayNumber,
+  MINUTE_MS,
+  toDayNumber,
+} from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { reminderEpochMs } from './ringTime';
+
+/** More than travel can move a ring, and than the wait for a daily one. */
+const NEAR_MS = 2 * DAY_MS;
 
 /** One ring that an occurrence asks for. */
 export interface Reminder {
@@ -28,14 +39,45 @@ const reminderBefore = (occurrence: Occurrence, offsetMin: number, zone: string)
   isSnooze: false,
 });
 
-/** None once it is done or skipped. */
-export function remindersOf(occurrence: Occurrence, offsets: number[], zone: string): Reminder[] {
+/** One that counts from completion rings at its due time on each later day. Endless, if it rings. */
+function* overdueReminders(
+  occurrence: Occurrence,
+  offsets: number[],
+  afterMs: number,
+  zone: string,
+): Generator<Reminder> {
+  if (!occurrence.dueDate || offsets.length === 0 || !isUnsettled(occurrence)) return;
+  const daysLate = Math.floor(afterMs / DAY_MS) - toDayNumber(occurrence.dueDate);
+  for (let days = Math.max(daysLate - 1, 1); ; days++) {
+    const reminder = reminderBefore(occurrence, -days * DAY_MINUTES, zone);
+    if (reminder.fireAt > afterMs) yield reminder;
+  }
+}
+
+/** Those that the user chose, and a snooze. None once it is done or skipped. */
+function chosenReminders(occurrence: Occurrence, offsets: number[], zone: string): Reminder[] {
   if (!occurrence.dueDate || !isUnsettled(occurrence)) return [];
   const reminders = offsets.map((offsetMin) => reminderBefore(occurrence, offsetMin, zone));
   const request = occurrence.stored?.snoozedUntil;
   if (!request) return reminders;
   const id = `${occurrenceId(occurrence)}_snooze`;
   return [...reminders, { id, occurrence, request, fireAt: Date.parse(request), isSnooze: true }];
+}
+
+/** All of an occurrence's reminders, but of its daily ones only those near `around`. */
+export function remindersOf(
+  occurrence: Occurrence,
+  offsets: number[],
+  around: Pick<Moment, 'epochMs' | 'zone'>,
+): Reminder[] {
+  const { epochMs, zone } = around;
+  const reminders = chosenReminders(occurrence, offsets, zone);
+  if (!occurrence.repeat?.fromCompletion) return reminders;
+  for (const reminder of overdueReminders(occurrence, offsets, epochMs - NEAR_MS, zone)) {
+    if (reminder.fireAt > epochMs + NEAR_MS) break;
+    reminders.push(reminder);
+  }
+  return reminders;
 }
 
 function* remindersByRule(
@@ -74,9 +116,12 @@ export function remindersAfter(
 ): IterableIterator<Reminder> {
   const offsets = timeline.series.reminders;
   const streams = offsets.map((offsetMin) => remindersByRule(timeline, offsetMin, afterMs, now));
+  const head = headOf(timeline.series.phases);
+  const open = head && findOccurrence(timeline, head.from, now);
+  if (open) streams.push(overdueReminders(open, offsets, afterMs, now.zone));
   if (timeline.stored.length === 0 && streams.length > 0) return streams.reduce(inTurn);
   const ofStored = storedOccurrences(timeline, now)
-    .flatMap((occurrence) => remindersOf(occurrence, offsets, now.zone))
+    .flatMap((occurrence) => chosenReminders(occurrence, offsets, now.zone))
     .filter(({ fireAt }) => fireAt > afterMs)
     .sort((a, b) => a.fireAt - b.fireAt);
   return streams.reduce<IterableIterator<Reminder>>(inTurn, ofStored.values());

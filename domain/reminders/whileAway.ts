@@ -55,7 +55,7 @@ export function* remindersSince(
       awaitsAnswer,
     )) {
       const { seriesId, slot } = occurrence;
-      const times = remindersOf(occurrence, timeline.series.reminders, now.zone).flatMap(cameDueAt);
+      const times = remindersOf(occurrence, timeline.series.reminders, now).flatMap(cameDueAt);
       if (times.length > 0)
         found.push({ seriesId, slot, due: slotOf(occurrence), fireAt: Math.max(...times) });
     }

@@ -1,6 +1,5 @@
 import {
   addDays,
-  dayInMonth,
   daysIntoWeek,
   fromDayNumber,
   toDayNumber,
@@ -8,44 +7,120 @@ import {
   weekdayOf,
 } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
-import type { RepeatRule } from './rule';
+import { dateInMonth, datesInMonth } from './monthDays';
+import { monthInRound } from './rounds';
+import type { Cycle, RepeatRule } from './rule';
+
+/** A kind of rule's dates, as if it had no start or end. */
+interface Rhythm {
+  next(rule: RepeatRule, after: LocalDate): LocalDate;
+  /** How many fall up to `date`, from some origin of its own. */
+  countThrough(rule: RepeatRule, date: LocalDate): number;
+  /** No two neighbours are more days apart. */
+  longestGap(rule: RepeatRule): number;
+}
 
 /** The start of the period that holds `position`, for periods of `length` counted from `origin`. */
 const periodStart = (position: number, origin: number, length: number): number =>
   origin + Math.floor((position - origin) / length) * length;
 
-function nextDaily(rule: RepeatRule, after: LocalDate): LocalDate {
-  const start = toDayNumber(rule.startDate);
-  return fromDayNumber(periodStart(toDayNumber(after), start, rule.interval) + rule.interval);
+/** "Every 3 days" is one day on and two off. */
+const cycleOf = ({ cycle, interval }: RepeatRule): Cycle => cycle ?? { on: 1, off: interval - 1 };
+
+const firstCycleOf = (rule: RepeatRule): number => toDayNumber(rule.startDate) - rule.cycleOffset;
+
+/** 0 on the first day of each cycle. */
+export function daysIntoCycle(rule: RepeatRule, date: LocalDate): number {
+  const { on, off } = cycleOf(rule);
+  const day = toDayNumber(date);
+  return day - periodStart(day, firstCycleOf(rule), on + off);
 }
+
+const BY_DAYS: Rhythm = {
+  next(rule, after) {
+    const { on, off } = cycleOf(rule);
+    const day = toDayNumber(after) + 1;
+    const start = periodStart(day, firstCycleOf(rule), on + off);
+    return fromDayNumber(day < start + on ? day : start + on + off);
+  },
+  countThrough(rule, date) {
+    const { on, off } = cycleOf(rule);
+    const cycles = Math.floor((toDayNumber(date) - firstCycleOf(rule)) / (on + off));
+    return cycles * on + Math.min(daysIntoCycle(rule, date) + 1, on);
+  },
+  longestGap: (rule) => cycleOf(rule).off + 1,
+};
 
 const firstWeekOf = ({ startDate, weekStart }: RepeatRule): number =>
   toDayNumber(startDate) - daysIntoWeek(weekdayOf(startDate), weekStart);
 
-function nextWeekly(rule: RepeatRule, after: LocalDate): LocalDate {
-  const day = toDayNumber(after);
-  const length = rule.interval * 7;
-  const week = periodStart(day, firstWeekOf(rule), length);
-  let next = Infinity;
-  for (const weekday of rule.weekdays) {
-    const inThisWeek = week + daysIntoWeek(weekday, rule.weekStart);
-    next = Math.min(next, inThisWeek > day ? inThisWeek : inThisWeek + length);
-  }
-  return fromDayNumber(next);
-}
+const BY_WEEKS: Rhythm = {
+  next(rule, after) {
+    const day = toDayNumber(after);
+    const length = rule.interval * 7;
+    const week = periodStart(day, firstWeekOf(rule), length);
+    let next = Infinity;
+    for (const weekday of rule.weekdays) {
+      const inThisWeek = week + daysIntoWeek(weekday, rule.weekStart);
+      next = Math.min(next, inThisWeek > day ? inThisWeek : inThisWeek + length);
+    }
+    return fromDayNumber(next);
+  },
+  countThrough(rule, date) {
+    const days = toDayNumber(date) - firstWeekOf(rule);
+    return rule.weekdays.reduce(
+      (sum, weekday) =>
+        sum + Math.floor((days - daysIntoWeek(weekday, rule.weekStart)) / (rule.interval * 7)),
+      0,
+    );
+  },
+  longestGap: ({ interval }) => interval * 7,
+};
 
-function nextByMonths(rule: RepeatRule, after: LocalDate): LocalDate {
-  const length = rule.freq === 'yearly' ? rule.interval * 12 : rule.interval;
-  const month = periodStart(toMonthNumber(after), toMonthNumber(rule.startDate), length);
-  const inThisPeriod = dayInMonth(month, rule.monthDay);
-  return inThisPeriod > after ? inThisPeriod : dayInMonth(month + length, rule.monthDay);
-}
+const monthsApart = ({ freq, interval }: RepeatRule): number =>
+  freq === 'yearly' ? interval * 12 : interval;
 
-const NEXT = { daily: nextDaily, weekly: nextWeekly, monthly: nextByMonths, yearly: nextByMonths };
+/** The last of the rule's months that has begun by `date`. */
+const monthBy = (rule: RepeatRule, date: LocalDate): number =>
+  periodStart(toMonthNumber(date), monthInRound(rule, rule.startDate), monthsApart(rule));
 
-/** Worked out from the rule's start and not by stepping, so a series' age costs nothing. */
+const BY_MONTHS: Rhythm = {
+  next(rule, after) {
+    const month = monthBy(rule, after);
+    let next: LocalDate | undefined;
+    for (const day of rule.monthDays) {
+      const inThisMonth = dateInMonth(month, day);
+      const date = inThisMonth > after ? inThisMonth : dateInMonth(month + monthsApart(rule), day);
+      if (!next || date < next) next = date;
+    }
+    return next ?? after;
+  },
+  countThrough(rule, date) {
+    const { monthDays, startDate } = rule;
+    const [first, last] = [monthBy(rule, startDate) - monthsApart(rule), monthBy(rule, date)];
+    let count = datesInMonth(last, monthDays).filter((each) => each <= date).length;
+    if (monthDays.length === 1) return count + (last - first) / monthsApart(rule);
+    // Several days can fall together in one month and not in another.
+    for (let month = first; month < last; month += monthsApart(rule))
+      count += datesInMonth(month, monthDays).length;
+    return count;
+  },
+  longestGap({ freq, interval, monthDays }) {
+    const drift = monthDays.every(({ of }) => of === 'day') ? 0 : 6;
+    return (freq === 'yearly' ? 366 : 31) * interval + drift;
+  },
+};
+
+const RHYTHMS = { daily: BY_DAYS, weekly: BY_WEEKS, monthly: BY_MONTHS, yearly: BY_MONTHS };
+
+/**
+ * Worked out from the rule's start and not by stepping, so a series' age costs nothing. A rule that
+ * counts from completion has no date but its first.
+ */
 export function nextDate(rule: RepeatRule, after: LocalDate): LocalDate | null {
-  const next = after < rule.startDate ? rule.startDate : NEXT[rule.freq](rule, after);
+  const hasStarted = after >= rule.startDate;
+  if (hasStarted && rule.fromCompletion) return null;
+  const next = hasStarted ? RHYTHMS[rule.freq].next(rule, after) : rule.startDate;
   // Dates run out with the year 9999.
   return next <= after || (rule.until !== null && next > rule.until) ? null : next;
 }
@@ -65,22 +140,22 @@ export function nextDates(rule: RepeatRule, after: LocalDate, count: number): Lo
   return dates;
 }
 
-const LONGEST_DAYS = { daily: 1, weekly: 7, monthly: 31, yearly: 366 };
-
 /** No two neighbouring dates of the rule are further apart. */
-export const periodDays = (rule: RepeatRule): number => LONGEST_DAYS[rule.freq] * rule.interval;
+export const periodDays = (rule: RepeatRule): number => RHYTHMS[rule.freq].longestGap(rule);
 
-/** How many dates a daily or weekly rhythm has from `from` to `to`, whatever its start and end. */
+/** How many dates a rule that is running has from `from` to `to`. */
 export function countDates(rule: RepeatRule, from: LocalDate, to: LocalDate): number {
-  const origins =
-    rule.freq === 'weekly'
-      ? rule.weekdays.map((weekday) => firstWeekOf(rule) + daysIntoWeek(weekday, rule.weekStart))
-      : [toDayNumber(rule.startDate)];
-  const periodsTo = (day: number): number =>
-    origins.reduce((sum, origin) => sum + Math.floor((day - origin) / periodDays(rule)), 0);
-  return periodsTo(toDayNumber(to)) - periodsTo(toDayNumber(from) - 1);
+  const { countThrough } = RHYTHMS[rule.freq];
+  return countThrough(rule, to) - countThrough(rule, addDays(from, -1));
 }
 
-/** A weekly rule with the same weeks, which starts on its first date from `earliest` on. */
-export const startingFrom = (rule: RepeatRule, earliest: LocalDate): RepeatRule =>
-  rule.weekdays.length > 0 ? { ...rule, startDate: nextWeekly(rule, addDays(earliest, -1)) } : rule;
+/** A rule in step with this one, which starts on its first date from `earliest` on. */
+export function startingFrom(rule: RepeatRule, earliest: LocalDate): RepeatRule {
+  if (rule.fromCompletion) return { ...rule, startDate: earliest };
+  const startDate = RHYTHMS[rule.freq].next(rule, addDays(earliest, -1));
+  return { ...rule, startDate, cycleOffset: rule.cycle ? daysIntoCycle(rule, startDate) : 0 };
+}
+
+/** The first of the rule's days from `earliest` on, for a rule whose interval has yet to start. */
+export const firstDateFrom = (rule: RepeatRule, earliest: LocalDate): LocalDate =>
+  startingFrom({ ...rule, interval: 1 }, earliest).startDate;

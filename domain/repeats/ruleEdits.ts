@@ -1,20 +1,15 @@
-import {
-  addDays,
-  dayInMonth,
-  daysBetween,
-  firstOn,
-  firstOnMonthDay,
-  startOfWeek,
-  toMonthNumber,
-  weekdayOf,
-} from '@/domain/time/localDate';
+import { addDays, daysBetween, monthOf, weekdayOf } from '@/domain/time/localDate';
 import type { LocalDate, Weekday } from '@/domain/time/localDate';
-import { nextDates, startingFrom } from './dates';
-import { restartRule } from './rule';
+import { daysIntoCycle, firstDateFrom, nextDates, startingFrom } from './dates';
+import { monthDayLike, namesDate } from './monthDays';
+import { datesInRound, isNamedDay } from './rounds';
+import { anchorRule, daysPerRound, haveSamePace } from './rule';
 import type { RepeatRule } from './rule';
 
-/** A rule with more dates left is no course, and its end stays where it is. */
-const LONGEST_COURSE = 1000;
+/** A series with more left is no course, and its end stays where it is. */
+export const LONGEST_COURSE = 1000;
+
+const SHORTEST_ROUND_DAYS = { daily: 1, weekly: 7, monthly: 28, yearly: 365 };
 
 /** Where the days of a course have only moved, its end moves too if it would gain or lose one. */
 function withSameLength(
@@ -23,42 +18,57 @@ function withSameLength(
   from: LocalDate,
   to: LocalDate,
 ): RepeatRule {
-  const paceOf = ({ freq, interval, weekdays, until }: RepeatRule): string =>
-    [freq, interval, weekdays.length, until].join();
-  if (!old.until || paceOf(old) !== paceOf(rule)) return rule;
+  if (!old.until || old.until !== rule.until || !haveSamePace(old, rule)) return rule;
   const { length } = [from, ...nextDates(old, from, LONGEST_COURSE)];
   const eve = addDays(from < to ? from : to, -1);
   if (length > LONGEST_COURSE || nextDates(rule, eve, length + 1).length === length) return rule;
   return { ...rule, until: nextDates({ ...rule, until: null }, eve, length).at(-1)! };
 }
 
-/** "From now on". A move of under a week leaves the other weekdays that it passes. */
-export function ruleAfterMove(rule: RepeatRule, from: LocalDate, to: LocalDate): RepeatRule {
-  const isShort = from < to && daysBetween(from, to) < 7;
-  const moved = startingFrom(restartRule(rule, from, to), isShort ? addDays(from, 1) : to);
-  return withSameLength(moved, rule, from, to);
+/** The rule's days, with `to` in the place of the one that gave `from`. */
+function withDayMoved(rule: RepeatRule, from: LocalDate, to: LocalDate): RepeatRule {
+  if (daysPerRound(rule) === 0 || isNamedDay(rule, to)) return rule;
+  const isOnly = daysPerRound(rule) === 1;
+  if (rule.freq === 'weekly') {
+    const others = rule.weekdays.filter((day) => !isOnly && day !== weekdayOf(from));
+    return { ...rule, weekdays: [...others, weekdayOf(to)] };
+  }
+  const moved = rule.monthDays.find((day) => isOnly || namesDate(day, from));
+  const others = rule.monthDays.filter((day) => day !== moved);
+  const day = monthDayLike(moved ?? others[0]!, to);
+  return { ...rule, monthDays: [...others, day], month: monthOf(to) };
 }
 
 /**
- * Where a rule puts the occurrence that was on `date`. In a running series it stays in its week or
- * month, so that none of those gets two or none.
+ * "From now on". A cycle goes on from the day that it had reached, and a move of under a round leaves
+ * the rule's other days that it passes.
  */
-function dateUnder(rule: RepeatRule, running: RepeatRule | null, date: LocalDate): LocalDate {
-  const isSameKind = running?.freq === rule.freq;
-  if (rule.freq === 'monthly') {
-    return isSameKind
-      ? dayInMonth(toMonthNumber(date), rule.monthDay)
-      : firstOnMonthDay(rule.monthDay, date);
-  }
-  if (rule.weekdays.length === 0 || rule.weekdays.includes(weekdayOf(date))) return date;
-  if (!isSameKind || running.interval !== rule.interval) return firstOn(rule.weekdays, date);
-  const added = rule.weekdays.filter((day) => !running.weekdays.includes(day));
-  if (added.length === 0) return startingFrom({ ...rule, startDate: date }, date).startDate;
-  const datesOn = (weekdays: Weekday[]): LocalDate[] =>
-    weekdays.map((day) => firstOn([day], startOfWeek(date, rule.weekStart))).sort();
-  const removed = datesOn(running.weekdays.filter((day) => !rule.weekdays.includes(day)));
+export function ruleAfterMove(rule: RepeatRule, from: LocalDate, to: LocalDate): RepeatRule {
+  const cycleOffset = rule.cycle ? startingFrom(rule, from).cycleOffset : 0;
+  const moved = { ...anchorRule(withDayMoved(rule, from, to), to, rule.weekStart), cycleOffset };
+  const passesOthers =
+    daysPerRound(rule) > 1 && from < to && daysBetween(from, to) < SHORTEST_ROUND_DAYS[rule.freq];
+  const started = passesOthers ? startingFrom(moved, addDays(from, 1)) : moved;
+  return withSameLength(started, rule, from, to);
+}
+
+/**
+ * Where a rule puts the occurrence that was on its start date. In a running series it stays in its
+ * week, month or year, so that none of those gets two or none.
+ */
+function dateUnder(rule: RepeatRule, running: RepeatRule | null): LocalDate {
+  const date = rule.startDate;
+  const dates = datesInRound(rule, date);
+  const isComparable =
+    running?.freq === rule.freq && (rule.freq !== 'weekly' || running.interval === rule.interval);
+  const had = isComparable ? datesInRound(running, date) : [];
+  if (dates.length === 0 || had.length === 0 || dates.includes(date))
+    return firstDateFrom(rule, date);
+  if (dates.length === 1 && had.length === 1) return dates[0]!;
+  const added = dates.filter((each) => !had.includes(each));
+  const removed = had.filter((each) => !dates.includes(each));
   if (removed.length === 0) return date;
-  return datesOn(added)[removed.indexOf(date)] ?? datesOn(added).at(-1)!;
+  return added[removed.indexOf(date)] ?? added.at(-1) ?? startingFrom(rule, date).startDate;
 }
 
 interface RuleEdit {
@@ -70,17 +80,24 @@ interface RuleEdit {
   isRunning: boolean;
 }
 
+/** A cycle of other lengths goes on from the day that it had reached, or rests if that is past them. */
+function cycleOffsetAfter({ old, edited: { cycle }, was }: RuleEdit): number {
+  return old?.cycle && cycle ? Math.min(daysIntoCycle(old, was), cycle.on) : 0;
+}
+
 /** A rule with another rhythm, and the date that it gives that occurrence. */
-export function ruleAfterEdit({ old, edited, was, isRunning, ...settings }: RuleEdit): {
-  rule: RepeatRule;
-  date: LocalDate;
-} {
-  const hasSameWeeks = old?.freq === 'weekly' && old.interval === edited.interval;
-  const { weekStart } = hasSameWeeks ? old : settings;
-  const date = dateUnder({ ...edited, weekStart }, isRunning ? old : null, was);
-  const counted = { ...edited, startDate: date, weekStart };
-  // Other weekdays alone leave the start, so that one which is added comes round at once.
-  const rule = hasSameWeeks
+export function ruleAfterEdit(edit: RuleEdit): { rule: RepeatRule; date: LocalDate } {
+  const { old, edited, was, isRunning } = edit;
+  const hasSameRounds =
+    old?.freq === edited.freq &&
+    old.interval === edited.interval &&
+    daysPerRound(old) * daysPerRound(edited) > 0;
+  const { weekStart } = hasSameRounds ? old : edit;
+  const asked = { ...edited, startDate: was, weekStart, cycleOffset: cycleOffsetAfter(edit) };
+  const date = dateUnder(asked, isRunning ? old : null);
+  const counted = date === was ? asked : { ...asked, startDate: date, cycleOffset: 0 };
+  // Other days alone leave the start, so that one which is added comes round at once.
+  const rule = hasSameRounds
     ? startingFrom(counted, date !== was && date < old.startDate ? date : old.startDate)
     : counted;
   return { rule: old && isRunning ? withSameLength(rule, old, was, date) : rule, date };

@@ -3,6 +3,7 @@ import type { Moment } from '@/domain/time/moment';
 import { skip } from './actions';
 import type { Action } from './actions';
 import { carryOver } from './carry';
+import { headOf } from './chain';
 import { listedOccurrences, openOccurrences } from './listing';
 import { firstAhead, withGap } from './phases';
 import { reviseOccurrence, reviseSeries } from './revise';
@@ -33,7 +34,7 @@ export function restoreSeries(timeline: Timeline, now: Moment): Timeline {
   const { deletedAt, heldThrough, phases: before, scheduledAt } = timeline.series;
   const restored = reviseSeries(timeline, { deletedAt: null, heldThrough: null }, now);
   const held = heldThrough ?? before[0]?.from;
-  if (!deletedAt || !held || isSingle(restored.series)) return restored;
+  if (!deletedAt || !held || isSingle(restored.series) || headOf(before)) return restored;
   const after = withGap(before, held, firstAhead(before, now));
   if (after === before) return restored;
   return {

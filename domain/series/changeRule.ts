@@ -4,9 +4,11 @@ import { fallsOn } from '@/domain/repeats/dates';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Moment } from '@/domain/time/moment';
 import type { RuleChange } from './carry';
+import { headAt, headOf } from './chain';
 import { findOccurrence } from './occurrences';
 import { overlapOf } from './overlap';
 import type { Turn } from './overlap';
+import { pairTimes } from './pairing';
 import {
   firstAhead,
   gives,
@@ -16,37 +18,68 @@ import {
   replaceSlot,
   ruleAhead,
   slotAfter,
+  slotBefore,
   slotsIn,
 } from './phases';
+import { recordAt } from './revise';
 import type { Phase, Timeline } from './series';
-import { dateOf, earlier, endOfDay, eveOf, hasPassed, later, UNDATED } from './slot';
+import {
+  BEGINNING,
+  dateOf,
+  earlier,
+  endOfDay,
+  eveOf,
+  hasPassed,
+  later,
+  timeOf,
+  UNDATED,
+} from './slot';
 import type { Slot } from './slot';
 
 const withSlot = (phases: Phase[], slot: Slot, repeat: RepeatRule | null): Phase[] =>
   replaceSlot(phases, slot, { from: slot, through: slot, repeat });
 
-/** What has passed stays. */
+/** Up to the pivot, and whatever has passed. */
+function phasesSoFar(phases: Phase[], pivot: Slot, now: Moment): Phase[] {
+  const [next, ahead] = [slotAfter(phases, pivot), firstAhead(phases, now)];
+  return phasesBefore(phases, next && ahead && later(next, ahead));
+}
+
 export function stopRepeating(timeline: Timeline, pivot: Slot, now: Moment): RuleChange {
   const before = timeline.series.phases;
-  const [next, ahead] = [slotAfter(before, pivot), firstAhead(before, now)];
-  const phases = phasesBefore(before, next && ahead && later(next, ahead));
+  const phases = phasesSoFar(before, pivot, now);
   const isMissed = findOccurrence(timeline, pivot, now)?.status === 'missed';
   const after = isMissed ? phases : withSlot(phases, pivot, null);
   return { before, after, renamed: new Map() };
 }
 
+/** The head of the chain is the pivot, or a later one that has already passed. */
+export function countFromCompletion(timeline: Timeline, turn: Turn, now: Moment): RuleChange {
+  const { pivot, slot, repeat } = turn;
+  const before = timeline.series.phases;
+  const last = later(pivot, slotBefore(phasesSoFar(before, pivot, now), UNDATED) ?? pivot);
+  const isFollowing =
+    last === pivot &&
+    slot > (slotBefore(before, pivot) ?? BEGINNING) &&
+    recordAt(timeline, slot).status === 'open' &&
+    !(phaseAt(before, pivot)?.repeat && hasPassed(slot, now));
+  const from = isFollowing ? slot : last;
+  const head = headAt({ repeat }, from, headOf(before)?.follows ?? null, 0);
+  return { before, after: [...phasesBefore(before, last), head], renamed: new Map([[last, from]]) };
+}
+
 /** A new end alone belongs to the last rule before it, from whichever occurrence it was set. */
 function aimed(phases: Phase[], turn: Turn, now: Moment): Turn {
-  const { until } = turn.repeat;
+  const { until, course } = turn.repeat;
   const isEndOnly =
     turn.slot === turn.pivot &&
-    isEqual({ ...ruleAhead(phases, turn.pivot, now), until }, turn.repeat);
+    isEqual({ ...ruleAhead(phases, turn.pivot, now), until, course }, turn.repeat);
   const last = phases
     .filter(({ from, repeat }) => repeat && dateOf(from) <= (until ?? UNDATED))
     .at(-1);
   if (!isEndOnly || !last?.repeat) return turn;
   const pivot = later(turn.pivot, last.from);
-  return { pivot, slot: pivot, repeat: { ...last.repeat, until } };
+  return { pivot, slot: pivot, repeat: { ...last.repeat, until, course } };
 }
 
 /** The old phases as far as `staying` goes, without the others of `old`. */
@@ -59,14 +92,20 @@ function keeping(phases: Phase[], old: Slot[], staying: Slot[], end: Slot): Phas
     .reduce((kept, slot) => replaceSlot(kept, slot), phasesBefore(phases, cut));
 }
 
-/** New slots on days that the running rule falls on, and that an earlier change or the Bin left out. */
-function leftOutBefore({ before, after, renamed }: RuleChange, pivot: Slot, now: Moment): Slot[] {
+/** New slots that stand for ones of the running rule which its start, a change or the Bin left out. */
+function leftOutBefore(
+  { before, after, renamed }: RuleChange,
+  { pivot, repeat }: Turn,
+  now: Moment,
+): Slot[] {
   const running = ruleAhead(before, pivot, now);
   if (!running) return [];
   const taken = new Set(renamed.values());
+  const keptTimes = new Set<string | null>(pairTimes(running.times, repeat.times).values());
   return slotsIn(after, now.date, dateOf(before.at(-1)!.from)).filter((slot) => {
     const date = dateOf(slot);
-    return !taken.has(slot) && fallsOn(running, date) && !hasSlotOn(before, date);
+    if (taken.has(slot) || gives(before, slot) || !fallsOn(running, date)) return false;
+    return !hasSlotOn(before, date) || keptTimes.has(timeOf(slot));
   });
 }
 
@@ -101,7 +140,7 @@ export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleCh
 
   // One that stays takes the place of the slot that it would have had.
   const left = staying.flatMap((slot) => (pairs.get(slot) === slot ? [] : (pairs.get(slot) ?? [])));
-  left.push(...leftOutBefore({ before, after, renamed }, pivot, now));
+  left.push(...leftOutBefore({ before, after, renamed }, turn, now));
   for (const slot of left) if (slot >= border) after = replaceSlot(after, slot);
   for (const slot of staying) {
     if (slot >= border && gives(before, slot) && !gives(after, slot)) {

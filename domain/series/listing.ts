@@ -3,28 +3,42 @@ import { periodDays } from '@/domain/repeats/dates';
 import { addDays, DAY_MINUTES, daysBetween } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
+import { headOf } from './chain';
 import { canBeMissed, occurrencesOf, storedOccurrences } from './occurrences';
 import type { Occurrence } from './occurrences';
 import { endOf } from './phases';
-import type { Phase, Timeline, Timing } from './series';
-import { dateOf, earlier, later, slotOf, UNDATED } from './slot';
+import type { Timeline, Timing } from './series';
+import { BEGINNING, dateOf, earlier, later, slotOf, UNDATED } from './slot';
 import type { Due, Slot } from './slot';
 
-/**
- * A day before which only a stored occurrence can be open, so that a series' age costs nothing.
- * `openFrom` is that of its `OpenSpan`.
- */
-export function firstLiveDay(phases: Phase[], openFrom: Slot, today: LocalDate): LocalDate {
+function firstOpenDay(
+  { phases, missedBefore }: Timing,
+  openFrom: Slot,
+  today: LocalDate,
+): LocalDate {
   for (let index = 0; index < phases.length; index++) {
     const phase = phases[index]!;
     const end = endOf(phase) ?? UNDATED;
     if (!canBeMissed(phase.repeat)) {
       if (dateOf(openFrom) <= later(end, phase.from)) return dateOf(later(phase.from, openFrom));
-    } else if ((phases[index + 1]?.from ?? UNDATED) >= today) {
+    } else if (
+      (phases[index + 1]?.from ?? UNDATED) >= today &&
+      end >= dateOf(missedBefore ?? BEGINNING)
+    ) {
       return addDays(earlier(today, end), -periodDays(phase.repeat));
     }
   }
   return UNDATED;
+}
+
+/**
+ * A day before which only a stored occurrence can be open, so that a series' age costs nothing.
+ * `openFrom` is that of its `OpenSpan`. A chain's next can land on any day after today.
+ */
+export function firstLiveDay(series: Timing, openFrom: Slot, today: LocalDate): LocalDate {
+  const day = firstOpenDay(series, openFrom, today);
+  const head = headOf(series.phases);
+  return head ? [day, dateOf(head.from)].reduce(earlier, today) : day;
 }
 
 /** In the order they are due. Endless unless the series ends. */

@@ -20,9 +20,9 @@ export interface Located {
   occurrence: Occurrence;
 }
 
-/** Only daily and weekly occurrences become missed, so unpaid rent stays overdue. */
+/** Only those of a fixed daily or weekly rule become missed, so unpaid rent stays overdue. */
 export const canBeMissed = (rule: RepeatRule | null): rule is RepeatRule =>
-  rule?.freq === 'daily' || rule?.freq === 'weekly';
+  (rule?.freq === 'daily' || rule?.freq === 'weekly') && !rule.fromCompletion;
 
 function isShown({ status, deletedAt }: StoredOccurrence, series: Timing): boolean {
   if (status === 'done') return !deletedAt;

@@ -1,6 +1,8 @@
 import isEqual from 'fast-deep-equal';
+import { datesInRound, isNamedDay } from '@/domain/repeats/rounds';
+import { FREQUENCY_UNITS } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { addDays, DAY_MINUTES, daysFrom, startOfWeek, weekdayOf } from '@/domain/time/localDate';
+import { addDays, addUnits, DAY_MINUTES } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { pairSlots, reachBetween, roundsBetween } from './pairing';
@@ -65,21 +67,28 @@ function oldSlots(
   return { old: [...slots].filter((slot) => slot > floor).sort(), to };
 }
 
-/** In its first week, a rule's new weekdays can stand in for old ones even before its start. */
-function addedBeforeStart(
-  old: RepeatRule,
-  { weekdays, startDate, weekStart, times }: RepeatRule,
-): Slot[] {
-  if (old.freq !== 'weekly') return [];
-  const isAdded = (date: LocalDate): boolean =>
-    weekdays.includes(weekdayOf(date)) && !old.weekdays.includes(weekdayOf(date));
-  return daysFrom(startOfWeek(startDate, weekStart), 7)
-    .filter((date) => date < startDate && isAdded(date))
+/**
+ * In its first round, a rule's new days can stand in for old ones even before its start, unless that
+ * was put off to more than a round after `divide`.
+ */
+function addedBeforeStart(old: RepeatRule, fresh: RepeatRule, divide: Slot): Slot[] {
+  const { freq, startDate, times } = fresh;
+  const isPutOff = startDate >= addUnits(addDays(dateOf(divide), 1), 1, FREQUENCY_UNITS[freq]);
+  if (old.freq !== freq || isPutOff) return [];
+  return datesInRound(fresh, startDate)
+    .filter((date) => date < startDate && !isNamedDay(old, date))
     .flatMap((date) => (times.length > 0 ? times.map((time) => slotAt(date, time)) : date));
 }
 
+const shapeOf = ({ weekdays, monthDays, cycle, times }: RepeatRule): unknown => [
+  weekdays,
+  monthDays,
+  cycle,
+  times.length || 1,
+];
+
 /**
- * The turn's slot is not the pivot's own if the pivot's weekday was only taken out, or if the slot
+ * The turn's slot is not the pivot's own if the pivot's day or time was only taken out, or if the slot
  * passed before `divide` and the new rule falls again by the pivot's day.
  */
 function isAnothersSlot(
@@ -89,7 +98,7 @@ function isAnothersSlot(
   now: Moment,
 ): boolean {
   if (slot === pivot) return false;
-  if (gives(phases, slot) && !isEqual(running.weekdays, repeat.weekdays)) return true;
+  if (gives(phases, slot) && !isEqual(shapeOf(running), shapeOf(repeat))) return true;
   const next = firstAhead([planned], now) ?? UNDATED;
   return slot < divide && hasPassed(slot, now) && next < endOfDay(dateOf(pivot));
 }
@@ -108,26 +117,24 @@ export function overlapOf(timeline: Timeline, turn: Turn, now: Moment): Overlap 
   const previous = slotBefore(phases, turnsAt);
   const earliest = earlier(previous && ruleGives(repeat, previous) ? previous : turnsAt, slot);
   const floor = eveOf(running ? startOf(dateOf(earliest)) : dateOf(earliest));
-  const planned = {
-    from: earlier(slot, ruleSlotAfter(repeat, floor) ?? slot),
-    through: null,
-    repeat,
-  };
+  const from = earlier(slot, ruleSlotAfter(repeat, floor) ?? slot);
+  const whole = { from, through: null, repeat };
 
-  const forced = new Map(
-    running && isAnothersSlot(phases, turn, { running, planned, divide }, now)
-      ? []
-      : [[pivot, slot]],
-  );
+  const isOwnSlot =
+    !running || !isAnothersSlot(phases, turn, { running, planned: whole, divide }, now);
+  const forced = new Map(isOwnSlot ? [[pivot, slot]] : []);
+  // A series that goes to another day starts there with the pivot, not with that day's earlier times.
+  const startsOnNewDay =
+    isOwnSlot && dateOf(from) === dateOf(slot) && (!running || dateOf(slot) !== dateOf(pivot));
+  const planned = startsOnNewDay ? { ...whole, from: slot } : whole;
 
   const reach = reachBetween(oldRule, repeat);
   const { old, to } = oldSlots(timeline, pivot, floor, reach, now);
-  const isOnKeptWeekday = (each: Slot): boolean =>
-    each < repeat.startDate && repeat.weekdays.includes(weekdayOf(dateOf(each)));
-  const others = old.filter((each) => !forced.has(each) && !isOnKeptWeekday(each));
+  const isOnKeptDay = (each: Slot): boolean =>
+    each < repeat.startDate && isNamedDay(repeat, dateOf(each));
+  const others = old.filter((each) => !forced.has(each) && !isOnKeptDay(each));
   const fresh = others[0] ? slotsIn([planned], addDays(dateOf(others[0]), -reach), to) : [];
-  if (repeat.startDate <= addDays(dateOf(divide), 7))
-    fresh.unshift(...addedBeforeStart(oldRule, repeat));
+  fresh.unshift(...addedBeforeStart(oldRule, repeat, divide));
   const pair = (slots: Slot[], isFree: (each: Slot) => boolean): Map<Slot, Slot> =>
     pairSlots(
       { slots, rule: oldRule },

@@ -1,8 +1,10 @@
 import { ALL_DAY_TIME } from '@/constants/reminders';
 import { periodDays } from '@/domain/repeats/dates';
+import { startOfRound } from '@/domain/repeats/rounds';
+import { daysPerRound } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { daysBetween, startOfMonth, startOfWeek, toDayNumber } from '@/domain/time/localDate';
-import type { LocalDate } from '@/domain/time/localDate';
+import { daysBetween, minuteOfDay, toDayNumber } from '@/domain/time/localDate';
+import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import { dateOf, timeOf } from './slot';
 import type { Slot } from './slot';
 
@@ -25,10 +27,8 @@ function roundsOf(slots: Slot[], startOf: RoundStart): Round[] {
   return rounds;
 }
 
-function byMinute(slots: Slot[]): Map<number, Slot> {
-  const minuteOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-  return new Map(slots.map((slot) => [minuteOf(timeOf(slot) ?? ALL_DAY_TIME), slot]));
-}
+const byMinute = (slots: Slot[]): Map<number, Slot> =>
+  new Map(slots.map((slot) => [minuteOfDay(timeOf(slot) ?? ALL_DAY_TIME), slot]));
 
 /** As many of `places` as there are `others`: the nearest to them, in their own order. */
 function nearest(places: number[], others: number[]): number[] {
@@ -50,27 +50,31 @@ function match<Item>(old: Map<number, Item>, fresh: Map<number, Item>): [Item, I
   });
 }
 
+/** Which of a day's new times each old one becomes. One that was only taken out has none. */
+export function pairTimes(old: LocalTime[], fresh: LocalTime[]): Map<LocalTime, LocalTime> {
+  const placed = (times: LocalTime[]): Map<number, LocalTime> =>
+    new Map(times.map((time) => [minuteOfDay(time), time]));
+  return new Map(match(placed(old), placed(fresh)));
+}
+
 /** No occurrence is taken for one this many days away. */
 export const reachBetween = (old: RepeatRule, fresh: RepeatRule): number =>
   Math.min(periodDays(old), periodDays(fresh));
 
 /**
- * Rounds are weeks or months where a known `move` stays inside one, weeks between rules with several
- * weekdays, and otherwise days.
+ * Rounds are the rules' own where they name several days in each, or a known `move` stays inside one.
+ * Otherwise they are days.
  */
 export function roundsBetween(
   old: RepeatRule,
   fresh: RepeatRule,
   move?: [LocalDate, LocalDate],
 ): RoundStart {
-  const week: RoundStart = (date) => startOfWeek(date, fresh.weekStart);
-  const period = fresh.freq === 'weekly' ? week : fresh.freq === 'monthly' && startOfMonth;
-  const hasSeveral = old.weekdays.length + fresh.weekdays.length > 2;
-  const isByPeriod =
-    period &&
-    old.freq === fresh.freq &&
-    (hasSeveral || (move && period(move[0]) === period(move[1])));
-  return isByPeriod ? period : (date) => date;
+  const round: RoundStart = (date) => startOfRound(fresh, date);
+  const hasSeveral = daysPerRound(old) + daysPerRound(fresh) > 2;
+  const isByRound =
+    old.freq === fresh.freq && (hasSeveral || (move && round(move[0]) === round(move[1])));
+  return isByRound ? round : (date) => date;
 }
 
 /**

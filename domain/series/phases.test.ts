@@ -39,7 +39,7 @@ test('slots are listed, counted, found and cut out as a day-by-day count has the
       (chosen, day, time) => {
         const expected = dayByDay(chosen);
         const pattern = { ...chosen, until: dateAt(chosen.start + chosen.length) };
-        const repeat = anchorRule(pattern, dateAt(chosen.start), 1, chosen.times);
+        const repeat = anchorRule(pattern, dateAt(chosen.start), 1);
         const phases = [{ from: expected[0], through: null, repeat }];
         const probe = dateAt(day) + time;
         const before = expected.filter((slot) => slot < probe);

@@ -122,7 +122,7 @@ export function gives(phases: Phase[], slot: Slot): boolean {
 export const endOf = ({ from, through, repeat }: Phase): LocalDate | null =>
   repeat && through === null ? repeat.until : dateOf(through ?? from);
 
-/** How many slots a daily or weekly phase has before `before`, without stepping through them. */
+/** How many slots a phase has before `before`, without stepping through them. */
 export function countSlots(phase: Phase, before: Slot): number {
   const { from, repeat } = phase;
   const last = previousIn(phase, before);
@@ -165,10 +165,4 @@ export function withGap(phases: Phase[], held: Slot, resumed: Slot | null): Phas
   if (!firstLost || (resumed !== null && resumed <= firstLost)) return phases;
   const lastLost = resumed && slotBefore(phases, resumed);
   return [...phasesBefore(phases, firstLost), ...(lastLost ? phasesAfter(phases, lastLost) : [])];
-}
-
-/** A first slot in the past gives no others before today. */
-export function startPhases(from: Slot, repeat: RepeatRule | null, today: LocalDate): Phase[] {
-  const phases = [{ from, through: null, repeat }];
-  return repeat ? withGap(phases, from, slotAfter(phases, eveOf(today))) : phases;
 }

@@ -1,14 +1,39 @@
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Moment } from '@/domain/time/moment';
-import { copyOfContent, move } from './actions';
+import { move } from './actions';
 import { carryOver, standsAlone } from './carry';
-import { changeRule, stopRepeating } from './changeRule';
+import type { RuleChange } from './carry';
+import { headOf, withNextDue } from './chain';
+import { changeRule, countFromCompletion, stopRepeating } from './changeRule';
+import { withCourse } from './course';
 import { hasReachedReminder } from './listing';
 import { lapsedBefore } from './missedCount';
+import { copyOfContent } from './ownContent';
 import { recordAt, reviseSeries } from './revise';
 import type { Timeline } from './series';
 import { dueAt } from './slot';
 import type { Slot } from './slot';
+
+interface Target {
+  slot: Slot;
+  repeat: RepeatRule | null;
+}
+
+/** A chain that is given up leaves its head as a task with no repeat. */
+function unchained(timeline: Timeline): Timeline {
+  const { series } = timeline;
+  const from = headOf(series.phases)?.from;
+  if (!from) return timeline;
+  const phases = [...series.phases.slice(0, -1), { from, through: from, repeat: null }];
+  return { ...timeline, series: { ...series, phases } };
+}
+
+function changeTo(timeline: Timeline, pivot: Slot, target: Target, now: Moment): RuleChange {
+  const { slot, repeat } = target;
+  if (!repeat) return stopRepeating(unchained(timeline), pivot, now);
+  if (repeat.fromCompletion) return countFromCompletion(timeline, { pivot, slot, repeat }, now);
+  return changeRule(unchained(timeline), { pivot, slot, repeat }, now);
+}
 
 /**
  * Gives a series another rule, or none, from the occurrence at `pivot` on. The timeline must reach
@@ -17,13 +42,11 @@ import type { Slot } from './slot';
 export function reschedule(
   timeline: Timeline,
   pivot: Slot,
-  { slot, repeat }: { slot: Slot; repeat: RepeatRule | null },
+  { slot, repeat }: Target,
   now: Moment,
 ): { timeline: Timeline; slot: Slot } {
   const { reminders } = timeline.series;
-  const change = repeat
-    ? changeRule(timeline, { pivot, slot, repeat }, now)
-    : stopRepeating(timeline, pivot, now);
+  const change = changeTo(timeline, pivot, { slot, repeat }, now);
   const { renamed } = change;
 
   // If a tick or a move holds its new slot, the occurrence goes there as a moved one.
@@ -42,14 +65,25 @@ export function reschedule(
     if (was !== becomes && isKnown) bySlot.set(was, recordAt(placed, was));
   }
   // A single task that is done has had no need of its own content until now.
-  const stored = carryOver([...bySlot.values()], change, now).map((record) =>
+  const carried = carryOver([...bySlot.values()], change, now).map((record) =>
     record.status === 'done' && !record.own
       ? { ...record, own: copyOfContent(timeline.series) }
       : record,
   );
+
+  const landed = renamed.get(pivot) ?? pivot;
+  const phases = withCourse(
+    { phases: timeline.series.phases, stored: timeline.stored },
+    { phases: change.after, stored: carried },
+    repeat?.course ?? null,
+    landed,
+  );
+  const stored = carryOver(
+    carried,
+    { before: change.after, after: phases, renamed: new Map() },
+    now,
+  );
   const missedBefore = lapsedBefore(timeline.series, now) || null;
-  return {
-    timeline: reviseSeries({ ...placed, stored }, { phases: change.after, missedBefore }, now),
-    slot: renamed.get(pivot) ?? pivot,
-  };
+  const revised = reviseSeries({ ...placed, stored }, { phases, missedBefore }, now);
+  return { timeline: withNextDue(revised, now), slot: landed };
 }

@@ -8,14 +8,27 @@ import type { Due, OccurrenceName, Slot } from './slot';
 /** The stamp of what has never happened. Any other is later. */
 export const NEVER: Instant = '1970-01-01T00:00:00.000Z';
 
+/** Where a phase stands in its series' course. */
+export interface Tally {
+  /** The course's first slot, shifted by as much as the course had been put off by then. */
+  start: Slot;
+  /** A slot of the phase's rule, and its number. What the rule gives after it counts, run or not. */
+  slot: Slot;
+  number: number;
+}
+
 /** A stretch of a series under one rule. */
 export interface Phase {
   /** Its first slot, whether or not the rule falls on it. */
   from: Slot;
-  /** The slot at which it was cut short, if it was. */
+  /** Its last slot, if it ends before its rule's dates do. */
   through: Slot | null;
   /** Null if `from` is all that it has. */
   repeat: RepeatRule | null;
+  /** Every phase has one while the series has a course. */
+  tally?: Tally;
+  /** Counted from completion: the slot of the latest tick or skip. */
+  follows?: Slot;
 }
 
 /** A task with no repeat is a series of one occurrence. */
@@ -66,6 +79,8 @@ export interface StoredOccurrence extends OccurrenceName, Due {
   isMoved: boolean;
   /** Its slots under earlier rules, oldest first, by which a notification or a backup may name it. */
   formerSlots: Slot[];
+  /** Counted from completion: the slot whose tick or skip made it due. */
+  follows: Slot | null;
   /** Null where it shows the series' content. */
   own: OwnContent | null;
   completedAt: Instant | null;
@@ -107,6 +122,7 @@ export const untouched = ({ seriesId, slot }: OccurrenceName): StoredOccurrence 
   status: 'open',
   isMoved: false,
   formerSlots: [],
+  follows: null,
   own: null,
   completedAt: null,
   completedOn: null,

@@ -3,6 +3,7 @@ import { changesBetween } from '@/domain/changesBetween';
 import { Refusal } from '@/domain/errors';
 import type { Moment } from '@/domain/time/moment';
 import { carryOver } from './carry';
+import { headOf, withHead } from './chain';
 import { recordAt, reviseOccurrence, reviseSeries } from './revise';
 import type { StoredChanges } from './revise';
 import type { Timeline } from './series';
@@ -69,16 +70,19 @@ function undoRuleChange(current: Timeline, revision: Revision, now: Moment): Tim
 export function undo(current: Timeline, revision: Revision, now: Moment): Timeline {
   const { before, after } = revision;
   if (!isEqual(current.series.phases, after.series.phases)) throw hasChanged();
-  if (before.series.phases !== after.series.phases) return undoRuleChange(current, revision, now);
+  if (before.series.scheduledAt !== after.series.scheduledAt)
+    return undoRuleChange(current, revision, now);
   const { deletedAt, heldThrough } = before.series;
   if (deletedAt !== after.series.deletedAt)
     return reviseSeries(current, { deletedAt, heldThrough }, now);
 
-  return touchedSlots(revision).reduce((timeline, slot) => {
+  const undone = touchedSlots(revision).reduce((timeline, slot) => {
     const was = stateAt(before, slot);
     const editedSince = changesBetween(stateAt(after, slot), stateAt(current, slot));
     if (editedSince.deletedAt || (editedSince.status ?? was.status) !== was.status)
       throw hasChanged();
     return reviseOccurrence(timeline, slot, { ...was, ...editedSince }, now);
   }, current);
+  const head = headOf(before.series.phases);
+  return head ? withHead(undone, head, now) : undone;
 }

@@ -1,14 +1,17 @@
 // From a series to the editor's draft, and back.
 import isEqual from 'fast-deep-equal';
 import { move } from '@/domain/series/actions';
+import { headOf } from '@/domain/series/chain';
 import { findOccurrence } from '@/domain/series/occurrences';
 import type { Located } from '@/domain/series/occurrences';
-import { endOf, ruleAhead, startPhases } from '@/domain/series/phases';
+import { endOf, ruleAhead } from '@/domain/series/phases';
 import { reschedule } from '@/domain/series/reschedule';
 import { recordAt, reviseOccurrence, reviseSeries } from '@/domain/series/revise';
-import type { Series, Timeline } from '@/domain/series/series';
-import { dateOf, later, slotOf } from '@/domain/series/slot';
+import type { Phase, Series, Timeline } from '@/domain/series/series';
+import { dateOf, later, slotAt, slotOf } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
+import { startPhases } from '@/domain/series/start';
+import type { LocalDate } from '@/domain/time/localDate';
 import { stampAfter, toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import type { Schedule, TaskDraft } from './draft';
@@ -50,18 +53,20 @@ export function startSeries(draft: TaskDraft, identity: Identity, now: Moment): 
   return { timeline, occurrence: findOccurrence(timeline, slotOf(draft), now)! };
 }
 
+/** The last date of the whole series, unless a course or the ticks decide it. */
+function untilOf(phases: Phase[], slot: Slot): LocalDate | null {
+  const last = phases.at(-1);
+  if (!last || last.repeat?.course) return null;
+  const end = last.repeat?.fromCompletion ? last.repeat.until : endOf(last);
+  return end && later(end, dateOf(slot));
+}
+
 /** The rule is the one that follows the occurrence, with the end of the whole series. */
 function scheduleOf({ timeline, occurrence }: Located, now: Moment): Schedule {
   const { slot, dueDate, dueTime } = occurrence;
-  const repeat = ruleAhead(timeline.series.phases, slot, now);
-  const last = timeline.series.phases.at(-1);
-  const end = last ? endOf(last) : null;
-  return {
-    slot,
-    dueDate,
-    dueTime,
-    repeat: repeat && { ...repeat, until: end && later(end, dateOf(slot)) },
-  };
+  const { phases } = timeline.series;
+  const repeat = ruleAhead(phases, slot, now);
+  return { slot, dueDate, dueTime, repeat: repeat && { ...repeat, until: untilOf(phases, slot) } };
 }
 
 export function draftOf(
@@ -96,13 +101,23 @@ function withAlerts(
     );
 }
 
+/** A chain's rule belongs to its head, from whichever link it is set, and a new date is only a move. */
+function turnOf({ series }: Timeline, was: Schedule, draft: Schedule): [pivot: Slot, slot: Slot] {
+  const head = was.repeat?.fromCompletion && headOf(series.phases)?.from;
+  if (!head || (head === was.slot && !draft.repeat?.fromCompletion)) return [was.slot, draft.slot];
+  return [head, slotAt(dateOf(head), draft.repeat?.times[0])];
+}
+
 function withSchedule(located: Located, draft: Schedule, now: Moment): Located {
   const was = scheduleOf(located, now);
   const isNewRule =
     !isEqual(draft.repeat, was.repeat) || (!!draft.repeat && draft.slot !== was.slot);
+  const [pivot, target] = turnOf(located.timeline, was, draft);
   const { timeline, slot } = isNewRule
-    ? reschedule(located.timeline, was.slot, draft, now)
+    ? reschedule(located.timeline, pivot, { slot: target, repeat: draft.repeat }, now)
     : { timeline: located.timeline, slot: was.slot };
+  if (isNewRule && pivot !== was.slot)
+    return { timeline, occurrence: findOccurrence(timeline, was.slot, now) ?? located.occurrence };
   const occurrence = findOccurrence(timeline, slot, now);
   if (!occurrence) {
     return {
@@ -111,8 +126,8 @@ function withSchedule(located: Located, draft: Schedule, now: Moment): Located {
     };
   }
   // The rule leaves one behind that is settled, or whose new time has passed.
-  const goesWithRule = isNewRule && !!draft.repeat && slotOf(draft) === draft.slot;
-  const hasStayed = goesWithRule && (slot !== draft.slot || !isUnsettled(occurrence));
+  const goesWithRule = isNewRule && !!draft.repeat && slotOf(draft) === target;
+  const hasStayed = goesWithRule && (slot !== target || !isUnsettled(occurrence));
   const isPlaced = slotOf(draft) !== slotOf(was) || (isNewRule && !was.repeat);
   if (hasStayed || !isPlaced) return { timeline, occurrence };
   const moved = move(timeline, slot, draft, now);

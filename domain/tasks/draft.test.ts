@@ -1,7 +1,8 @@
+import { momentOf } from '@/domain/time/moment';
 import { repeating } from '@/testing/sampleTasks';
 import { newDraft, withRepeat } from './draft';
 
-const NEW = { today: '2027-01-06', weekStart: 1, isRunning: false };
+const NEW = { now: momentOf('2027-01-06T10:00', 'UTC'), weekStart: 1, isRunning: false };
 const RUNNING = { ...NEW, isRunning: true };
 
 test('changing only the end date does not shift a rule', () => {
@@ -10,11 +11,12 @@ test('changing only the end date does not shift a rule', () => {
   expect(withRepeat(draft, repeat, { ...RUNNING, weekStart: 0 })).toEqual({ ...draft, repeat });
 });
 
-test.each([31, 30])('a monthly rule for day %i can start on 28 February', (monthDay) => {
+test.each([31, 30])('a monthly rule for day %i can start on 28 February', (nth) => {
+  const monthDays = [{ nth, of: 'day' }];
   const { dueDate, repeat } = repeating('monthly', '2027-02-28');
-  expect(withRepeat(newDraft({ dueDate }), { ...repeat, monthDay }, NEW)).toMatchObject({
+  expect(withRepeat(newDraft({ dueDate }), { ...repeat, monthDays }, NEW)).toMatchObject({
     dueDate,
-    repeat: { startDate: dueDate, monthDay },
+    repeat: { startDate: dueDate, monthDays },
   });
 });
 

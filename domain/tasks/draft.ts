@@ -1,8 +1,14 @@
-import type { RepeatRule } from '@/domain/repeats/rule';
+import isEqual from 'fast-deep-equal';
+import { anchorRule } from '@/domain/repeats/rule';
+import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
 import { ruleAfterEdit, ruleAfterMove } from '@/domain/repeats/ruleEdits';
+import { ruleError } from '@/domain/repeats/ruleError';
+import { pairTimes } from '@/domain/series/pairing';
+import { ruleSlotAfter } from '@/domain/series/phases';
 import { dateOf, slotAt, slotOf, timeOf, UNDATED } from '@/domain/series/slot';
 import type { Due, Slot } from '@/domain/series/slot';
 import type { LocalDate, LocalTime, Weekday } from '@/domain/time/localDate';
+import type { Moment } from '@/domain/time/moment';
 import type { AlertStyle, AttachedFile, Content } from './task';
 
 export interface Schedule extends Due {
@@ -42,19 +48,23 @@ export function newDraft(fields: Partial<TaskDraft> = {}): TaskDraft {
   };
 }
 
-/** One that an earlier change left behind takes the rule's time too. */
-function onRule(draft: TaskDraft, repeat: RepeatRule | null, dueDate: LocalDate): TaskDraft {
-  const ownTime = timeOf(draft.slot);
-  const time =
-    !repeat || (ownTime && repeat.times.includes(ownTime)) ? ownTime : (repeat.times[0] ?? null);
+/** The draft with a rule that puts it at `slot`. A time that it was moved to by itself stays. */
+function onRule(draft: TaskDraft, repeat: RepeatRule | null, slot: Slot): TaskDraft {
   return {
     ...draft,
     repeat,
-    slot: slotAt(dueDate, time),
-    dueDate,
-    dueTime: draft.dueTime === ownTime ? time : draft.dueTime,
+    slot,
+    dueDate: dateOf(slot),
+    dueTime: draft.dueTime === timeOf(draft.slot) ? timeOf(slot) : draft.dueTime,
     reminders: draft.dueDate || draft.reminders.length > 0 ? draft.reminders : [0],
   };
+}
+
+/** Which of its rule's times is the draft's. One that an earlier change left behind takes the nearest. */
+function ruleTimeOf({ slot, repeat }: Schedule): LocalTime | null {
+  const own = timeOf(slot);
+  if (!repeat) return own;
+  return (own && pairTimes([own], repeat.times).get(own)) ?? repeat.times[0] ?? null;
 }
 
 /** With no date there is no time or repeat either. The reminders stay, for earlier occurrences. */
@@ -65,11 +75,8 @@ export function withDate(
 ): TaskDraft {
   if (!dueDate) return { ...draft, dueDate, dueTime: null, slot: UNDATED, repeat: null };
   if (scope === 'once') return { ...draft, dueDate };
-  return onRule(
-    draft,
-    draft.repeat && ruleAfterMove(draft.repeat, dateOf(draft.slot), dueDate),
-    dueDate,
-  );
+  const repeat = draft.repeat && ruleAfterMove(draft.repeat, dateOf(draft.slot), dueDate);
+  return onRule(draft, repeat, slotAt(dueDate, ruleTimeOf(draft)));
 }
 
 export function withTime(
@@ -79,9 +86,9 @@ export function withTime(
 ): TaskDraft {
   if (scope === 'once') return { ...draft, dueTime };
   const { slot, repeat } = draft;
-  const others =
-    repeat && repeat.times.length > 1 ? repeat.times.filter((time) => time !== timeOf(slot)) : [];
-  const times = dueTime ? [...new Set([...others, dueTime])].sort() : [];
+  const own = repeat?.times.indexOf(ruleTimeOf(draft) ?? '');
+  const others = repeat?.times.filter((_, index) => index !== own) ?? [];
+  const times = dueTime ? [...others, dueTime].sort() : [];
   return {
     ...draft,
     dueTime,
@@ -91,7 +98,7 @@ export function withTime(
 }
 
 export interface RepeatContext {
-  today: LocalDate;
+  now: Moment;
   weekStart: Weekday;
   /** The task was saved with a repeat. */
   isRunning: boolean;
@@ -101,28 +108,65 @@ export interface RepeatContext {
 export const ruleDateOf = ({ repeat, slot, dueDate }: Schedule, today: LocalDate): LocalDate =>
   repeat ? dateOf(slot) : (dueDate ?? today);
 
-const rhythmOf = ({ freq, interval, weekdays, monthDay }: RepeatRule): string =>
-  [freq, interval, monthDay, ...weekdays].join();
+/** The times that a new rule for the draft would have. */
+export const timesOf = ({ repeat, dueTime }: Schedule): LocalTime[] =>
+  repeat?.times ?? (dueTime ? [dueTime] : []);
 
-/** The due date follows the rule, unless this occurrence was moved by itself. */
+const RHYTHM_FIELDS = [
+  'freq',
+  'interval',
+  'fromCompletion',
+  'cycle',
+  'weekdays',
+  'monthDays',
+  'month',
+] as const;
+
+/**
+ * The draft's slot on `date` under a rule with other times. In a running series its own time follows
+ * or, if that was taken out, gives way to the next. A new one starts with the first still ahead.
+ */
+function slotUnder(
+  rule: RepeatRule,
+  date: LocalDate,
+  draft: TaskDraft,
+  { now, isRunning }: RepeatContext,
+): Slot {
+  const own = draft.repeat ? ruleTimeOf(draft) : draft.dueTime;
+  if (rule.times.length === 0 || (own && rule.times.includes(own))) return slotAt(date, own);
+  const nextAfter = (time: LocalTime): Slot =>
+    ruleSlotAfter({ ...rule, until: null }, slotAt(date, time)) ?? slotAt(date, rule.times[0]);
+  if (!own || !draft.repeat || !isRunning)
+    return date === now.date ? nextAfter(now.time) : slotAt(date, rule.times[0]);
+  const partner = pairTimes(draft.repeat.times, rule.times).get(own);
+  return partner ? slotAt(date, partner) : nextAfter(own);
+}
+
+/**
+ * The due date and time follow the rule, unless this occurrence was moved by itself. A pattern with no
+ * times keeps the draft's.
+ */
 export function withRepeat(
   draft: TaskDraft,
-  edited: RepeatRule | null,
+  pattern: RepeatPattern | null,
   context: RepeatContext,
 ): TaskDraft {
   const { repeat: old } = draft;
-  if (!edited) return { ...draft, repeat: null };
-  if (old && rhythmOf(old) === rhythmOf(edited))
-    return { ...draft, repeat: { ...old, until: edited.until } };
+  if (!pattern) return { ...draft, repeat: null };
+  const was = ruleDateOf(draft, context.now.date);
+  const times = pattern.times?.length ? pattern.times : timesOf(draft);
+  const edited = anchorRule({ ...pattern, times }, was, context.weekStart);
+  if (ruleError(edited)) return { ...draft, repeat: edited };
 
-  const { rule, date } = ruleAfterEdit({
-    ...context,
-    old,
-    edited,
-    was: ruleDateOf(draft, context.today),
-  });
-  const repeat = { ...rule, times: old?.times ?? (draft.dueTime ? [draft.dueTime] : []) };
-  const placed = onRule(draft, repeat, date);
-  const isMoved = old !== null && slotOf(draft) !== draft.slot;
-  return isMoved ? { ...draft, repeat, slot: placed.slot } : placed;
+  const { until, course } = edited;
+  const kept = old && RHYTHM_FIELDS.every((field) => isEqual(old[field], edited[field])) && old;
+  if (kept && isEqual(kept.times, edited.times))
+    return { ...draft, repeat: { ...kept, until, course } };
+  const { rule, date } = kept
+    ? { rule: { ...kept, until, course, times: edited.times }, date: was }
+    : ruleAfterEdit({ ...context, old, edited, was });
+
+  const slot = slotUnder(rule, date, draft, context);
+  if (old && slotOf(draft) !== draft.slot) return { ...draft, repeat: rule, slot };
+  return { ...onRule(draft, rule, slot), dueTime: timeOf(slot) };
 }

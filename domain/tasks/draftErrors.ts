@@ -1,22 +1,27 @@
 import {
   ATTACHMENTS_PER_TASK,
   REMINDER_MAX_OFFSET_DAYS,
-  REPEAT_MAX_INTERVAL,
+  REMINDERS_PER_TASK,
   TITLE_MAX_LENGTH,
 } from '@/constants/limits';
+import { ruleError } from '@/domain/repeats/ruleError';
 import { dateOf, UNDATED } from '@/domain/series/slot';
 import { DAY_MINUTES, isLocalDate, isLocalTime } from '@/domain/time/localDate';
 import type { Schedule, TaskDraft } from './draft';
 
 export type DraftErrors = Partial<Record<keyof TaskDraft, string>>;
 
-const isWholeBetween = (value: number, least: number, most: number): boolean =>
-  Number.isInteger(value) && value >= least && value <= most;
-
 export const offsetError = (minutes: number): string | undefined =>
-  isWholeBetween(minutes, 0, REMINDER_MAX_OFFSET_DAYS * DAY_MINUTES)
+  Number.isInteger(minutes) && minutes >= 0 && minutes <= REMINDER_MAX_OFFSET_DAYS * DAY_MINUTES
     ? undefined
     : `Enter a whole number, up to ${REMINDER_MAX_OFFSET_DAYS} days.`;
+
+function remindersError(offsets: number[]): string | undefined {
+  if (offsets.length > REMINDERS_PER_TASK)
+    return `A task can have up to ${REMINDERS_PER_TASK} reminders.`;
+  if (new Set(offsets).size < offsets.length) return 'Two of the reminders are the same.';
+  return offsets.map(offsetError).find(Boolean);
+}
 
 export function titleError(title: string): string | undefined {
   const { length } = [...title.trim()];
@@ -28,12 +33,8 @@ export function titleError(title: string): string | undefined {
 export function repeatError({ repeat, slot, dueDate }: Schedule): string | undefined {
   if (!repeat) return undefined;
   if (!dueDate || slot === UNDATED) return 'A repeating task needs a date.';
-  if (!isWholeBetween(repeat.interval, 1, REPEAT_MAX_INTERVAL)) {
-    return `Enter a whole number from 1 to ${REPEAT_MAX_INTERVAL}.`;
-  }
-  if (repeat.freq === 'weekly' && repeat.weekdays.length === 0) return 'Pick at least one day.';
   if (repeat.until && repeat.until < dateOf(slot)) return 'The repeat ends before the due date.';
-  return undefined;
+  return ruleError(repeat);
 }
 
 function dueError({ dueDate, dueTime }: Schedule): string | undefined {
@@ -47,7 +48,7 @@ export function draftErrors(draft: TaskDraft): DraftErrors {
   const errors: DraftErrors = {
     title: titleError(draft.title),
     dueDate: dueError(draft),
-    reminders: draft.reminders.map(offsetError).find(Boolean),
+    reminders: remindersError(draft.reminders),
     repeat: repeatError(draft),
     attachments:
       draft.attachments.length > ATTACHMENTS_PER_TASK

@@ -1,4 +1,5 @@
 import type { RepeatRule } from '@/domain/repeats/rule';
+import type { Position } from '@/domain/series/position';
 import { byDue } from '@/domain/series/slot';
 import type { Due, OccurrenceName } from '@/domain/series/slot';
 import type { LocalDate } from '@/domain/time/localDate';
@@ -41,6 +42,7 @@ export interface Task extends OccurrenceName, Content, Due {
   status: TaskStatus;
   /** The rule that gave it. */
   repeat: RepeatRule | null;
+  position: Position | null;
   reminders: number[];
   completedAt: Instant | null;
   completedOn: LocalDate | null;
@@ -50,6 +52,8 @@ export interface Task extends OccurrenceName, Content, Due {
   hasOwnContent: boolean;
   /** Its series has or had other occurrences. */
   hasHistory: boolean;
+  /** Counted from completion, and not the latest: it can be done or skipped, but not open again. */
+  isEarlierLink: boolean;
   /** Only a done occurrence is shown while its series is in the Bin. */
   isSeriesBinned: boolean;
   /** How many of its series are missed. Lists give it to the series' first open row. */

@@ -1,4 +1,6 @@
+import { isEarlierLink } from '@/domain/series/chain';
 import type { Occurrence } from '@/domain/series/occurrences';
+import { positionOf } from '@/domain/series/position';
 import { isSingle } from '@/domain/series/series';
 import type { Series, Timing } from '@/domain/series/series';
 import { occurrenceId } from '@/domain/series/slot';
@@ -18,6 +20,7 @@ export function taskOf(series: ShownSeries, occurrence: Occurrence): Task {
     dueTime,
     status,
     repeat,
+    position: positionOf(series.phases, occurrence),
     title,
     body,
     color,
@@ -29,6 +32,7 @@ export function taskOf(series: ShownSeries, occurrence: Occurrence): Task {
     manualOrder: series.manualOrder,
     hasOwnContent: !!stored?.own,
     hasHistory: !isSingle(series),
+    isEarlierLink: isEarlierLink(series.phases, occurrence),
     isSeriesBinned: series.deletedAt !== null,
     missedCount: 0,
   };

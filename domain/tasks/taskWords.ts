@@ -57,7 +57,7 @@ export function ringInWords({ timeline, occurrence }: Located, now: Moment): str
   if (occurrence.status === 'skipped') return 'Skipped, so it will not ring';
   if (!occurrence.dueDate || reminders.length === 0) return 'No reminder';
   const when = (fireAt: number): string => onDayAt(momentAt(fireAt, now.zone), now.date);
-  const ahead = remindersOf(occurrence, reminders, now.zone).filter(
+  const ahead = remindersOf(occurrence, reminders, now).filter(
     ({ fireAt }) => fireAt > now.epochMs,
   );
   if (ahead.length > 0) return `Rings ${when(Math.min(...ahead.map(({ fireAt }) => fireAt)))}`;

@@ -2,7 +2,7 @@ import { dayOfMonth, daysBetween, toMonthNumber, weekdayOf, yearOf } from './loc
 import type { LocalDate, LocalTime, Weekday } from './localDate';
 
 const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
-const MONTHS =
+export const MONTH_NAMES =
   'January February March April May June July August September October November December'.split(
     ' ',
   );
@@ -12,7 +12,7 @@ export const weekdayName = (weekday: Weekday): string => WEEKDAYS[weekday] ?? ''
 
 export const shortWeekdayName = (weekday: Weekday): string => weekdayName(weekday).slice(0, 3);
 
-export const monthName = (date: LocalDate): string => MONTHS[toMonthNumber(date) % 12] ?? '';
+export const monthName = (date: LocalDate): string => MONTH_NAMES[toMonthNumber(date) % 12] ?? '';
 
 /** "January 2027" */
 export const monthAndYear = (date: LocalDate): string => `${monthName(date)} ${yearOf(date)}`;

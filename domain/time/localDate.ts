@@ -9,6 +9,7 @@ export type LocalTime = string;
 export type LocalDateTime = string;
 /** 0 is Sunday and 6 is Saturday. */
 export type Weekday = number;
+export type DateUnit = 'day' | 'week' | 'month' | 'year';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 1440;
@@ -16,10 +17,17 @@ export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 
 export const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
+export const minuteOfDay = (time: LocalTime): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export const timeAtMinute = (minute: number): LocalTime =>
+  `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
+
 /** Days since 1970-01-01. */
 export const toDayNumber = remembered((date: LocalDate): number => Date.parse(date) / DAY_MS);
 
-const LAST_DAY = toDayNumber('9999-12-31');
+const LAST_DATE = '9999-12-31';
+const LAST_DAY = toDayNumber(LAST_DATE);
 
 /** Stops at the last date that sorts as text. */
 export const fromDayNumber = remembered((day: number): LocalDate =>
@@ -55,16 +63,21 @@ export const weekdaysFrom = (weekStart: Weekday): Weekday[] =>
 
 export const yearOf = (date: LocalDate): number => Number(date.slice(0, 4));
 
+/** January is 1. */
+export const monthOf = (date: LocalDate): number => Number(date.slice(5, 7));
+
 export const dayOfMonth = (date: LocalDate): number => Number(date.slice(8));
 
 /** Months since January of year 0. */
-export const toMonthNumber = (date: LocalDate): number =>
-  yearOf(date) * 12 + Number(date.slice(5, 7)) - 1;
+export const toMonthNumber = (date: LocalDate): number => yearOf(date) * 12 + monthOf(date) - 1;
+
+const LAST_MONTH = toMonthNumber(LAST_DATE);
 
 const monthLengths = new Map<number, number>();
 
 /** The given day of a month, or its last day when the month is shorter. */
 export function dayInMonth(monthNumber: number, day: number): LocalDate {
+  if (monthNumber > LAST_MONTH) return LAST_DATE;
   const year = Math.floor(monthNumber / 12);
   const month = (monthNumber % 12) + 1;
   let length = monthLengths.get(monthNumber);
@@ -77,6 +90,20 @@ export function dayInMonth(monthNumber: number, day: number): LocalDate {
 
 export const addMonths = (date: LocalDate, months: number): LocalDate =>
   dayInMonth(toMonthNumber(date) + months, dayOfMonth(date));
+
+export function addUnits(date: LocalDate, count: number, unit: DateUnit): LocalDate {
+  if (unit === 'day' || unit === 'week') return addDays(date, unit === 'week' ? count * 7 : count);
+  return addMonths(date, unit === 'year' ? count * 12 : count);
+}
+
+/** The most that `addUnits` can add to `from` without passing `to`. */
+export function unitsBetween(from: LocalDate, to: LocalDate, unit: DateUnit): number {
+  if (unit === 'day' || unit === 'week')
+    return Math.floor(daysBetween(from, to) / (unit === 'week' ? 7 : 1));
+  const begun = toMonthNumber(to) - toMonthNumber(from);
+  const months = addMonths(from, begun) > to ? begun - 1 : begun;
+  return Math.floor(months / (unit === 'year' ? 12 : 1));
+}
 
 export const startOfMonth = (date: LocalDate): LocalDate => dayInMonth(toMonthNumber(date), 1);
 

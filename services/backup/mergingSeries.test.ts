@@ -1,3 +1,4 @@
+import { onDates } from '@/domain/repeats/monthDays';
 import { withDate, withTime } from '@/domain/tasks/draft';
 import { emptyBin } from '@/services/bin';
 import { respondToReminder } from '@/services/reminders/responses';
@@ -148,7 +149,7 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
     await A.on('03-01', completeTask);
     await A.on('04-01', skipTask);
     await A.on('05-01', movingTo('2027-07-04'));
-    await B.on('02-01', newRule({ freq: 'monthly', monthDay: 28 }));
+    await B.on('02-01', newRule({ freq: 'monthly', monthDays: onDates(28) }));
     expect(await listOf(await merged(into))).toEqual([
       '06-28 Rent open',
       '07-04 Rent open',
@@ -179,7 +180,7 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
 
   test('a month that one phone no longer has does not shift the ticks after it', async () => {
     const { A, B, merged } = await twoPhones(RENT);
-    await A.on('02-01', newRule({ freq: 'monthly', monthDay: 23 }));
+    await A.on('02-01', newRule({ freq: 'monthly', monthDays: onDates(23) }));
     await A.on('03-23', completeTask);
     await B.on('02-01', completeTask);
     await B.on('04-01', completeTask, forever(deleteSeriesOf));

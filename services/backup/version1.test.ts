@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { onDates } from '@/domain/repeats/monthDays';
 import { completeTask } from '@/services/tasks/completion';
 import { tasksIn } from '@/testing/backup/phones';
 import { everythingIn, restore } from '@/testing/backups';
@@ -14,7 +15,7 @@ const RENT = {
   color: 'orange',
   dueTime: '20:00',
   reminders: [1440],
-  repeat: { freq: 'monthly', interval: 1, startDate: '2027-01-31', monthDay: 31 },
+  repeat: { freq: 'monthly', interval: 1, startDate: '2027-01-31', monthDays: onDates(31) },
 };
 const LEASE = { fileName: 'lease.txt', sizeBytes: 20 };
 

@@ -1,3 +1,4 @@
+import { onDates } from '@/domain/repeats/monthDays';
 import { anchorRule } from '@/domain/repeats/rule';
 import { withDate, withTime } from '@/domain/tasks/draft';
 import { changesBetween } from '@/domain/changesBetween';
@@ -231,7 +232,13 @@ describe('a change of rule', () => {
       { weekdays: [4] },
       ['01-07 19:00', '01-14 19:00'],
     ],
-    ['the last day', RENT, '01-05 09:00', { monthDay: 31 }, ['01-31 09:00', '02-28 09:00']],
+    [
+      'the last day',
+      RENT,
+      '01-05 09:00',
+      { monthDays: onDates(31) },
+      ['01-31 09:00', '02-28 09:00'],
+    ],
     ['an interval', TABLETS, '01-05 08:00', { interval: 3 }, ['01-05 08:00', '01-08 08:00']],
   ])('to %s takes the due date along', async (_, phrase, due, changes, expected) => {
     const { setRule, list, rings } = await userWith(phrase);
@@ -292,12 +299,11 @@ describe('a change of rule', () => {
   });
 
   test('a repeat that is started again at another time keeps a tick that stood ahead', async () => {
-    const { act, find, move, setRule, rings } = await userWith(BINS);
-    const { repeat } = await find('01-05 07:00');
+    const { act, move, setRule, rings } = await userWith(BINS);
     await act(completeTask, '01-12 07:00');
     await setRule('01-05 07:00', null);
     await move('01-05 07:00', '01-05 20:00', 'onward');
-    await setRule('01-05 20:00', repeat);
+    await setRule('01-05 20:00', { freq: 'weekly' });
     expect(await rings(2)).toEqual(['01-05 20:00', '01-19 20:00']);
   });
 
@@ -308,7 +314,7 @@ describe('a change of rule', () => {
     await act(completeTask, '01-20 09:00');
     await move('02-20 09:00', '01-27 09:00', 'onward');
     at('02-01 12:00');
-    await setRule('01-27 09:00', { monthDay: 5 });
+    await setRule('01-27 09:00', { monthDays: onDates(5) });
     expect([await list(), await rings(1)]).toEqual([['01-27 09:00'], ['02-05 09:00']]);
   });
 
@@ -325,7 +331,7 @@ describe('a change of rule', () => {
 
   test('a day of the month that is set on a first date in the past doubles no month', async () => {
     const { setRule, rings } = await userWith('rent', repeating('monthly', '2026-10-13'));
-    await setRule('2026-10-13', { monthDay: 28 });
+    await setRule('2026-10-13', { monthDays: onDates(28) });
     expect(await rings(2)).toEqual(['01-28 09:00', '02-28 09:00']);
   });
 
@@ -344,7 +350,7 @@ describe('a change of rule', () => {
     await act(completeTask, '02-28 09:00');
     await act(completeTask, '04-28 09:00');
     at('03-04 12:00');
-    await setRule('01-05 09:00', { monthDay: 8 });
+    await setRule('01-05 09:00', { monthDays: onDates(8) });
     expect(await rings(2)).toEqual(['03-08 09:00', '05-08 09:00']);
   });
 
@@ -428,7 +434,7 @@ describe('a change of rule', () => {
 describe('a second change, from one that the first left behind, keeps the first:', () => {
   test('a day of the month, then a time', async () => {
     const { move, setRule, rings } = await userWith('rent every month on the 25th 09:00');
-    await setRule('01-25 09:00', { monthDay: 1 });
+    await setRule('01-25 09:00', { monthDays: onDates(1) });
     await move('01-25 09:00', '01-25 10:00', 'onward');
     expect(await rings(3)).toEqual(['01-25 10:00', '02-01 10:00', '03-01 10:00']);
   });
@@ -477,7 +483,7 @@ describe('a course keeps its length when it moves', () => {
 
   test('to another day of the month', async () => {
     const { setRule, rings } = await userWith(`${RENT} until 5 feb`);
-    await setRule('01-05 09:00', { monthDay: 7 });
+    await setRule('01-05 09:00', { monthDays: onDates(7) });
     expect(await rings(9)).toEqual(['01-07 09:00', '02-07 09:00']);
   });
 });

@@ -1,3 +1,4 @@
+import { onDates } from '@/domain/repeats/monthDays';
 import { listNotes } from '@/data/notes';
 import { Refusal } from '@/domain/errors';
 import { documentFromText } from '@/domain/notes/document';
@@ -136,7 +137,10 @@ export class RandomUser {
     const { core, random, rhythms } = this;
     const freq = rhythms ? rhythms.get(seriesId) : random.pick(FREQUENCIES);
     const weekday = () => random.between(0, 6);
-    const day = { weekly: { weekdays: [weekday()] }, monthly: { monthDay: random.between(1, 28) } };
+    const day = {
+      weekly: { weekdays: [weekday()] },
+      monthly: { monthDays: onDates(random.between(1, 28)) },
+    };
     const until = random.pick([null, this.dayNear()]);
     const changes = [
       (draft) => (dueDate ? withTime(draft, random.pick(TIMES)) : draft),

@@ -1,7 +1,6 @@
 import { readBin } from '@/data/bin';
 import { changesBetween } from '@/domain/changesBetween';
-import { anchorRule } from '@/domain/repeats/rule';
-import { ruleDateOf, withRepeat } from '@/domain/tasks/draft';
+import { withRepeat } from '@/domain/tasks/draft';
 import { stageFile } from '@/services/attachments/attaching';
 import { loadCalendar } from '@/services/calendar';
 import { openNote, saveNote } from '@/services/notes/editing';
@@ -48,13 +47,8 @@ export const attaching = (core, names) => async (draft) => {
 };
 
 /** A change for `edit`, as the Repeat sheet makes it. */
-export const repeatingBy = (core, fields) => (draft) => {
-  const today = core.clock.now().date;
-  const pattern = { interval: 1, weekdays: [], until: null, ...fields };
-  const rule = anchorRule(pattern, ruleDateOf(draft, today), 1);
-  const context = { today, weekStart: 1, isRunning: !!draft.repeat };
-  return withRepeat(draft, { ...rule, monthDay: fields.monthDay ?? rule.monthDay }, context);
-};
+export const repeatingBy = (core, pattern) => (draft) =>
+  withRepeat(draft, pattern, { now: core.clock.now(), weekStart: 1, isRunning: !!draft.repeat });
 
 export const fileNamesOf = async (core, id) =>
   (await loadTask(core, id)).draft.attachments.map(({ fileName }) => fileName);

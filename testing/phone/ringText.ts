@@ -13,4 +13,4 @@ export function dueWords(due: string) {
 export const isNotice = ({ body }: Ring) => body.endsWith(NOTICE);
 
 export const dueWordsOn = (ring: Ring) =>
-  isNotice(ring) ? ring.body.slice(0, -NOTICE.length) : ring.body;
+  (isNotice(ring) ? ring.body.slice(0, -NOTICE.length) : ring.body).split(' · ')[0];

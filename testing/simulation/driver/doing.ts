@@ -1,7 +1,6 @@
 // What the user can do, through the services that the screens call.
 import { anchorRule } from '@/domain/repeats/rule';
-import { newDraft, ruleDateOf, withRepeat, withTime } from '@/domain/tasks/draft';
-import type { TaskDraft } from '@/domain/tasks/draft';
+import { newDraft, withRepeat, withTime } from '@/domain/tasks/draft';
 import type { Core } from '@/services/core';
 import { addTask } from '@/services/tasks/editing';
 import { moveTask, saveInEditor } from '@/testing/story/screens';
@@ -20,14 +19,17 @@ export { reorderSeries } from '@/services/tasks/ordering';
 const MONDAY = 1;
 
 /** What the Repeat sheet hands over. It is not told what the model expects the rule to count from. */
-const chosen = (rule: Rule, date: string) => ({
-  ...anchorRule({ ...rule, until: dateText(rule.until) }, date, MONDAY),
-  ...(rule.freq === 'monthly' && { monthDay: rule.monthDay }),
+const chosen = ({ freq, interval, weekdays, monthDay, until }: Rule) => ({
+  freq,
+  interval,
+  weekdays,
+  monthDays: freq === 'monthly' ? [{ nth: monthDay, of: 'day' as const }] : [],
+  until: dateText(until),
 });
 
 export function create(core: Core, fields: object, { day, time }: Due, rule: Rule | null) {
   const dueDate = dateText(day);
-  const repeat = rule && chosen(rule, dueDate);
+  const repeat = rule && anchorRule(chosen(rule), dueDate, MONDAY);
   return addTask(core, newDraft({ ...fields, dueDate, dueTime: timeText(time), repeat }));
 }
 
@@ -37,25 +39,10 @@ export const setFields = (fields: object) => (core: Core, id: string) =>
 export const setDate = (due: Due, isOnward: boolean) => (core: Core, id: string) =>
   moveTask(core, id, dueText(due), isOnward);
 
-/** The sheet starts from the draft's rule, and makes a new one for another frequency. */
-function afterSheet(draft: TaskDraft, rule: Rule, today: string) {
-  const fresh = chosen(rule, ruleDateOf(draft, today));
-  if (draft.repeat?.freq !== rule.freq) return fresh;
-  const { interval, weekdays, until, monthDay } = fresh;
-  return {
-    ...draft.repeat,
-    interval,
-    weekdays,
-    until,
-    ...(rule.freq === 'monthly' && { monthDay }),
-  };
-}
-
 /** With `time`, that is changed from now on in the same save. */
 export const setRepeat = (rule: Rule | null, time?: number | null) => (core: Core, id: string) =>
   saveInEditor(core, id, (loaded) => {
     const draft = time === undefined ? loaded : withTime(loaded, timeText(time));
-    const today = core.clock.now().date;
-    const context = { today, weekStart: MONDAY, isRunning: draft.repeat !== null };
-    return withRepeat(draft, rule && afterSheet(draft, rule, today), context);
+    const context = { now: core.clock.now(), weekStart: MONDAY, isRunning: draft.repeat !== null };
+    return withRepeat(draft, rule && chosen(rule), context);
   });

@@ -1,0 +1,17 @@
+import { DAY_MINUTES, minuteOfDay, timeAtMinute } from '@/domain/time/localDate';
+import type { LocalTime } from '@/domain/time/localDate';
+
+/** Those that give the same times every day. */
+export const HOUR_STEPS = [2, 3, 4, 6, 8, 12];
+
+/** The times of "every `hours` hours", one of which is `from`. In order. */
+export const everyHours = (hours: number, from: LocalTime): LocalTime[] =>
+  Array.from({ length: 24 / hours }, (_, step) =>
+    timeAtMinute((minuteOfDay(from) + step * hours * 60) % DAY_MINUTES),
+  ).sort();
+
+/** The N for which these are the times of "every N hours". */
+export const hourStepOf = (times: LocalTime[]): number | undefined =>
+  HOUR_STEPS.find(
+    (hours) => hours * times.length === 24 && everyHours(hours, times[0]!).join() === times.join(),
+  );
