@@ -38,8 +38,10 @@ export async function readHistory(
     now.date,
   );
 
+  const perDay = series.phases.at(-1)?.repeat?.times.length || 1;
+  let days = Math.ceil(limit / perDay);
   let tasks: Task[] = [];
-  for (let days = limit, from = UNDATED; tasks.length < limit && from > start; days *= 8) {
+  for (let from = UNDATED; tasks.length < limit && from > start; days *= 8) {
     from = addDays(now.date, -Math.min(days, daysBetween(start, now.date)));
     const stored = await selectStored(
       sql,

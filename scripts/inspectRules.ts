@@ -4,6 +4,7 @@ import { ringLogOf } from '@/domain/reminders/rung';
 import { nextDates } from '@/domain/repeats/dates';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
+import { headOf } from '@/domain/series/chain';
 import { endOf, slotAfter, slotBefore } from '@/domain/series/phases';
 import type { Timeline } from '@/domain/series/series';
 import { BEGINNING, endOfDay, nameIn } from '@/domain/series/slot';
@@ -48,7 +49,8 @@ export function inspectPhrase(input: Input): unknown {
   const next: Slot[] = [];
   let slot = phrase.dueDate && slotAfter(phases, BEGINNING);
   for (; slot && next.length < OCCURRENCES_SHOWN; slot = slotAfter(phases, slot)) next.push(slot);
-  const end = phrase.dueDate && endOf(phases.at(-1)!);
+  // Where a chain ends depends on when it is ticked.
+  const end = phrase.dueDate && !headOf(phases) ? endOf(phases.at(-1)!) : null;
   return { ...phrase, next, last: end && slotBefore(phases, endOfDay(end)), remind };
 }
 

@@ -1,5 +1,7 @@
 import { changesBetween } from '@/domain/changesBetween';
 import { parsePhrase } from '@/domain/quickEntry/parsePhrase';
+import { anchorRule } from '@/domain/repeats/rule';
+import { positionInWords } from '@/domain/series/positionWords';
 import { withDate, withRepeat, withTime } from '@/domain/tasks/draft';
 import { loadCalendar } from '@/services/calendar';
 import { editTask, loadTask } from '@/services/tasks/editing';
@@ -70,6 +72,11 @@ export async function userWith(phrase: string, fields = {}, files = {}, core = c
     list: async (filter?) => (await rows(filter)).map(dueOf),
     history: async () =>
       (await loadHistory(core, seriesId, 500)).tasks.map((task) => `${dueOf(task)} ${task.status}`),
+    /** Each of a day's rows: "14:00 dose 2 of 3, day 4 of 7". */
+    positions: async (due: string) =>
+      (await day(due)).map(({ dueDate, dueTime, position }) =>
+        `${dueTime} ${positionInWords(position, dueDate === core.clock.now().date).join(', ')}`.trim(),
+      ),
     /** The next alarms that are armed. */
     async rings(count: number) {
       core.scheduler.ringDue(core.clock.epochMs);
@@ -82,4 +89,10 @@ export async function userWith(phrase: string, fields = {}, files = {}, core = c
         );
     },
   };
+}
+
+/** As `userWith`, for a rule that is set in the editor. */
+export function userRepeating(first: string, pattern) {
+  const [dueDate, dueTime] = dateAndTime(first);
+  return userWith('task', { dueDate, dueTime, repeat: anchorRule(pattern, dueDate, 1) });
 }

@@ -61,6 +61,8 @@ test.each([
   ['pills every day 8am until 20 jan', '2027-01-05', { freq: 'daily', until: '2027-01-20' }],
   ['pills every day till sat', '2027-01-04', { freq: 'daily', until: '2027-01-09' }],
   ['gym every day except sunday', '2027-01-04', { weekdays: [1, 2, 3, 4, 5, 6] }],
+  ['ferns every 5 days after completion', '2027-01-04', { interval: 5, fromCompletion: true }],
+  ['filter 2 months from completion', '2027-01-04', { freq: 'monthly', fromCompletion: true }],
   ['gym every fri to mon', '2027-01-04', { weekdays: [0, 1, 5, 6] }],
   ['rent on the 1st of every month', '2027-02-01', { freq: 'monthly', monthDays: onDates(1) }],
   [
@@ -103,6 +105,15 @@ test.each([
     dueTime: null,
     repeat: null,
   });
+});
+
+test.each([
+  ['pills every day at 8am, 2pm and 8pm', '2027-01-04 14:00', ['08:00', '14:00', '20:00']],
+  ['pills 9am & 7am every day', '2027-01-05 07:00', ['07:00', '09:00']],
+  ['pills every friday 08:00 and 20:00', '2027-01-08 08:00', ['08:00', '20:00']],
+])('"%s" starts at its first time still ahead', (text, first, times) => {
+  const [dueDate, dueTime] = first.split(' ');
+  expect(parse(text)).toMatchObject({ title: 'pills', dueDate, dueTime, repeat: { times } });
 });
 
 test('"next" follows the week start', () => {

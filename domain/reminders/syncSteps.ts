@@ -5,6 +5,9 @@ import type { Alarm, AlarmRecord } from './alarm';
 import { hasRung } from './rung';
 import type { RingLog } from './rung';
 
+/** Android shows nothing new from an app that has 50 notifications on show. */
+const MOST_ON_SHOW = 24;
+
 export interface SyncSteps {
   /** To take off the phone. One that has rung is dismissed too. */
   withdraw: AlarmRecord[];
@@ -38,14 +41,12 @@ const isArmedAs = (record: AlarmRecord | undefined, alarm: Alarm, now: Moment): 
 const isForgettable = (record: AlarmRecord, now: Moment): boolean =>
   record.fireAt < now.epochMs - 3 * DAY_MS;
 
-/**
- * Old rings of a series that has rung again since. Left alone they would pile up under an unticked
- * daily task, and Android shows nothing new from an app that has 50 notifications on show.
- */
+/** Old rings of a series that has rung again since, which would pile up while it is unticked. */
 function superseded(records: AlarmRecord[], now: Moment): Set<AlarmRecord> {
   const rung = records.filter(({ state }) => state === 'rung').sort((a, b) => a.fireAt - b.fireAt);
   const latest = new Set(new Map(rung.map((ring) => [nameIn(ring.id)?.seriesId, ring])).values());
-  return new Set(rung.filter((ring) => !latest.has(ring) && isForgettable(ring, now)));
+  const recent = new Set(rung.slice(-MOST_ON_SHOW).filter((ring) => !isForgettable(ring, now)));
+  return new Set(rung.filter((ring) => !latest.has(ring) && !recent.has(ring)));
 }
 
 /** The least that has to be done to turn what is recorded into the plan. */

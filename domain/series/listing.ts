@@ -4,7 +4,7 @@ import { addDays, DAY_MINUTES, daysBetween } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { headOf } from './chain';
-import { canBeMissed, occurrencesOf, storedOccurrences } from './occurrences';
+import { canBeMissed, findOccurrence, occurrencesOf, storedOccurrences } from './occurrences';
 import type { Occurrence } from './occurrences';
 import { endOf } from './phases';
 import type { Timeline, Timing } from './series';
@@ -68,6 +68,18 @@ export function openAfter(
     if (follows && other.status === 'open' && found.push(other) === count) break;
   }
   return found;
+}
+
+/** The open one that follows it. In a chain, that can be due sooner than it was. */
+export function nextOpen(
+  timeline: Timeline<Timing>,
+  occurrence: Occurrence,
+  now: Moment,
+): Occurrence | undefined {
+  if (!occurrence.repeat?.fromCompletion) return openAfter(timeline, occurrence, 1, now)[0];
+  const head = headOf(timeline.series.phases);
+  const next = head && findOccurrence(timeline, head.from, now);
+  return next?.status === 'open' && next.slot !== occurrence.slot ? next : undefined;
 }
 
 export function hasReachedReminder(due: Due, reminders: number[], now: Moment): boolean {

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { fallsOn } from '@/domain/repeats/dates';
 import { datesInRound, isNamedDay } from '@/domain/repeats/rounds';
 import { FREQUENCY_UNITS } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
@@ -6,15 +7,7 @@ import { addDays, addUnits, DAY_MINUTES } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { pairSlots, reachBetween, roundsBetween } from './pairing';
-import {
-  firstAhead,
-  gives,
-  ruleAhead,
-  ruleGives,
-  ruleSlotAfter,
-  slotBefore,
-  slotsIn,
-} from './phases';
+import { firstAhead, gives, ruleAhead, ruleSlotAfter, slotBefore, slotsIn } from './phases';
 import { takesSlot } from './series';
 import type { Phase, Timeline } from './series';
 import {
@@ -115,7 +108,10 @@ export function overlapOf(timeline: Timeline, turn: Turn, now: Moment): Overlap 
 
   // A day or time that is added starts with its next occurrence, which may be before the pivot.
   const previous = slotBefore(phases, turnsAt);
-  const earliest = earlier(previous && ruleGives(repeat, previous) ? previous : turnsAt, slot);
+  const earliest = earlier(
+    previous && fallsOn(repeat, dateOf(previous)) ? previous : turnsAt,
+    slot,
+  );
   const floor = eveOf(running ? startOf(dateOf(earliest)) : dateOf(earliest));
   const from = earlier(slot, ruleSlotAfter(repeat, floor) ?? slot);
   const whole = { from, through: null, repeat };

@@ -1,4 +1,5 @@
 import { readAlarms } from '@/data/alarms';
+import { everyHours } from '@/domain/repeats/times';
 import { withTime } from '@/domain/tasks/draft';
 import { changeSettings } from '@/services/settings';
 import { undoChange } from '@/services/tasks/acting';
@@ -182,5 +183,17 @@ describe.each(PLATFORMS)('%s', (platform) => {
     const titles = [...phone.shown.values()].map((ring) => ring.title);
     expect(titles).toEqual(['Dentist', 'Tablets', 'Tablets', 'Tablets']);
     expect((await readAlarms(app.driver)).length).toBeLessThan(40);
+  });
+
+  test('nor do those of tasks with many times a day', async () => {
+    const { phone, app, add } = await openPhone(platform);
+    const pattern = { times: everyHours(2, '12:00') };
+    for (const title of ['Drops', 'Water'])
+      await add({ title, ...repeating('daily', '2027-01-04', pattern), dueTime: '12:00' });
+    for (let day = 1; day <= 3; day++) {
+      await phone.passTimeTo(Date.UTC(2027, 0, 4 + day, 11));
+      await app.core.reminders.sync();
+    }
+    expect(phone.shown.size).toBe(24);
   });
 });

@@ -3,7 +3,7 @@ import { putRevision } from '@/data/writeTimelines';
 import { Refusal } from '@/domain/errors';
 import type { Sql } from '@/domain/ports/database';
 import type { Action } from '@/domain/series/actions';
-import { openAfter } from '@/domain/series/listing';
+import { nextOpen } from '@/domain/series/listing';
 import { findOccurrence } from '@/domain/series/occurrences';
 import type { Located } from '@/domain/series/occurrences';
 import type { Due } from '@/domain/series/slot';
@@ -52,7 +52,7 @@ export async function applyAction(
   await putRevision(tx, revision);
   return {
     task: taskOf(before.series, occurrence),
-    next: openAfter(after, occurrence, 1, now)[0],
+    next: nextOpen(after, occurrence, now),
     revision,
   };
 }

@@ -1,0 +1,109 @@
+import { withTime } from '@/domain/tasks/draft';
+import { userWith } from '@/testing/user';
+import { undoChange } from './acting';
+import { completeTask, skipTask } from './completion';
+
+// It is Monday 4 January, 10:00.
+const THRICE = 'metformin every day 08:00, 14:00 and 20:00';
+const TWICE = 'drops every day 08:00 and 20:00';
+
+test('each time is ticked by itself, and is missed only once its day is over', async () => {
+  const { at, act, list, history, positions } = await userWith(THRICE);
+  expect(await positions('01-04')).toEqual(['14:00 dose 1 of 2 today', '20:00 dose 2 of 2 today']);
+  at('01-05 21:00');
+  await act(completeTask, '01-05 14:00');
+  expect(await list()).toEqual(['01-05 08:00', '01-05 20:00']);
+  expect(await positions('01-06')).toEqual([
+    '08:00 dose 1 of 3',
+    '14:00 dose 2 of 3',
+    '20:00 dose 3 of 3',
+  ]);
+  at('01-06 08:00');
+  expect((await history()).slice(0, 3)).toEqual([
+    '01-05 20:00 missed',
+    '01-05 14:00 done',
+    '01-05 08:00 missed',
+  ]);
+});
+
+describe('with the 08:00 dose taken, at 08:30', () => {
+  async function afterFirstDose(phrase) {
+    const user = await userWith(phrase);
+    user.at('01-06 08:30');
+    await user.act(completeTask, '01-06 08:00');
+    return user;
+  }
+
+  test.each([
+    ['a later first time', '09:00 14:00 20:00', '06 14:00,06 20:00,07 09:00'],
+    ['later times all round', '09:00 15:00 21:00', '06 15:00,06 21:00,07 09:00'],
+    ['a time more', '08:00 11:00 14:00 20:00', '06 11:00,06 14:00,06 20:00'],
+    ['a time more that has passed', '06:00 08:00 14:00 20:00', '06 14:00,06 20:00,07 06:00'],
+    ['its own time taken out', '08:00 20:00', '06 20:00,07 08:00,07 20:00'],
+    ['the last two taken out', '08:00', '07 08:00,08 08:00,09 08:00'],
+    ['the first taken out', '14:00 20:00', '06 14:00,06 20:00,07 14:00'],
+    ['two for three', '09:00 21:00', '06 21:00,07 09:00,07 21:00'],
+    ['four for three', '08:00 12:00 16:00 20:00', '06 12:00,06 16:00,06 20:00'],
+  ])('%s doubles no dose and drops none', async (_, times, expected) => {
+    const { setRule, rings, history } = await afterFirstDose(THRICE);
+    await setRule('01-06 14:00', { times: times.split(' ') });
+    expect(await rings(3)).toEqual(expected.split(',').map((due) => `01-${due}`));
+    expect((await history())[0]).toBe('01-06 08:00 done');
+  });
+
+  test.each([
+    ['08:00 20:00', ['01-06 20:00', '01-07 08:00']],
+    ['09:00 20:00', ['01-06 20:00', '01-07 09:00']],
+  ])("%s, set on tomorrow's, starts tonight", async (times, expected) => {
+    const { setRule, rings } = await afterFirstDose('tablets every day 08:00');
+    await setRule('01-07 08:00', { times: times.split(' ') });
+    expect(await rings(2)).toEqual(expected);
+  });
+
+  test('"From now on" moves one of the times, with its ticks and skips', async () => {
+    const { core, act, move, rings, history } = await afterFirstDose(THRICE);
+    await act(skipTask, '01-07 14:00');
+    const change = await move('01-06 14:00', '01-06 21:00', 'onward');
+    expect(await rings(5)).toEqual([
+      '01-06 20:00',
+      '01-06 21:00',
+      '01-07 08:00',
+      '01-07 20:00',
+      '01-08 08:00',
+    ]);
+    expect((await history())[0]).toBe('01-07 21:00 skipped');
+    await undoChange(core, change);
+    expect((await history())[0]).toBe('01-07 14:00 skipped');
+  });
+
+  test('"From now on" onto another of its times is refused', async () => {
+    const { edit } = await afterFirstDose(THRICE);
+    await expect(edit('01-06 14:00', (draft) => withTime(draft, '20:00'))).rejects.toThrow(
+      'It already repeats at 20:00.',
+    );
+  });
+});
+
+test('a time from before the series began does not come due by being put later', async () => {
+  const { setRule, rings } = await userWith(TWICE);
+  await setRule('01-04 20:00', { times: ['11:00', '20:00'] });
+  expect(await rings(2)).toEqual(['01-04 20:00', '01-05 11:00']);
+});
+
+test('a series that is put off starts again with the dose that was moved', async () => {
+  const { move, rings } = await userWith(THRICE);
+  await move('01-04 14:00', '01-07 14:00', 'onward');
+  expect(await rings(3)).toEqual(['01-07 14:00', '01-07 20:00', '01-08 08:00']);
+});
+
+test.each([
+  ['drops today', ['01-04 14:00', '01-04 20:00']],
+  ['drops today 15:00', ['01-04 14:00', '01-04 20:00']],
+  ['drops tomorrow', ['01-05 08:00', '01-05 14:00']],
+  ['drops tomorrow 20:00', ['01-05 20:00', '01-06 08:00']],
+  ['drops every day', ['01-04 14:00', '01-04 20:00']],
+])('"%s", given three times a day, starts with %j', async (phrase, expected) => {
+  const { list, setRule, rings } = await userWith(phrase);
+  await setRule((await list())[0], { freq: 'daily', times: ['08:00', '14:00', '20:00'] });
+  expect([(await list())[0], await rings(2)]).toEqual([expected[0], expected]);
+});
