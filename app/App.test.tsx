@@ -52,11 +52,31 @@ test('the back button closes a sheet first, then asks about unsaved changes', as
   await press('button', 'New task');
   fireEvent.changeText(await screen.findByLabelText('Title'), 'half typed');
   await press('button', 'Repeat: Never');
+  expect(screen.getByText('Daily')).toBeOnTheScreen();
   await pressBack();
-  expect(screen.queryByText('Weekly')).toBeNull();
+  expect(screen.queryByText('Daily')).toBeNull();
   await pressBack();
   await press('button', 'Discard');
   expect(await screen.findByLabelText('Add a task')).toBeOnTheScreen();
+});
+
+test('the repeat sheets set days of the month and times of the day', async () => {
+  render(<App />);
+  await press('button', 'New task');
+  await press('button', 'Repeat: Never');
+  await press('button', 'Several times a day');
+  await press('radio', 'Twice a day: 08:00, 20:00');
+  await press('button', 'Repeats: Daily');
+  await press('radio', 'Monthly');
+  await press('button', 'On: The 4th');
+  await press('radio', 'Weekdays');
+  await press('checkbox', 'The last Friday');
+  await press('button', 'Set');
+  await screen.findByRole('button', { name: 'On: The last Friday' });
+  await press('button', 'Set');
+  expect(
+    await screen.findByText('Then 29 Jan 20:00, 26 Feb 08:00, 26 Feb 20:00'),
+  ).toBeOnTheScreen();
 });
 
 test('every tab and settings page draws', async () => {

@@ -59,9 +59,13 @@ test('rent on the last day of the month', async ({ phone }) => {
   await phone.quickAdd('Rent 15 Feb');
   await phone.taskRow('Rent').click();
   await phone.button('Repeat: Never').click();
-  await phone.option('Monthly').click();
+  await phone.option('Monthly on the 15th').click();
+  await phone.button('Repeat: Every month on the 15th').click();
   await phone.button('On: The 15th').click();
-  await phone.option('Last day of the month').click();
+  await phone.checkbox('The 15th').click();
+  await expect(phone.button('Set')).toBeDisabled();
+  await phone.checkbox('The last day').click();
+  await phone.button('Set').click();
   await phone.field('Interval').fill('100');
   await expect(phone.text('Enter a whole number from 1 to 99.')).toBeVisible();
   await phone.field('Interval').fill('1');
@@ -79,6 +83,7 @@ test('weekdays, an end date, and no more repeating', async ({ page, phone }) => 
   await phone.button(/^Repeat:/).click();
   await phone.checkbox('Friday').click();
   await phone.button('Ends: Never').click();
+  await phone.option('On a date').click();
   await phone.button('Wednesday 20 January').click();
   await phone.button('Set').click();
   await expect(phone.button('Repeat: Every 2 weeks on Tue and Fri until 20 Jan')).toBeVisible();
@@ -114,7 +119,6 @@ test('a repeat gives an undated task a date and a reminder', async ({ phone }) =
   await phone.taskRow('Stretch').click();
   await phone.button('Repeat: Never').click();
   await phone.option('Daily').click();
-  await phone.button('Set').click();
   await expect(phone.text('The next one rings tomorrow at 09:00')).toBeVisible();
   await phone.button('Save').click();
   await expect(phone.text('Repeat set · Stretch')).toBeVisible();

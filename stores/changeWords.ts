@@ -1,26 +1,34 @@
 // What the Undo toast says. Each reads what an action did, which may not be what the screen expected.
 import isEqual from 'fast-deep-equal';
 import { findOccurrence } from '@/domain/series/occurrences';
-import { dueInWords } from '@/domain/tasks/taskWords';
+import { dueInWords, isOneOfSeveral } from '@/domain/tasks/taskWords';
 import { shortDate } from '@/domain/time/dateWords';
+import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import type { TaskChange } from '@/services/tasks/acting';
 
 export type ChangeWords = (change: TaskChange, now: Moment) => string;
 
+/** "next on Wed 6 Jan", and with several a day "next at 14:00" or "next on Wed 6 Jan 08:00". */
+function sequelInWords({ task, next }: TaskChange, today: LocalDate): string | undefined {
+  if (!next?.dueDate) return task.position?.isLast ? 'the last one' : undefined;
+  if (!isOneOfSeveral({ ...task, ...next })) return `next on ${shortDate(next.dueDate, today)}`;
+  return next.dueDate === today ? `next at ${next.dueTime}` : `next on ${dueInWords(next, today)}`;
+}
+
 const settled =
   (verb: string): ChangeWords =>
-  ({ task, next }, now) =>
-    next?.dueDate
-      ? `${verb} · next on ${shortDate(next.dueDate, now.date)} · ${task.title}`
-      : `${verb} · ${task.title}`;
+  (change, now) =>
+    [verb, sequelInWords(change, now.date), change.task.title].filter(Boolean).join(' · ');
 
 export const tickInWords = settled('Done');
 
 export const skipInWords = settled('Skipped');
 
-export const reopeningInWords: ChangeWords = ({ task }) =>
-  `${task.status === 'done' ? 'Not done' : 'Put back'} · ${task.title}`;
+export const reopeningInWords: ChangeWords = ({ task: { title, status, isEarlierLink } }) => {
+  if (isEarlierLink) return `Changed to skipped · ${title}`;
+  return `${status === 'done' ? 'Not done' : 'Put back'} · ${title}`;
+};
 
 export const deletionInWords: ChangeWords = (change, now) => {
   const { task, revision } = change;

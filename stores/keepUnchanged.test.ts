@@ -1,3 +1,6 @@
+import { completeTask } from '@/services/tasks/completion';
+import { repeating } from '@/testing/sampleTasks';
+import { userWith } from '@/testing/user';
 import { keepUnchanged } from './keepUnchanged';
 
 const page = (...titles) => ({ tasks: titles.map((title) => ({ id: title[0], title })) });
@@ -12,6 +15,15 @@ test('a row that only changed place is kept, and one that was edited is not', ()
   const kept = keepUnchanged(shown, page('cheese', 'beans'));
   expect(kept).toEqual(page('cheese', 'beans'));
   expect(kept.tasks[0]).toBe(shown.tasks[2]);
+});
+
+test("a tick leaves the rows of a course's other doses as they are", async () => {
+  const pattern = { times: ['11:00', '14:00', '20:00'], course: { count: 7, unit: 'day' } };
+  const user = await userWith('tablets 11:00', repeating('daily', '2027-01-04', pattern));
+  const shown = await user.rows();
+  await user.act(completeTask, '01-04 11:00');
+  const kept = keepUnchanged(shown, await user.rows());
+  expect(kept.map((row) => shown.indexOf(row))).toEqual([1, 2]);
 });
 
 test.each([

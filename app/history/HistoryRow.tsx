@@ -5,7 +5,8 @@ import { Words } from '@/components/common/Words';
 import { EndCell, TaskFrame } from '@/components/tasks/TaskFrame';
 import { GAP } from '@/constants/theme';
 import type { Task } from '@/domain/tasks/task';
-import { dueInWords, statusInWords, taskName } from '@/domain/tasks/taskWords';
+import { dueInWords, placeInSeries, statusInWords, taskName } from '@/domain/tasks/taskWords';
+import { capitalised } from '@/domain/words';
 import { useNow, useToday } from '@/stores/now';
 import { skipOne, toggleTask } from '@/stores/taskActions';
 
@@ -24,9 +25,11 @@ export const HistoryRow = memo(function HistoryRow({
   const today = useToday();
   const state = useNow((now) => statusInWords(task, now));
   const due = dueInWords(task, today);
+  const place = placeInSeries(task, today);
+  const isSkipped = task.status === 'skipped';
   const isDone = task.status === 'done';
-  const [label, act] = task.status === 'skipped' ? ['Put back', onReopen] : ['Skip', skipOne];
-  const end = !isDone && (
+  const [label, act] = isSkipped ? ['Put back', onReopen] : ['Skip', skipOne];
+  const end = !isDone && !(isSkipped && task.isEarlierLink) && (
     <EndCell aria-label={`${label} ${taskName(task, today)}`} onPress={() => act(task)}>
       <Words size="small" style={styles.action}>
         {label}
@@ -38,7 +41,7 @@ export const HistoryRow = memo(function HistoryRow({
       <TaskFrame
         task={task}
         onToggle={isDone ? onReopen : toggleTask}
-        spoken={[due, state]}
+        spoken={[due, state, ...place]}
         end={end}
       >
         <View style={styles.lines}>
@@ -46,6 +49,11 @@ export const HistoryRow = memo(function HistoryRow({
           <Words size="small" tone={task.status === 'missed' ? 'error' : 'secondText'}>
             {state}
           </Words>
+          {place.length > 0 && (
+            <Words size="small" tone="secondText">
+              {capitalised(place.join(' · '))}
+            </Words>
+          )}
           {task.title !== seriesTitle && (
             <Words size="small" tone="secondText" numberOfLines={2}>
               {task.title}

@@ -18,6 +18,7 @@ import type { Point } from '@/domain/orbit/geometry';
 import { PLACE_NAMES, RINGS } from '@/domain/orbit/rings';
 import type { Ring } from '@/domain/orbit/rings';
 import type { Task } from '@/domain/tasks/task';
+import { isOneOfSeveral } from '@/domain/tasks/taskWords';
 import { dayOfMonth } from '@/domain/time/localDate';
 import { counted } from '@/domain/words';
 import { useTheme } from '@/stores/settings';
@@ -29,15 +30,19 @@ import type { Seating } from './useSeating';
 const CENTRE = 44;
 /** A seat cannot grow without covering its neighbour. */
 const MAX_TEXT_SCALE = 1.2;
+/** Makes a hexagon wide enough for a time. */
+const TIME_STRETCH = 1.95;
 
-/** One of a repeat carries its day of the month, since a seat has no room for the whole date. */
-function SeatHexagon({ task: { color, repeat, dueDate } }: { task: Task }): ReactElement {
+/** A seat has no room for a whole date, so one of a repeat carries its day, or its time of several. */
+function SeatHexagon({ task }: { task: Task }): ReactElement {
+  const { color, repeat, dueDate, dueTime } = task;
+  const showsTime = isOneOfSeveral(task);
   return (
     <View style={styles.hexagon}>
-      <Hexagon size={TASK_HEXAGON} fill={SWATCHES[color]} />
+      <Hexagon size={TASK_HEXAGON} fill={SWATCHES[color]} stretch={showsTime ? TIME_STRETCH : 1} />
       {repeat && dueDate ? (
         <Words size="tiny" bold maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.day}>
-          {dayOfMonth(dueDate)}
+          {showsTime ? dueTime : dayOfMonth(dueDate)}
         </Words>
       ) : null}
     </View>

@@ -4,34 +4,26 @@ import { layout } from '@/components/common/layout';
 import { Segments } from '@/components/common/Segments';
 import { pickDate } from '@/components/dates/pickDate';
 import { pickTime } from '@/components/dates/pickTime';
-import { slotOf } from '@/domain/series/slot';
 import { withDate, withTime } from '@/domain/tasks/draft';
 import type { Scope } from '@/domain/tasks/draft';
-import { dueInWords } from '@/domain/tasks/taskWords';
+import { placementInWords } from '@/domain/tasks/previewWords';
 import { shortDate } from '@/domain/time/dateWords';
 import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
-import { useToday } from '@/stores/now';
-import { askForScope, confirmStop } from './questions';
+import { useNow } from '@/stores/now';
+import { askForScope, confirmAllDay, confirmStop } from './questions';
 import type { ScheduleRowProps } from './rowProps';
 
-/** For when saving would not put the occurrence where the row says. */
-function passedNote(
-  { draft, saved, preview }: ScheduleRowProps,
-  today: LocalDate,
-): string | undefined {
-  if (!saved || !preview || slotOf(preview.occurrence) === slotOf(draft)) return undefined;
-  const outcome = slotOf(preview.occurrence) === slotOf(saved.task) ? 'stays on' : 'goes to';
-  return `${dueInWords(draft, today)} has passed, so this one ${outcome} ${dueInWords(preview.occurrence, today)}.`;
-}
-
 export function DueRows(props: ScheduleRowProps & { needsDate: boolean }): ReactElement {
-  const { draft, errors, setDraft, saved, needsDate } = props;
-  const today = useToday();
+  const { draft, errors, setDraft, saved, preview, needsDate } = props;
+  const now = useNow();
+  const today = now.date;
 
   async function chooseScope(): Promise<Scope | undefined> {
     if (!saved?.task.repeat || !draft.repeat) return 'onward';
-    return saved.task.status === 'done' ? 'once' : askForScope();
+    const { status, repeat } = saved.task;
+    const movesAlone = status === 'done' || (status === 'skipped' && repeat.fromCompletion);
+    return movesAlone ? 'once' : askForScope();
   }
 
   async function setDate(date: LocalDate | null | undefined): Promise<void> {
@@ -47,10 +39,22 @@ export function DueRows(props: ScheduleRowProps & { needsDate: boolean }): React
   }
 
   async function editTime(): Promise<void> {
-    const time = await pickTime(draft.dueTime);
+    const time = await pickTime({
+      title: 'Due time',
+      current: draft.dueTime,
+      clearLabel: 'All day',
+    });
     if (time === undefined || time === draft.dueTime) return;
     const scope = await chooseScope();
-    if (scope) setDraft((current) => withTime(current, time, scope));
+    const times = draft.repeat?.times ?? [];
+    const losesTimes = !time && scope === 'onward' && times.length > 1;
+    if (!scope || (losesTimes && !(await confirmAllDay(times)))) return;
+    // A repeat that has not started can start with any of its own times.
+    const keepsRule = !saved?.task.repeat && !!time && times.includes(time);
+    setDraft((current) => ({
+      ...withTime(current, time, scope),
+      ...(keepsRule && { repeat: current.repeat }),
+    }));
   }
 
   const shortcuts = [
@@ -85,7 +89,10 @@ export function DueRows(props: ScheduleRowProps & { needsDate: boolean }): React
           style={layout.fill}
         />
       </FormRow>
-      <FieldNote error={errors.dueDate} note={passedNote(props, today)} />
+      <FieldNote
+        error={errors.dueDate}
+        note={saved && preview ? placementInWords(saved.task, draft, preview, now) : undefined}
+      />
     </>
   );
 }

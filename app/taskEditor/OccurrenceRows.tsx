@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
-import { FactRow, FormRow, ValueButton } from '@/components/common/FormRow';
+import { FactRow, FieldNote, FormRow, ValueButton } from '@/components/common/FormRow';
 import { isUnsettled } from '@/domain/tasks/task';
 import type { Task } from '@/domain/tasks/task';
-import { statusInWords } from '@/domain/tasks/taskWords';
-import { useNow } from '@/stores/now';
+import { placeInSeries, statusInWords } from '@/domain/tasks/taskWords';
+import { capitalised } from '@/domain/words';
+import { useNow, useToday } from '@/stores/now';
 import { putBack, skipOne } from '@/stores/taskActions';
 
 interface OccurrenceRowsProps {
@@ -20,16 +21,22 @@ interface OccurrenceRowsProps {
 export function OccurrenceRows({ task, canSkip, finishWith }: OccurrenceRowsProps): ReactElement {
   const navigation = useNavigation();
   const status = useNow((now) => statusInWords(task, now));
+  const place = placeInSeries(task, useToday()).join(' · ');
   return (
     <>
       <FactRow label="Status" value={status}>
         {canSkip && isUnsettled(task) && (
           <Button label="Skip this one" size="small" onPress={() => finishWith(skipOne)} />
         )}
-        {task.status === 'skipped' && (
+        {task.status === 'skipped' && !task.isEarlierLink && (
           <Button label="Put back" size="small" onPress={() => finishWith(putBack)} />
         )}
       </FactRow>
+      {place !== '' && (
+        <FormRow>
+          <FieldNote note={capitalised(place)} />
+        </FormRow>
+      )}
       <FormRow label="History">
         <ValueButton
           label="History"

@@ -1,17 +1,15 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { choose } from '@/components/common/dialogs';
+import { View } from 'react-native';
 import { FieldNote, FormRow, ValueButton } from '@/components/common/FormRow';
-import { openSheet } from '@/components/common/sheets';
+import { layout } from '@/components/common/layout';
 import { repeatInWords } from '@/domain/repeats/repeatWords';
-import { anchorRule } from '@/domain/repeats/rule';
-import type { RepeatRule } from '@/domain/repeats/rule';
-import { ruleDateOf, withRepeat } from '@/domain/tasks/draft';
-import { nextDatesInWords } from '@/domain/tasks/taskWords';
+import { withRepeat } from '@/domain/tasks/draft';
+import { lastInWords, nextDatesInWords } from '@/domain/tasks/previewWords';
 import { useNow } from '@/stores/now';
 import { useSettings } from '@/stores/settings';
 import { confirmStop } from './questions';
-import { FREQUENCY_OPTIONS, RepeatSheet } from './RepeatSheet';
+import { pickRepeat } from './repeat/pickRepeat';
 import type { ScheduleRowProps } from './rowProps';
 
 export function RepeatRow({
@@ -24,33 +22,17 @@ export function RepeatRow({
   const now = useNow();
   const weekStart = useSettings((settings) => settings.weekStart);
   const running = saved?.task.repeat;
-  const context = { now, weekStart, isRunning: !!running };
-  const nextDates = useMemo(
-    () => (preview ? nextDatesInWords(preview, now) : undefined),
+  const [nextDates, last] = useMemo(
+    () => (preview ? [nextDatesInWords(preview, now), lastInWords(preview, now)] : []),
     [preview, now],
   );
 
-  async function firstRule(): Promise<RepeatRule | undefined> {
-    const freq = await choose('Repeat', FREQUENCY_OPTIONS, undefined);
-    const from = ruleDateOf(draft, now.date);
-    return freq && anchorRule({ freq, interval: 1, weekdays: [], until: null }, from, weekStart);
-  }
-
   async function edit(): Promise<void> {
-    const initial = draft.repeat ?? (await firstRule());
-    if (!initial) return;
-    const rule = await openSheet<RepeatRule | null>((close) => (
-      <RepeatSheet
-        draft={draft}
-        saved={saved?.located ?? null}
-        context={context}
-        initial={initial}
-        close={close}
-      />
-    ));
-    if (rule === undefined) return;
-    if (!rule && running && !(await confirmStop(running, 'repeat'))) return;
-    setDraft((current) => withRepeat(current, rule, context));
+    const context = { now, weekStart, isRunning: !!running };
+    const pattern = await pickRepeat({ draft, saved: saved?.located ?? null, context });
+    if (pattern === undefined) return;
+    if (!pattern && running && !(await confirmStop(running, 'repeat'))) return;
+    setDraft((current) => withRepeat(current, pattern, context));
   }
 
   return (
@@ -64,7 +46,10 @@ export function RepeatRow({
       </FormRow>
       {draft.repeat && (
         <FormRow>
-          <FieldNote error={errors.repeat} note={nextDates} />
+          <View style={layout.fill}>
+            <FieldNote error={errors.repeat} note={nextDates} />
+            <FieldNote note={last} />
+          </View>
         </FormRow>
       )}
     </>

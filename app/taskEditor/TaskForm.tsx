@@ -49,8 +49,8 @@ export function TaskForm({ opened, saved, isResumed }: TaskFormProps): ReactElem
   const hasChanges = Object.keys(changes).length > 0;
   const attaching = useAttaching(edit, setDraft, isResumed);
   const leave = useLeaveGuard(hasChanges || attaching.isBusy);
-  const preview = usePreview(saved?.located ?? null, draft);
-  const errors = draftErrors(draft);
+  const { preview, refusal } = usePreview(saved?.located ?? null, draft);
+  const errors = { ...draftErrors(draft), ...(refusal && { repeat: refusal }) };
   const titleError = hasTriedToSave || draft.title !== '' ? errors.title : undefined;
   const row = { draft, errors, setDraft, saved, preview };
   // An editor that opened on the series goes on editing it, though a notification ticks this one.

@@ -2,6 +2,8 @@ import { ask, confirmLoss } from '@/components/common/dialogs';
 import { repeatInBrief } from '@/domain/repeats/repeatWords';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Scope } from '@/domain/tasks/draft';
+import type { LocalTime } from '@/domain/time/localDate';
+import { listed } from '@/domain/words';
 
 export const askForScope = (): Promise<Scope | undefined> =>
   ask<Scope>({
@@ -12,6 +14,13 @@ export const askForScope = (): Promise<Scope | undefined> =>
       { value: 'onward', label: 'From now on' },
     ],
   });
+
+export const confirmAllDay = (times: LocalTime[]): Promise<boolean> =>
+  confirmLoss(
+    'Remove the times?',
+    `This task repeats at ${listed(times)}. All day, it comes due only once a day. To take out one time, use Repeat.`,
+    'Make it once a day',
+  );
 
 const WHAT_STAYS = {
   date: 'This one stays, with no date or reminder.',

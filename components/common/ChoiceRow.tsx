@@ -1,30 +1,27 @@
 import type { ReactElement } from 'react';
 import { choose } from './dialogs';
 import { FormRow, ValueButton } from './FormRow';
-import type { Option } from './Segments';
+import type { ChoiceProps } from './Segments';
 
-interface ChoiceRowProps<Value> {
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-/** A form row whose value is picked from a sheet. */
-export function ChoiceRow<Value>({
+/** A value that is picked from a sheet. */
+export function ChoiceButton<Value>({
   label,
   options,
   value,
   onChange,
-}: ChoiceRowProps<Value>): ReactElement {
+}: ChoiceProps<Value>): ReactElement {
   async function pick(): Promise<void> {
     const picked = await choose(label, options, value);
     if (picked !== undefined) onChange(picked);
   }
   const shown = options.find((option) => option.value === value)?.label ?? '';
+  return <ValueButton label={label} value={shown} onPress={pick} />;
+}
+
+export function ChoiceRow<Value>(props: ChoiceProps<Value>): ReactElement {
   return (
-    <FormRow label={label}>
-      <ValueButton label={label} value={shown} onPress={pick} />
+    <FormRow label={props.label}>
+      <ChoiceButton {...props} />
     </FormRow>
   );
 }

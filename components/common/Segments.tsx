@@ -8,13 +8,18 @@ import { layout } from './layout';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** A second line, where the option is a row of a list. */
+  detail?: string;
 }
 
-interface SegmentsProps<Value> {
+export interface ChoiceProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+}
+
+interface SegmentsProps<Value> extends ChoiceProps<Value> {
   style?: StyleProp<ViewStyle>;
   segmentStyle?: StyleProp<ViewStyle>;
 }

@@ -5,32 +5,60 @@ import { GAP, PADDING, ROW_HEIGHT } from '@/constants/theme';
 import { useTheme } from '@/stores/settings';
 import { Button } from './Button';
 import { layout } from './layout';
-import type { Option } from './Segments';
+import type { ChoiceProps, Option } from './Segments';
 import { Sheet } from './Sheet';
 import { openSheet } from './sheets';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
-export function OptionRow({
-  label,
-  isChosen,
-  onPress,
-}: {
-  label: string;
+interface OptionRowProps extends Omit<Option<unknown>, 'value'> {
+  role?: 'radio' | 'checkbox';
   isChosen: boolean;
   onPress: () => void;
-}): ReactElement {
+}
+
+export function OptionRow({
+  label,
+  detail,
+  role = 'radio',
+  isChosen,
+  onPress,
+}: OptionRowProps): ReactElement {
   const theme = useTheme();
   return (
     <Tappable
-      role="radio"
+      role={role}
       aria-checked={isChosen}
+      aria-label={detail ? `${label}: ${detail}` : undefined}
       onPress={onPress}
       style={[styles.option, isChosen && { backgroundColor: theme.field }]}
     >
-      <Words style={layout.fill}>{label}</Words>
+      <View style={layout.fill}>
+        <Words>{label}</Words>
+        {detail ? (
+          <Words size="small" tone="secondText">
+            {detail}
+          </Words>
+        ) : null}
+      </View>
       <Hexagon size={20} fill={isChosen ? theme.solid : undefined} />
     </Tappable>
+  );
+}
+
+export function OptionList<Value>(props: ChoiceProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={props.label} style={layout.stack}>
+      {props.options.map(({ value, label, detail }) => (
+        <OptionRow
+          key={label}
+          label={label}
+          detail={detail}
+          isChosen={value === props.value}
+          onPress={() => props.onChange(value)}
+        />
+      ))}
+    </View>
   );
 }
 
@@ -42,16 +70,7 @@ export const choose = <Value,>(
 ): Promise<Value | undefined> =>
   openSheet<Value>((close) => (
     <Sheet title={title} onCancel={() => close()}>
-      <View role="radiogroup" aria-label={title} style={layout.stack}>
-        {options.map(({ value, label }) => (
-          <OptionRow
-            key={label}
-            label={label}
-            isChosen={value === current}
-            onPress={() => close(value)}
-          />
-        ))}
-      </View>
+      <OptionList label={title} options={options} value={current} onChange={close} />
     </Sheet>
   ));
 
@@ -98,7 +117,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: GAP,
     minHeight: ROW_HEIGHT,
-    padding: PADDING,
+    paddingHorizontal: PADDING,
+    paddingVertical: GAP,
   },
   answer: { minHeight: ROW_HEIGHT },
 });

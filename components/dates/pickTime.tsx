@@ -24,13 +24,19 @@ const steps = (count: number, step: number, prefix: string): Option<string>[] =>
 const HOURS = steps(24, 1, '');
 const MINUTES = steps(12, 5, ':');
 
-function TimeSheet({
-  current,
-  close,
-}: {
+interface TimeRequest {
+  title: string;
   current: LocalTime | null;
-  close: (time?: LocalTime | null) => void;
-}): ReactElement {
+  /** The button that answers null. Left out, there is none. */
+  clearLabel?: string;
+}
+
+function TimeSheet({
+  title,
+  current,
+  clearLabel,
+  close,
+}: TimeRequest & { close: (time?: LocalTime | null) => void }): ReactElement {
   const [text, setText] = useState(current ?? ALL_DAY_TIME);
   const [error, setError] = useState<string>();
   const time = readTypedTime(text);
@@ -55,13 +61,13 @@ function TimeSheet({
           onSubmitEditing={accept}
           style={styles.field}
         />
-        <Button label="All day" onPress={() => close(null)} />
+        {clearLabel ? <Button label={clearLabel} onPress={() => close(null)} /> : null}
       </View>
     </>
   );
   return (
     <Sheet
-      title="Due time"
+      title={title}
       onCancel={() => close()}
       footer={footer}
       actions={<Button label="Set" look="solid" onPress={accept} />}
@@ -85,9 +91,9 @@ function TimeSheet({
   );
 }
 
-/** Null for all day, undefined if dismissed. */
-export const pickTime = (current: LocalTime | null): Promise<LocalTime | null | undefined> =>
-  openSheet<LocalTime | null>((close) => <TimeSheet current={current} close={close} />);
+/** Null if cleared, undefined if dismissed. */
+export const pickTime = (request: TimeRequest): Promise<LocalTime | null | undefined> =>
+  openSheet<LocalTime | null>((close) => <TimeSheet {...request} close={close} />);
 
 const styles = StyleSheet.create({
   field: { flex: 1, fontSize: FONT_SIZES.large, textAlign: 'center' },

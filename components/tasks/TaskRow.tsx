@@ -8,10 +8,9 @@ import { Hexagon } from '@/components/icons/Hexagon';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/Icon';
 import { GAP, SWATCHES } from '@/constants/theme';
-import { repeatInBrief } from '@/domain/repeats/repeatWords';
 import { isOverdue } from '@/domain/series/slot';
 import type { Task } from '@/domain/tasks/task';
-import { scheduleInBrief, whenInBrief } from '@/domain/tasks/taskWords';
+import { scheduleInBrief, seriesInBrief, whenInBrief } from '@/domain/tasks/taskWords';
 import { capitalised } from '@/domain/words';
 import { useNow, useToday } from '@/stores/now';
 import { useTheme } from '@/stores/settings';
@@ -74,6 +73,7 @@ export const TaskRow = memo(function TaskRow({
   const today = useToday();
   const isDated = withDate || !!task.repeat;
   const when = whenInBrief(task, today, isDated);
+  const series = seriesInBrief(task, today);
   const marks = marksOf(task);
   const spoken = [
     status === 'open' ? isLate && 'overdue' : status,
@@ -96,7 +96,7 @@ export const TaskRow = memo(function TaskRow({
         </Words>
         {excerpt}
         {(when !== '' || marks.length > 0) && (
-          // In two parts, so that a narrow row breaks after the time.
+          // In parts, so that a narrow row breaks between them.
           <View style={styles.details}>
             <Words size="small" tone={tone} style={styles.part}>
               {(status === 'skipped' || status === 'missed') && (
@@ -105,10 +105,15 @@ export const TaskRow = memo(function TaskRow({
               {when}
               {task.repeat && ' · '}
             </Words>
+            {series.slice(0, -1).map((words) => (
+              <Words key={words} size="small" tone={tone} style={styles.part}>
+                {`${words} · `}
+              </Words>
+            ))}
             <View style={[layout.centredRow, styles.part, !task.repeat && styles.spaced]}>
               {task.repeat && (
                 <Words size="small" tone={tone} style={styles.part}>
-                  {repeatInBrief(task.repeat)}
+                  {series.at(-1)}
                 </Words>
               )}
               {marks.map(({ icon }) => (

@@ -12,13 +12,13 @@ const SPELT_ORDINALS = ['first', 'second', 'third', 'fourth'];
 const MOST_TIMES_LISTED = 4;
 const A_LEAP_YEAR = 2000;
 
-function ordinal(day: number): string {
+export function ordinal(day: number): string {
   const isTeen = day >= 11 && day <= 13;
   return `${day}${(!isTeen && ['th', 'st', 'nd', 'rd'][day % 10]) || 'th'}`;
 }
 
 /** "10th", "last day", "first", "second last" */
-export function nthInWords({ nth, of }: MonthDay): string {
+function nthInWords({ nth, of }: MonthDay): string {
   if (of === 'day') return nth === LAST_DAY_OF_MONTH ? 'last day' : ordinal(nth);
   if (nth === -1) return 'last';
   const words = SPELT_ORDINALS[Math.abs(nth) - 1] ?? ordinal(Math.abs(nth));
@@ -46,7 +46,7 @@ function yearDaysInWords(days: MonthDay[], month: number): string {
 }
 
 /** What follows "on". Empty for a rule that names no days. */
-export function daysInWords({ weekdays, weekStart, monthDays, month }: RepeatRule): string {
+function daysInWords({ weekdays, weekStart, monthDays, month }: RepeatRule): string {
   if (month !== null) return yearDaysInWords(monthDays, month);
   if (monthDays.length > 0) return monthDaysInWords(monthDays);
   if (weekdays.join() === WORKDAYS.join()) return 'weekdays';
@@ -55,14 +55,16 @@ export function daysInWords({ weekdays, weekStart, monthDays, month }: RepeatRul
 }
 
 /** "at 08:00 and 20:00", "every 2 hours from 00:30" */
-export function timesInWords(times: LocalTime[]): string {
+function timesInWords(times: LocalTime[]): string {
   const hours = times.length > MOST_TIMES_LISTED && hourStepOf(times);
   return hours ? `every ${hours} hours from ${times[0]}` : `at ${listed(times)}`;
 }
 
-/** "10 times", "for 7 days" */
-export const courseInWords = ({ count, unit }: Course): string =>
-  `${unit === 'time' ? '' : 'for '}${counted(count, unit)}`;
+/** "for 7 days", "10 times", and beside the times of a day "10 times in all" */
+function courseInWords({ count, unit }: Course, times: LocalTime[]): string {
+  if (unit !== 'time') return `for ${counted(count, unit)}`;
+  return `${counted(count, unit)}${times.length > 1 ? ' in all' : ''}`;
+}
 
 /** "every 2 weeks", "21 days on, 7 off", "5 days after completion" */
 function paceInWords({ freq, interval, cycle, fromCompletion }: RepeatRule): string {
@@ -72,20 +74,30 @@ function paceInWords({ freq, interval, cycle, fromCompletion }: RepeatRule): str
   return `every ${interval === 1 ? unit : counted(interval, unit)}`;
 }
 
-/** "monthly" or "every 2 weeks", for a list row. */
-export const repeatInBrief = (rule: RepeatRule): string =>
-  rule.interval > 1 || rule.cycle || rule.fromCompletion ? paceInWords(rule) : rule.freq;
+/** "twice a day", "3 times a day" */
+export const timesADayInWords = (count: number): string =>
+  `${count === 2 ? 'twice' : counted(count, 'time')} a day`;
+
+/** "monthly", "twice a day" or "every 2 weeks", for a list row. */
+export function repeatInBrief(rule: RepeatRule): string {
+  const { freq, interval, cycle, fromCompletion, times } = rule;
+  if (interval > 1 || cycle || fromCompletion) return paceInWords(rule);
+  return freq === 'daily' && times.length > 1 ? timesADayInWords(times.length) : freq;
+}
 
 /** "Every 2 weeks on Tue until 1 Jun". A single time is left to the due time beside it. */
 export function repeatInWords(rule: RepeatRule, today: LocalDate): string {
-  const { times, until, course } = rule;
+  const { cycle, fromCompletion, times, until, course } = rule;
   const days = daysInWords(rule);
   const parts = [
     days && `on ${days}`,
     times.length > 1 && timesInWords(times),
     until && `until ${dayAndMonth(until, today)}`,
-    course && courseInWords(course),
-  ];
-  const joined = (part: string): string => `${/^(every|\d)/.test(part) ? ',' : ''} ${part}`;
-  return capitalised(paceInWords(rule)) + parts.map((part) => (part ? joined(part) : '')).join('');
+    course && courseInWords(course, times),
+  ].filter((part): part is string => !!part);
+  // Without a comma, "7 off for 3 months" would read as one phrase.
+  const isSetOff = (part: string, index: number): boolean =>
+    /^(every|\d)/.test(part) || (index === 0 && (!!cycle || fromCompletion));
+  const rest = parts.map((part, index) => `${isSetOff(part, index) ? ',' : ''} ${part}`);
+  return capitalised(paceInWords(rule)) + rest.join('');
 }

@@ -1,19 +1,22 @@
 import { nextReminder, remindersOf } from '@/domain/reminders/taskReminders';
 import { repeatInBrief } from '@/domain/repeats/repeatWords';
-import { openAfter } from '@/domain/series/listing';
 import type { Located } from '@/domain/series/occurrences';
+import { positionInWords } from '@/domain/series/positionWords';
 import type { Due } from '@/domain/series/slot';
-import { dayAndMonth, onDayAt, shortDate } from '@/domain/time/dateWords';
+import { onDayAt, shortDate } from '@/domain/time/dateWords';
 import type { LocalDate } from '@/domain/time/localDate';
 import { momentAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { capitalised } from '@/domain/words';
-import type { Schedule } from './draft';
 import type { Task } from './task';
 
 /** "Tue 5 Jan 07:00" */
 export const dueInWords = ({ dueDate, dueTime }: Due, today: LocalDate): string =>
   dueDate ? `${shortDate(dueDate, today)} ${dueTime ?? ''}`.trim() : 'No date';
+
+/** Its rule has several times a day, so its date alone would not say which it is. */
+export const isOneOfSeveral = ({ repeat, dueTime }: Pick<Task, 'repeat' | 'dueTime'>): boolean =>
+  !!dueTime && !!repeat && repeat.times.length > 1;
 
 /** The title, and for a repeat which one it is: "tablets, Tue 5 Jan 08:00". */
 export const taskName = (task: Task, today: LocalDate): string =>
@@ -32,22 +35,23 @@ export function whenInBrief(due: Due, today: LocalDate, withDate: boolean): stri
   return withDate ? dueInWords(due, today) : (due.dueTime ?? 'All day');
 }
 
-/** "Tue 5 Jan 07:00 · every 2 weeks" */
-export function scheduleInBrief(
-  schedule: Omit<Schedule, 'slot'>,
-  today: LocalDate,
-  withDate: boolean,
-): string {
-  const when = whenInBrief(schedule, today, withDate);
-  return when && schedule.repeat ? `${when} · ${repeatInBrief(schedule.repeat)}` : when;
+/** "dose 2 of 3 today", "day 4 of 7" */
+export const placeInSeries = ({ position, dueDate }: Task, today: LocalDate): string[] =>
+  positionInWords(position, dueDate === today);
+
+/** "monthly", "3 of 10". A count of doses or days says "daily" by itself. */
+export function seriesInBrief(task: Task, today: LocalDate): string[] {
+  const { repeat, position } = task;
+  if (!repeat) return [];
+  const isDaily = repeat.freq === 'daily' && repeat.interval === 1 && !repeat.fromCompletion;
+  const isImplied = isDaily && position?.counts.some(({ unit }) => ['dose', 'day'].includes(unit));
+  return [...(isImplied ? [] : [repeatInBrief(repeat)]), ...placeInSeries(task, today)];
 }
 
-/** "Then 19 Jan, 2 Feb, 16 Feb" */
-export function nextDatesInWords({ timeline, occurrence }: Located, now: Moment): string {
-  const dates = openAfter(timeline, occurrence, 3, now).flatMap(({ dueDate }) =>
-    dueDate ? dayAndMonth(dueDate, now.date) : [],
-  );
-  return dates.length > 0 ? `Then ${dates.join(', ')}` : 'This is the last one';
+/** "Tue 5 Jan 07:00 · every 2 weeks" */
+export function scheduleInBrief(task: Task, today: LocalDate, withDate: boolean): string {
+  const when = whenInBrief(task, today, withDate);
+  return when && [when, ...seriesInBrief(task, today)].join(' · ');
 }
 
 /** "Rings tomorrow at 06:50" */

@@ -1,0 +1,118 @@
+import isEqual from 'fast-deep-equal';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, IconButton } from '@/components/common/Button';
+import { choose } from '@/components/common/dialogs';
+import { FieldNote, FormRow, ValueButton } from '@/components/common/FormRow';
+import { Grid } from '@/components/common/Grid';
+import type { Option } from '@/components/common/Segments';
+import { pickTime } from '@/components/dates/pickTime';
+import { TIMES_PER_DAY } from '@/constants/limits';
+import { nextFullHour, severalTimesChoices } from '@/domain/repeats/choices';
+import { timesADayInWords } from '@/domain/repeats/repeatWords';
+import { timesOf } from '@/domain/tasks/draft';
+import type { Schedule } from '@/domain/tasks/draft';
+import type { LocalTime } from '@/domain/time/localDate';
+import type { Moment } from '@/domain/time/moment';
+import { capitalised } from '@/domain/words';
+import { useNow } from '@/stores/now';
+import type { RuleRowProps } from './ruleForm';
+
+const LARGE_TEXT_SCALE = 1.5;
+
+type TimesOption = Option<LocalTime[]>;
+
+/** "Every N hours" counts from the time given, or else from the next full hour. */
+export const timesOptions = (given: LocalTime | null, now: Moment): TimesOption[] =>
+  severalTimesChoices(given ?? nextFullHour(now.time));
+
+/** Each option shows its times, since they take the place of any that were set. */
+export const chooseTimes = (
+  options: TimesOption[],
+  current?: LocalTime[],
+): Promise<LocalTime[] | undefined> =>
+  choose(
+    'Times',
+    options.map((option) => ({ ...option, detail: option.value.join(', ') })),
+    current,
+  );
+
+/** The times of each day that a rule falls on. */
+export function TimesRows({
+  form: { basis, times },
+  change,
+  error,
+  draft,
+}: RuleRowProps & { draft: Schedule }): ReactElement {
+  const now = useNow();
+  const { fontScale } = useWindowDimensions();
+  const isSeveral = times.length > 1;
+  const mostTimes = basis === 'completion' ? 1 : TIMES_PER_DAY;
+  const own = times.find((time) => time === draft.dueTime) ?? times[0] ?? null;
+  const options = [{ label: 'Once a day', value: own ? [own] : [] }, ...timesOptions(own, now)];
+  const chosen = options.find(({ value }) => isEqual(value, times));
+
+  async function editAll(): Promise<void> {
+    const picked = await chooseTimes(options, chosen?.value);
+    if (picked) change({ times: picked });
+  }
+
+  /** An index past the last adds one. */
+  async function editOne(index: number): Promise<void> {
+    const current = times[index];
+    // A rule with no times keeps the task's own, which only the Due row takes off.
+    const allDay = timesOf(draft).length === 0 ? 'All day' : undefined;
+    const time = await pickTime({
+      title: current ? 'Time' : 'Add a time',
+      current: current ?? null,
+      clearLabel: isSeveral ? current && 'Remove' : allDay,
+    });
+    if (time === undefined) return;
+    const others = times.filter((_, each) => each !== index);
+    change({ times: time ? [...others, time].sort() : others });
+  }
+
+  const onlyTime = (
+    <ValueButton label="Time" value={own ?? 'All day'} icon={null} onPress={() => editOne(0)} />
+  );
+  if (!isSeveral && mostTimes === 1) return <FormRow label="Time">{onlyTime}</FormRow>;
+
+  const cells = times.map((time, index) => (
+    <Button
+      key={index}
+      aria-label={`Time: ${time}`}
+      label={time}
+      onPress={() => editOne(index)}
+      style={styles.time}
+    />
+  ));
+  const add = (
+    <IconButton
+      key="add"
+      icon="plus"
+      label="Add a time"
+      onPress={() => editOne(times.length)}
+      style={styles.time}
+    />
+  );
+  return (
+    <>
+      <FormRow label="Times">
+        <ValueButton
+          label="Times"
+          value={chosen?.label ?? capitalised(timesADayInWords(times.length))}
+          onPress={editAll}
+        />
+        {!isSeveral && onlyTime}
+      </FormRow>
+      {isSeveral && (
+        <Grid across={fontScale > LARGE_TEXT_SCALE ? 2 : 4}>
+          {times.length < mostTimes ? [...cells, add] : cells}
+        </Grid>
+      )}
+      <FieldNote error={error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ time: { width: '100%', paddingHorizontal: 0 } });
