@@ -11,7 +11,6 @@ import type { LocalDate } from '@/domain/time/localDate';
 import { epochMsAt, toInstant } from '@/domain/time/moment';
 import { selectNoteSummaries } from './notes';
 import { addStored } from './readTimelines';
-import { LIST } from './rows';
 import { DONE, OPEN_SINGLE, RUNNING, selectSeries, selectStored, SHOWN } from './series';
 
 /**
@@ -56,8 +55,9 @@ export async function timelinesOn(
   const day = [date, endOfDay(date)];
   const stored = await selectStored(
     sql,
-    `occurrences WHERE dueDate = ? OR (seriesId IN ${LIST} AND slot BETWEEN ? AND ?)`,
-    [date, JSON.stringify(recurringIds), ...day],
+    `occurrences WHERE dueDate = ? OR (slot BETWEEN ? AND ? AND seriesId IN (
+       SELECT value FROM json_each(?) UNION ALL SELECT seriesId FROM occurrences WHERE dueDate = ?))`,
+    [date, ...day, JSON.stringify(recurringIds), date],
   );
   const found = await selectSeries(
     sql,

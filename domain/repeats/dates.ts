@@ -143,10 +143,12 @@ export function nextDates(rule: RepeatRule, after: LocalDate, count: number): Lo
 /** No two neighbouring dates of the rule are further apart. */
 export const periodDays = (rule: RepeatRule): number => RHYTHMS[rule.freq].longestGap(rule);
 
-/** How many dates a rule that is running has from `from` to `to`. */
+/** How many dates a rule has from `from` to `to`, whatever its end. */
 export function countDates(rule: RepeatRule, from: LocalDate, to: LocalDate): number {
   const { countThrough } = RHYTHMS[rule.freq];
-  return countThrough(rule, to) - countThrough(rule, addDays(from, -1));
+  const countTo = (date: LocalDate): number =>
+    date < rule.startDate ? countThrough(rule, rule.startDate) - 1 : countThrough(rule, date);
+  return countTo(to) - countTo(addDays(from, -1));
 }
 
 /** A rule in step with this one, which starts on its first date from `earliest` on. */

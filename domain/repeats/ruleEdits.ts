@@ -1,6 +1,7 @@
 import { addDays, daysBetween, monthOf, weekdayOf } from '@/domain/time/localDate';
 import type { LocalDate, Weekday } from '@/domain/time/localDate';
 import { daysIntoCycle, firstDateFrom, nextDates, startingFrom } from './dates';
+import { pairDates } from './matching';
 import { monthDayLike, namesDate } from './monthDays';
 import { datesInRound, isNamedDay } from './rounds';
 import { anchorRule, daysPerRound, haveSamePace } from './rule';
@@ -64,11 +65,10 @@ function dateUnder(rule: RepeatRule, running: RepeatRule | null): LocalDate {
   const had = isComparable ? datesInRound(running, date) : [];
   if (dates.length === 0 || had.length === 0 || dates.includes(date))
     return firstDateFrom(rule, date);
-  if (dates.length === 1 && had.length === 1) return dates[0]!;
-  const added = dates.filter((each) => !had.includes(each));
-  const removed = had.filter((each) => !dates.includes(each));
-  if (removed.length === 0) return date;
-  return added[removed.indexOf(date)] ?? added.at(-1) ?? startingFrom(rule, date).startDate;
+  if (had.length < dates.length && had.every((each) => dates.includes(each))) return date;
+  // One that an earlier change left behind goes as the nearest of the rule's days does.
+  const own = pairDates([date], had).get(date)!;
+  return pairDates(had, dates).get(own) ?? startingFrom(rule, date).startDate;
 }
 
 interface RuleEdit {

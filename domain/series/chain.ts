@@ -37,7 +37,7 @@ export function headAt(
   };
 }
 
-function isPastEnd({ from, repeat: { until, course }, tally }: Head): boolean {
+export function isPastEnd({ from, repeat: { until, course }, tally }: Head): boolean {
   if (!course || !tally) return dateOf(from) > (until ?? UNDATED);
   return course.unit === 'time'
     ? tally.number > course.count

@@ -1,6 +1,7 @@
 // Works out a series' phases after a change of rule: which occurrences follow it, and which stay.
 import isEqual from 'fast-deep-equal';
 import { fallsOn } from '@/domain/repeats/dates';
+import { pairTimes } from '@/domain/repeats/matching';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Moment } from '@/domain/time/moment';
 import type { RuleChange } from './carry';
@@ -8,7 +9,6 @@ import { headAt, headOf } from './chain';
 import { findOccurrence } from './occurrences';
 import { overlapOf } from './overlap';
 import type { Turn } from './overlap';
-import { pairTimes } from './pairing';
 import {
   firstAhead,
   gives,
@@ -95,7 +95,7 @@ function keeping(phases: Phase[], old: Slot[], staying: Slot[], end: Slot): Phas
 /** New slots that stand for ones of the running rule which its start, a change or the Bin left out. */
 function leftOutBefore(
   { before, after, renamed }: RuleChange,
-  { pivot, repeat }: Turn,
+  { pivot, slot: target, repeat }: Turn,
   now: Moment,
 ): Slot[] {
   const running = ruleAhead(before, pivot, now);
@@ -104,7 +104,8 @@ function leftOutBefore(
   const keptTimes = new Set<string | null>(pairTimes(running.times, repeat.times).values());
   return slotsIn(after, now.date, dateOf(before.at(-1)!.from)).filter((slot) => {
     const date = dateOf(slot);
-    if (taken.has(slot) || gives(before, slot) || !fallsOn(running, date)) return false;
+    const isBroughtIn = taken.has(slot) || (date > target && slot < pivot);
+    if (isBroughtIn || gives(before, slot) || !fallsOn(running, date)) return false;
     return !hasSlotOn(before, date) || keptTimes.has(timeOf(slot));
   });
 }
@@ -123,10 +124,15 @@ export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleCh
   const renamed = new Map([...pairs].filter(isFollowing));
 
   const end = endOfDay(repeat.until ?? UNDATED);
-  const staying = old.filter(
-    (slot) =>
-      slot < end && !renamed.has(slot) && (slot < pivot || pairs.has(slot) || hasPassed(slot, now)),
-  );
+  const olds = new Set(old);
+  const stays = (slot: Slot): boolean =>
+    olds.has(slot) &&
+    slot < end &&
+    !renamed.has(slot) &&
+    (slot < pivot || pairs.has(slot) || hasPassed(slot, now));
+  // One whose new slot is held by one that stays must stay too.
+  for (let held; (held = [...renamed].find(([, slot]) => stays(slot)));) renamed.delete(held[0]);
+  const staying = old.filter(stays);
   const border = first ?? end;
   let after = keeping(
     before,

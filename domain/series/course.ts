@@ -2,14 +2,16 @@
 // changes, and the phases are cut at its end, so that nothing else has to count.
 import isEqual from 'fast-deep-equal';
 import { Refusal } from '@/domain/errors';
+import { pairTimes } from '@/domain/repeats/matching';
 import { haveSamePace } from '@/domain/repeats/rule';
-import type { Course } from '@/domain/repeats/rule';
+import type { Course, RepeatRule } from '@/domain/repeats/rule';
 import { LONGEST_COURSE } from '@/domain/repeats/ruleEdits';
 import { addDays, addUnits, daysBetween } from '@/domain/time/localDate';
 import { standsAlone } from './carry';
-import { countSlots, gives, phasesBefore, slotAfter, slotBefore } from './phases';
+import { countSlots, gives, phaseAt, phasesBefore, slotAfter, slotBefore } from './phases';
+import { takesSlot } from './series';
 import type { Phase, StoredOccurrence } from './series';
-import { dateOf, slotAt, timeOf, UNDATED } from './slot';
+import { dateOf, earlier, eveOf, slotAt, timeOf, UNDATED } from './slot';
 import type { Slot } from './slot';
 
 interface Run {
@@ -52,18 +54,20 @@ function firstSlots(phases: Phase[], count: number): Phase[] {
   let slot: Slot | null = last.from;
   for (let kept = countBefore(phases, slot); slot && kept < count; kept++)
     slot = slotAfter([last], slot);
-  return phasesBefore(phases, slot);
+  return phasesBefore(phases, slot ?? eveOf(UNDATED));
 }
 
 const countStrays = ({ phases, stored }: Run): number =>
-  stored.filter((record) => standsAlone(record) && !gives(phases, record.slot)).length;
+  stored.filter((record) => takesSlot(record) && !gives(phases, record.slot)).length;
 
 /** As many occurrences as `old` had, and `more`. A tick or move that has lost its slot still counts. */
 function asLongAs(old: Run, { phases, stored }: Run, more: number): Phase[] {
-  const total = countBefore(old.phases, UNDATED) + countStrays(old) + more;
-  for (let strays = countStrays({ phases, stored }); ; strays++) {
-    const cut = firstSlots(phases, total - strays);
-    if (countStrays({ phases: cut, stored }) <= strays) return cut;
+  const newStrays = countStrays({ phases, stored }) - countStrays(old);
+  const total = countBefore(old.phases, UNDATED) + more - newStrays;
+  const held = stored.filter((record) => standsAlone(record) && gives(phases, record.slot));
+  for (let cutOff = 0; ; cutOff++) {
+    const cut = firstSlots(phases, total - cutOff);
+    if (countStrays({ phases: cut, stored: held }) <= cutOff) return cut;
   }
 }
 
@@ -73,11 +77,20 @@ function cutToCourse(phases: Phase[], course: Course, start: Slot, firstNumber: 
     : phasesBefore(phases, spanEnd(start, course));
 }
 
+/** The start goes with the time of day that the course began at. */
+function retimed(start: Slot, old: RepeatRule, fresh: RepeatRule): Slot {
+  const time = fresh.times.length > 0 ? timeOf(start) : null;
+  return slotAt(dateOf(start), time && (pairTimes(old.times, fresh.times).get(time) ?? time));
+}
+
 /** Endless phases, cut to a course that starts at `first`. */
 export function startCourse(endless: Phase[], course: Course, first: Slot): Phase[] {
   const phases = endless.map(withoutCourse);
   const firstNumber = 1 - countBefore(phases, first);
-  return tallied(cutToCourse(phases, course, first, firstNumber), course, first, firstNumber);
+  const rule = phases.at(-1)!.repeat!;
+  // The first may have stayed at its old time.
+  const start = earlier(first, retimed(first, phaseAt(phases, first)?.repeat ?? rule, rule));
+  return tallied(cutToCourse(phases, course, start, firstNumber), course, start, firstNumber);
 }
 
 const shifted = (slot: Slot, from: Slot, to: Slot, time = timeOf(slot)): Slot =>
@@ -99,12 +112,13 @@ function continueCourse(old: Run, fresh: Run, was: Course, course: Course): Phas
   const oldLast = slotBefore(old.phases, UNDATED)!;
   const firstNumber = numberInCourse(oldPhase, oldLast) - countBefore(old.phases, oldLast);
   const left = countBefore(old.phases, UNDATED) - countBefore(phases, newPhase.from);
+  const [oldRule, newRule] = [oldPhase.repeat!, newPhase.repeat!];
   // A chain does not know its later slots.
-  const isLaidOut = !oldPhase.repeat!.fromCompletion;
-  const hasOnlyMoved =
-    isLaidOut && left <= LONGEST_COURSE && haveSamePace(oldPhase.repeat!, newPhase.repeat!);
+  const isLaidOut = !oldRule.fromCompletion;
+  const isShort = left <= LONGEST_COURSE * (newRule.times.length || 1);
+  const hasOnlyMoved = isLaidOut && isShort && haveSamePace(oldRule, newRule);
 
-  let { start } = oldPhase.tally!;
+  let start = retimed(oldPhase.tally!.start, oldRule, newRule);
   const last = hasOnlyMoved && slotBefore(asLongAs(old, fresh, 0), UNDATED);
   if (last) start = startAfterMove(start, was, [oldLast, last], slotAfter(phases, last));
   const isNewFirst = ({ from, tally }: Phase): boolean =>
@@ -118,7 +132,10 @@ function continueCourse(old: Run, fresh: Run, was: Course, course: Course): Phas
   const cut = keepsCount
     ? asLongAs(old, fresh, course.count - was.count)
     : cutToCourse(phases, course, start, firstNumber);
-  return tallied(cut, course, start, firstNumber);
+  // From its end, the count takes in those that have no slot.
+  const isEndKnown = keepsCount && course.unit === 'time' && !newRule.fromCompletion;
+  const number = isEndKnown ? course.count + 1 - countBefore(cut, UNDATED) : firstNumber;
+  return tallied(cut, course, start, number);
 }
 
 /**

@@ -35,7 +35,10 @@ function occurrenceAt(
   stored: StoredOccurrence | null,
   now: Moment,
 ): Occurrence {
-  const repeat = phaseAt(phases, slot)?.repeat ?? null;
+  const phase = phaseAt(phases, slot);
+  // A chain has one open link. Any other was moved before it began, and stands alone.
+  const isAside = phase?.repeat?.fromCompletion && stored?.status === 'open' && slot !== phase.from;
+  const repeat = (!isAside && phase?.repeat) || null;
   let status: TaskStatus = 'open';
   if (stored?.status === 'done' || stored?.status === 'skipped') status = stored.status;
   else if (slot < now.date && canBeMissed(repeat) && !stored?.isMoved) {

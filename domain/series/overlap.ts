@@ -6,8 +6,8 @@ import type { RepeatRule } from '@/domain/repeats/rule';
 import { addDays, addUnits, DAY_MINUTES } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
-import { pairSlots, reachBetween, roundsBetween } from './pairing';
-import { firstAhead, gives, ruleAhead, ruleSlotAfter, slotBefore, slotsIn } from './phases';
+import { isTakenOut, pairSlots, reachBetween, roundsBetween } from './pairing';
+import { firstAhead, hasSlotOn, ruleAhead, ruleSlotAfter, slotBefore, slotsIn } from './phases';
 import { takesSlot } from './series';
 import type { Phase, Timeline } from './series';
 import {
@@ -73,11 +73,10 @@ function addedBeforeStart(old: RepeatRule, fresh: RepeatRule, divide: Slot): Slo
     .flatMap((date) => (times.length > 0 ? times.map((time) => slotAt(date, time)) : date));
 }
 
-const shapeOf = ({ weekdays, monthDays, cycle, times }: RepeatRule): unknown => [
+const daysOf = ({ weekdays, monthDays, cycle }: RepeatRule): unknown => [
   weekdays,
   monthDays,
   cycle,
-  times.length || 1,
 ];
 
 /**
@@ -91,7 +90,9 @@ function isAnothersSlot(
   now: Moment,
 ): boolean {
   if (slot === pivot) return false;
-  if (gives(phases, slot) && !isEqual(shapeOf(running), shapeOf(repeat))) return true;
+  if (isTakenOut(pivot, running, repeat)) return true;
+  const isOthersDay = dateOf(slot) !== dateOf(pivot) && hasSlotOn(phases, dateOf(slot));
+  if (isOthersDay && !isEqual(daysOf(running), daysOf(repeat))) return true;
   const next = firstAhead([planned], now) ?? UNDATED;
   return slot < divide && hasPassed(slot, now) && next < endOfDay(dateOf(pivot));
 }

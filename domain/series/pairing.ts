@@ -1,6 +1,7 @@
 import { ALL_DAY_TIME } from '@/constants/reminders';
 import { periodDays } from '@/domain/repeats/dates';
-import { startOfRound } from '@/domain/repeats/rounds';
+import { match, pairDates, pairTimes } from '@/domain/repeats/matching';
+import { datesInRound, startOfRound } from '@/domain/repeats/rounds';
 import { daysPerRound } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { daysBetween, minuteOfDay, toDayNumber } from '@/domain/time/localDate';
@@ -8,10 +9,10 @@ import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import { dateOf, timeOf } from './slot';
 import type { Slot } from './slot';
 
-/** The slots of one day, week or month, by their day numbers. */
+/** The slots of one day, week, month or year, a day at a time. */
 interface Round {
   start: LocalDate;
-  days: Map<number, Slot[]>;
+  days: Slot[][];
 }
 
 type RoundStart = (date: LocalDate) => LocalDate;
@@ -19,42 +20,53 @@ type RoundStart = (date: LocalDate) => LocalDate;
 function roundsOf(slots: Slot[], startOf: RoundStart): Round[] {
   const rounds: Round[] = [];
   for (const slot of slots) {
-    const [start, day] = [startOf(dateOf(slot)), toDayNumber(dateOf(slot))];
-    if (rounds.at(-1)?.start !== start) rounds.push({ start, days: new Map() });
+    const start = startOf(dateOf(slot));
+    if (rounds.at(-1)?.start !== start) rounds.push({ start, days: [] });
     const { days } = rounds.at(-1)!;
-    days.set(day, [...(days.get(day) ?? []), slot]);
+    if (!days.at(-1)?.[0]?.startsWith(dateOf(slot))) days.push([]);
+    days.at(-1)!.push(slot);
   }
   return rounds;
 }
 
-const byMinute = (slots: Slot[]): Map<number, Slot> =>
-  new Map(slots.map((slot) => [minuteOfDay(timeOf(slot) ?? ALL_DAY_TIME), slot]));
+const timeAt = (slot: Slot): LocalTime => timeOf(slot) ?? ALL_DAY_TIME;
 
-/** As many of `places` as there are `others`: the nearest to them, in their own order. */
-function nearest(places: number[], others: number[]): number[] {
-  const distance = (place: number): number =>
-    Math.min(...others.map((other) => Math.abs(other - place)));
-  const kept = [...places].sort((a, b) => distance(a) - distance(b)).slice(0, others.length);
-  return kept.sort((a, b) => a - b);
+const minuteAt = (slot: Slot): number => minuteOfDay(timeAt(slot));
+
+const dayAt = ([slot]: Slot[]): number => toDayNumber(dateOf(slot!));
+
+const timesIn = ({ times }: RepeatRule): LocalTime[] => (times.length > 0 ? times : [ALL_DAY_TIME]);
+
+/** The new rule has nothing for this slot's time of day, or for its day among several. */
+export function isTakenOut(slot: Slot, old: RepeatRule, fresh: RepeatRule): boolean {
+  const [date, time] = [dateOf(slot), timeAt(slot)];
+  if (old.times.includes(time) && !pairTimes(old.times, timesIn(fresh)).has(time)) return true;
+  const had = old.freq === fresh.freq ? datesInRound(old, date) : [];
+  return had.includes(date) && !pairDates(had, datesInRound(fresh, date)).has(date);
 }
 
-/** What is in the same place on both sides, and then the rest in order. */
-function match<Item>(old: Map<number, Item>, fresh: Map<number, Item>): [Item, Item][] {
-  const gone = [...old.keys()].filter((place) => !fresh.has(place));
-  const added = [...fresh.keys()].filter((place) => !old.has(place));
-  const [leaving, arriving] =
-    gone.length === added.length ? [gone, added] : [nearest(gone, added), nearest(added, gone)];
-  return [...old].flatMap(([place, item]): [Item, Item][] => {
-    const partner = fresh.get(place) ?? fresh.get(arriving[leaving.indexOf(place)] ?? NaN);
-    return partner ? [[item, partner]] : [];
-  });
-}
-
-/** Which of a day's new times each old one becomes. One that was only taken out has none. */
-export function pairTimes(old: LocalTime[], fresh: LocalTime[]): Map<LocalTime, LocalTime> {
-  const placed = (times: LocalTime[]): Map<number, LocalTime> =>
-    new Map(times.map((time) => [minuteOfDay(time), time]));
-  return new Map(match(placed(old), placed(fresh)));
+/**
+ * Pairs two days' slots as the rules' times pair, since either day may have only some of them. A slot
+ * that finds none so, as when another rule left it there, takes the nearest that is free.
+ */
+function dayPairing(
+  old: RepeatRule,
+  fresh: RepeatRule,
+): (days: [Slot[], Slot[]]) => [Slot, Slot][] {
+  const partners = pairTimes(timesIn(old), timesIn(fresh));
+  const takenOut = old.times.filter((time) => !partners.has(time));
+  return ([was, becomes]) => {
+    const free = new Map(becomes.map((slot) => [timeAt(slot), slot]));
+    const pairs: [Slot, Slot][] = [];
+    const unpaired: Slot[] = [];
+    for (const slot of was) {
+      const partner = free.get(partners.get(timeAt(slot)) ?? '');
+      if (partner && free.delete(timeAt(partner))) pairs.push([slot, partner]);
+      else if (!takenOut.includes(timeAt(slot))) unpaired.push(slot);
+    }
+    if (unpaired.length === 0) return pairs;
+    return pairs.concat(match(unpaired, [...free.values()], minuteAt));
+  };
 }
 
 /** No occurrence is taken for one this many days away. */
@@ -95,7 +107,7 @@ export function pairSlots(
   for (let i = 0, j = 0; i < olds.length && j < news.length;) {
     if (isLeftBehind(olds[i]!, olds[i + 1], news[j]!)) i++;
     else if (isLeftBehind(news[j]!, news[j + 1], olds[i]!)) j++;
-    else days.push(...match(olds[i++]!.days, news[j++]!.days));
+    else days.push(...match(olds[i++]!.days, news[j++]!.days, dayAt));
   }
-  return new Map(days.flatMap(([was, becomes]) => match(byMinute(was), byMinute(becomes))));
+  return new Map(days.flatMap(dayPairing(old.rule, fresh.rule)));
 }

@@ -102,9 +102,11 @@ function withAlerts(
 }
 
 /** A chain's rule belongs to its head, from whichever link it is set, and a new date is only a move. */
-function turnOf({ series }: Timeline, was: Schedule, draft: Schedule): [pivot: Slot, slot: Slot] {
-  const head = was.repeat?.fromCompletion && headOf(series.phases)?.from;
-  if (!head || (head === was.slot && !draft.repeat?.fromCompletion)) return [was.slot, draft.slot];
+function turnOf(located: Located, was: Schedule, draft: Schedule): [pivot: Slot, slot: Slot] {
+  const head = was.repeat?.fromCompletion && headOf(located.timeline.series.phases)?.from;
+  const canTurn = head === was.slot || located.occurrence.status === 'open';
+  const keepsHead = draft.repeat?.fromCompletion && (head === was.slot || draft.slot === was.slot);
+  if (!head || (canTurn && !keepsHead)) return [was.slot, draft.slot];
   return [head, slotAt(dateOf(head), draft.repeat?.times[0])];
 }
 
@@ -112,7 +114,7 @@ function withSchedule(located: Located, draft: Schedule, now: Moment): Located {
   const was = scheduleOf(located, now);
   const isNewRule =
     !isEqual(draft.repeat, was.repeat) || (!!draft.repeat && draft.slot !== was.slot);
-  const [pivot, target] = turnOf(located.timeline, was, draft);
+  const [pivot, target] = turnOf(located, was, draft);
   const { timeline, slot } = isNewRule
     ? reschedule(located.timeline, pivot, { slot: target, repeat: draft.repeat }, now)
     : { timeline: located.timeline, slot: was.slot };

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
+import { pairTimes } from '@/domain/repeats/matching';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
 import { ruleAfterEdit, ruleAfterMove } from '@/domain/repeats/ruleEdits';
 import { ruleError } from '@/domain/repeats/ruleError';
-import { pairTimes } from '@/domain/series/pairing';
 import { ruleSlotAfter } from '@/domain/series/phases';
 import { dateOf, slotAt, slotOf, timeOf, UNDATED } from '@/domain/series/slot';
 import type { Due, Slot } from '@/domain/series/slot';

@@ -142,3 +142,31 @@ test('a first date in the past, or a stay in the Bin, does not move the end', as
     ['15:00 4 of 4, last one'],
   ]);
 });
+
+test.each([false, true])(
+  'an earlier time keeps the days (from completion: %s)',
+  async (fromCompletion) => {
+    const pattern = { freq: 'daily', interval: 2, fromCompletion, course: days(4) };
+    const { at, act, move, list, positions } = await userRepeating('01-05 20:00', pattern);
+    at('01-05 20:05');
+    await act(completeTask, '01-05 20:00');
+    await move('01-07 20:00', '01-07 10:00', 'onward');
+    expect((await positions('01-07'))[0]).toContain('10:00 day 3 of 4');
+    at('01-07 10:05');
+    await act(completeTask, '01-07 10:00');
+    expect(await list()).toEqual([]);
+  },
+);
+
+test('a course that outlasts the year 9999 can still be changed', async () => {
+  const pattern = { freq: 'yearly', interval: 99, course: times(999) };
+  const { setRule, rings } = await userRepeating('01-05 08:00', pattern);
+  await setRule('01-05 08:00', { freq: 'daily', interval: 1 });
+  expect(await rings(2)).toEqual(['01-05 08:00', '01-06 08:00']);
+});
+
+test('a course that is set with an earlier time, which has passed today, gains no dose', async () => {
+  const { setRule, rings } = await userRepeating('01-04 09:00', { freq: 'daily' });
+  await setRule('01-04 09:00', { times: ['07:00'], course: days(3) });
+  expect(await rings(9)).toEqual(['01-05 07:00', '01-06 07:00']);
+});

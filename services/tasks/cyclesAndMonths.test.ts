@@ -62,6 +62,7 @@ describe('days of a month', () => {
     ['a date fewer', on('day', 10), ['02-10', '03-10', '04-10']],
     ['the paid date put later', on('day', 15, 25), ['01-25', '02-15', '02-25']],
     ['both dates put later', on('day', 15, 28), ['01-28', '02-15', '02-28']],
+    ['one date for both', on('day', 12), ['02-12', '03-12', '04-12']],
     ['two Fridays', on(FRIDAY, 3, -1), ['01-29', '02-19', '02-26']],
   ])('with the 10th paid, %s doubles no payment and drops none', async (_, monthDays, expected) => {
     const user = await monthly('01-10', on('day', 10, 25));

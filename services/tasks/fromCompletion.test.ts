@@ -189,3 +189,10 @@ test('it comes back from the Bin with the one that was open', async () => {
   await act(completeTask, '01-20 09:00');
   expect(await list()).toEqual(['02-06 18:00']);
 });
+
+test('one that was moved before the rule counted from completion stands alone', async () => {
+  const { move, setRule, find } = await userWith('ferns every day 18:00');
+  await move('01-06 18:00', '01-06 09:00', 'once');
+  await setRule('01-04 18:00', { fromCompletion: true });
+  expect(await find('01-06 09:00')).toMatchObject({ status: 'open', repeat: null });
+});

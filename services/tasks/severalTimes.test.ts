@@ -1,5 +1,5 @@
 import { withTime } from '@/domain/tasks/draft';
-import { userWith } from '@/testing/user';
+import { dueOf, userRepeating, userWith } from '@/testing/user';
 import { undoChange } from './acting';
 import { completeTask, skipTask } from './completion';
 
@@ -107,3 +107,56 @@ test.each([
   await setRule((await list())[0], { freq: 'daily', times: ['08:00', '14:00', '20:00'] });
   expect([(await list())[0], await rings(2)]).toEqual([expected[0], expected]);
 });
+
+test.each(['01-04', '01-05'])('a time taken out on the first day, %s, just goes', async (date) => {
+  const times = ['08:00', '14:00', '20:00'];
+  const { setRule, day } = await userRepeating(`${date} 14:00`, { freq: 'daily', times });
+  await setRule(`${date} 14:00`, { times: times.slice(0, 2) });
+  expect((await day(date)).map(dueOf)).toEqual([`${date} 14:00`]);
+});
+
+test('the tick of a time that was taken out goes to no other dose', async () => {
+  const { act, setRule, move, day } = await userWith(THRICE);
+  await act(completeTask, '01-08 20:00');
+  await setRule('01-04 14:00', { times: ['08:00', '14:00'] });
+  await move('01-07 08:00', '01-07 21:00', 'onward');
+  expect((await day('01-08')).map(({ dueTime, status }) => `${dueTime} ${status}`)).toEqual([
+    '14:00 open',
+    '20:00 done',
+    '21:00 open',
+  ]);
+});
+
+test('a dose that was moved off its day and taken does not show there again', async () => {
+  const { act, move, day } = await userWith('dose every month on the 27th 08:00 and 20:00');
+  await act(completeTask, '01-27 20:00');
+  await move('01-27 08:00', '01-11 08:00', 'once');
+  await act(completeTask, '01-11 08:00');
+  expect((await day('01-27')).map(dueOf)).toEqual(['01-27 20:00']);
+});
+
+test('a series that starts a day sooner has all its doses on what was its first day', async () => {
+  const times = ['08:00', '14:00'];
+  const { move, rings } = await userRepeating('01-06 14:00', { freq: 'daily', times });
+  await move('01-06 14:00', '01-05 14:00', 'onward');
+  expect(await rings(3)).toEqual(['01-05 14:00', '01-06 08:00', '01-06 14:00']);
+});
+
+test.each([
+  [THRICE, '01-04 14:00', '01-04 20:00', { times: ['08:00', '21:00'] }, '01-05 08:00'],
+  [
+    'gym every tue and thu 08:00',
+    '01-05 08:00',
+    '01-07 08:00',
+    { weekdays: [4], times: ['09:00'] },
+    '01-14 09:00',
+  ],
+])(
+  '"%s" keeps a tick when the one before goes and its time changes',
+  async (phrase, first, ticked, changes, next) => {
+    const { act, setRule, rings } = await userWith(phrase);
+    await act(completeTask, ticked);
+    await setRule(first, changes);
+    expect(await rings(1)).toEqual([next]);
+  },
+);
