@@ -1,3 +1,5 @@
+import { onDates } from '@/domain/repeats/monthDays';
+import { COURSE_UNITS } from '@/domain/repeats/rule';
 import { loadOrbit } from '@/services/orbit';
 import { loadStatistics } from '@/services/statistics';
 import { loadHistory } from '@/services/tasks/lists';
@@ -21,11 +23,23 @@ const ODD = {
   phases: [[]],
   freq: ['daily', 'monthly', 'yearly'],
   interval: [99],
-  monthDay: [31],
+  fromCompletion: [true, false],
+  cycle: [null, { on: 1, off: 365 }, { on: 365, off: 1 }],
+  cycleOffset: [1, 4, 365],
+  monthDays: [[], onDates(29, 30, 31), [{ nth: -20, of: 'workday' }], [{ nth: -1, of: 0 }]],
+  month: [null, 2, 12],
+  course: [null, { count: 1, unit: 'time' }, { count: 999, unit: 'year' }],
+  count: [1, 999],
+  unit: COURSE_UNITS,
+  tally: [undefined],
+  start: SLOTS,
+  number: [-1e15, -5000, 0, 1000, 1e15],
+  follows: [undefined, null, ...SLOTS],
+  missedBefore: SLOTS,
   times: [[], ['00:00', '12:00', '23:59']],
   startDate: DATES,
   until: DATES,
-  reminders: [[525_600, 1]],
+  reminders: [[525_600, 1, 0, 1441, 1440]],
   status: ['open', 'done', 'skipped', 'erased', 'dropped'],
   isMoved: [true, false],
   own: [null],
@@ -48,7 +62,8 @@ async function withOddValues(text, random, count) {
       if (key in ODD) places.push([this, key]);
       return value;
     });
-    const [record, key] = random.pick(places);
+    const key = random.pick([...new Set(places.map(([, each]) => each))]);
+    const [record] = random.pick(places.filter(([, each]) => each === key));
     record[key] = random.pick(ODD[key]);
     const odd = JSON.stringify(file);
     await restore(core, odd, 'replace').then(
@@ -63,7 +78,7 @@ test.each(seeds(12))('the app works on whatever the reader accepts (seed %i)', a
   const [random, core] = [seededRandom(seed), quietCore()];
   const user = new RandomUser(core, random);
   while ((await everythingIn(core)).occurrences.length < 2) await user.live(1);
-  const odd = await withOddValues(await backupOf(core), random, 8);
+  const odd = await withOddValues(await backupOf(core), random, 12);
   await restore(core, odd, random.pick(['replace', 'merge']));
 
   for (const steps of [0, 15]) {

@@ -3,6 +3,7 @@ import { addDays } from '@/domain/time/localDate';
 import { changeSettings } from '@/services/settings';
 import { loadStatistics } from '@/services/statistics';
 import { completeTask } from '@/services/tasks/completion';
+import { addRepeating, FORMS } from '@/testing/backup/forms';
 import { binOf, quietCore, tasksIn } from '@/testing/backup/phones';
 import { RandomUser } from '@/testing/backup/RandomUser';
 import { seeds } from '@/testing/backup/seeds';
@@ -10,6 +11,7 @@ import { backupOf, createMemoryOutbox, everythingIn, restore } from '@/testing/b
 import { addTaskWithFiles, repeating } from '@/testing/records';
 import { seededRandom } from '@/testing/seededRandom';
 import { createTestCore } from '@/testing/testCore';
+import { dueOf } from '@/testing/user';
 import { createBackup } from './createBackup';
 
 const screensOf = async (core) => [
@@ -31,6 +33,30 @@ test.each(seeds(20))(
     expect(await screensOf(other)).toEqual(await screensOf(old));
   },
 );
+
+test.each([
+  ['doses', '01-05 14:00', '01-05 20:00'],
+  ['cycle', '01-06 08:00', '01-07 08:00'],
+  ['dates', '01-25 08:00', '02-10 08:00'],
+  ['weekdays', '02-05 08:00', '02-19 08:00'],
+  ['workday', '02-25 08:00', '03-30 08:00'],
+  ['yearly', '2028-05-14 08:00', '2029-05-13 08:00'],
+  ['times', '01-12 08:00', undefined],
+  ['days', '01-06 08:00', undefined],
+  ['chain', '01-09 08:00', '01-14 08:00'],
+])('a series of %s goes on from its first tick on a new phone', async (form, second, third) => {
+  const [old, core] = [createTestCore(), createTestCore()];
+  await completeTask(old, (await addRepeating(old, FORMS[form])).id);
+  await restore(core, await backupOf(old), 'replace');
+  expect(await everythingIn(core)).toEqual(await everythingIn(old));
+  await Promise.all([old, core].map(({ reminders }) => reminders.sync()));
+  expect(new Set(core.scheduler.pending())).toEqual(new Set(old.scheduler.pending()));
+
+  const [task] = await tasksIn(core, 'open');
+  expect(task.reminders).toHaveLength(5);
+  const { next } = await completeTask(core, task.id);
+  expect([dueOf(task), next && dueOf(next)]).toEqual([second, third]);
+});
 
 test('a year of a daily task holds its file once, on disk, in a backup and after one', async () => {
   const core = quietCore();

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { deleteTask } from '@/services/tasks/binning';
 import { completeTask } from '@/services/tasks/completion';
+import { addRepeating, FORMS } from '@/testing/backup/forms';
 import { backupOf, everythingIn, restore } from '@/testing/backups';
 import { pickedFile } from '@/testing/memoryFiles';
 import { storeNote } from '@/testing/notes';
@@ -11,7 +12,7 @@ import { openBackup } from './openBackup';
 const MESSAGE = "This backup can't be read.";
 const OTHER_ID = '00000000-0000-4000-8000-000000000000';
 const VERSION_1 = readFileSync(require.resolve('@/testing/fixtures/version1.backup'), 'utf8');
-let sound, core, before;
+let sound, everyForm, core, before;
 
 beforeAll(async () => {
   const old = createTestCore();
@@ -22,6 +23,9 @@ beforeAll(async () => {
   await addTaskWithFiles(old, { title: 'Café' });
   await storeNote(old, 'Ideas');
   sound = await backupOf(old);
+  const other = createTestCore();
+  for (const pattern of Object.values(FORMS)) await addRepeating(other, pattern);
+  everyForm = await backupOf(other);
   core = createTestCore();
   await addTaskWithFiles(core, { title: 'Mine' }, { mine: 'mine' });
   before = await everythingIn(core);
@@ -31,6 +35,8 @@ async function expectRefused(content) {
   await expect(restore(core, content, 'replace', 500)).rejects.toThrow(MESSAGE);
   expect(await everythingIn(core)).toEqual(before);
 }
+
+const phasesOf = (form) => `tasks.${Object.keys(FORMS).indexOf(form)}.phases`;
 
 function withValue(path, value, text = sound) {
   const file = JSON.parse(text);
@@ -109,6 +115,52 @@ test.each([
 ])('%s as %j is refused and changes nothing', (path, value) =>
   expectRefused(withValue(path, value)),
 );
+
+test.each([
+  ['doses', 'repeat.times', ['08:00', '08:00']],
+  ['doses', 'repeat.weekdays', [1]],
+  ['doses', 'repeat.cycleOffset', 1],
+  ['doses', 'repeat.course', { count: 3, unit: 'time' }],
+  ['doses', 'tally', { start: '2027-01-05', slot: '2027-01-05', number: 1 }],
+  ['doses', 'follows', '2027-01-01'],
+  ['cycle', 'repeat.cycleOffset', 28],
+  ['cycle', 'repeat.cycleOffset', -1],
+  ['cycle', 'repeat.cycle.off', 0],
+  ['cycle', 'repeat.interval', 2],
+  ['dates', 'repeat.monthDays', []],
+  ['dates', 'repeat.monthDays.0.nth', 25],
+  ['dates', 'repeat.monthDays.0.nth', 26],
+  ['dates', 'repeat.monthDays.1.nth', 32],
+  ['dates', 'repeat.month', 5],
+  ['dates', 'repeat.cycle', { on: 1, off: 1 }],
+  ['workday', 'repeat.monthDays.0.nth', 0],
+  ['workday', 'repeat.monthDays.0.nth', -21],
+  ['yearly', 'repeat.monthDays.0.nth', 5],
+  ['yearly', 'repeat.monthDays.0.of', 7],
+  ['yearly', 'repeat.month', 13],
+  ['yearly', 'repeat.month', null],
+  ['times', 'tally', undefined],
+  ['times', 'through', null],
+  ['times', 'through', '9999-01-01'],
+  ['times', 'tally.number', 1.5],
+  ['times', 'tally.slot', '2028-01-01'],
+  ['times', 'repeat.until', '2027-02-01'],
+  ['times', 'repeat.course.count', 1000],
+  ['days', 'tally.start', 'undated'],
+  ['days', 'tally.number', -1e9],
+  ['chain', 'through', null],
+  ['chain', 'through', '2027-02-01'],
+  ['chain', 'follows', 'undated'],
+  ['chain', 'repeat.times', ['08:00', '20:00']],
+  ['chain', 'repeat.cycle', { on: 1, off: 1 }],
+])('in a phase of %s, %s as %j is refused', (form, path, value) =>
+  expectRefused(withValue(`${phasesOf(form)}.0.${path}`, value, everyForm)),
+);
+
+test('a phase after one that counts from completion is refused', () => {
+  const phase = { from: '2028-01-01', through: null, repeat: null };
+  return expectRefused(withValue(`${phasesOf('chain')}.1`, phase, everyForm));
+});
 
 test.each([
   ['version', 2],
