@@ -1,8 +1,9 @@
 // Of a series' two sides, the leader is the one whose rule the merge keeps. Where the rules differ,
 // the follower has other names for the same occurrences.
 import { carryOver } from '@/domain/series/carry';
+import { headAt, headOf } from '@/domain/series/chain';
 import { isSingle, takesSlot } from '@/domain/series/series';
-import type { StoredOccurrence, Timeline } from '@/domain/series/series';
+import type { Timeline } from '@/domain/series/series';
 import type { Slot } from '@/domain/series/slot';
 import { filter, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
@@ -40,12 +41,8 @@ function* matchSlots(follower: Timeline, leader: Timeline): Steps<Map<Slot, Slot
   return matches;
 }
 
-/** The follower's stored occurrences, under the names that the leader gives them. */
-export function* alignSlots(
-  follower: Timeline,
-  leader: Timeline,
-  now: Moment,
-): Steps<StoredOccurrence[]> {
+/** The follower, with its stored occurrences and a chain's head under the leader's names. */
+export function* alignSlots(follower: Timeline, leader: Timeline, now: Moment): Steps<Timeline> {
   const renamed = yield* matchSlots(withRule(follower), withRule(leader));
   const cameFrom = new Map(Array.from(renamed, ([from, to]) => [to, from]));
   // One whose slot went to another occurrence takes the slot that was left free.
@@ -57,12 +54,20 @@ export function* alignSlots(
     renamed.set(record.slot, free);
     return true;
   });
-  const change = { before: follower.series.phases, after: leader.series.phases, renamed };
-  return yield* map(placed, (record) => {
-    const carried = carryOver([record], change, now)[0]!;
+  const nameOf = (slot?: Slot | null): Slot | null => (slot ? (renamed.get(slot) ?? slot) : null);
+  // What becomes of a chain's head is not known until the records are merged.
+  const head = headOf(follower.series.phases);
+  const before = follower.series.phases.filter((phase) => phase !== head);
+  const change = { before, after: leader.series.phases, renamed };
+  const stored = yield* map(placed, (record) => {
+    const carried = carryOver([{ ...record, follows: nameOf(record.follows) }], change, now)[0]!;
     // Whatever has a former slot is read with every tick, so a repeat's past is given none.
     const isHistory =
       !isSingle(leader.series) && record.status !== 'open' && record.slot < now.date;
     return isHistory ? { ...carried, formerSlots: record.formerSlots } : carried;
   });
+  const phases = head
+    ? [...before, headAt(head, nameOf(head.from)!, nameOf(head.follows), 0)]
+    : before;
+  return { ...follower, series: { ...follower.series, phases }, stored };
 }

@@ -13,6 +13,7 @@ const BOOKKEEPING = {
   tickedAt: null,
   movedAt: null,
   formerSlots: null,
+  follows: null,
   formerPhases: null,
 };
 

@@ -1,3 +1,4 @@
+import { headOf } from '@/domain/series/chain';
 import { isSpareCopy } from '@/domain/series/ownContent';
 import { takesSlot } from '@/domain/series/series';
 import type { OwnContent, Series, StoredOccurrence } from '@/domain/series/series';
@@ -5,7 +6,11 @@ import { dueAt, later } from '@/domain/series/slot';
 import type { JoinFiles } from './mergeFiles';
 
 /** The side whose status holds. A tie keeps the phone's. */
-function decider(ours: StoredOccurrence, theirs: StoredOccurrence): StoredOccurrence {
+function decider(
+  ours: StoredOccurrence,
+  theirs: StoredOccurrence,
+  { phases }: Series,
+): StoredOccurrence {
   const sides = [ours, theirs];
   const ticked =
     sides.find(({ status }) => status === 'done') ??
@@ -16,8 +21,11 @@ function decider(ours: StoredOccurrence, theirs: StoredOccurrence): StoredOccurr
     const tickedAt = ticked.status === 'done' ? ticked.tickedAt : ticked.updatedAt;
     return other.tickedAt > tickedAt ? other : ticked;
   }
-  if (takesSlot(ours) !== takesSlot(theirs)) return takesSlot(ours) ? ours : theirs;
-  return theirs.updatedAt > ours.updatedAt ? theirs : ours;
+  if (takesSlot(ours) === takesSlot(theirs))
+    return theirs.updatedAt > ours.updatedAt ? theirs : ours;
+  const [kept, dropped] = takesSlot(ours) ? [ours, theirs] : [theirs, ours];
+  // A chain that was taken back past a skip has put it back, and then dropped it.
+  return headOf(phases) && dropped.updatedAt > kept.updatedAt ? dropped : kept;
 }
 
 function mergeOwn(
@@ -37,7 +45,7 @@ export function mergeOccurrence(
   series: Series,
   joinFiles: JoinFiles,
 ): StoredOccurrence {
-  const state = decider(ours, theirs);
+  const state = decider(ours, theirs, series);
   if (state === ours && !takesSlot(theirs)) return ours;
   const other = state === ours ? theirs : ours;
   const isMovedLater = takesSlot(other) && other.movedAt > state.movedAt;
@@ -56,6 +64,7 @@ export function mergeOccurrence(
     isMoved,
     own,
     formerSlots: ours.formerSlots.concat(theirs.formerSlots.filter((slot) => !known.has(slot))),
+    follows: state.follows ?? other.follows,
     deletedAt: (isBinnedLater ? other : state).deletedAt,
     updatedAt: later(ours.updatedAt, theirs.updatedAt),
     tickedAt: later(ours.tickedAt, theirs.tickedAt),

@@ -1,14 +1,16 @@
 import isEqual from 'fast-deep-equal';
+import { headOf } from '@/domain/series/chain';
 import { copyOfContent } from '@/domain/series/ownContent';
 import { SERIES_STAMPS } from '@/domain/series/revise';
 import { isSingle, takesSlot } from '@/domain/series/series';
 import type { Series, StoredOccurrence, Timeline } from '@/domain/series/series';
-import { earlier } from '@/domain/series/slot';
+import { BEGINNING, earlier, later } from '@/domain/series/slot';
 import { forEach, keyed, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import type { Moment } from '@/domain/time/moment';
 import { alignSlots } from './alignSlots';
 import { withDroppedUnticks } from './droppedUnticks';
+import { mergeChain, withoutPassedLinks } from './mergeChain';
 import type { JoinFiles } from './mergeFiles';
 import { mergeOccurrence } from './mergeOccurrence';
 
@@ -19,10 +21,12 @@ function backupLeads(ours: Series, theirs: Series): boolean {
     phases.at(-1)?.through === null && phases.every(({ repeat }) => isEqual(repeat, rule));
   // Under one rule they differ only in when they ran, and the later start invents no missed days.
   const isOneRule = !!rule && keepsToRule(ours) && keepsToRule(theirs);
-  const rank = ({ scheduledAt, phases }: Series): string =>
-    phases.length > 0
-      ? JSON.stringify([isOneRule || scheduledAt, phases.at(-1)!.from, phases])
-      : '';
+  function rank({ scheduledAt, updatedAt, phases }: Series): string {
+    if (phases.length === 0) return '';
+    // A chain's head can go back as well as on, so its date does not tell which is newer.
+    const tieBreak = headOf(phases) ? [updatedAt] : [phases.at(-1)!.from, phases];
+    return JSON.stringify([isOneRule || scheduledAt, ...tieBreak]);
+  }
   return rank(theirs) > rank(ours);
 }
 
@@ -39,6 +43,10 @@ function mergeFields(ours: Series, theirs: Series, joinFiles: JoinFiles): Series
     merged.deletedAt = living.deletedAt;
     merged.heldThrough = living.heldThrough;
   }
+  // A chain's ticks move it too.
+  if (ours.scheduledAt === theirs.scheduledAt)
+    merged.missedBefore =
+      later(ours.missedBefore ?? BEGINNING, theirs.missedBefore ?? BEGINNING) || null;
   merged.createdAt = earlier(ours.createdAt, theirs.createdAt);
   merged.attachmentIds = joinFiles(ours.attachmentIds, theirs.attachmentIds);
   return merged;
@@ -81,16 +89,16 @@ export function* mergeSeries(
   const [leader, follower] = backupLeads(ours.series, theirs.series)
     ? [theirs, ours]
     : [ours, theirs];
-  const aligned = yield* alignSlots(follower, leader, now);
+  const aligned = yield* alignSlots(yield* withoutPassedLinks(follower, leader), leader, now);
   const series = {
     ...mergeFields(ours.series, theirs.series, joinFiles),
-    phases: phasesHolding(aligned, leader.series),
+    phases: phasesHolding(aligned.stored, leader.series),
   };
 
   function recordsOf(side: Timeline): Steps<StoredOccurrence[]> {
     // A task that was done as a single one needs its own content once it is one of several.
     const own = isSingle(side.series) && !isSingle(series) ? copyOfContent(side.series) : null;
-    return map(side === leader ? side.stored : aligned, (record) =>
+    return map((side === leader ? side : aligned).stored, (record) =>
       own && record.status === 'done' && !record.own ? { ...record, own } : record,
     );
   }
@@ -99,5 +107,7 @@ export function* mergeSeries(
     const held = bySlot.get(record.slot);
     bySlot.set(record.slot, held ? mergeOccurrence(held, record, series, joinFiles) : record);
   });
-  return inOnePlace({ ...ours, series, stored: [...bySlot.values()] });
+  const merged = inOnePlace({ ...ours, series, stored: [...bySlot.values()] });
+  const sides = { leader: leader === ours ? onPhone : inBackup, follower: aligned };
+  return yield* mergeChain(merged, sides, now);
 }

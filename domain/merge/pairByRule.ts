@@ -16,12 +16,8 @@ const PERIODS_AROUND = 50;
 const MOST_DAYS_AROUND = 1100;
 /** Slots are paired a day or a week at a time, so those this near a stretch's ends are unsure. */
 const WEEK_DAYS = 7;
-/** For a series that has no rule left on either side. */
-const DAY_BY_DAY = anchorRule(
-  { freq: 'daily', interval: 1, weekdays: [], until: null },
-  '1970-01-01',
-  1,
-);
+/** Pairs only slots of one day: for a chain's links, and where neither side has a rule left. */
+const DAY_BY_DAY = anchorRule({ freq: 'daily' }, '1970-01-01', 1);
 
 interface Side {
   phases: Phase[];
@@ -108,8 +104,10 @@ export function* pairByRule(
   }
   const eitherRule = fresh.lastRule ?? old.lastRule;
   if (oldEnd && newEnd && !eitherRule) partners.set(oldEnd.from, newEnd.from);
-  const ruleAt = ({ phases, lastRule }: Side, slot: Slot): RepeatRule =>
-    phaseAt(phases, slot)?.repeat ?? lastRule ?? eitherRule ?? DAY_BY_DAY;
+  function ruleAt({ phases, lastRule }: Side, slot: Slot): RepeatRule {
+    const rule = phaseAt(phases, slot)?.repeat ?? lastRule ?? eitherRule;
+    return rule && !rule.fromCompletion ? rule : DAY_BY_DAY;
+  }
 
   let stretch: Stretch | undefined;
   for (const slot of slots.filter((each) => each !== UNDATED).sort()) {

@@ -1,5 +1,4 @@
-import { DateTime } from 'luxon';
-import { quietCore } from '@/testing/backup/phones';
+import { quietCore, tasksIn } from '@/testing/backup/phones';
 import { RandomUser } from '@/testing/backup/RandomUser';
 import { seeds } from '@/testing/backup/seeds';
 import { backupOf, everythingIn, restore } from '@/testing/backups';
@@ -25,7 +24,28 @@ function filesIn(phone) {
 const textsIn = (phone) =>
   [...contentsIn(phone), ...phone.notes].map((each) => [each.title, each.body ?? each.contentJson]);
 
-/** Merges a backup, and again days later. Gives all that the phone then has. */
+const openIn = async (core) =>
+  (await tasksIn(core, 'open'))
+    .map(({ id, dueDate, dueTime, position }) => ({ id, dueDate, dueTime, position }))
+    .sort((x, y) => x.id.localeCompare(y.id));
+
+/** What an earlier rule left overdue is no link. A chain that has ended follows itself. */
+function expectOneOpenLink({ tasks, occurrences }) {
+  for (const { id, phases } of tasks) {
+    const { repeat, from, follows } = phases.at(-1) ?? {};
+    if (!repeat?.fromCompletion) continue;
+    const states = new Map([[from, 'open']]);
+    for (const { seriesId, slot, status } of occurrences) {
+      const isLink = seriesId === id && slot > (phases.at(-2)?.through ?? '');
+      if (isLink && status !== 'dropped') states.set(slot, status);
+    }
+    const open = [...states.keys()].filter((slot) => states.get(slot) === 'open');
+    const hasEnded = follows === from && (repeat.until || repeat.course);
+    expect({ id, open }).toEqual({ id, open: hasEnded ? [] : [from] });
+  }
+}
+
+/** Merges a backup, and again days later. Gives the ticks and the open tasks that it leaves. */
 async function mergeTwice(core, backup, theirs) {
   const ours = await everythingIn(core);
   await restore(core, backup, 'merge');
@@ -34,6 +54,8 @@ async function mergeTwice(core, backup, theirs) {
   expect(core.files.contents.size).toBe(filesIn(merged).size);
   expect(textsIn(merged)).toEqual(expect.arrayContaining(textsIn(ours)));
   expect(merged.settings).toEqual(ours.settings);
+  const [open, { epochMs }] = [await openIn(core), core.clock];
+  expectOneOpenLink(merged);
 
   for (const again of [backup, backup, await backupOf(core)]) {
     const summary = await restore(core, again, 'merge');
@@ -41,7 +63,8 @@ async function mergeTwice(core, backup, theirs) {
     expect(summary).toEqual({ tasks: NONE, notes: NONE, filesAdded: 0 });
     core.clock.epochMs += 4 * 86_400_000;
   }
-  return merged;
+  core.clock.epochMs = epochMs;
+  return { ticks: ticksIn(merged), open };
 }
 
 /** Two phones go their own ways from one backup. Gives their logs, and the ticks after a merge. */
@@ -57,22 +80,18 @@ async function partAndMerge(seed, rhythms) {
   const [fromA, onA] = [await backupOf(a.core), await everythingIn(a.core)];
   const intoA = await mergeTwice(a.core, await backupOf(b.core), await everythingIn(b.core));
   const intoB = await mergeTwice(b.core, fromA, onA);
-  expect(ticksIn(intoB)).toEqual(ticksIn(intoA));
-  return { logs: [a.log, b.log], ticks: ticksIn(intoA) };
+  expect(intoB).toEqual(intoA);
+  return { logs: [a.log, b.log], ticks: intoA.ticks };
 }
 
-const UNITS = { daily: 'day', weekly: 'week', monthly: 'month' };
-
 test.each(SEEDS)(
-  'the last tick or untick of each day, week or month holds (seed %i)',
+  'the last tick or untick of each dose, day, week, month or year holds (seed %i)',
   async (seed) => {
     const rhythms = new Map();
     const { logs, ticks } = await partAndMerge(seed, rhythms);
 
-    function occurrenceOf({ seriesId, slot }) {
-      const unit = UNITS[rhythms.get(seriesId)];
-      return `${seriesId} ${unit && DateTime.fromISO(slot).startOf(unit).toISODate()}`;
-    }
+    const occurrenceOf = ({ seriesId, slot }) =>
+      `${seriesId} ${rhythms.get(seriesId)?.nameOf(slot)}`;
     /** What a phone deleted forever, it no longer has a say in. */
     function lastWords(log) {
       const words = new Map();

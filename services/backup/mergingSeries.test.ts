@@ -1,9 +1,8 @@
 import { onDates } from '@/domain/repeats/monthDays';
-import { withDate, withTime } from '@/domain/tasks/draft';
 import { emptyBin } from '@/services/bin';
-import { respondToReminder } from '@/services/reminders/responses';
 import { deleteSeriesOf, deleteTask } from '@/services/tasks/binning';
 import { completeTask, reopenTask, skipTask } from '@/services/tasks/completion';
+import { editing, movingTo, onwardAt, onwardFrom, snooze } from '@/testing/backup/actions';
 import { binOf, edit, inWords, repeatingBy, tasksIn, tasksOn } from '@/testing/backup/phones';
 import { twoPhones } from '@/testing/backup/twoPhones';
 import { repeating } from '@/testing/sampleTasks';
@@ -12,12 +11,6 @@ const TABLETS = { title: 'Tablets', ...repeating('daily', '2027-01-05'), dueTime
 const RENT = { title: 'Rent', ...repeating('monthly', '2027-02-01') };
 const CLEAN = { title: 'Clean', ...repeating('weekly', '2027-01-05') };
 
-const snooze = (core, alarmId) =>
-  respondToReminder(core, { alarmId, action: 'snooze', deliveredAt: 0 });
-const editing = (change) => (core, id) => edit(core, id, change);
-const onwardAt = (time) => editing((draft) => withTime(draft, time));
-const onwardFrom = (date) => editing((draft) => withDate(draft, date));
-const movingTo = (date) => editing((draft) => withDate(draft, date, 'once'));
 const newRule = (fields) => (core, id) => edit(core, id, repeatingBy(core, fields));
 const forever = (remove) => (core, id) => remove(core, id).then(() => emptyBin(core));
 const stopRepeating = editing({ repeat: null });

@@ -1,16 +1,13 @@
-import { onDates } from '@/domain/repeats/monthDays';
 import { listNotes } from '@/data/notes';
 import { Refusal } from '@/domain/errors';
 import { documentFromText } from '@/domain/notes/document';
 import { TYPEFACES } from '@/domain/notes/note';
-import { FREQUENCIES } from '@/domain/repeats/rule';
-import { withDate, withTime } from '@/domain/tasks/draft';
+import { newDraft, withDate, withTime } from '@/domain/tasks/draft';
 import { TASK_COLORS } from '@/domain/tasks/task';
 import { addDays } from '@/domain/time/localDate';
 import { releaseFiles } from '@/services/attachments/releaseFiles';
 import { deleteForever, restoreFromBin } from '@/services/bin';
 import { binNote } from '@/services/notes/binning';
-import { respondToReminder } from '@/services/reminders/responses';
 import { changeSettings } from '@/services/settings';
 import { undoChange } from '@/services/tasks/acting';
 import { deleteSeriesOf, deleteTask } from '@/services/tasks/binning';
@@ -18,11 +15,24 @@ import { completeTask, reopenTask, skipTask } from '@/services/tasks/completion'
 import { loadHistory } from '@/services/tasks/lists';
 import { storeNote } from '@/testing/notes';
 import { addTaskWithFiles } from '@/testing/records';
-import { repeating } from '@/testing/sampleTasks';
-import { attaching, binOf, edit, editNote, repeatingBy, tasksIn, tasksOn } from './phones';
+import { snooze } from './actions';
+import {
+  attaching,
+  binOf,
+  edit,
+  editNote,
+  repeatingBy,
+  tasksIn,
+  tasksOn,
+  withRuleParts,
+} from './phones';
+import { anyCourse, anyCycle, anyMonthDay, anyPattern, anyTimes } from './randomRules';
+import { RHYTHMS } from './rhythms';
 
 const WORDS = ['rent', 'é請求書', '🧾', '"\\', '\n\t', '\uFEFF', '\u2028', "'); --", '"]}'];
 const TIMES = ['08:00', '09:00', '20:00', '23:30', null];
+const REMINDERS = [[], [0], [1440], [0, 30, 60, 1440, 10_080]];
+const ANY_RULE = { pattern: anyPattern };
 
 export interface Deed {
   kind: 'tick' | 'untick' | 'erase' | 'erase series';
@@ -33,8 +43,7 @@ export interface Deed {
 
 /**
  * Does what a user might, through the real services, and logs each tick. With `rhythms`, a map that it
- * fills with each series' frequency, no change of rule takes an occurrence out of its day, week or
- * month.
+ * fills with one of `RHYTHMS` for each series, every change of rule keeps within that family.
  */
 export class RandomUser {
   log: Deed[] = [];
@@ -42,7 +51,7 @@ export class RandomUser {
   constructor(
     readonly core,
     private random,
-    private rhythms: Map<string, string | null> | null = null,
+    private rhythms: Map<string, object | null> | null = null,
   ) {}
 
   async live(steps: number) {
@@ -80,16 +89,16 @@ export class RandomUser {
   }
 
   private async add() {
-    const { core, random, text } = this;
-    const freq = random.pick(['daily', 'daily', 'weekly', 'weekly', 'monthly', null]);
-    const dueDate = freq || random.chance(0.7) ? this.dayNear() : null;
-    const fields = { title: text(), dueDate, dueTime: dueDate && random.pick(TIMES) };
+    const { core, random, text, rhythms } = this;
+    const rhythm = random.chance(0.85) ? random.pick(rhythms ? RHYTHMS : [ANY_RULE]) : null;
+    const dueDate = rhythm || random.chance(0.7) ? this.dayNear() : null;
+    const draft = newDraft({ title: text(), dueDate, dueTime: dueDate && random.pick(TIMES) });
     const { seriesId } = await addTaskWithFiles(
       core,
-      { ...fields, ...(freq && repeating(freq, dueDate)) },
+      repeatingBy(core, rhythm?.pattern(random))(draft),
       random.chance(0.5) ? { [text()]: Uint8Array.of(0, 255, 128, 10), [text()]: '' } : {},
     );
-    this.rhythms?.set(seriesId, freq);
+    rhythms?.set(seriesId, rhythm);
   }
 
   private actionsOn(task) {
@@ -120,12 +129,11 @@ export class RandomUser {
       ...Array(6).fill(changeRule),
       untick,
       () => skipTask(core, id),
-      () =>
-        respondToReminder(core, { alarmId: id, action: 'snooze', deliveredAt: core.clock.epochMs }),
+      () => snooze(core, id),
       () => edit(core, id, (draft) => withDate(draft, this.dayNear(), 'once')),
       () => edit(core, id, { title: text() }),
       () => edit(core, id, { body: text(), color: random.pick(TASK_COLORS) }),
-      () => edit(core, id, { reminders: random.pick([[], [0], [1440]]) }),
+      () => edit(core, id, { reminders: random.pick(REMINDERS) }),
       () => edit(core, id, attaching(core, newFiles)),
       () => edit(core, id, (draft) => ({ ...draft, attachments: draft.attachments.slice(1) })),
       () => deleteTask(core, id),
@@ -135,26 +143,33 @@ export class RandomUser {
 
   private ruleChanges({ seriesId, slot, dueDate, repeat }) {
     const { core, random, rhythms } = this;
-    const freq = rhythms ? rhythms.get(seriesId) : random.pick(FREQUENCIES);
-    const weekday = () => random.between(0, 6);
-    const day = {
-      weekly: { weekdays: [weekday()] },
-      monthly: { monthDays: onDates(random.between(1, 28)) },
-    };
-    const until = random.pick([null, this.dayNear()]);
+    const rhythm = rhythms ? rhythms.get(seriesId) : ANY_RULE;
+    const pattern = rhythm?.pattern(random);
+    const changing = (parts) => withRuleParts(core, parts);
+    const time = random.pick(rhythm?.timesFor?.(slot) ?? TIMES);
     const changes = [
-      (draft) => (dueDate ? withTime(draft, random.pick(TIMES)) : draft),
+      (draft) => (dueDate ? withTime(draft, time) : draft),
       (draft) => ({ ...draft, repeat: null }),
-      (draft) => ({ ...draft, repeat: draft.repeat && { ...draft.repeat, until } }),
+      changing({ until: random.pick([null, this.dayNear()]), course: null }),
+      changing({ course: anyCourse(random) }),
     ];
-    if (repeat) changes.push(changes[0], repeatingBy(core, { freq, ...day[freq] }));
-    else if (freq && slot.startsWith(dueDate)) changes.push(repeatingBy(core, { freq }));
-    if (rhythms) return changes;
+    if (repeat) changes.push(changes[0]);
+    if (rhythms) {
+      const varied = (draft) => changing(rhythm.pattern(random, draft.repeat))(draft);
+      if (repeat) changes.push(varied, varied, varied);
+      else if (rhythm && !rhythm.hasParts && slot.startsWith(dueDate))
+        changes.push(repeatingBy(core, { freq: pattern.freq }));
+      return changes;
+    }
     return [
       ...changes,
-      (draft) => withDate(draft, random.chance(0.8) ? this.dayNear() : null),
-      repeatingBy(core, { freq, interval: random.between(1, 3) }),
-      repeatingBy(core, { freq: 'weekly', weekdays: [weekday(), weekday(), weekday()] }),
+      (draft) => withDate(draft, this.dayNear()),
+      (draft) => withDate(draft, random.chance(0.6) ? this.dayNear() : null),
+      repeatingBy(core, pattern),
+      repeatingBy(core, { course: repeat?.course, ...pattern }),
+      changing({ times: anyTimes(random) }),
+      changing({ interval: random.between(1, 3) }),
+      changing({ cycle: anyCycle(random), monthDays: [anyMonthDay(random)] }),
     ];
   }
 

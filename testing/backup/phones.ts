@@ -50,6 +50,10 @@ export const attaching = (core, names) => async (draft) => {
 export const repeatingBy = (core, pattern) => (draft) =>
   withRepeat(draft, pattern, { now: core.clock.now(), weekStart: 1, isRunning: !!draft.repeat });
 
+/** A change for `edit` of some parts of a rule, if there is one. */
+export const withRuleParts = (core, parts) => (draft) =>
+  repeatingBy(core, draft.repeat && { ...draft.repeat, ...parts })(draft);
+
 export const fileNamesOf = async (core, id) =>
   (await loadTask(core, id)).draft.attachments.map(({ fileName }) => fileName);
 
