@@ -19,7 +19,8 @@ function withSameLength(
   from: LocalDate,
   to: LocalDate,
 ): RepeatRule {
-  if (!old.until || old.until !== rule.until || !haveSamePace(old, rule)) return rule;
+  const hasOnlyMoved = old.until === rule.until && haveSamePace(old, rule);
+  if (!old.until || old.fromCompletion || !hasOnlyMoved) return rule;
   const { length } = [from, ...nextDates(old, from, LONGEST_COURSE)];
   const eve = addDays(from < to ? from : to, -1);
   if (length > LONGEST_COURSE || nextDates(rule, eve, length + 1).length === length) return rule;

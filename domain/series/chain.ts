@@ -78,7 +78,7 @@ function freeSlotAfter(
   day: LocalDate,
 ): Slot | null {
   const settled = stored.filter(({ status }) => status !== 'open' && status !== 'dropped');
-  const taken = new Set(settled.flatMap(({ slot, dueDate }) => [dateOf(slot), dueDate]));
+  const taken = new Set(settled.map(({ slot }) => dateOf(slot)));
   for (let from = day; ;) {
     const date = addUnits(from, rule.interval, FREQUENCY_UNITS[rule.freq]);
     // Dates run out with the year 9999.

@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { fallsOn } from '@/domain/repeats/dates';
 import { pairTimes } from '@/domain/repeats/matching';
 import type { RepeatRule } from '@/domain/repeats/rule';
+import { addDays } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import type { RuleChange } from './carry';
 import { headAt, headOf } from './chain';
@@ -36,6 +37,9 @@ import {
 } from './slot';
 import type { Slot } from './slot';
 
+/** Each slot of a gap is cut out by itself, so a mistyped year must not count in full. */
+const LONGEST_KEPT_GAP_DAYS = 366;
+
 const withSlot = (phases: Phase[], slot: Slot, repeat: RepeatRule | null): Phase[] =>
   replaceSlot(phases, slot, { from: slot, through: slot, repeat });
 
@@ -57,15 +61,17 @@ export function stopRepeating(timeline: Timeline, pivot: Slot, now: Moment): Rul
 export function countFromCompletion(timeline: Timeline, turn: Turn, now: Moment): RuleChange {
   const { pivot, slot, repeat } = turn;
   const before = timeline.series.phases;
-  const last = later(pivot, slotBefore(phasesSoFar(before, pivot, now), UNDATED) ?? pivot);
+  const turnsAt = pivot === UNDATED ? slot : pivot;
+  const last = later(turnsAt, slotBefore(phasesSoFar(before, turnsAt, now), UNDATED) ?? turnsAt);
   const isFollowing =
-    last === pivot &&
-    slot > (slotBefore(before, pivot) ?? BEGINNING) &&
+    last === turnsAt &&
+    slot > (slotBefore(before, turnsAt) ?? BEGINNING) &&
     recordAt(timeline, slot).status === 'open' &&
     !(phaseAt(before, pivot)?.repeat && hasPassed(slot, now));
   const from = isFollowing ? slot : last;
   const head = headAt({ repeat }, from, headOf(before)?.follows ?? null, 0);
-  return { before, after: [...phasesBefore(before, last), head], renamed: new Map([[last, from]]) };
+  const renamed = new Map(isFollowing ? [[pivot, slot]] : []);
+  return { before, after: [...phasesBefore(before, last), head], renamed };
 }
 
 /** A new end alone belongs to the last rule before it, from whichever occurrence it was set. */
@@ -102,10 +108,12 @@ function leftOutBefore(
   if (!running) return [];
   const taken = new Set(renamed.values());
   const keptTimes = new Set<string | null>(pairTimes(running.times, repeat.times).values());
-  return slotsIn(after, now.date, dateOf(before.at(-1)!.from)).filter((slot) => {
+  const to = earlier(dateOf(before.at(-1)!.from), addDays(now.date, LONGEST_KEPT_GAP_DAYS));
+  return slotsIn(after, now.date, to).filter((slot) => {
     const date = dateOf(slot);
     const isBroughtIn = taken.has(slot) || (date > target && slot < pivot);
-    if (isBroughtIn || gives(before, slot) || !fallsOn(running, date)) return false;
+    const isInGap = !gives(before, slot) && fallsOn(running, date) && slotAfter(before, slot);
+    if (isBroughtIn || !isInGap) return false;
     return !hasSlotOn(before, date) || keptTimes.has(timeOf(slot));
   });
 }

@@ -7,8 +7,9 @@ import { haveSamePace } from '@/domain/repeats/rule';
 import type { Course, RepeatRule } from '@/domain/repeats/rule';
 import { LONGEST_COURSE } from '@/domain/repeats/ruleEdits';
 import { addDays, addUnits, daysBetween } from '@/domain/time/localDate';
+import type { LocalTime } from '@/domain/time/localDate';
 import { standsAlone } from './carry';
-import { countSlots, gives, phaseAt, phasesBefore, slotAfter, slotBefore } from './phases';
+import { countSlots, gives, phasesBefore, slotAfter, slotBefore } from './phases';
 import { takesSlot } from './series';
 import type { Phase, StoredOccurrence } from './series';
 import { dateOf, earlier, eveOf, slotAt, timeOf, UNDATED } from './slot';
@@ -77,19 +78,20 @@ function cutToCourse(phases: Phase[], course: Course, start: Slot, firstNumber: 
     : phasesBefore(phases, spanEnd(start, course));
 }
 
-/** The start goes with the time of day that the course began at. */
-function retimed(start: Slot, old: RepeatRule, fresh: RepeatRule): Slot {
-  const time = fresh.times.length > 0 ? timeOf(start) : null;
-  return slotAt(dateOf(start), time && (pairTimes(old.times, fresh.times).get(time) ?? time));
+/** The start goes with the time of day that the course began at, which is one of `oldTimes`. */
+function retimed(start: Slot, { times }: RepeatRule, oldTimes?: LocalTime[]): Slot {
+  const time = times.length > 0 ? timeOf(start) : null;
+  return slotAt(dateOf(start), time && (pairTimes(oldTimes ?? [time], times).get(time) ?? time));
 }
+
+/** The first may have stayed at its old time because the rule's had passed. */
+const startAt = (first: Slot, rule: RepeatRule): Slot => earlier(first, retimed(first, rule));
 
 /** Endless phases, cut to a course that starts at `first`. */
 export function startCourse(endless: Phase[], course: Course, first: Slot): Phase[] {
   const phases = endless.map(withoutCourse);
   const firstNumber = 1 - countBefore(phases, first);
-  const rule = phases.at(-1)!.repeat!;
-  // The first may have stayed at its old time.
-  const start = earlier(first, retimed(first, phaseAt(phases, first)?.repeat ?? rule, rule));
+  const start = startAt(first, phases.at(-1)!.repeat!);
   return tallied(cutToCourse(phases, course, start, firstNumber), course, start, firstNumber);
 }
 
@@ -111,19 +113,21 @@ function continueCourse(old: Run, fresh: Run, was: Course, course: Course): Phas
   const [oldPhase, newPhase] = [old.phases.at(-1)!, phases.at(-1)!];
   const oldLast = slotBefore(old.phases, UNDATED)!;
   const firstNumber = numberInCourse(oldPhase, oldLast) - countBefore(old.phases, oldLast);
-  const left = countBefore(old.phases, UNDATED) - countBefore(phases, newPhase.from);
+  const oldCount = countBefore(old.phases, UNDATED);
+  const left = oldCount - countBefore(phases, newPhase.from);
   const [oldRule, newRule] = [oldPhase.repeat!, newPhase.repeat!];
   // A chain does not know its later slots.
   const isLaidOut = !oldRule.fromCompletion;
   const isShort = left <= LONGEST_COURSE * (newRule.times.length || 1);
   const hasOnlyMoved = isLaidOut && isShort && haveSamePace(oldRule, newRule);
 
-  let start = retimed(oldPhase.tally!.start, oldRule, newRule);
-  const last = hasOnlyMoved && slotBefore(asLongAs(old, fresh, 0), UNDATED);
+  let start = retimed(oldPhase.tally!.start, newRule, oldRule.times);
+  const last = hasOnlyMoved && slotBefore(firstSlots(phases, oldCount), UNDATED);
   if (last) start = startAfterMove(start, was, [oldLast, last], slotAfter(phases, last));
-  const isNewFirst = ({ from, tally }: Phase): boolean =>
-    !tally && firstNumber + countBefore(phases, from) === 1;
-  start = phases.find(isNewFirst)?.from ?? start;
+  const first = phases.find(
+    ({ from }) => !gives(old.phases, from) && firstNumber + countBefore(phases, from) === 1,
+  );
+  if (first) start = startAt(first.from, newRule);
 
   const keepsCount =
     course.unit === 'time'

@@ -6,7 +6,7 @@ import type { RepeatRule } from '@/domain/repeats/rule';
 import { addDays, addUnits, DAY_MINUTES } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
-import { isTakenOut, pairSlots, reachBetween, roundsBetween } from './pairing';
+import { dayPairing, isTakenOut, pairSlots, reachBetween, roundsBetween } from './pairing';
 import { firstAhead, hasSlotOn, ruleAhead, ruleSlotAfter, slotBefore, slotsIn } from './phases';
 import { takesSlot } from './series';
 import type { Phase, Timeline } from './series';
@@ -97,6 +97,20 @@ function isAnothersSlot(
   return slot < divide && hasPassed(slot, now) && next < endOfDay(dateOf(pivot));
 }
 
+/** The rest of the pivot's day goes where it does, whether or not the new rule falls there. */
+function pairsOfPivotsDay(
+  old: Slot[],
+  oldRule: RepeatRule,
+  { pivot, slot, repeat }: Turn,
+  startsThere: boolean,
+): [Slot, Slot][] {
+  const was = old.filter((each) => each !== pivot && dateOf(each) === dateOf(pivot));
+  const becomes = repeat.times
+    .map((time) => slotAt(dateOf(slot), time))
+    .filter((each) => (startsThere ? each > slot : each !== slot));
+  return [[pivot, slot], ...dayPairing(oldRule, repeat)([was, becomes])];
+}
+
 export function overlapOf(timeline: Timeline, turn: Turn, now: Moment): Overlap {
   const { pivot, slot, repeat } = turn;
   const { phases } = timeline.series;
@@ -119,7 +133,6 @@ export function overlapOf(timeline: Timeline, turn: Turn, now: Moment): Overlap 
 
   const isOwnSlot =
     !running || !isAnothersSlot(phases, turn, { running, planned: whole, divide }, now);
-  const forced = new Map(isOwnSlot ? [[pivot, slot]] : []);
   // A series that goes to another day starts there with the pivot, not with that day's earlier times.
   const startsOnNewDay =
     isOwnSlot && dateOf(from) === dateOf(slot) && (!running || dateOf(slot) !== dateOf(pivot));
@@ -127,17 +140,17 @@ export function overlapOf(timeline: Timeline, turn: Turn, now: Moment): Overlap 
 
   const reach = reachBetween(oldRule, repeat);
   const { old, to } = oldSlots(timeline, pivot, floor, reach, now);
+  const forced = isOwnSlot ? pairsOfPivotsDay(old, oldRule, turn, startsOnNewDay) : [];
+  const isForced = (each: Slot, on: Slot): boolean => isOwnSlot && dateOf(each) === dateOf(on);
   const isOnKeptDay = (each: Slot): boolean =>
     each < repeat.startDate && isNamedDay(repeat, dateOf(each));
-  const others = old.filter((each) => !forced.has(each) && !isOnKeptDay(each));
-  const fresh = others[0] ? slotsIn([planned], addDays(dateOf(others[0]), -reach), to) : [];
-  fresh.unshift(...addedBeforeStart(oldRule, repeat, divide));
+  const others = old.filter((each) => !isForced(each, pivot) && !isOnKeptDay(each));
+  const fresh = [
+    ...addedBeforeStart(oldRule, repeat, divide),
+    ...(others[0] ? slotsIn([planned], addDays(dateOf(others[0]), -reach), to) : []),
+  ].filter((each) => !isForced(each, slot));
   const pair = (slots: Slot[], isFree: (each: Slot) => boolean): Map<Slot, Slot> =>
-    pairSlots(
-      { slots, rule: oldRule },
-      { slots: fresh.filter((each) => isFree(each) && each !== forced.get(pivot)), rule: repeat },
-      startOf,
-    );
+    pairSlots({ slots, rule: oldRule }, { slots: fresh.filter(isFree), rule: repeat }, startOf);
 
   // Apart, so that one from before the pivot cannot take the slot of one after it.
   const early = others.filter((each) => each < divide);

@@ -49,7 +49,7 @@ export function isTakenOut(slot: Slot, old: RepeatRule, fresh: RepeatRule): bool
  * Pairs two days' slots as the rules' times pair, since either day may have only some of them. A slot
  * that finds none so, as when another rule left it there, takes the nearest that is free.
  */
-function dayPairing(
+export function dayPairing(
   old: RepeatRule,
   fresh: RepeatRule,
 ): (days: [Slot[], Slot[]]) => [Slot, Slot][] {
@@ -69,9 +69,12 @@ function dayPairing(
   };
 }
 
+/** A cycle's days on are neighbours, however long its rest. */
+const spacingOf = (rule: RepeatRule): number => ((rule.cycle?.on ?? 1) > 1 ? 1 : periodDays(rule));
+
 /** No occurrence is taken for one this many days away. */
 export const reachBetween = (old: RepeatRule, fresh: RepeatRule): number =>
-  Math.min(periodDays(old), periodDays(fresh));
+  Math.min(spacingOf(old), spacingOf(fresh));
 
 /**
  * Rounds are the rules' own where they name several days in each, or a known `move` stays inside one.

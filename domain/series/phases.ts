@@ -4,7 +4,7 @@ import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import type { Phase } from './series';
-import { dateOf, earlier, eveOf, hasPassed, later, slotAt, UNDATED } from './slot';
+import { dateOf, earlier, endOfDay, eveOf, hasPassed, later, slotAt, UNDATED } from './slot';
 import type { Slot } from './slot';
 
 export function ruleSlotAfter(rule: RepeatRule, after: Slot): Slot | null {
@@ -102,11 +102,14 @@ export function phaseAt(phases: Phase[], slot: Slot): Phase | undefined {
   return phases.find(reaches) ?? phases.at(-1);
 }
 
-/** The rule of what is still to come after a slot, which may not be the one that gave it. */
+/** The rule of what is still to come after a slot's day, which may not be the one that gave it. */
 export function ruleAhead(phases: Phase[], slot: Slot, now: Moment): RepeatRule | null {
   const own = phaseAt(phases, slot)?.repeat;
   if (!own) return null;
-  const next = later(slotAfter(phases, slot) ?? slot, firstAhead(phases, now) ?? UNDATED);
+  const next = later(
+    slotAfter(phases, endOfDay(dateOf(slot))) ?? slot,
+    firstAhead(phases, now) ?? UNDATED,
+  );
   return phaseAt(phases, next)?.repeat ?? own;
 }
 

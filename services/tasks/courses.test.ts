@@ -170,3 +170,9 @@ test('a course that is set with an earlier time, which has passed today, gains n
   await setRule('01-04 09:00', { times: ['07:00'], course: days(3) });
   expect(await rings(9)).toEqual(['01-05 07:00', '01-06 07:00']);
 });
+
+test('a course that ended in mid-day goes on that day when it is lengthened', async () => {
+  const { setRule, rings } = await antibiotic(times(1));
+  await setRule('01-04 14:00', { course: times(2) });
+  expect(await rings(9)).toEqual(['01-04 14:00', '01-04 22:00']);
+});

@@ -196,3 +196,10 @@ test('one that was moved before the rule counted from completion stands alone', 
   await setRule('01-04 18:00', { fromCompletion: true });
   expect(await find('01-06 09:00')).toMatchObject({ status: 'open', repeat: null });
 });
+
+test('"From now on" leaves its last date', async () => {
+  const { act, move, list } = await userWith(`${FERNS} until 1 March`);
+  await move('01-05 18:00', '01-08 18:00', 'onward');
+  await act(completeTask, '01-08 18:00');
+  expect(await list()).toEqual(['01-09 18:00']);
+});

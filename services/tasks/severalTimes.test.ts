@@ -160,3 +160,24 @@ test.each([
     expect(await rings(1)).toEqual([next]);
   },
 );
+
+test('a dose that was left at its old time does not bring the old times back', async () => {
+  const { setRule, move, rings } = await userWith(`${TWICE} on 6 Jan`);
+  await setRule('01-06 20:00', { times: ['12:00', '20:00'] });
+  await move('01-06 20:00', '01-06 06:00', 'onward');
+  await move('01-06 06:00', '01-06 06:30', 'onward');
+  expect(await rings(4)).toEqual(['01-06 06:30', '01-06 12:00', '01-07 06:30', '01-07 12:00']);
+});
+
+test("a day's other doses take no slot of another day", async () => {
+  const { move, rings } = await userWith('dose every thu 08:00 and 20:00');
+  await move('01-07 20:00', '01-05 20:00', 'onward');
+  expect(await rings(4)).toEqual(['01-05 20:00', '01-07 08:00', '01-12 08:00', '01-12 20:00']);
+});
+
+test("the rest of today stays when a time changes and tomorrow's was put off", async () => {
+  const { move, rings } = await userWith(THRICE);
+  await move('01-05 08:00', '01-08 08:00', 'onward');
+  await move('01-04 14:00', '01-04 15:00', 'onward');
+  expect(await rings(3)).toEqual(['01-04 15:00', '01-04 20:00', '01-08 08:00']);
+});
