@@ -14,3 +14,7 @@ export const isNotice = ({ body }: Ring) => body.endsWith(NOTICE);
 
 export const dueWordsOn = (ring: Ring) =>
   (isNotice(ring) ? ring.body.slice(0, -NOTICE.length) : ring.body).split(' · ')[0];
+
+/** "dose 2 of 3, last one", from the words of a notification or a row. */
+export const positionIn = (words: string) =>
+  (words.match(/((dose|day|week|month|year) )?\d+ of \d+|last one/g) ?? []).join(', ');

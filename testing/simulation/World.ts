@@ -43,7 +43,7 @@ export class World {
   app: InstalledApp;
   judge: Judge;
   rings: Rings;
-  private away: AwayList;
+  away: AwayList;
 
   constructor(
     private life: Life,

@@ -61,6 +61,18 @@ test.each([
     'wrongText',
     withAlarms(({ body }) => ({ body: body.replace(/ at ..:../, '') })),
   ],
+  [
+    'calls every dose the first',
+    'wrongPosition',
+    withAlarms(({ body }) => ({ body: body.replace(/dose \d+/, 'dose 1') })),
+  ],
+  [
+    'is silent on overdue days',
+    'missed',
+    withScheduler(({ schedule }) => ({
+      schedule: async (id, ...rest) => /_-\d+$/.test(id) || schedule(id, ...rest),
+    })),
+  ],
 ])('a sync that %s is caught: %s', async (_, fault, tamper) => {
   expect(await faultsUntil(fault, { tamper })).toBeGreaterThan(0);
 });
@@ -148,4 +160,44 @@ test.each([
 ])('an app that %s is caught: %s', async (_, fault, breakIt) => {
   breakIt();
   expect(await faultsUntil(fault)).toBeGreaterThan(0);
+});
+
+async function isFaultless(seed) {
+  const tally = newTally();
+  await simulate({ platform: 'android', seed, days: 4, taskCount: 12 }, tally);
+  return tally.examples.length === 0;
+}
+
+/** New tasks get a rule other than the one that was asked for. */
+const withRule = (change) =>
+  replacing('@/domain/series/start', 'startPhases', (real, first, rule, today) =>
+    real(first, rule && { ...rule, ...change(rule) }, today),
+  );
+
+test.each([
+  [
+    'gives only the first time of each day',
+    withRule(({ times }) => ({ times: times.slice(0, 1) })),
+  ],
+  [
+    'rests a day too long in a cycle',
+    withRule(({ cycle }) => ({ cycle: cycle && { ...cycle, off: cycle.off + 1 } })),
+  ],
+  [
+    'keeps one of several days of a month',
+    withRule(({ monthDays }) => ({ monthDays: monthDays.slice(0, 1) })),
+  ],
+  ['lets a course run on', withRule(() => ({ course: null }))],
+  [
+    'counts from the due date, not from completion',
+    replacing('@/domain/series/chain', 'withNextDue', (real, timeline, now) =>
+      real(timeline, now, timeline.series.phases.at(-1).from.slice(0, 10)),
+    ),
+  ],
+])('an app that %s is caught in a life that the real one passes', async (_, breakIt) => {
+  breakIt();
+  let seed = 1;
+  while (await isFaultless(seed)) expect(++seed).toBeLessThan(20);
+  jest.restoreAllMocks();
+  expect(await isFaultless(seed)).toBe(true);
 });

@@ -5,8 +5,17 @@ import type { Undo } from './actions/acting';
 import { deleteOne, deleteSeries, restoreOne, restoreSeries } from './actions/binning';
 import { pressOld, pressShown } from './actions/buttons';
 import { glance, lookAtEverything } from './actions/looking';
-import { moveOnce, skip, tick, undoTheOneBefore, untick } from './actions/occurrences';
+import {
+  moveOnce,
+  skip,
+  tick,
+  undoTheOneBefore,
+  untick,
+  workOnAChain,
+} from './actions/occurrences';
+import { changeDate, changeMonthDay, changeWeekdays } from './actions/ruleDays';
 import * as rules from './actions/rules';
+import { addTime, changeTime, swapTime, takeTimeOut } from './actions/ruleTimes';
 import * as tasks from './actions/tasks';
 import type { Tally } from './judge/tally';
 import { World, ZONES } from './World';
@@ -38,17 +47,25 @@ const IN_THE_APP: Event[] = [
   [2, skip],
   [4, moveOnce],
   [1, undoTheOneBefore],
+  [1.2, workOnAChain],
   [4, tasks.add],
   [1, tasks.rename],
   [1, tasks.restyle],
   [0.5, tasks.recolour],
   [0.5, tasks.reorder],
   [0.3, tasks.changeDefaultStyle],
-  [1, tasks.changeReminders],
-  [2.5, rules.changeTime],
-  [2.5, rules.changeDate],
-  [2, rules.changeWeekdays],
-  [1, rules.changeMonthDay],
+  [2, tasks.changeReminders],
+  [2.5, changeTime],
+  [2.5, changeDate],
+  [2, changeWeekdays],
+  [1.5, changeMonthDay],
+  [1.2, addTime],
+  [1, takeTimeOut],
+  [1.2, swapTime],
+  [0.8, rules.startCourse],
+  [1.2, rules.changeCourse],
+  [0.8, rules.countFromCompletion],
+  [0.5, rules.fixDays],
   [1, rules.changeInterval],
   [1.5, rules.changeFrequency],
   [1, rules.changeEnd],

@@ -23,6 +23,24 @@ const EVENTS = [
   ...['time from now on', 'date from now on', 'weekdays', 'day of the month', 'interval'],
   ...['frequency', 'end', 'stop a repeat', 'start a repeat', 'add with a past date'],
   ...['delete one', 'delete a series', 'restore one', 'restore a series'],
+  ...[
+    'add a time',
+    'take a time out',
+    'one of several times',
+    'start a course',
+    'length of a course',
+  ],
+  ...['to counting from completion', 'from counting from completion', 'untick an earlier link'],
+  ...['tick', 'untick', 'skip', 'move'].map((verb) => `${verb} the latest link`),
+  ...['add a reminder', 'take a reminder out'],
+];
+
+const FORMS = [
+  ...['no repeat', 'daily', 'weekly', 'monthly', 'yearly', 'cycle', 'several days of a month'],
+  ...['weekday', 'working day'].flatMap((day) => [`${day} from the start`, `${day} from the end`]),
+  ...['times', 'days', 'weeks', 'months'].map((units) => `for N ${units}`),
+  ...['several times a day', 'twelve times a day', 'from completion', 'again while overdue'],
+  ...['several reminders', 'five reminders'],
 ];
 
 test('on both platforms every ring and every screen is what the user expects', async () => {
@@ -33,6 +51,7 @@ test('on both platforms every ring and every screen is what the user expects', a
   expect(tally.onTime).toBeGreaterThan(1000);
   expect(tally.screensChecked).toBeGreaterThan(2000);
   expect(EVENTS.filter((event) => !tally.events[event])).toEqual([]);
+  expect(FORMS.filter((form) => !tally.rings[form])).toEqual([]);
 }, 300_000);
 
 test('a seed always gives the same life', async () => {

@@ -1,5 +1,5 @@
 // Each action is made twice: through the app's services, as a screen does, and to what is expected.
-import { undoChange } from '../driver/doing';
+import { isRefusal, undoChange } from '../driver/doing';
 import type { Core, TaskChange } from '../driver/doing';
 import { dueText, isSame } from '../model/days';
 import type { Now } from '../model/days';
@@ -41,13 +41,17 @@ export function pickTarget(
   suits: Suits,
   among = judge.series,
 ): Target | undefined {
-  const choicesIn = (series: Series) =>
-    series.occurrences.filter((each) => isInReach(each, now) && suits(each, series, now));
-  const running = among.filter((series) => !series.held && choicesIn(series).length > 0);
+  const isChoiceIn = (series: Series) => (each: Occurrence) =>
+    isInReach(each, now) && suits(each, series, now);
+  const running = among.filter(
+    (series) => !series.held && series.occurrences.some(isChoiceIn(series)),
+  );
   const series = random.pick(random.chance(0.5) ? running.slice(-FAVOURITES) : running);
   if (!series) return undefined;
   const distance = ({ due }: Occurrence) => Math.abs(due.day - now.today);
-  const choices = choicesIn(series).sort((a, b) => distance(a) - distance(b));
+  const choices = series.occurrences
+    .filter(isChoiceIn(series))
+    .sort((a, b) => distance(a) - distance(b));
   const pool = random.pick([
     listed(series, now).filter((each) => choices.includes(each)),
     choices.slice(0, 3),
@@ -70,7 +74,10 @@ export async function perform(world: World, action: Action): Promise<Undo | unde
   if (alike.length === 0) world.judge.fault('wrongCalendar', `lacks ${about}`);
   if (world.judge.hasFoundFault) return undefined;
   const { id } = alike.find((row) => isSame(row.slot, slot)) ?? alike[0];
-  const putBack = isSeriesWide ? remember(series, ...series.occurrences) : remember(occurrence);
+  const putBack =
+    isSeriesWide || series.chain.length > 0
+      ? remember(series, ...series.occurrences)
+      : remember(occurrence);
 
   async function follow(inModel: () => unknown) {
     await inModel();
@@ -89,3 +96,15 @@ export async function perform(world: World, action: Action): Promise<Undo | unde
     await follow(putBack);
   };
 }
+
+/** The app has to say no, and change nothing. */
+export const beRefused = (world: World, action: Omit<Action, 'expect'>) =>
+  perform(world, {
+    ...action,
+    async inApp(core, id) {
+      if (!(await action.inApp(core, id).then(() => false, isRefusal)))
+        world.judge.fault('notRefused', `${action.name} ${action.series.title}`);
+      return null;
+    },
+    expect() {},
+  });

@@ -1,8 +1,9 @@
 import { deleteSeriesOf, deleteTask, restoreTask } from '../driver/doing';
 import { readBinned } from '../driver/reading';
+import { answer } from '../model/answer';
 import { dueText, isSame } from '../model/days';
 import { sendToBin, takeFromBin } from '../model/listing';
-import { answer, isSingle, stateOf } from '../model/series';
+import { isSingle, stateOf } from '../model/series';
 import type { World } from '../World';
 import { perform, pickTarget } from './acting';
 import { lookAtHistory } from './looking';

@@ -3,9 +3,11 @@ import type { Button } from '@/testing/phone/InstalledApp';
 import { dueWords, dueWordsOn } from '@/testing/phone/ringText';
 import { DAY } from '@/testing/phone/zoneRules';
 import type { Notification } from '../judge/notifications';
+import { answer } from '../model/answer';
 import { dueText, isSame } from '../model/days';
-import { SNOOZE } from '../model/reminders';
-import { answer } from '../model/series';
+import { remindersOf, SNOOZE } from '../model/reminders';
+import { writeAhead } from '../model/series';
+import type { Occurrence, Series } from '../model/series';
 import type { World } from '../World';
 import { lookAtHistory } from './looking';
 
@@ -17,9 +19,12 @@ const pressed = new WeakSet<Ring>();
 /** Which one it means is open if a change of rule has put another on its day, or in its stead. */
 function isPressable({ ring, series: { occurrences }, occurrence, slot }: Notification) {
   if (!occurrence || pressed.has(ring) || occurrence.due.day === Infinity) return false;
+  const isRival = (each: Occurrence) =>
+    each !== occurrence && (each.dose === occurrence.dose || each.slot.time === slot.time);
   return occurrences.includes(occurrence)
-    ? !occurrences.some((each) => each !== occurrence && each.slot.day === slot.day)
-    : occurrences.every((each) => each.slot.day < slot.day);
+    ? isSame(slot, occurrence.slot) ||
+        !occurrences.some((each) => each.slot.day === slot.day && isRival(each))
+    : !occurrences.some((each) => each.slot.day >= slot.day && isRival(each));
 }
 
 function ageOf({ ring, series, occurrence, slot }: Notification, { now }: World) {
@@ -28,6 +33,12 @@ function ageOf({ ring, series, occurrence, slot }: Notification, { now }: World)
   if (series.held || occurrence.answer) return 'that is answered or deleted';
   if (dueWordsOn(ring) !== dueWords(dueText(occurrence.due))) return 'from before a move';
   return now.epochMs - ring.at > DAY ? 'over a day old' : 'of the last day';
+}
+
+/** A known limit: the next link's reminders that have passed already can be listed as having come due. */
+function allowEarlyReminders({ away, now }: World, series: Series) {
+  for (const reminder of remindersOf(series, series.chain.at(-1), now.zone, now.epochMs))
+    if (reminder.at <= now.epochMs) away.allow(reminder);
 }
 
 /** The system sometimes delivers the press a second time. */
@@ -44,6 +55,8 @@ async function press(world: World, notification: Notification, button: Button) {
   if (!series.held && !occurrence.answer) {
     if (button === 'done') answer(series, occurrence, 'done', now);
     if (button === 'snooze') occurrence.snoozeAt = now.epochMs + SNOOZE;
+    writeAhead(series, now.today);
+    if (button === 'done' && series.chain.includes(occurrence)) allowEarlyReminders(world, series);
   }
   if (random.chance(0.15)) {
     world.count('response delivered twice');

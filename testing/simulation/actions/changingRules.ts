@@ -1,17 +1,19 @@
 // How any change of rule is made in the editor and followed in the model.
 import { setRepeat } from '../driver/doing';
-import { dueText, isAhead } from '../model/days';
+import { endsTooSoon } from '../model/courseChange';
+import { dueText } from '../model/days';
 import { followChange } from '../model/followChange';
 import { hasReachedReminder } from '../model/reminders';
-import { haveOneRhythm, ruleText } from '../model/rule';
+import { ruleText } from '../model/rule';
 import type { Rule } from '../model/rule';
 import type { RuleChange } from '../model/ruleChange';
 import type { Occurrence, Series } from '../model/series';
 import type { World } from '../World';
-import { isUnanswered, perform, pickTarget } from './acting';
+import { beRefused, isUnanswered, perform, pickTarget } from './acting';
 import type { Action, Suits, Target } from './acting';
 import { anyTime } from './choices';
 import { lookAtDay, rowsOf } from './looking';
+import { isOpenCase } from './openCases';
 
 /** Made in the Repeat sheet, and leaving the edited one where it is, unless it says otherwise. */
 type Wish = Pick<RuleChange, 'rule'> & Partial<RuleChange & Pick<Action, 'inApp'>>;
@@ -52,12 +54,14 @@ async function expectChange(world: World, series: Series, change: RuleChange) {
 
 function maybeAtAnotherTime(world: World, wish: Wish, edited: Occurrence): Wish {
   const { rule, slot = edited.slot, inApp } = wish;
-  if (!rule || inApp || edited.isMoved || !edited.rule || !world.random.chance(0.25)) return wish;
+  const haveOneTime = [rule, edited.rule].every((each) => each?.times.length === 1);
+  if (!haveOneTime || inApp || edited.isMoved || !world.random.chance(0.25)) return wish;
   const time = anyTime(world);
-  return { rule: { ...rule, time }, slot: slot && { ...slot, time }, inApp: setRepeat(rule, time) };
+  const retimed = { ...rule, times: [time] };
+  return { rule: retimed, slot: slot && { ...slot, time }, inApp: setRepeat(retimed, time) };
 }
 
-/** `wishFor` is given the rule as the editor states it: the occurrence's own, with the series' end. */
+/** `wishFor` is given the rule as the editor  states it. */
 export const changeOf =
   (
     name: string,
@@ -68,7 +72,7 @@ export const changeOf =
     const target = pickTarget(world, (each, ...rest) => isUnanswered(each) && suits(each, ...rest));
     if (!target) return undefined;
     const { series, occurrence: edited } = target;
-    const wish = wishFor(world, { ...edited.rule, until: series.rule?.until }, target);
+    const wish = wishFor(world, series.rule, target);
     if (!wish) return undefined;
     const {
       rule,
@@ -76,25 +80,20 @@ export const changeOf =
       due,
       inApp = setRepeat(rule),
     } = maybeAtAnotherTime(world, wish, edited);
-    // The editor refuses a rule that ends before it starts.
-    if (rule?.until < (slot?.day ?? edited.slot.day + 7 * rule.interval)) return undefined;
-    // Whether an end moves along with the days, to keep their number, is open.
-    const isSamePace = rule?.freq === edited.rule?.freq && rule?.interval === edited.rule?.interval;
-    if (
-      rule?.until < Infinity &&
-      isSamePace &&
-      (slot?.day !== edited.slot.day || !haveOneRhythm(rule, edited.rule))
-    )
-      return undefined;
-    // Whether a moved one follows a rule into the past is open.
-    if (rule && due && !isAhead(due, world.now)) return undefined;
-    world.rings.rescheduling(series);
-    return perform(world, {
+    const change = { edited, rule, slot, due };
+    if (isOpenCase(series, change, world.now)) return undefined;
+    const action = {
       ...target,
       name,
       details: `to ${slot && dueText(slot)}, ${ruleText(rule)}`,
       inApp,
-      expect: () => expectChange(world, series, { edited, rule, slot, due }),
+    };
+    if (endsTooSoon(series, change))
+      return beRefused(world, { ...action, name: 'too short a course' });
+    world.rings.rescheduling(series);
+    return perform(world, {
+      ...action,
+      expect: () => expectChange(world, series, change),
       isSeriesWide: true,
     });
   };

@@ -1,10 +1,11 @@
-// Actions on one occurrence, past or future. None of them may touch another.
+// Actions on one occurrence, past or future. None may touch another, unless it counts from it.
 import { completeTask, reopenTask, setDate, skipTask } from '../driver/doing';
+import { answer, isEarlierLink } from '../model/answer';
 import { dueText, isSame } from '../model/days';
-import { answer, setDue } from '../model/series';
+import { setDue } from '../model/series';
 import type { Occurrence } from '../model/series';
 import type { World } from '../World';
-import { isUnanswered, perform, pickTarget } from './acting';
+import { beRefused, isUnanswered, perform, pickTarget } from './acting';
 import type { Action, Suits, Target, Undo } from './acting';
 import { anyTime } from './choices';
 
@@ -13,7 +14,10 @@ interface Kind {
   act: (world: World, target: Target) => Promise<Undo | undefined>;
 }
 
-function tenseOf({ now }: World, { due }: Occurrence) {
+function whichOne({ now }: World, { series, occurrence }: Target) {
+  const { due } = occurrence;
+  if (series.chain.includes(occurrence))
+    return isEarlierLink(series, occurrence) ? 'an earlier link' : 'the latest link';
   if (due.day === now.today) return "today's";
   return due.day < now.today ? 'a past one' : 'a future one';
 }
@@ -24,14 +28,17 @@ const answering =
     perform(world, {
       series,
       occurrence,
-      name: `${verb} ${tenseOf(world, occurrence)}`,
+      name: `${verb} ${whichOne(world, { series, occurrence })}`,
       inApp,
       expect: () => answer(series, occurrence, given, world.now),
     });
 
 /** Otherwise only its answer holds it where it is, and where it goes without that is open. */
-const hasItsPlace = ({ isMoved, standing, slot, due }: Occurrence) =>
-  isMoved || (standing !== 'extra' && isSame(slot, due));
+function hasItsPlace(occurrence: Occurrence, { chain }: Series) {
+  const { rule, isMoved, standing, slot, due } = occurrence;
+  if (rule?.fromCompletion) return chain.includes(occurrence);
+  return isMoved || (standing !== 'extra' && isSame(slot, due));
+}
 
 const saysTheSame = (a, b) => a.title === b.title && a.color === b.color;
 
@@ -49,9 +56,12 @@ const UNTICK: Kind = {
   // Which text a past one then has, its own or that of a series since edited, is open.
   suits: (each, series, { today }) =>
     !isUnanswered(each) &&
-    hasItsPlace(each) &&
+    hasItsPlace(each, series) &&
     (each.due.day >= today || saysTheSame(each.tick ?? series, series)),
-  act: answering('untick', reopenTask, null),
+  act: (world, target) =>
+    target.occurrence.answer === 'skipped' && isEarlierLink(target.series, target.occurrence)
+      ? beRefused(world, { ...target, name: 'put back an earlier link', inApp: reopenTask })
+      : answering('untick', reopenTask, null)(world, target),
 };
 
 const MOVE: Kind = {
@@ -67,9 +77,16 @@ const MOVE: Kind = {
     return perform(world, {
       series,
       occurrence,
-      name: `move ${tenseOf(world, occurrence)}`,
+      name: `move ${whichOne(world, { series, occurrence })}`,
       details: `to ${dueText(to)}`,
-      inApp: setDate(to, false),
+      // Counted from completion, a new date is a move even from now on.
+      inApp: setDate(
+        to,
+        series.chain.includes(occurrence) &&
+          !occurrence.answer &&
+          [due.time, to.time].every((time) => time === occurrence.dose) &&
+          random.chance(0.5),
+      ),
       expect: () => setDue(occurrence, to),
     });
   },
@@ -93,6 +110,20 @@ export async function undoTheOneBefore(world: World) {
   const suits: Suits = (each, ...rest) => each !== first.occurrence && other.suits(each, ...rest);
   const second = pickTarget(world, suits, [first.series]);
   const undoSecond = second && (await other.act(world, second));
-  await undoFirst?.();
-  return undoSecond;
+  // Counted from completion, the second may rest on the first, so they are undone as the bar offers.
+  const [sooner, later] =
+    first.series.chain.length > 0 ? [undoSecond, undoFirst] : [undoFirst, undoSecond];
+  await sooner?.();
+  return later;
+}
+
+/** A run of actions on a series that counts from completion, where each rests on those before. */
+export async function workOnAChain(world: World) {
+  const { random, judge } = world;
+  const series = random.pick(judge.series.filter(({ chain }) => chain.length > 0));
+  for (let left = series ? random.between(2, 5) : 0; left > 0; left--) {
+    const { suits, act } = random.pick([TICK, TICK, SKIP, UNTICK, UNTICK, MOVE]);
+    const target = pickTarget(world, suits, [series]);
+    if (target) await act(world, target);
+  }
 }

@@ -1,13 +1,22 @@
 // Adding a task, and the edits that leave its dates alone.
 import { changeSettings, create, reorderSeries, setFields } from '../driver/doing';
+import { catchUp, newCourse } from '../model/course';
 import { NO_DATE, dueText } from '../model/days';
 import { listed } from '../model/listing';
 import { ruleText } from '../model/rule';
-import { COLORS, newOccurrence, writeAhead } from '../model/series';
+import { beginAt, COLORS, newOccurrence, writeAhead } from '../model/series';
 import type { Series } from '../model/series';
 import type { World } from '../World';
 import { isUnanswered, perform, pickTarget } from './acting';
-import { anyDay, anyOffsets, anyRule, anyStyle, anyTime, RING_STYLES } from './choices';
+import {
+  anyDay,
+  anyOffsets,
+  anyRule,
+  anyStyle,
+  anyTime,
+  RING_STYLES,
+  withAnotherOffset,
+} from './choices';
 
 export async function add(world: World) {
   const { random, judge, now } = world;
@@ -23,6 +32,7 @@ export async function add(world: World) {
   const name = first.day < now.today ? 'add with a past date' : 'add';
   world.count(name, `${title} ${dueText(first)} ${ruleText(rule)} reminders ${offsets}`);
   const { seriesId: id } = await world.change((core) => create(core, fields, first, rule));
+  const occurrence = newOccurrence(first, rule);
   const series: Series = {
     id,
     title,
@@ -31,11 +41,15 @@ export async function add(world: World) {
     offsets,
     rule,
     createdAt: now.epochMs,
-    occurrences: [newOccurrence(first, rule)],
-    writtenTo: Math.max(first.day, now.today - 1),
+    occurrences: [occurrence],
+    writtenTo: Infinity,
     taken: new Set(),
+    course: rule?.course ? newCourse(occurrence) : null,
+    chain: rule?.fromCompletion ? [occurrence] : [],
     held: null,
   };
+  if (rule) beginAt(series, first, now.today);
+  if (series.course) catchUp(series, first, now.today);
   writeAhead(series, now.today);
   judge.series.unshift(series);
 }
@@ -64,13 +78,19 @@ export const recolour = edit('colour', 'color', 'color', ({ random }) => random.
 
 export async function changeReminders(world: World) {
   const target = pickDated(world);
-  const offsets = anyOffsets(world);
-  if (!target || String(offsets) === String(target.series.offsets)) return;
+  if (!target) return;
   const { series } = target;
+  const dropped = world.random.pick(series.offsets);
+  const [name, offsets] = world.random.pick<[string, number[]]>([
+    ['other reminders', anyOffsets(world)],
+    ['add a reminder', withAnotherOffset(world, series.offsets)],
+    ['take a reminder out', series.offsets.filter((each) => each !== dropped)],
+  ]);
+  if (String(offsets) === String(series.offsets)) return;
   world.rings.rescheduling(series);
   await perform(world, {
     ...target,
-    name: 'reminders',
+    name,
     details: String(offsets),
     inApp: setFields({ reminders: offsets }),
     expect() {

@@ -1,5 +1,7 @@
 // What the user can do, through the services that the screens call.
+import { Refusal } from '@/domain/errors';
 import { anchorRule } from '@/domain/repeats/rule';
+import type { RepeatPattern } from '@/domain/repeats/rule';
 import { newDraft, withRepeat, withTime } from '@/domain/tasks/draft';
 import type { Core } from '@/services/core';
 import { addTask } from '@/services/tasks/editing';
@@ -19,13 +21,12 @@ export { reorderSeries } from '@/services/tasks/ordering';
 const MONDAY = 1;
 
 /** What the Repeat sheet hands over. It is not told what the model expects the rule to count from. */
-const chosen = ({ freq, interval, weekdays, monthDay, until }: Rule) => ({
-  freq,
-  interval,
-  weekdays,
-  monthDays: freq === 'monthly' ? [{ nth: monthDay, of: 'day' as const }] : [],
-  until: dateText(until),
-});
+const chosen = ({ countsFrom: _, times, until, ...choices }: Rule) =>
+  ({
+    ...choices,
+    times: times.flatMap((time) => timeText(time) ?? []),
+    until: dateText(until),
+  }) as RepeatPattern;
 
 export function create(core: Core, fields: object, { day, time }: Due, rule: Rule | null) {
   const dueDate = dateText(day);
@@ -46,3 +47,5 @@ export const setRepeat = (rule: Rule | null, time?: number | null) => (core: Cor
     const context = { now: core.clock.now(), weekStart: MONDAY, isRunning: draft.repeat !== null };
     return withRepeat(draft, rule && chosen(rule), context);
   });
+
+export const isRefusal = (error: unknown) => error instanceof Refusal;

@@ -1,11 +1,13 @@
 // What each screen shows, in the model's terms.
 import { readBin } from '@/data/bin';
+import { positionInWords } from '@/domain/series/positionWords';
 import { nameIn, slotOf } from '@/domain/series/slot';
 import type { Task, TaskFilter, TaskSort } from '@/domain/tasks/task';
 import type { Core } from '@/services/core';
 import { loadOrbit } from '@/services/orbit';
 import { dismissAwayReminders } from '@/services/reminders/overview';
 import { loadAwayReminders, loadHistory, loadTaskList } from '@/services/tasks/lists';
+import { positionIn } from '@/testing/phone/ringText';
 import { EVERYTHING, tasksShownOn } from '@/testing/story/screens';
 import { dateText, dueFrom } from '../model/days';
 import type { Row } from '../model/row';
@@ -23,6 +25,7 @@ const rowOf = (task: Task): Row => ({
   tickedAt: instant(task.completedAt),
   snoozeAt: instant(task.snoozedUntil),
   missedCount: task.missedCount,
+  position: positionIn(positionInWords(task.position, false).join()),
 });
 
 export const readList = async (

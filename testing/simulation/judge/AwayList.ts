@@ -23,7 +23,7 @@ export class AwayList {
     this.cameDue.push(reminder);
   }
 
-  /** A flight gave it a second time, at which it did not ring. */
+  /** It may be listed though it did not ring, as when a flight gave it a second time. */
   allow(reminder: Reminder) {
     this.cameRoundAgain.push(reminder);
   }
@@ -44,8 +44,8 @@ export class AwayList {
     const isRowOf = (row: Row, { series, occurrence }: Pick<Reminder, 'series' | 'occurrence'>) =>
       row.seriesId === series.id && isSame(row.due, occurrence.due);
     const cameDue = this.cameDue.splice(0);
-    for (const { series, occurrence, key } of cameDue) {
-      const reminder = remindersOf(series, occurrence, zone).find((each) => each.key === key);
+    for (const { series, occurrence, key, at } of cameDue) {
+      const reminder = remindersOf(series, occurrence, zone, at).find((each) => each.key === key);
       const isOwed =
         reminder?.at <= epochMs &&
         series.occurrences.includes(occurrence) &&

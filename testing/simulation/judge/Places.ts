@@ -11,8 +11,9 @@ export class Places {
 
   constructor(private platform: keyof typeof PLACES) {}
 
+  /** One that a flight left owed holds its place from then, however late it rings. */
   use(fate: Fate, reminder: Reminder) {
-    this.used.set(fate, reminder);
+    if (!(this.used.get(fate)?.at < reminder.at)) this.used.set(fate, reminder);
   }
 
   hasRunOutBy({ series, at }: Reminder) {

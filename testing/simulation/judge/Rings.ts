@@ -1,12 +1,14 @@
 import type { Ring } from '@/testing/phone/FakePhone';
-import { isNotice } from '@/testing/phone/ringText';
+import { isNotice, positionIn } from '@/testing/phone/ringText';
 import { HOUR, instantOf, MINUTE, wallOf } from '@/testing/phone/zoneRules';
 import { dueText } from '../model/days';
+import { positionOf } from '../model/position';
 import { remindersBetween, remindersOf, timeIn } from '../model/reminders';
 import type { Reminder } from '../model/reminders';
 import type { Series } from '../model/series';
 import type { AwayList } from './AwayList';
 import { Fates } from './Fates';
+import { formsOf } from './forms';
 import type { Judge } from './Judge';
 import { hasStyleOf, namedBy } from './notifications';
 import type { Notification } from './notifications';
@@ -62,7 +64,7 @@ export class Rings {
     const { series: all, phone } = this.judge;
     const series = all.find(({ title }) => title === ring.title);
     const nearestFirst = (series ? namedBy(ring, series) : [])
-      .flatMap((occurrence) => remindersOf(series, occurrence, phone.zone))
+      .flatMap((occurrence) => remindersOf(series, occurrence, phone.zone, ring.at))
       .sort((a, b) => Math.abs(a.at - ring.at) - Math.abs(b.at - ring.at));
     const isAwaited = (each: Reminder) =>
       !this.fates.of(each).hasRung &&
@@ -79,6 +81,11 @@ export class Rings {
     else if (this.isDisplacedTo(ring.at, reminder)) this.excuse(reminder, 'zoneChange');
     else judge.fault('late', `${describe(reminder)} at ${new Date(ring.at).toISOString()}`);
     if (!hasStyleOf(ring, series, judge)) judge.fault('wrongStyle', describe(reminder));
+    const positions = namedBy(ring, series).map((each) => positionOf(series, each));
+    if (!positions.includes(undefined) && !positions.includes(positionIn(ring.body)))
+      judge.fault('wrongPosition', `${series.title}, ${ring.body} is not "${positions}"`);
+    const { rings } = judge.tally;
+    if (!fate.isExcused) for (const form of formsOf(reminder)) rings[form] = (rings[form] ?? 0) + 1;
     fate.hasRung = true;
     if (!judge.phone.askApp) this.away.expect(reminder);
     this.places.use(fate, { ...reminder, at: ring.at });
@@ -100,9 +107,9 @@ export class Rings {
 
   /** Those that a flight put in the past, at their old instants, if they are still wanted. */
   private stillOwed() {
-    const isWanted = ({ series, occurrence, key }: Reminder) =>
+    const isWanted = ({ series, occurrence, key, at }: Reminder) =>
       series.occurrences.includes(occurrence) &&
-      remindersOf(series, occurrence, this.home).some((each) => each.key === key);
+      remindersOf(series, occurrence, this.home, at).some((each) => each.key === key);
     return (this.owed = this.owed.filter((each) => isWanted(each) && !this.fates.of(each).hasRung));
   }
 

@@ -2,6 +2,7 @@
 import { dateText, dueText } from '../model/days';
 import type { Now } from '../model/days';
 import { isOnShow, listed } from '../model/listing';
+import { positionOf } from '../model/position';
 import type { Row } from '../model/row';
 import { COLORS, stateOf } from '../model/series';
 import type { Occurrence, Series } from '../model/series';
@@ -29,6 +30,19 @@ function expectedLine(series: Series, occurrence: Occurrence, now: Now) {
   return lineOf({ title, due, state, tickedAt: tick?.at, snoozeAt }, now);
 }
 
+function checkPositions(judge: Judge, series: Series, occurrences: Occurrence[], rows: Row[]) {
+  const own = rows.filter(({ seriesId }) => seriesId === series.id);
+  const shown = new Map(own.map(({ slot, position }) => [dueText(slot), position]));
+  for (const occurrence of occurrences) {
+    const [slot, position] = [dueText(occurrence.slot), positionOf(series, occurrence)];
+    if (position !== undefined && position !== shown.get(slot))
+      judge.fault(
+        'wrongPosition',
+        `${series.title} ${slot} is "${shown.get(slot)}", not "${position}"`,
+      );
+  }
+}
+
 function checkRows(
   judge: Judge,
   kind: Fault,
@@ -37,12 +51,16 @@ function checkRows(
   shownOf: (series: Series) => Occurrence[],
 ) {
   const { now } = judge;
-  const expected = judge.series.flatMap((series) =>
-    shownOf(series).map((each) => expectedLine(series, each, now)),
+  const all = judge.series
+    .map((series) => [series, shownOf(series)] as const)
+    .filter(([, occurrences]) => occurrences.length > 0);
+  const expected = all.flatMap(([series, occurrences]) =>
+    occurrences.map((each) => expectedLine(series, each, now)),
   );
   const shown = rows.map((row) => lineOf(row, now));
   judge.tally.screensChecked++;
   judge.compare(kind, where, expected, shown);
+  for (const [series, occurrences] of all) checkPositions(judge, series, occurrences, rows);
 }
 
 const countLines = (counts: object) => Object.entries(counts).map((entry) => entry.join(' '));

@@ -1,5 +1,7 @@
 export const newTally = () => ({
   onTime: 0,
+  /** How many of those each form of rule and reminder had. */
+  rings: {} as Record<string, number>,
   screensChecked: 0,
   faults: {
     missed: 0,
@@ -9,6 +11,8 @@ export const newTally = () => ({
     stray: 0,
     wrongStyle: 0,
     wrongText: 0,
+    /** "Dose 2 of 3" and its like, on a row or a notification. */
+    wrongPosition: 0,
     /** The list of what came due while the app was closed. */
     wrongAwayList: 0,
     wrongList: 0,
@@ -17,6 +21,7 @@ export const newTally = () => ({
     wrongHistory: 0,
     /** A change of rule lost an occurrence, or its tick or move. */
     lost: 0,
+    notRefused: 0,
   },
   /** Reminders that the platform made impossible. There are no other excuses. */
   excused: { phoneOff: 0, forceStopped: 0, zoneChange: 0, pastNotice: 0 },

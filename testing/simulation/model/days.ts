@@ -20,7 +20,8 @@ export const nowOn = ({ epochMs, zone }): Now => ({
   today: localDay(epochMs, zone),
 });
 
-const calendarDate = (day: number) => new Date(day * DAY);
+const calendarDates: Record<number, Date> = {};
+const calendarDate = (day: number) => (calendarDates[day] ??= new Date(day * DAY));
 
 export const weekdayOf = (day: number) => (day + 4) % 7;
 export const weekOf = (day: number) => Math.floor((day + 3) / 7);
@@ -32,13 +33,25 @@ export const endsMonth = (day: number) => dateInMonth(day + 1) === 1;
 export const daysFrom = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
+export type Unit = 'day' | 'week' | 'month' | 'year';
+
+/** A month after the 31st is the last day of a shorter month. */
+export function dayAfter(start: number, count: number, unit: Unit) {
+  if (unit === 'day' || unit === 'week') return start + count * (unit === 'week' ? 7 : 1);
+  const month = monthOf(start) + count * (unit === 'year' ? 12 : 1);
+  let day = start;
+  while (monthOf(day) < month || (dateInMonth(day) < dateInMonth(start) && !endsMonth(day))) day++;
+  return day;
+}
+
 const dateTexts: Record<number, string> = {};
+const timeTexts: Record<number, string> = {};
 
 export const dateText = (day: number) =>
   day === Infinity ? null : (dateTexts[day] ??= calendarDate(day).toISOString().slice(0, 10));
 
 export const timeText = (time: number | null) =>
-  time === null ? null : new Date(time * MINUTE).toISOString().slice(11, 16);
+  time === null ? null : (timeTexts[time] ??= new Date(time * MINUTE).toISOString().slice(11, 16));
 
 export const dueText = ({ day, time }: Due) =>
   `${dateText(day) ?? 'undated'}${time === null ? '' : `T${timeText(time)}`}`;

@@ -1,18 +1,21 @@
 // Carries a change of rule out on the model. Only a choice that is left open is read off the screens.
-import { inOrder, isAhead, isSame } from './days';
+
+import { courseAfter } from './courseChange';
+import { dueText, inOrder, isAhead, isSame } from './days';
 import type { Due, Now } from './days';
 import type { Row } from './row';
-import { gives } from './rule';
+import { inPlaceOf, slotsOn } from './rule';
 import type { Rule } from './rule';
 import { isShift, promisesOf } from './ruleChange';
 import type { Prospect, RuleChange } from './ruleChange';
-import { hasLapsed, isTouched, rubOutSpare, setDue, stateOf, writeAhead } from './series';
+import { beginAt, isTouched, keepLapsed, rubOutSpare, setDue, stateOf, writeAhead } from './series';
 import type { Occurrence, Series } from './series';
 
 const isInDoubt = ({ slots, mayGo, mayRoam }: Prospect) =>
   mayRoam || slots.length + Number(!!mayGo) > 1;
 
-const isSlotOf = (rule: Rule | null, { day, time }: Due) => gives(rule, day) && rule.time === time;
+const isSlotOf = (rule: Rule | null, slot: Due) =>
+  slotsOn(rule, slot.day).some((each) => isSame(each, slot));
 
 /** Where an occurrence ends up, and the row that showed it there if that was in doubt. */
 type Place = Pick<Row, 'slot' | 'due'> & Partial<Row>;
@@ -61,27 +64,29 @@ function put({ occurrence, mayRoam }: Prospect, place: Place, change: RuleChange
   else setDue(occurrence, due);
 }
 
-/**
- * `look` gives the series' rows in the list, History and the Bin, and on these days of the Calendar.
- * Returns the occurrences that had to be somewhere and were not.
- */
-export async function followChange(
+/** Gives the series' rows in the list, History and the Bin, and on these days of the Calendar. */
+type Look = (days: number[]) => Promise<Row[]>;
+
+async function rewrite(
   series: Series,
   change: RuleChange,
+  course: Series['course'],
   now: Now,
-  look: (days: number[]) => Promise<Row[]>,
+  look: Look,
 ) {
   const { edited, rule } = change;
-  const from = edited.slot;
+  const { slot: from, rule: old } = edited;
   rubOutSpare(series, Math.max(from.day, now.today));
-  if (rule || series.rule)
-    for (const each of series.occurrences) each.staysLapsed = hasLapsed(series, each, now);
+  if (rule || series.rule) keepLapsed(series, now);
+  if (rule && series.rule)
+    for (const each of series.occurrences)
+      each.dose = inPlaceOf(each.dose, series.rule.times, rule.times);
   const { prospects, spokenFor } = promisesOf(series, change, now);
   const isEditedOpen = stateOf(series, edited, now) === 'open';
   const doubtful = prospects.filter(
     (each) => isInDoubt(each) || (each.occurrence === edited && isEditedOpen),
   );
-  const rows = await look(doubtful.flatMap(({ slots }) => slots.map(({ day }) => day)));
+  const rows = await look([from, ...doubtful.flatMap(({ slots }) => slots)].map(({ day }) => day));
 
   const places = new Map<Occurrence, Place>(
     series.occurrences.map((each) => [each, { slot: each.slot, due: each.due }]),
@@ -111,15 +116,45 @@ export async function followChange(
   // The new rule may begin ahead of the edited one, so one before it that fits both is of either.
   for (const each of series.occurrences) {
     const fitsBoth = each.rule !== rule && isSlotOf(rule, each.slot) && isAhead(each.slot, now);
-    if (fitsBoth && each.standing === 'given') each.standing = 'kept';
+    if (!fitsBoth || each.standing === 'extra') continue;
+    each.standing = 'kept';
+    if (rows.find(({ slot }) => isSame(slot, each.slot))?.freq === rule.freq) each.rule = rule;
   }
 
   series.occurrences = [...places.keys()];
-  series.taken = new Set([...spokenFor, ...series.occurrences.map(({ slot }) => slot.day)]);
-  series.rule = rule;
+  series.taken = new Set([...spokenFor, ...series.occurrences.map(({ slot }) => dueText(slot))]);
+  Object.assign(series, { rule, course, chain: [] });
   series.writtenTo = Math.max((change.slot ?? from).day, now.today) - 1;
+  if (!old) edited.dose = edited.slot.time;
+  if (rule && !old) beginAt(series, edited.slot, now.today);
   writeAhead(series, now.today);
+
   return doubtful.flatMap(({ occurrence, mayGo }) =>
     mayGo || places.has(occurrence) ? [] : occurrence,
   );
+}
+
+/** Returns the occurrences that had to be somewhere and were not. */
+export async function followChange(series: Series, change: RuleChange, now: Now, look: Look) {
+  const { edited, rule, slot, due } = change;
+  const course = courseAfter(series, change);
+  const isChain = series.chain.includes(edited);
+  if (!rule?.fromCompletion) {
+    // A chain that is given fixed days is a repeat that starts.
+    if (isChain) edited.rule = null;
+    for (const link of series.chain)
+      if (link.answer && link.slot.day > edited.slot.day) link.standing = 'extra';
+
+    return rewrite(series, change, course, now, look);
+  }
+  // Counted from completion, the edited one is the only one to come, as if the repeat stopped there.
+  const stop = { edited, rule: null, slot };
+  const lost = isChain ? [] : await rewrite(series, stop, null, now, look);
+  Object.assign(series, { rule, course, chain: isChain ? series.chain : [edited] });
+  const { dose } = edited;
+  for (const each of series.occurrences) each.dose = each.dose === dose ? rule.times[0] : undefined;
+  Object.assign(edited, { rule, standing: 'given' });
+  if (isAhead(slot, now)) edited.slot = slot;
+  if (due || !edited.isMoved) setDue(edited, due ?? edited.slot);
+  return lost;
 }

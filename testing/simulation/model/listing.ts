@@ -1,3 +1,4 @@
+import { membersOf, passUnseen } from './course';
 import { hasComeDue, inOrder, isAhead } from './days';
 import type { Now } from './days';
 import { hasReachedReminder } from './reminders';
@@ -26,7 +27,10 @@ export function sendToBin(series: Series, now: Now) {
     .filter(({ isMoved }) => !isMoved)
     .at(-1);
   series.held = occurrences.filter(
-    ({ slot }, index) => hasComeDue(slot, now) || index <= occurrences.indexOf(last),
+    (each, index) =>
+      hasComeDue(each.slot, now) ||
+      index <= occurrences.indexOf(last) ||
+      series.chain.includes(each),
   );
 }
 
@@ -37,6 +41,11 @@ export function takeFromBin(series: Series, now: Now) {
   const gone = inTheGap.filter(
     (each) => !isTouched(each) || (each.answer === 'skipped' && each.standing !== 'extra'),
   );
+  if (series.course)
+    passUnseen(
+      series,
+      membersOf(series).flatMap((each) => (inTheGap.includes(each) ? each.slot : [])),
+    );
   for (const each of inTheGap) if (!isSingle(series)) each.standing = 'extra';
   series.occurrences = occurrences.filter((each) => !gone.includes(each));
   series.held = null;

@@ -15,4 +15,5 @@ export interface Row {
   tickedAt: number | null;
   snoozeAt: number | null;
   missedCount: number;
+  position: string;
 }

@@ -1,8 +1,17 @@
 // What is promised of each occurrence when a rule changes: no double, no drop, no tick or move
 // lost, and the past as it was. Where that leaves a choice, every result that keeps it is allowed.
-import { daysFrom, hasComeDue, inOrder, isAhead, isSame, weekdayOf, weekOf } from './days';
+import { daysFrom, dueText, hasComeDue, inOrder, isAhead, isSame } from './days';
 import type { Due, Now } from './days';
-import { fits, gives, periodAround } from './rule';
+import {
+  fits,
+  haveOnePace,
+  haveOneRhythm,
+  inPlaceOf,
+  namedDays,
+  periodAround,
+  shareAPeriod,
+  slotsOn,
+} from './rule';
 import type { Rule } from './rule';
 import { isTouched, newOccurrence, stateOf } from './series';
 import type { Occurrence, Series } from './series';
@@ -12,7 +21,7 @@ export interface RuleChange {
   edited: Occurrence;
   /** Null when the repeat stops. */
   rule: Rule | null;
-  /** Where the new rule puts the edited one. Null if its weekday was taken away. */
+  /** Where the new rule puts the edited one. Null if its day or time was taken away. */
   slot: Due | null;
   /** When it is to be due, if the user said so apart from the rule. */
   due?: Due;
@@ -29,33 +38,37 @@ export interface Prospect {
 
 /** The edited one left its week or month, so nothing says which of the later ones is which. */
 export const isShift = ({ edited, rule, slot }: RuleChange) =>
-  !!rule && !!slot && !periodAround(rule, edited.slot.day).includes(slot.day);
+  !!rule && !!slot && !shareAPeriod(rule, edited.slot.day, slot.day);
+
+export const movesDays = (old: Rule, { edited, rule, slot }: RuleChange) =>
+  (!!slot && slot.day !== edited.slot.day) || !haveOneRhythm(old, rule);
 
 /** The new rule's day for the same occurrence: its own, or the one that replaced it in its period. */
 function counterpartDay(
   { slot: { day }, rule: old }: Occurrence,
   { rule, edited, slot }: RuleChange,
 ) {
+  if (slot && day === edited.slot.day) return slot.day;
   if (fits(rule, day)) return day;
-  if (old?.freq !== rule.freq || old.interval !== rule.interval) return undefined;
+  if (!old || !haveOnePace(old, rule)) return undefined;
   const period = periodAround(rule, day).filter(
     (each) => !slot || (each !== slot.day && each !== edited.slot.day),
   );
-  const added = period.filter((each) => fits(rule, each) && !fits(old, each));
-  const removed = period.filter((each) => fits(old, each) && !fits(rule, each));
-  return added.length === removed.length ? added[removed.indexOf(day)] : undefined;
+  const [before, after] = [old, rule].map((one) => period.filter((each) => fits(one, each)));
+  return inPlaceOf(day, before, after);
 }
 
 function counterparts(affected: Occurrence[], change: RuleChange) {
   const { edited, rule, slot } = change;
   const found = new Map<Occurrence, Due>(slot ? [[edited, slot]] : []);
   for (const occurrence of rule ? affected.filter((each) => each !== edited) : []) {
-    const day = counterpartDay(occurrence, change);
-    const isOwnDay = day === occurrence.slot.day;
+    const next = { day: counterpartDay(occurrence, change), time: occurrence.dose };
+    if (!next.day || !rule.times.includes(next.time) || (slot && isSame(next, slot))) continue;
+    const isOwnDay = next.day === occurrence.slot.day;
     const isFree = isShift(change)
-      ? isOwnDay && day > slot.day
-      : isOwnDay || !affected.some((each) => each.slot.day === day);
-    if (day && day !== slot?.day && isFree) found.set(occurrence, { day, time: rule.time });
+      ? isOwnDay && inOrder(next, slot) > 0
+      : isOwnDay || !affected.some((each) => each.slot.day === next.day && each.dose === next.time);
+    if (isFree) found.set(occurrence, next);
   }
   return found;
 }
@@ -88,35 +101,60 @@ const noLongerGiven = (occurrence: Occurrence): Prospect =>
       }
     : { occurrence, slots: [], mayGo: true };
 
-/** The new rule may start today though its time has passed, and a new weekday before the edited one. */
-function optionalDays({ edited, rule, slot }: RuleChange, now: Now) {
-  if (!rule || !edited.rule) return [];
-  const { day } = slot ?? edited.slot;
-  const isLateToday = day <= now.today && !isAhead({ day: now.today, time: rule.time }, now);
-  const isNewWeekday = (each: number) =>
-    rule.freq === 'weekly' &&
-    edited.rule.freq === 'weekly' &&
-    !edited.rule.weekdays.includes(weekdayOf(each));
-  const days = isLateToday ? [now.today] : daysFrom(now.today, day - 1).filter(isNewWeekday);
-  return days.filter((each) => gives(rule, each));
+/**
+ * The new rule's slots from today that have passed, or come before the edited one. It need give none
+ * of them. A new day may start today though its time has passed, and a new day or time before the
+ * edited one.
+ */
+export function earlySlots(
+  { occurrences, taken }: Series,
+  { edited, rule, slot }: RuleChange,
+  now: Now,
+) {
+  const { rule: old } = edited;
+  if (!rule || !old) return [];
+  const start = slot ?? edited.slot;
+  const isAddedTime = ({ time }: Due) =>
+    rule.times.length > old.times.length && !old.times.includes(time);
+  const namesNewDays =
+    rule.freq === old.freq &&
+    String(namedDays(rule)) !== String(namedDays(old)) &&
+    (rule.freq === 'weekly' || namedDays(rule).length > 1);
+  const doses = occurrences.flatMap((each) => (each.slot.day === edited.slot.day ? each.dose : []));
+  const wasLeftOut = ({ day, time }: Due) =>
+    day === start.day &&
+    !doses.includes(time) &&
+    taken.has(dueText({ ...edited.slot, time: inPlaceOf(time, rule.times, old.times) ?? null }));
+  const isOptional = (each: Due) =>
+    isAhead(each, now)
+      ? isAddedTime(each) || (namesNewDays && !fits(old, each.day))
+      : start.day <= now.today && !fits(old, each.day);
+  return daysFrom(now.today, Math.max(now.today, start.day))
+    .flatMap((day) => slotsOn(rule, day))
+    .filter((each) => !isAhead(each, now) || inOrder(each, start) < 0 || wasLeftOut(each))
+    .map((each) => ({ slot: each, isOptional: isOptional(each) }));
 }
 
 /** One with no counterpart may be taken for the one whose new time has passed, and so stay. */
-function mayHavePassed({ day }: Due, { edited, rule, slot }: RuleChange, now: Now) {
-  if (!rule) return false;
-  const isOneAhead = (each: number) => isAhead({ day: each, time: rule.time }, now);
-  const given = (days: number[]) => days.filter((each) => gives(rule, each));
+function mayHavePassed({ slot: { day }, dose }: Occurrence, change: RuleChange, now: Now) {
+  const { edited, rule, slot } = change;
+  if (!rule || dose === undefined) return false;
+  const isOneAhead = (each: Due) => isAhead(each, now);
+  const given = (days: number[]) =>
+    days.flatMap((each) => slotsOn(rule, each)).filter(({ time }) => time === dose);
   if (!given(periodAround(rule, day)).every(isOneAhead)) return true;
   return !isAhead(slot ?? edited.slot, now) && !given(daysFrom(now.today, day)).some(isOneAhead);
 }
 
-/** `spokenFor` are the days of the new rule that the prospects account for. */
+/** `spokenFor` are the slots of the new rule that give nothing beyond the prospects. */
 export function promisesOf(series: Series, change: RuleChange, now: Now) {
   const { edited, rule } = change;
   const isEarlier = ({ slot }: Occurrence) => inOrder(slot, edited.slot) < 0;
-  const isInItsWeek = ({ slot }: Occurrence) =>
-    rule?.freq === 'weekly' && weekOf(slot.day) === weekOf(edited.slot.day);
-  const affected = series.occurrences.filter((each) => !isEarlier(each) || isInItsWeek(each));
+  const isInItsPeriod = ({ slot, rule: old }: Occurrence) =>
+    !!rule &&
+    shareAPeriod(rule, slot.day, edited.slot.day) &&
+    (rule.freq === 'weekly' || slot.day === edited.slot.day || old?.freq === rule.freq);
+  const affected = series.occurrences.filter((each) => !isEarlier(each) || isInItsPeriod(each));
   const nextSlots = counterparts(affected, change);
 
   function prospectOf(occurrence: Occurrence): Prospect {
@@ -133,8 +171,11 @@ export function promisesOf(series: Series, change: RuleChange, now: Now) {
       // An overdue one may follow the new rule to its next slot.
       const isOverdue = !isAhead(slot, now) && stateOf(series, occurrence, now) === 'open';
       if (rule && isOverdue && !occurrence.isMoved) return { ...prospect, mayGo: true };
+      // At another pace, a tick since the edited one may be taken for the next.
+      if (rule && occurrence.answer && !haveOnePace(rule, edited.rule ?? rule))
+        return { ...prospect, mayRoam: true };
       if (occurrence !== edited)
-        return mayHavePassed(slot, change, now) ? { ...prospect, slots: [slot] } : prospect;
+        return mayHavePassed(occurrence, change, now) ? { ...prospect, slots: [slot] } : prospect;
       return { ...prospect, mayRoam: edited.isMoved, mayGo: !edited.isMoved };
     }
     if (next.day > rule?.until)
@@ -151,16 +192,18 @@ export function promisesOf(series: Series, change: RuleChange, now: Now) {
 
   // A missed one may stay missed while its counterpart falls due.
   const secondChances = [...nextSlots].flatMap(([occurrence, next]) =>
-    rule && stateOf(series, occurrence, now) === 'missed' && isAhead(next, now) ? next.day : [],
+    rule && stateOf(series, occurrence, now) === 'missed' && isAhead(next, now) ? next : [],
   );
-  const paired = [...nextSlots.values()].map(({ day }) => day);
-  const optional = optionalDays(change, now).filter((day) => !paired.includes(day));
-  const newcomers = [...optional, ...secondChances].map((day): Prospect => {
-    const slot = { day, time: rule.time };
-    return { occurrence: newOccurrence(slot, rule), slots: [slot], mayGo: true };
-  });
+  const paired = new Set([...nextSlots.values()].map(dueText));
+  const early = earlySlots(series, change, now).filter(({ slot }) => !paired.has(dueText(slot)));
+  const optional = early.flatMap(({ slot, isOptional }) => (isOptional ? slot : []));
+  const newcomers = [...optional, ...secondChances].map((slot): Prospect => ({
+    occurrence: newOccurrence(slot, rule),
+    slots: [slot],
+    mayGo: true,
+  }));
   return {
     prospects: [...affected.map(prospectOf), ...newcomers],
-    spokenFor: [...paired, ...optional],
+    spokenFor: [...paired, ...early.map(({ slot }) => dueText(slot))],
   };
 }

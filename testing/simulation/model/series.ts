@@ -1,7 +1,9 @@
 // What the user expects of one task: every occurrence written out, as on a wall calendar.
-import { hasComeDue, inOrder, isSame } from './days';
+import { endCourseBy, isPastCourse } from './course';
+import type { Course } from './course';
+import { dueText, hasComeDue, inOrder, isSame } from './days';
 import type { Due, Now } from './days';
-import { gives } from './rule';
+import { slotsOn } from './rule';
 import type { Rule } from './rule';
 
 export type State = 'open' | 'missed' | 'done' | 'skipped' | 'binned';
@@ -12,6 +14,8 @@ export interface Occurrence {
   due: Due;
   /** An answered one can also be due apart from its slot, if a change of rule left its past alone. */
   isMoved: boolean;
+  /** Which of the latest rule's times it stands for. Undefined once that was taken out. */
+  dose: Due['time'] | undefined;
   /** The rule that gave it. */
   rule: Rule | null;
   /**
@@ -39,8 +43,11 @@ export interface Series {
   /** The rule for the days after `writtenTo`. */
   rule: Rule | null;
   writtenTo: number;
-  /** Days on which the rule must give nothing new, because that occurrence is already there. */
-  taken: Set<number>;
+  /** Slots that the rule must not give: that occurrence is already there, or the rule began later. */
+  taken: Set<string>;
+  course: Course | null;
+  /** While it counts from completion: those that it gave, in the order in which it gave them. */
+  chain: Occurrence[];
   /** While it is in the Bin: those up to the last that had come due or was listed when it went. */
   held: Occurrence[] | null;
 }
@@ -54,6 +61,7 @@ export const newOccurrence = (slot: Due, rule: Rule | null): Occurrence => ({
   slot,
   due: slot,
   isMoved: false,
+  dose: slot.time,
   rule,
   standing: 'given',
   staysLapsed: false,
@@ -66,6 +74,8 @@ export const isTouched = (occurrence: Occurrence) => !!occurrence.answer || occu
 
 export const isSingle = ({ rule, occurrences }: Series) => !rule && occurrences.length === 1;
 
+const bySlot = (a: Occurrence, b: Occurrence) => inOrder(a.slot, b.slot);
+
 const isSpare = (each: Occurrence, day: number) =>
   each.slot.day > day + DAYS_AHEAD && !isTouched(each);
 
@@ -74,54 +84,67 @@ export function rubOutSpare(series: Series, day: number) {
   series.occurrences = series.occurrences.filter((each) => !isSpare(each, day));
 }
 
-/** Tries each day in turn, until well past today and past everything that the user has touched. */
+/** Tries each day in turn: to the end, or else well past today and all that the user has touched. */
 export function writeAhead(series: Series, today: number) {
   const { rule, occurrences, taken } = series;
+  occurrences.sort(bySlot);
+  if (!rule || rule.fromCompletion) series.writtenTo = Infinity;
+  if (!rule || series.writtenTo >= rule.until) return;
 
   let spare = occurrences.filter(
     (each) => isSpare(each, today) && each.slot.day <= series.writtenTo,
   ).length;
-  const furthest = Math.max(...occurrences.map(({ slot }) => slot.day).filter(Number.isFinite));
-  const isEnough = () => spare >= SPARE_OCCURRENCES && series.writtenTo >= furthest;
-  while (rule && series.writtenTo < rule.until && !isEnough()) {
-    const day = ++series.writtenTo;
-    if (!gives(rule, day) || taken.has(day)) continue;
-    const occurrence = newOccurrence({ day, time: rule.time }, rule);
-    occurrences.push(occurrence);
-    if (isSpare(occurrence, today)) spare++;
+  const furthest = occurrences.findLast(({ slot }) => slot.day < Infinity)?.slot.day ?? today;
+  const isEndless = !rule.course && rule.until === Infinity;
+  const isEnough = () => isEndless && spare >= SPARE_OCCURRENCES && series.writtenTo >= furthest;
+  while (series.writtenTo < rule.until && !isEnough()) {
+    for (const slot of slotsOn(rule, ++series.writtenTo)) {
+      if (taken.has(dueText(slot))) continue;
+      if (isPastCourse(series, slot)) {
+        series.writtenTo = Infinity;
+        occurrences.sort(bySlot);
+        return endCourseBy(series, slot);
+      }
+      const occurrence = newOccurrence(slot, rule);
+      occurrences.push(occurrence);
+      if (isSpare(occurrence, today)) spare++;
+    }
   }
-  occurrences.sort((a, b) => inOrder(a.slot, b.slot));
+  occurrences.sort(bySlot);
+}
+
+/** A rule gives nothing before its first occurrence, nor between a first one in the past and today. */
+export function beginAt(series: Series, first: Due, today: number) {
+  for (const slot of slotsOn(series.rule, first.day))
+    if (inOrder(slot, first) <= 0) series.taken.add(dueText(slot));
+  series.writtenTo = Math.max(first.day, today) - 1;
+}
+
+export function nextAfter({ occurrences }: Series, occurrence: Occurrence) {
+  let index = occurrences.indexOf(occurrence) + 1;
+  while (occurrences[index]?.standing === 'extra') index++;
+  return occurrences[index];
 }
 
 /** Whether it is missed, unless it is answered or moved. */
-export function hasLapsed({ occurrences }: Series, occurrence: Occurrence, now: Now) {
+export function hasLapsed(series: Series, occurrence: Occurrence, now: Now) {
   const { rule, slot, standing, staysLapsed } = occurrence;
 
-  const canLapse = (rule?.freq === 'daily' || rule?.freq === 'weekly') && standing !== 'extra';
-  if (!canLapse || slot.day >= now.today) return false;
+  const canLapse = (rule?.freq === 'daily' || rule?.freq === 'weekly') && !rule.fromCompletion;
+  if (!canLapse || standing === 'extra' || slot.day >= now.today) return false;
   if (staysLapsed) return true;
-  const next = occurrences.find(
-    (each) => each.standing !== 'extra' && inOrder(each.slot, slot) > 0,
-  );
-  return !!next && hasComeDue(next.slot, now);
+  const next = nextAfter(series, occurrence);
+  return !!next && hasComeDue((series.chain.includes(next) ? series.chain.at(-1) : next).slot, now);
+}
+
+/** Call before a change to what comes next, which leaves the past as it was. */
+export function keepLapsed(series: Series, now: Now) {
+  for (const each of series.occurrences) each.staysLapsed = hasLapsed(series, each, now);
 }
 
 export const stateOf = (series: Series, occurrence: Occurrence, now: Now): State =>
   occurrence.answer ??
   (!occurrence.isMoved && hasLapsed(series, occurrence, now) ? 'missed' : 'open');
-
-export function answer(
-  series: Series,
-  occurrence: Occurrence,
-  given: Occurrence['answer'],
-  now: Now,
-) {
-  const tick =
-    given === 'done'
-      ? { at: now.epochMs, day: now.today, title: series.title, color: series.color }
-      : null;
-  Object.assign(occurrence, { answer: given, tick, snoozeAt: null });
-}
 
 export function setDue(occurrence: Occurrence, due: Due) {
   if (!isSame(occurrence.due, due)) Object.assign(occurrence, { due, snoozeAt: null });

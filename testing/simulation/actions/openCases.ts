@@ -1,0 +1,91 @@
+// The changes of rule that lives stay out of: the result is open, or the app has a known limit.
+import { courseAfter, endsTooSoon, reorders } from '../model/courseChange';
+import { hasComeDue, inOrder, isAhead, isSame } from '../model/days';
+import type { Now } from '../model/days';
+import { haveOnePace, isByMonth, shareAPeriod } from '../model/rule';
+import { earlySlots, movesDays } from '../model/ruleChange';
+import type { RuleChange } from '../model/ruleChange';
+import { isTouched } from '../model/series';
+import type { Series } from '../model/series';
+
+type Case = (series: Series, change: RuleChange, now: Now) => boolean;
+
+const IN_ANY_SERIES: Case[] = [
+  // The editor refuses a rule that ends before it starts.
+  (_, { edited, rule, slot }) =>
+    rule.until < (slot?.day ?? edited.slot.day + (isByMonth(rule) ? 366 : 7) * rule.interval),
+  // Whether a last date moves along with the days, to keep their number.
+  ({ rule: old }, change) =>
+    change.rule.until < Infinity &&
+    !!old &&
+    haveOnePace(old, change.rule) &&
+    movesDays(old, change),
+  // Whether a moved one follows a rule into the past.
+  (_, { due }, now) => !!due && !isAhead(due, now),
+  // Which of several doses it is, when an earlier change left it at one of the new times or past the end.
+  ({ occurrences }, { rule: { times } }, { today }) =>
+    times.length > 1 &&
+    occurrences.some(
+      ({ slot, dose, standing }) =>
+        slot.day >= today &&
+        slot.time !== dose &&
+        (times.includes(slot.time) || (standing === 'extra' && dose !== undefined)),
+    ),
+  // Known limit: from an overdue one of several days, a longer interval can leave the next in place.
+  (_, { edited, rule }, now) =>
+    isByMonth(edited.rule) &&
+    edited.rule.monthDays.length > 1 &&
+    rule.interval > edited.rule.interval &&
+    !isAhead(edited.slot, now),
+];
+
+const AROUND_A_CHAIN: Case[] = [
+  // Only one is to be open. Which, if it is set from any but the present occurrence.
+  ({ chain, occurrences }, { edited, rule }, now) =>
+    rule.fromCompletion &&
+    chain.length === 0 &&
+    occurrences.some(({ slot }) =>
+      inOrder(slot, edited.slot) < 0
+        ? slot.day > now.today
+        : slot !== edited.slot && hasComeDue(slot, now),
+    ),
+  // Known limit: given fixed days, the open one goes to its new time even if that has passed.
+  ({ chain }, { edited, rule, slot }, now) =>
+    chain.length > 0 && !rule.fromCompletion && !isSame(slot, edited.slot) && !isAhead(slot, now),
+];
+
+const lastOf = ({ occurrences }: Series) =>
+  occurrences.findLast((each) => each.standing !== 'extra');
+
+const IN_A_COURSE: Case[] = [
+  // Where a course of days ends, once they have moved.
+  (series, change) => series.course.hasDrifted && !courseAfter(series, change).kept,
+  // Whether an added time or day counts if it starts before the course, or uses it up before the edited one.
+  (series, change, now) => {
+    const added = earlySlots(series, change, now).flatMap((each) =>
+      each.isOptional ? each.slot : [],
+    );
+    const { first, before } = series.course;
+    if (before.length > 0 && added.some((slot) => inOrder(slot, first.slot) < 0)) return true;
+    return endsTooSoon(series, change, added) && !endsTooSoon(series, change);
+  },
+  // To or from a chain, whether what was settled or moved further ahead counts.
+  ({ rule: old, occurrences }, { edited, rule }) =>
+    rule.fromCompletion !== old.fromCompletion &&
+    occurrences.slice(occurrences.indexOf(edited) + 1).some(isTouched),
+  // Known limit: refused if it takes the edited one out of a last day, week or month that is cut short.
+  (series, change) =>
+    reorders(series.rule, change) &&
+    shareAPeriod(series.rule, lastOf(series).slot.day, change.edited.slot.day),
+  // Known limit: it cannot be shortened to end in a time when it was not running.
+  (series, { edited, rule }) =>
+    rule.course.count < series.rule.course.count &&
+    series.course.unseen.some((slot) => inOrder(slot, edited.slot) > 0),
+];
+
+export function isOpenCase(series: Series, change: RuleChange, now: Now) {
+  // Known limit: stopped from before a chain, the chain's open one stays.
+  if (!change.rule) return series.chain.length > 0 && !series.chain.includes(change.edited);
+  const inCourse = series.course && change.rule.course ? IN_A_COURSE : [];
+  return [...IN_ANY_SERIES, ...AROUND_A_CHAIN, ...inCourse].some((is) => is(series, change, now));
+}

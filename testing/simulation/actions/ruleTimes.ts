@@ -1,0 +1,48 @@
+// Changes to the times of a rule.
+import { setDate } from '../driver/doing';
+import type { Due } from '../model/days';
+import type { Rule } from '../model/rule';
+import { changeOf } from './changingRules';
+import { anotherTime, anyTime, inTimeOrder } from './choices';
+import { hasFixedDays, repeats } from './editable';
+
+const MOST_TIMES = 12;
+
+const swapped = (times: Rule['times'], out: Due['time'], ...added: Rule['times']) =>
+  inTimeOrder([...times.filter((each) => each !== out), ...added]);
+
+export const changeTime = changeOf('time from now on', repeats, (world, shown, { occurrence }) => {
+  const time = shown.times.length > 1 ? anotherTime(world, shown.times) : anyTime(world);
+  const due = { ...occurrence.due, time };
+  return (
+    time !== occurrence.due.time &&
+    !shown.times.includes(time) && {
+      rule: { ...shown, times: swapped(shown.times, occurrence.dose, time) },
+      slot: { ...occurrence.slot, time },
+      due: occurrence.isMoved ? due : undefined,
+      inApp: setDate(due, true),
+    }
+  );
+});
+
+/** In the Repeat sheet, where the time need not be the edited occurrence's own. */
+const changeOfTimes = (name: string, { takes = false, adds = false }) =>
+  changeOf(
+    name,
+    (each, series, now) => {
+      const { times = [] } = each.rule ?? {};
+      const hasRoom = takes ? times.length > 1 : times[0] !== null && times.length < MOST_TIMES;
+      return hasRoom && hasFixedDays(each, series, now);
+    },
+    (world, shown, { occurrence: { slot } }) => {
+      const out = takes ? world.random.pick(shown.times) : undefined;
+      const added = adds ? [anotherTime(world, shown.times)] : [];
+      const rule = { ...shown, times: swapped(shown.times, out, ...added) };
+      if (out !== slot.time) return { rule };
+      return { rule, slot: adds ? { ...slot, time: added[0] } : null };
+    },
+  );
+
+export const addTime = changeOfTimes('add a time', { adds: true });
+export const takeTimeOut = changeOfTimes('take a time out', { takes: true });
+export const swapTime = changeOfTimes('one of several times', { takes: true, adds: true });

@@ -1,0 +1,59 @@
+// What a change of rule does to a course.
+import { countedIn, isPastCourse, newCourse, passUnseen, stays } from './course';
+import type { Course } from './course';
+import { inOrder } from './days';
+import { haveOnePace, inPlaceOf, namedDays } from './rule';
+import type { Rule } from './rule';
+import { movesDays } from './ruleChange';
+import type { RuleChange } from './ruleChange';
+import type { Series } from './series';
+
+/** Whether it takes a time out or past another, or may do so to one of several days. */
+export function reorders(old: Rule, change: RuleChange) {
+  const times = old.times.map((time) => inPlaceOf(time, old.times, change.rule.times));
+  const keepsOrder =
+    String(times) === String(change.rule.times.filter((time) => times.includes(time)));
+  return !keepsOrder || (namedDays(old).length > 1 && movesDays(old, change));
+}
+
+/** A new course starts at the edited occurrence. One that is given another length keeps its start. */
+export function courseAfter(series: Series, change: RuleChange): Course | null {
+  const { edited, rule } = change;
+  const { rule: old, course, chain, occurrences } = series;
+  if (!rule?.course) return null;
+  if (!course) {
+    const isBefore = (each) => inOrder(each.slot, edited.slot) < 0 || chain.includes(each);
+    return newCourse(
+      edited,
+      occurrences.filter((each) => each !== edited && isBefore(each)),
+    );
+  }
+  const onlyMoves =
+    rule.course === old.course &&
+    !rule.fromCompletion &&
+    !old.fromCompletion &&
+    haveOnePace(old, rule) &&
+    namedDays(old).length === namedDays(rule).length &&
+    old.times.length === rule.times.length;
+  const counted = countedIn(series);
+  const recounted = {
+    ...course,
+    staying: counted.filter((each) => stays(each) && !each.rule?.fromCompletion),
+    kept: undefined,
+    hasDrifted: false,
+  };
+  if (!onlyMoves || rule.course.unit === 'time') return recounted;
+  const hasDrifted =
+    course.hasDrifted ||
+    counted[0].dose === undefined ||
+    movesDays(old, change) ||
+    reorders(old, change);
+  return { ...recounted, kept: counted.length + course.unseen.length, hasDrifted };
+}
+
+/** Whether the course would end before the edited one, with `added` coming before it. */
+export function endsTooSoon(series: Series, change: RuleChange, added: Due[] = []) {
+  const after = { ...series, rule: change.rule, course: courseAfter(series, change) };
+  passUnseen(after, added);
+  return !!series.course && isPastCourse(after, change.edited.slot);
+}
