@@ -73,20 +73,19 @@ const MOVE: Kind = {
     const time = anyTime(world);
     const to = random.pick([{ ...due, day }, { ...due, time }, { day, time }, slot]);
     if (isSame(to, due)) return undefined;
+    // Counted from completion, a new date is a move even "from now on".
+    const isAlwaysAMove =
+      series.chain.includes(occurrence) &&
+      !occurrence.answer &&
+      to.day <= series.rule.until &&
+      [due, to].every((each) => each.time === occurrence.dose);
     world.rings.rescheduling(series);
     return perform(world, {
       series,
       occurrence,
       name: `move ${whichOne(world, { series, occurrence })}`,
       details: `to ${dueText(to)}`,
-      // Counted from completion, a new date is a move even from now on.
-      inApp: setDate(
-        to,
-        series.chain.includes(occurrence) &&
-          !occurrence.answer &&
-          [due.time, to.time].every((time) => time === occurrence.dose) &&
-          random.chance(0.5),
-      ),
+      inApp: setDate(to, isAlwaysAMove && random.chance(0.5)),
       expect: () => setDue(occurrence, to),
     });
   },

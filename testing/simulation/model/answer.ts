@@ -14,7 +14,7 @@ export const isEarlierLink = ({ chain }: Series, occurrence: Occurrence) =>
 function addLink(series: Series, today: number) {
   const { rule, occurrences } = series;
   const isSettled = (day: number) =>
-    occurrences.some(({ slot, due, answer }) => answer && (slot.day === day || due.day === day));
+    occurrences.some(({ slot, answer }) => answer && slot.day === day);
   let day = today;
   do day = dayAfter(day, rule.interval, UNITS[rule.freq]);
   while (isSettled(day));

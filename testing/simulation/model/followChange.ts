@@ -76,6 +76,7 @@ async function rewrite(
 ) {
   const { edited, rule } = change;
   const { slot: from, rule: old } = edited;
+  if (from.day < Infinity) writeAhead(series, from.day);
   rubOutSpare(series, Math.max(from.day, now.today));
   if (rule || series.rule) keepLapsed(series, now);
   if (rule && series.rule)
