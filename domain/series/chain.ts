@@ -5,7 +5,7 @@ import type { RepeatRule } from '@/domain/repeats/rule';
 import { addUnits } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
-import { spanEnd } from './course';
+import { spanEnd } from './courseSpan';
 import { lapsedBefore } from './missedCount';
 import type { Occurrence } from './occurrences';
 import { isSpareCopy } from './ownContent';

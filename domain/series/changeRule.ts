@@ -10,6 +10,7 @@ import { headAt, headOf } from './chain';
 import { findOccurrence } from './occurrences';
 import { overlapOf } from './overlap';
 import type { Turn } from './overlap';
+import { reachBetween } from './pairing';
 import {
   firstAhead,
   gives,
@@ -38,7 +39,7 @@ import {
 import type { Slot } from './slot';
 
 /** Each slot of a gap is cut out by itself, so a mistyped year must not count in full. */
-const LONGEST_KEPT_GAP_DAYS = 366;
+const LONGEST_KEPT_GAP_PERIODS = 366;
 
 const withSlot = (phases: Phase[], slot: Slot, repeat: RepeatRule | null): Phase[] =>
   replaceSlot(phases, slot, { from: slot, through: slot, repeat });
@@ -108,10 +109,11 @@ function leftOutBefore(
   if (!running) return [];
   const taken = new Set(renamed.values());
   const keptTimes = new Set<string | null>(pairTimes(running.times, repeat.times).values());
-  const to = earlier(dateOf(before.at(-1)!.from), addDays(now.date, LONGEST_KEPT_GAP_DAYS));
+  const limit = addDays(now.date, LONGEST_KEPT_GAP_PERIODS * reachBetween(running, repeat));
+  const to = earlier(dateOf(before.at(-1)!.from), limit);
   return slotsIn(after, now.date, to).filter((slot) => {
     const date = dateOf(slot);
-    const isBroughtIn = taken.has(slot) || (date > target && slot < pivot);
+    const isBroughtIn = taken.has(slot) || (date > target && date <= pivot);
     const isInGap = !gives(before, slot) && fallsOn(running, date) && slotAfter(before, slot);
     if (isBroughtIn || !isInGap) return false;
     return !hasSlotOn(before, date) || keptTimes.has(timeOf(slot));
@@ -158,7 +160,7 @@ export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleCh
   for (const slot of left) if (slot >= border) after = replaceSlot(after, slot);
   for (const slot of staying) {
     if (slot >= border && gives(before, slot) && !gives(after, slot)) {
-      after = withSlot(after, slot, phaseAt(before, slot)!.repeat);
+      after = replaceSlot(after, slot, { ...phaseAt(before, slot)!, from: slot, through: slot });
     }
   }
   return { before, after, renamed };

@@ -40,7 +40,8 @@ function inCourse(phase: Phase, slot: Slot): Count | null {
   const { count: total, unit } = repeat.course;
   if (unit === 'time') return { unit, nth: numberInCourse(phase, slot), total };
   const date = dateOf(slot);
-  const day = slot < slotAt(date, timeOf(tally.start)) ? addDays(date, -1) : date;
+  const isEarly = !repeat.fromCompletion && slot < slotAt(date, timeOf(tally.start));
+  const day = isEarly ? addDays(date, -1) : date;
   return { unit, nth: unitsBetween(dateOf(tally.start), day, unit) + 1, total };
 }
 

@@ -9,6 +9,7 @@ import { withCourse } from './course';
 import { hasReachedReminder } from './listing';
 import { lapsedBefore } from './missedCount';
 import { copyOfContent } from './ownContent';
+import { gives } from './phases';
 import { recordAt, reviseSeries } from './revise';
 import type { Timeline } from './series';
 import { dueAt } from './slot';
@@ -19,13 +20,14 @@ interface Target {
   repeat: RepeatRule | null;
 }
 
-/** A chain that is given up leaves its head as a task with no repeat. */
+/** A chain that is given up leaves its head as a task with no repeat. No rule takes its other links. */
 function unchained(timeline: Timeline): Timeline {
   const { series } = timeline;
   const from = headOf(series.phases)?.from;
   if (!from) return timeline;
   const phases = [...series.phases.slice(0, -1), { from, through: from, repeat: null }];
-  return { ...timeline, series: { ...series, phases } };
+  const stored = timeline.stored.filter(({ slot }) => gives(phases, slot));
+  return { ...timeline, series: { ...series, phases }, stored };
 }
 
 function changeTo(timeline: Timeline, pivot: Slot, target: Target, now: Moment): RuleChange {

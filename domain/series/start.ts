@@ -10,6 +10,8 @@ import type { Slot } from './slot';
 export function startPhases(from: Slot, repeat: RepeatRule | null, today: LocalDate): Phase[] {
   const whole = [{ from, through: repeat?.fromCompletion ? from : null, repeat }];
   if (!repeat) return whole;
-  const phases = repeat.course ? startCourse(whole, repeat.course, from) : whole;
+  const phases = repeat.course
+    ? startCourse({ phases: whole, stored: [] }, repeat.course, from)
+    : whole;
   return withGap(phases, from, slotAfter(phases, eveOf(today)));
 }

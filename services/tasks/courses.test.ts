@@ -176,3 +176,11 @@ test('a course that ended in mid-day goes on that day when it is lengthened', as
   await setRule('01-04 14:00', { course: times(2) });
   expect(await rings(9)).toEqual(['01-04 14:00', '01-04 22:00']);
 });
+
+test('a tick that lies beyond the end of a new course is one of its times', async () => {
+  const { act, setRule, move, rings } = await userWith('physio every thu 15:00');
+  await act(completeTask, '01-28 15:00');
+  await setRule('01-07 15:00', { course: times(3) });
+  await move('01-07 15:00', '01-07 16:00', 'onward');
+  expect(await rings(9)).toEqual(['01-07 16:00', '01-14 16:00']);
+});
