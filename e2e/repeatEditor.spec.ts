@@ -221,6 +221,7 @@ test('several times are never lost without a word', async ({ phone }) => {
 test('trying another kind of repeat loses no choice', async ({ page, phone }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   const rule = await editorOf(phone, repeating('weekly', '2027-01-04', { weekdays: [1, 4] }));
+  await rule.open();
   await rule.choose('Repeats', 'Monthly');
   await rule.choose('On', 'Weekdays');
   await phone.expectAccessible();

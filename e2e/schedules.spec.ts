@@ -98,10 +98,17 @@ test('from completion, a tick sets the next, and Undo or an untick takes it away
   await phone.button(/^History:/).click();
   await expect(ferns.row('Mon 4 Jan')).toContainText('Skipped');
   await expect(phone.button(/^Put back/)).toBeHidden();
+  await ferns.row('Mon 4 Jan').click();
+  await expect(phone.fact('Status: Skipped')).toBeVisible();
+  await expect(phone.button('Put back')).toBeHidden();
+  await ferns.setDate('Tuesday 5 January');
+  await phone.button('Save').click();
+  await expect(phone.text('Moved to Tue 5 Jan · ferns')).toBeVisible();
+
+  await phone.restart();
+  await phone.option('Done').click();
   await ferns.checkbox('Mon 11 Jan').click();
   await expect(phone.text('Not done · ferns')).toBeVisible();
-  await phone.button('Back').click();
-  await phone.button('Back').click();
   await phone.option('Open').click();
   await ferns.expectRows(['Mon 11 Jan']);
 });

@@ -12,7 +12,6 @@ import type { Due, OccurrenceName } from '@/domain/series/slot';
 import { dayAndMonth } from '@/domain/time/dateWords';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
-import { isUnsettled } from './task';
 import { dueInWords, isOneOfSeveral } from './taskWords';
 
 const SHOWN_AHEAD = 3;
@@ -80,7 +79,7 @@ export function placementInWords(
     return `${inWords(was)} is taken out of the repeat.`;
   if (slotOf(occurrence) === slotOf(shown)) return undefined;
   const outcome = `${slotOf(occurrence) === slotOf(was) ? 'stays on' : 'goes to'} ${inWords(occurrence)}.`;
-  if (!isUnsettled(occurrence)) return `This one is ${occurrence.status}, so it ${outcome}`;
+  if (occurrence.status !== 'open') return `This one is ${occurrence.status}, so it ${outcome}`;
   if (hasPassed(slotOf(shown), now)) return `${inWords(shown)} has passed, so this one ${outcome}`;
   return `This one ${hasPassed(slotOf(occurrence), now) ? 'is already due, so it ' : ''}${outcome}`;
 }
