@@ -11,6 +11,7 @@ import type { Backup } from './format';
 import { upgradeTasks } from './upgradeTasks';
 import * as version1 from './version1';
 import * as version2 from './version2';
+import { fitsHead } from './version2Phases';
 
 /** Gathers a file's records as those of one version. Each method throws if they are not. */
 export interface Collector {
@@ -86,7 +87,7 @@ function collectVersion2(): Collector {
       yield* forEach(occurrences, (record) => {
         check(occurrenceId(record), record.own);
         const timeline = bySeries.get(record.seriesId);
-        must(timeline !== undefined);
+        must(timeline !== undefined && fitsHead(record, timeline.series.phases));
         timeline.stored.push(record);
       });
       must(listed.size === attachments.length);

@@ -5,9 +5,10 @@ import { COURSE_MAX_COUNT, TIMES_PER_DAY } from '@/constants/limits';
 import { anchorRule, COURSE_UNITS } from '@/domain/repeats/rule';
 import type { Course, RepeatRule } from '@/domain/repeats/rule';
 import { ruleError } from '@/domain/repeats/ruleError';
+import { headOf } from '@/domain/series/chain';
 import { numberInCourse } from '@/domain/series/course';
 import { slotBefore } from '@/domain/series/phases';
-import type { Phase } from '@/domain/series/series';
+import type { Phase, StoredOccurrence } from '@/domain/series/series';
 import { dateOf, slotAt, timeOf, UNDATED } from '@/domain/series/slot';
 import * as version1 from './version1';
 
@@ -62,9 +63,17 @@ function isInOrder({ from, through, repeat }: Phase, next: Phase | undefined): b
   );
 }
 
-/** Only a last phase of one slot counts from completion. */
-const fitsChain = ({ from, through, repeat, follows }: Phase, next: Phase | undefined): boolean =>
-  repeat?.fromCompletion ? !next && through === from : !follows;
+/** Only a last phase of one slot counts from completion, and only at an end does it follow itself. */
+function fitsChain({ from, through, repeat, follows }: Phase, next: Phase | undefined): boolean {
+  if (!repeat?.fromCompletion) return !follows;
+  return !next && through === from && (follows !== from || !!(repeat.until ?? repeat.course));
+}
+
+/** Only a chain that has ended has a settled head. Another would never come due again. */
+export function fitsHead({ slot, status }: StoredOccurrence, phases: Phase[]): boolean {
+  const head = headOf(phases);
+  return slot !== head?.from || slot === head.follows || status === 'open' || status === 'dropped';
+}
 
 /**
  * Ticks that have lost their slots, or a stay in the Bin, can leave a course's end off its count. So
@@ -84,7 +93,8 @@ function fitCourse(phases: Phase[]): boolean {
     if (!repeat) return true;
     if (!isEqual(repeat.course, course)) return false;
     if (!course) return !tally;
-    return !!tally && !!through && tally.slot <= from && endsWithinReach(phase, course);
+    if (!tally || !through || tally.slot > from) return false;
+    return phase !== phases.at(-1) || endsWithinReach(phase, course);
   });
 }
 

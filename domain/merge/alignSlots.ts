@@ -4,6 +4,7 @@ import { carryOver } from '@/domain/series/carry';
 import { headAt, headOf } from '@/domain/series/chain';
 import { isSingle, takesSlot } from '@/domain/series/series';
 import type { Timeline } from '@/domain/series/series';
+import { dateOf } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
 import { filter, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
@@ -36,7 +37,7 @@ function* matchSlots(follower: Timeline, leader: Timeline): Steps<Map<Slot, Slot
 
   for (const clue of yield* cluesBetween(follower, leader)) yield* matchBy(clue);
   const slots = unmatched.map(({ slot }) => slot);
-  const partners = yield* pairByRule(slots, follower, leader);
+  const partners = yield* pairByRule(slots, follower, leader, matches);
   yield* matchBy(({ slot }) => (partners.has(slot) ? [partners.get(slot)!] : []));
   return matches;
 }
@@ -61,9 +62,13 @@ export function* alignSlots(follower: Timeline, leader: Timeline, now: Moment): 
   const change = { before, after: leader.series.phases, renamed };
   const stored = yield* map(placed, (record) => {
     const carried = carryOver([{ ...record, follows: nameOf(record.follows) }], change, now)[0]!;
-    // Whatever has a former slot is read with every tick, so a repeat's past is given none.
+    // Whatever has a former slot is read with every tick, so a repeat's past is given none on
+    // its own day, where the next merge will find it again.
     const isHistory =
-      !isSingle(leader.series) && record.status !== 'open' && record.slot < now.date;
+      !isSingle(leader.series) &&
+      record.status !== 'open' &&
+      record.slot < now.date &&
+      dateOf(carried.slot) === dateOf(record.slot);
     return isHistory ? { ...carried, formerSlots: record.formerSlots } : carried;
   });
   const phases = head

@@ -1,14 +1,18 @@
 // Where a series that counts from completion has got to, once the ticks of both sides are known.
 import { canHeadBeAt, headOf } from '@/domain/series/chain';
 import { NEVER } from '@/domain/series/series';
-import type { Phase, StoredOccurrence } from '@/domain/series/series';
+import type { Phase, StoredOccurrence, Timeline } from '@/domain/series/series';
 import { dateOf } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
+import { keyed } from '@/domain/steps';
+import type { Steps } from '@/domain/steps';
 import type { Instant } from '@/domain/time/moment';
 
 export interface Chain {
   phases: Phase[];
   records: Map<Slot, StoredOccurrence>;
+  /** From the head back. A fixed rule has none. */
+  links: Set<Slot>;
 }
 
 export interface ChainEnd {
@@ -18,6 +22,17 @@ export interface ChainEnd {
   next?: Slot;
   /** Its links before `latest`. */
   earlier: Slot[];
+}
+
+export function* chainOf({ series: { phases }, stored }: Timeline): Steps<Chain> {
+  const records = yield* keyed(stored, ({ slot }) => slot);
+  const head = headOf(phases);
+  const before = new Set<Slot>();
+  for (let slot = head?.follows ?? null; slot && !before.has(slot);) {
+    before.add(slot);
+    slot = records.get(slot)?.follows ?? null;
+  }
+  return { phases, records, links: new Set(head && [head.from, ...before]) };
 }
 
 export const isSettled = (record: StoredOccurrence | undefined): boolean =>
@@ -46,38 +61,42 @@ function lastTickOf(side: Chain, { phases, records }: Chain): StoredOccurrence |
   return last;
 }
 
-export function endOfChain(side: Chain, merged: Chain): ChainEnd {
-  const head = headOf(side.phases);
+/** It is skipped only because this side took it away and it had text or files of its own. */
+const isSetAsideBy = (
+  { links, records }: Chain,
+  { slot, status, updatedAt }: StoredOccurrence,
+): boolean =>
+  status === 'skipped' &&
+  links.size > 0 &&
+  !links.has(slot) &&
+  records.get(slot)?.updatedAt === updatedAt;
+
+export function endOfChain(side: Chain, other: Chain, merged: Chain): ChainEnd {
+  const links = [...side.links];
+  const [head] = links;
   if (!head) return { latest: lastTickOf(side, merged), earlier: [] };
   // The other side may have settled the head's day at another time.
   const sameDay = settledOnlyIn(merged, side, merged.phases).find(
-    ({ slot }) => dateOf(slot) === dateOf(head.from),
+    ({ slot }) => dateOf(slot) === dateOf(head),
   );
-  const before = new Set<Slot>();
-  for (let slot = head.follows; slot && !before.has(slot);) {
-    before.add(slot);
-    slot = side.records.get(slot)?.follows ?? undefined;
-  }
-  const links = [...new Set([sameDay?.slot ?? head.from, ...before])];
-  const at = links.findIndex((slot) => isSettled(merged.records.get(slot)));
-  if (at < 0) return { next: links.at(-1), earlier: [] };
-  return {
-    latest: merged.records.get(links[at]!),
-    next: links[at - 1],
-    earlier: links.slice(at + 1),
-  };
+  if (sameDay) links[0] = sameDay.slot;
+  const records = links.map((slot) => merged.records.get(slot));
+  const found = records.findIndex((record) => isSettled(record) && !isSetAsideBy(other, record!));
+  const at = found < 0 ? links.length : found;
+  return { latest: records[at], next: links[at - 1], earlier: links.slice(at + 1) };
 }
 
 /** The side's own record of a tick or skip that the merge kept, if it has the same one. */
 function asKnownTo(side: Chain, kept: StoredOccurrence | undefined): StoredOccurrence | undefined {
   const own = kept && side.records.get(kept.slot);
   if (own?.status === 'erased') return kept;
-  return isSettled(own) && own!.completedAt === kept!.completedAt ? own : undefined;
+  return isSettled(own) && settledAt(own!) === settledAt(kept!) ? own : undefined;
 }
 
-/** Whether the follower's end is news to the leader, and later than its own. */
-export function overtakes(theirs: ChainEnd, own: ChainEnd, leader: Chain): boolean {
-  if (!theirs.latest || asKnownTo(leader, theirs.latest)) return false;
+/** Whether the follower's end is news to the leader's chain, and later than its own. */
+export function overtakes({ latest }: ChainEnd, own: ChainEnd, leader: Chain): boolean {
+  if (!latest || !canHeadBeAt(leader.phases, latest.slot) || asKnownTo(leader, latest))
+    return false;
   const rival = asKnownTo(leader, own.latest);
-  return settledAt(theirs.latest) > (rival ? settledAt(rival) : NEVER);
+  return settledAt(latest) > (rival ? settledAt(rival) : NEVER);
 }

@@ -4,7 +4,7 @@ import { copyOfContent } from '@/domain/series/ownContent';
 import { SERIES_STAMPS } from '@/domain/series/revise';
 import { isSingle, takesSlot } from '@/domain/series/series';
 import type { Series, StoredOccurrence, Timeline } from '@/domain/series/series';
-import { BEGINNING, earlier, later } from '@/domain/series/slot';
+import { earlier } from '@/domain/series/slot';
 import { forEach, keyed, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import type { Moment } from '@/domain/time/moment';
@@ -43,10 +43,6 @@ function mergeFields(ours: Series, theirs: Series, joinFiles: JoinFiles): Series
     merged.deletedAt = living.deletedAt;
     merged.heldThrough = living.heldThrough;
   }
-  // A chain's ticks move it too.
-  if (ours.scheduledAt === theirs.scheduledAt)
-    merged.missedBefore =
-      later(ours.missedBefore ?? BEGINNING, theirs.missedBefore ?? BEGINNING) || null;
   merged.createdAt = earlier(ours.createdAt, theirs.createdAt);
   merged.attachmentIds = joinFiles(ours.attachmentIds, theirs.attachmentIds);
   return merged;

@@ -5,7 +5,7 @@ import { pairSlots, reachBetween } from '@/domain/series/pairing';
 import { gives, phaseAt, ruleGives, slotsIn } from '@/domain/series/phases';
 import { isSingle, takesSlot } from '@/domain/series/series';
 import type { Phase, Timeline } from '@/domain/series/series';
-import { dateOf, earlier, endOfDay, UNDATED } from '@/domain/series/slot';
+import { compareSlots, dateOf, earlier, endOfDay, UNDATED } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
 import type { Steps } from '@/domain/steps';
 import { addDays, addMonths } from '@/domain/time/localDate';
@@ -63,21 +63,21 @@ function withGapsFilled(real: Slot[], rule: RepeatRule): { slots: Slot[]; rule: 
   return { slots, rule };
 }
 
-/**
- * It goes on from a pair of the stretch before, which knows whether Tuesday became the next Friday or
- * the last.
- */
+/** It goes on from an earlier pair, which knows whether Tuesday became the next Friday or the last. */
 function stretchAround(
   day: LocalDate,
   [follower, leader]: [Side, Side],
   rules: Stretch['rules'],
-  previous: Stretch | undefined,
+  earlierPairs: [Slot, Slot][],
 ): Stretch {
   const reach = Math.min(reachBetween(...rules), MOST_DAYS_AROUND);
   const days = Math.min(reach * PERIODS_AROUND, MOST_DAYS_AROUND);
   const [start, lastWeek] = [addDays(day, -days), addDays(day, -WEEK_DAYS)];
-  const known = [...(previous?.pairs ?? [])].filter(([slot]) => slot >= start && slot < lastWeek);
-  const [oldStart, newStart] = known.at(-1) ?? [start, start];
+  const known = earlierPairs.filter(([slot]) => slot >= start && slot < lastWeek);
+  const [oldStart, newStart] = known.sort(([a], [b]) => compareSlots(a, b)).at(-1) ?? [
+    start,
+    start,
+  ];
   const to = addDays(day, days + reach + WEEK_DAYS);
   const targets = new Set(slotsOf(leader, dateOf(newStart), to));
   const pairs = pairSlots(
@@ -88,11 +88,12 @@ function stretchAround(
   return { rules, pairs, end: endOfDay(addDays(day, days)) };
 }
 
-/** Where a change from the follower's rule to the leader's would take these slots. */
+/** Where a change from the follower's rule to the leader's would take these slots, given those `matched`. */
 export function* pairByRule(
   slots: Slot[],
   follower: Timeline,
   leader: Timeline,
+  matched: Map<Slot, Slot>,
 ): Steps<Map<Slot, Slot>> {
   const partners = new Map<Slot, Slot>();
   if (slots.length === 0) return partners;
@@ -109,11 +110,15 @@ export function* pairByRule(
     return rule && !rule.fromCompletion ? rule : DAY_BY_DAY;
   }
 
+  const onOtherDays = [...matched].filter(([slot, partner]) => dateOf(slot) !== dateOf(partner));
   let stretch: Stretch | undefined;
   for (const slot of slots.filter((each) => each !== UNDATED).sort()) {
     const rules: Stretch['rules'] = [ruleAt(old, slot), ruleAt(fresh, slot)];
     if (stretch?.rules[0] !== rules[0] || stretch.rules[1] !== rules[1] || slot > stretch.end) {
-      stretch = stretchAround(dateOf(slot), [old, fresh], rules, stretch);
+      stretch = stretchAround(dateOf(slot), [old, fresh], rules, [
+        ...onOtherDays,
+        ...(stretch?.pairs ?? []),
+      ]);
       yield;
     }
     const partner = stretch.pairs.get(slot);

@@ -2,8 +2,10 @@ import { completeTask, reopenTask, skipTask } from '@/services/tasks/completion'
 import { loadHistory } from '@/services/tasks/lists';
 import { changingRule, editing, movingTo, onwardAt, snooze } from '@/testing/backup/actions';
 import { tasksIn } from '@/testing/backup/phones';
+import { seeds } from '@/testing/backup/seeds';
 import { twoPhones } from '@/testing/backup/twoPhones';
 import { repeating } from '@/testing/sampleTasks';
+import { seededRandom } from '@/testing/seededRandom';
 import { dueOf } from '@/testing/user';
 
 const WEEKLY = { freq: 'weekly', interval: 1, fromCompletion: false };
@@ -113,6 +115,15 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
     expect(await outcome()).toEqual({ open: ['01-05 08:00'], past: [] });
   });
 
+  test('a successor that stays for its own text is not counted from', async () => {
+    const { a, b, outcome } = await ferns();
+    for (const day of ['01-05', '01-10'])
+      for (const user of [a, b]) await user(day, day, completeTask);
+    await a('01-10', '01-10', editing({ body: 'Fed as well' }));
+    for (const day of ['01-10', '01-05']) await b('01-11', day, reopenTask);
+    expect(await outcome()).toEqual({ open: ['01-05 08:00'], past: ['01-10 skipped'] });
+  });
+
   test('a tick holds against a later skip, and the next counts from the tick', async () => {
     const { a, b, outcome } = await ferns();
     await a('01-05', '01-05', completeTask);
@@ -203,4 +214,42 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
       past: ['01-05 missed', '01-06 done'],
     });
   });
+});
+
+test.each(seeds(10))('the open one follows the last tick or skip (seed %i)', async (seed) => {
+  const random = seededRandom(seed);
+  const count = random.between(3, 12);
+  const rule = { interval: 5, fromCompletion: true, ...times(count) };
+  const { A, B, clock, merged } = await twoPhones({
+    title: 'Ferns',
+    ...repeating('daily', '2027-01-05', rule),
+    dueTime: '08:00',
+  });
+  const dateOn = (day) => new Date(Date.UTC(2027, 0, day)).toISOString().slice(5, 10);
+  const users = [A, B].map((phone) => ({ phone, due: 5, left: count, interval: 5, time: '08:00' }));
+  let ruler = Object.assign(users[0], { interval: random.pick([3, 5]) });
+  await A.on('01-05', changingRule({ interval: ruler.interval }));
+
+  /** By the day it was due. */
+  const settled = new Map();
+  for (let step = random.between(1, 10), today = 4; step > 0; step--) {
+    const user = random.pick(users);
+    if (user.left-- <= 0) continue;
+    today = Math.max(today + 1, user.due + random.between(-1, 2));
+    clock.set(`2027-${dateOn(today)}T07:00`);
+    const isTick = random.chance(0.7);
+    await user.phone.on(dateOn(user.due), isTick ? completeTask : skipTask);
+    if (isTick || !settled.get(user.due)?.isTick) settled.set(user.due, { today, isTick });
+    user.due = today + user.interval;
+    if (user.left > 0 && random.chance(0.2)) {
+      ruler = Object.assign(user, { time: `${10 + step}:00` });
+      await user.phone.on(dateOn(user.due), onwardAt(user.time));
+    }
+  }
+
+  const next = Math.max(...[...settled.values()].map(({ today }) => today)) + ruler.interval;
+  const open = await tasksIn(await merged(random.pick(['A', 'B'])), 'open');
+  expect(open.map((task) => [dueOf(task), task.position.counts[0].nth])).toEqual(
+    settled.size < count ? [[`${dateOn(next)} ${ruler.time}`, settled.size + 1]] : [],
+  );
 });

@@ -151,11 +151,20 @@ test.each([
   ['chain', 'through', null],
   ['chain', 'through', '2027-02-01'],
   ['chain', 'follows', 'undated'],
+  ['chain', 'follows', '2027-01-05T08:00'],
   ['chain', 'repeat.times', ['08:00', '20:00']],
   ['chain', 'repeat.cycle', { on: 1, off: 1 }],
 ])('in a phase of %s, %s as %j is refused', (form, path, value) =>
   expectRefused(withValue(`${phasesOf(form)}.0.${path}`, value, everyForm)),
 );
+
+test('a series that counts from completion and has nothing open is refused', () => {
+  const [ticked] = JSON.parse(sound).occurrences;
+  const onHead = (file) => [
+    { ...ticked, own: null, seriesId: file.tasks.at(-1).id, slot: '2027-01-05T08:00' },
+  ];
+  return expectRefused(withValue('occurrences', onHead, everyForm));
+});
 
 test('a phase after one that counts from completion is refused', () => {
   const phase = { from: '2028-01-01', through: null, repeat: null };
