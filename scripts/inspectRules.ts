@@ -1,14 +1,14 @@
 import { parsePhrase } from '@/domain/quickEntry/parsePhrase';
 import { planAlarms } from '@/domain/reminders/plan';
 import { ringLogOf } from '@/domain/reminders/rung';
-import { nextDates } from '@/domain/repeats/dates';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
 import { headOf } from '@/domain/series/chain';
 import { endOf, slotAfter, slotBefore } from '@/domain/series/phases';
 import type { Timeline } from '@/domain/series/series';
-import { BEGINNING, endOfDay, nameIn } from '@/domain/series/slot';
+import { BEGINNING, dateOf, endOfDay, nameIn, slotAt } from '@/domain/series/slot';
 import type { Due, Slot } from '@/domain/series/slot';
+import { startPhases } from '@/domain/series/start';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { stepThrough } from '@/domain/steps';
 import { newTimeline } from '@/domain/tasks/applyEdit';
@@ -54,8 +54,14 @@ export function inspectPhrase(input: Input): unknown {
   return { ...phrase, next, last: end && slotBefore(phases, endOfDay(end)), remind };
 }
 
-export const inspectRepeat = ({ dueDate, repeat, weekStart, count }: Input): unknown =>
-  nextDates(ruleOf(repeat, dueDate, weekStart), dueDate, count);
+export function inspectRepeat({ dueDate, repeat, weekStart, count }: Input): unknown {
+  const rule = ruleOf(repeat, dueDate, weekStart);
+  const phases = startPhases(slotAt(dueDate, rule.times[0]), rule, dueDate);
+  const dates = [dueDate];
+  for (let slot; dates.length <= count && (slot = slotAfter(phases, endOfDay(dates.at(-1)!)));)
+    dates.push(dateOf(slot));
+  return dates.slice(1);
+}
 
 export async function inspectReminders(input: Input): Promise<unknown> {
   const { zone = 'UTC', limit, tasks, weekStart } = input;

@@ -39,3 +39,14 @@ test('an undated task that is given a repeat starts on its first day from today'
     reminders: [0],
   });
 });
+
+test.each([{ cycle: { on: 21, off: 7 } }, { interval: 2 }])(
+  'a new rule of %j whose times have all passed today counts from tomorrow',
+  (pace) => {
+    const pattern = { freq: 'daily', times: ['07:00', '09:00'], ...pace };
+    expect(withRepeat(newDraft(), pattern, NEW)).toMatchObject({
+      slot: '2027-01-07T07:00',
+      repeat: { startDate: '2027-01-07', cycleOffset: 0 },
+    });
+  },
+);

@@ -7,6 +7,7 @@ import { ruleError } from '@/domain/repeats/ruleError';
 import { ruleSlotAfter } from '@/domain/series/phases';
 import { dateOf, slotAt, slotOf, timeOf, UNDATED } from '@/domain/series/slot';
 import type { Due, Slot } from '@/domain/series/slot';
+import { addDays } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime, Weekday } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import type { AlertStyle, AttachedFile, Content } from './task';
@@ -167,6 +168,9 @@ export function withRepeat(
     : ruleAfterEdit({ ...context, old, edited, was });
 
   const slot = slotUnder(rule, date, draft, context);
+  // With all of today's times gone, a new series counts from tomorrow.
+  if (!context.isRunning && dateOf(slot) > date)
+    return withRepeat(withDate(draft, addDays(date, 1)), edited, context);
   if (old && slotOf(draft) !== draft.slot) return { ...draft, repeat: rule, slot };
   return { ...onRule(draft, rule, slot), dueTime: timeOf(slot) };
 }
