@@ -76,8 +76,17 @@ function anyTimes(world: World, first: Due['time'], isDaily: boolean) {
   return inTimeOrder(times);
 }
 
-export const anyNameOf = ({ random }: World, day: number) =>
-  random.chance(0.5) ? byDate(day) : random.pick(namesOf(day));
+/** Few days are the last of anything, so those are mostly named that way. */
+export function anyNameOf({ random }: World, day: number) {
+  const names = namesOf(day);
+  const last = random.pick(names.filter(({ nth }) => nth === -1));
+  return random.pick([
+    byDate(day),
+    last ?? byDate(day),
+    last ?? random.pick(names),
+    random.pick(names),
+  ]);
+}
 
 export function anyCourse({ random }: World, freq: Rule['freq']): Rule['course'] {
   const isSparse = freq === 'monthly' || freq === 'yearly';

@@ -22,9 +22,12 @@ const IN_ANY_SERIES: Case[] = [
     movesDays(old, change),
   // Whether a moved one follows a rule into the past.
   (_, { due }, now) => !!due && !isAhead(due, now),
+  // Whether one is still moved once the rule has come to its time.
+  (_, { edited }) => edited.isMoved && isSame(edited.due, edited.slot),
   // Which of several doses it is, when an earlier change left it at one of the new times or past the end.
-  ({ occurrences }, { rule: { times } }, { today }) =>
-    times.length > 1 &&
+  ({ occurrences }, { edited, rule: { times } }, { today }) =>
+    (times.length > 1 ||
+      occurrences.filter(({ slot }) => slot.day === edited.slot.day).length > 1) &&
     occurrences.some(
       ({ slot, dose, standing }) =>
         slot.day >= today &&
@@ -69,6 +72,8 @@ const IN_A_COURSE: Case[] = [
     if (before.length > 0 && added.some((slot) => inOrder(slot, first.slot) < 0)) return true;
     return endsTooSoon(series, change, added) && !endsTooSoon(series, change);
   },
+  // Where it starts, if its first is taken out.
+  ({ course }, { edited, slot }) => !slot && edited === course.first,
   // To or from a chain, whether what was settled or moved further ahead counts.
   ({ rule: old, occurrences }, { edited, rule }) =>
     rule.fromCompletion !== old.fromCompletion &&

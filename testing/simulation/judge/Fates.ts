@@ -24,8 +24,8 @@ export class Fates {
   }
 
   /** It has rung, and may or may not ring again for whichever occurrence comes to have its time. */
-  makeOptional({ series, occurrence, key }: Reminder) {
+  makeOptional({ series, occurrence, key, at }: Reminder, now: number) {
     this.optional.add(`${series.id} ${key}`);
-    delete this.all.get(occurrence)[key];
+    if (at > now) delete this.all.get(occurrence)[key];
   }
 }

@@ -198,8 +198,13 @@ export class Rings {
   /** The user is about to change when a series rings. A time that they come back to may ring again. */
   rescheduling(series: Series) {
     const { epochMs, zone } = this.judge.phone;
-    for (const reminder of remindersBetween(series, epochMs, epochMs + WIDEST_JUMP, zone)) {
-      if (this.fates.of(reminder).hasRung) this.fates.makeOptional(reminder);
+    for (const reminder of remindersBetween(
+      series,
+      epochMs - WIDEST_JUMP,
+      epochMs + WIDEST_JUMP,
+      zone,
+    )) {
+      if (this.fates.of(reminder).hasRung) this.fates.makeOptional(reminder, epochMs);
     }
   }
 

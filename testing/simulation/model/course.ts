@@ -41,9 +41,10 @@ export const countedIn = (series: Series) => [
 
 /** Days begin at the time of the first dose, and still do when that dose is given another time. */
 function nthUnit(series: Series, slot: Due, unit: Unit) {
-  const [earliest] = membersOf(series);
+  const { first, unseen } = series.course;
+  const [earliest = first] = membersOf(series);
   const { slot: start, dose = start.time } =
-    !earliest || isLink(earliest) ? series.course.first : earliest;
+    isLink(earliest) || unseen.includes(first.slot) ? first : earliest;
   const time = series.rule.fromCompletion && dose === series.rule.times[0] ? slot.time : dose;
   let nth = 0;
   while (inOrder({ day: dayAfter(start.day, nth, unit), time }, slot) <= 0) nth++;

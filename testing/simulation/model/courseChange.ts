@@ -6,7 +6,7 @@ import { haveOnePace, inPlaceOf, namedDays } from './rule';
 import type { Rule } from './rule';
 import { movesDays } from './ruleChange';
 import type { RuleChange } from './ruleChange';
-import type { Series } from './series';
+import type { Occurrence, Series } from './series';
 
 /** Whether it takes a time out or past another, or may do so to one of several days. */
 export function reorders(old: Rule, change: RuleChange) {
@@ -19,23 +19,19 @@ export function reorders(old: Rule, change: RuleChange) {
 /** A new course starts at the edited occurrence. One that is given another length keeps its start. */
 export function courseAfter(series: Series, change: RuleChange): Course | null {
   const { edited, rule } = change;
-  const { rule: old, course, chain, occurrences } = series;
+  const { rule: old, chain, occurrences } = series;
   if (!rule?.course) return null;
-  if (!course) {
-    const isBefore = (each) => inOrder(each.slot, edited.slot) < 0 || chain.includes(each);
-    return newCourse(
-      edited,
-      occurrences.filter((each) => each !== edited && isBefore(each)),
-    );
-  }
+  const isBefore = (each: Occurrence) =>
+    each !== edited && (inOrder(each.slot, edited.slot) < 0 || chain.includes(each));
+  const course = series.course ?? newCourse(edited, occurrences.filter(isBefore));
   const onlyMoves =
-    rule.course === old.course &&
+    rule.course === old?.course &&
     !rule.fromCompletion &&
     !old.fromCompletion &&
     haveOnePace(old, rule) &&
     namedDays(old).length === namedDays(rule).length &&
     old.times.length === rule.times.length;
-  const counted = countedIn(series);
+  const counted = countedIn({ ...series, course });
   const recounted = {
     ...course,
     staying: counted.filter((each) => stays(each) && !each.rule?.fromCompletion),
@@ -46,6 +42,7 @@ export function courseAfter(series: Series, change: RuleChange): Course | null {
   const hasDrifted =
     course.hasDrifted ||
     counted[0].dose === undefined ||
+    course.unseen.includes(course.first.slot) ||
     movesDays(old, change) ||
     reorders(old, change);
   return { ...recounted, kept: counted.length + course.unseen.length, hasDrifted };
@@ -55,5 +52,5 @@ export function courseAfter(series: Series, change: RuleChange): Course | null {
 export function endsTooSoon(series: Series, change: RuleChange, added: Due[] = []) {
   const after = { ...series, rule: change.rule, course: courseAfter(series, change) };
   passUnseen(after, added);
-  return !!series.course && isPastCourse(after, change.edited.slot);
+  return isPastCourse(after, change.edited.slot);
 }

@@ -29,7 +29,9 @@ export function positionOf(series: Series, occurrence: Occurrence) {
       due.day === slot.day &&
       `dose ${doses.indexOf(occurrence) + 1} of ${doses.length}`,
     cycle && course?.unit !== 'day' && `day ${dayOfCycle(rule, slot.day)} of ${cycle.on}`,
-    place && `${course.unit === 'time' ? '' : `${course.unit} `}${place} of ${course.count}`,
+    place > 0 &&
+      place <= course.count &&
+      `${course.unit === 'time' ? '' : `${course.unit} `}${place} of ${course.count}`,
     isLast && 'last one',
   ]
     .filter(Boolean)

@@ -58,17 +58,22 @@ function counterpartDay(
   return inPlaceOf(day, before, after);
 }
 
-function counterparts(affected: Occurrence[], change: RuleChange) {
+function counterparts(affected: Occurrence[], change: RuleChange, now: Now) {
   const { edited, rule, slot } = change;
   const found = new Map<Occurrence, Due>(slot ? [[edited, slot]] : []);
+  const used = new Set([...found.values()].map(dueText));
   for (const occurrence of rule ? affected.filter((each) => each !== edited) : []) {
     const next = { day: counterpartDay(occurrence, change), time: occurrence.dose };
-    if (!next.day || !rule.times.includes(next.time) || (slot && isSame(next, slot))) continue;
-    const isOwnDay = next.day === occurrence.slot.day;
+    if (!next.day || !rule.times.includes(next.time) || used.has(dueText(next))) continue;
+    const { day } = occurrence.slot;
+    const goesAlong = day === edited.slot.day && !isAhead(occurrence.slot, now);
     const isFree = isShift(change)
-      ? isOwnDay && inOrder(next, slot) > 0
-      : isOwnDay || !affected.some((each) => each.slot.day === next.day && each.dose === next.time);
-    if (isFree) found.set(occurrence, next);
+      ? (next.day === day || goesAlong) && inOrder(next, slot) > 0
+      : next.day === day ||
+        !affected.some((each) => each.slot.day === next.day && each.dose === next.time);
+    if (!isFree) continue;
+    found.set(occurrence, next);
+    used.add(dueText(next));
   }
   return found;
 }
@@ -114,8 +119,15 @@ export function earlySlots(
   const { rule: old } = edited;
   if (!rule || !old) return [];
   const start = slot ?? edited.slot;
-  const isAddedTime = ({ time }: Due) =>
-    rule.times.length > old.times.length && !old.times.includes(time);
+  function isAddedTime({ day, time }: Due) {
+    if (rule.times.length > old.times.length && !old.times.includes(time)) return true;
+    // One that an earlier change added may not have started yet.
+    if (day === start.day) return false;
+    const times = occurrences.flatMap((each) =>
+      each.slot.day === day && each.dose !== undefined ? each.slot.time : [],
+    );
+    return times.length > 0 && times.length < rule.times.length && !times.includes(time);
+  }
   const namesNewDays =
     rule.freq === old.freq &&
     String(namedDays(rule)) !== String(namedDays(old)) &&
@@ -155,7 +167,7 @@ export function promisesOf(series: Series, change: RuleChange, now: Now) {
     shareAPeriod(rule, slot.day, edited.slot.day) &&
     (rule.freq === 'weekly' || slot.day === edited.slot.day || old?.freq === rule.freq);
   const affected = series.occurrences.filter((each) => !isEarlier(each) || isInItsPeriod(each));
-  const nextSlots = counterparts(affected, change);
+  const nextSlots = counterparts(affected, change, now);
 
   function prospectOf(occurrence: Occurrence): Prospect {
     const { slot } = occurrence;
