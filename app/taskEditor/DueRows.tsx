@@ -20,7 +20,7 @@ export function DueRows(props: ScheduleRowProps & { needsDate: boolean }): React
   const today = now.date;
 
   async function chooseScope(): Promise<Scope | undefined> {
-    if (!saved?.task.repeat || !draft.repeat) return 'onward';
+    if (!saved?.task.repeat || !draft.repeat) return 'start';
     const { status, repeat } = saved.task;
     const movesAlone = status === 'done' || (status === 'skipped' && repeat.fromCompletion);
     return movesAlone ? 'once' : askForScope();
@@ -47,14 +47,9 @@ export function DueRows(props: ScheduleRowProps & { needsDate: boolean }): React
     if (time === undefined || time === draft.dueTime) return;
     const scope = await chooseScope();
     const times = draft.repeat?.times ?? [];
-    const losesTimes = !time && scope === 'onward' && times.length > 1;
+    const losesTimes = !time && scope !== 'once' && times.length > 1;
     if (!scope || (losesTimes && !(await confirmAllDay(times)))) return;
-    // A repeat that has not started can start with any of its own times.
-    const keepsRule = !saved?.task.repeat && !!time && times.includes(time);
-    setDraft((current) => ({
-      ...withTime(current, time, scope),
-      ...(keepsRule && { repeat: current.repeat }),
-    }));
+    setDraft((current) => withTime(current, time, scope));
   }
 
   const shortcuts = [

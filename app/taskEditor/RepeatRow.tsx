@@ -5,7 +5,7 @@ import { FieldNote, FormRow, ValueButton } from '@/components/common/FormRow';
 import { layout } from '@/components/common/layout';
 import { repeatInWords } from '@/domain/repeats/repeatWords';
 import { withRepeat } from '@/domain/tasks/draft';
-import { lastInWords, nextDatesInWords } from '@/domain/tasks/previewWords';
+import { lastInWords, nextDatesInWords, replacementInWords } from '@/domain/tasks/previewWords';
 import { useNow } from '@/stores/now';
 import { useSettings } from '@/stores/settings';
 import { confirmStop } from './questions';
@@ -49,6 +49,9 @@ export function RepeatRow({
           <View style={layout.fill}>
             <FieldNote error={errors.repeat} note={nextDates} />
             <FieldNote note={last} />
+            {saved && preview && (
+              <FieldNote note={replacementInWords(saved.located, preview, now)} />
+            )}
           </View>
         </FormRow>
       )}

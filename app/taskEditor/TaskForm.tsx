@@ -57,7 +57,8 @@ export function TaskForm({ opened, saved, isResumed }: TaskFormProps): ReactElem
   const isOwn = !!edit.task?.hasOwnContent && !!task?.hasOwnContent;
   const isDone = task?.status === 'done';
   const isDoneOfSeries = isDone && isOwn && task.hasHistory;
-  const canRepeat = !isDoneOfSeries && (!isDone || !!draft.repeat);
+  // The last of a finished course is the only place to lengthen it.
+  const canRepeat = (!isDoneOfSeries || !!task.position?.isLast) && (!isDone || !!draft.repeat);
   const set = (fields: Partial<TaskDraft>): void =>
     setDraft((current) => ({ ...current, ...fields }));
 

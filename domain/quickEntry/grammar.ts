@@ -149,7 +149,7 @@ export const FORMS: Form[] = [
     ([count, day]) => repeating('monthly', count, [], day ? Number(day) : LAST_DAY_OF_MONTH),
   ),
   form(
-    '(?:every\\s+|(?=\\d))(?:(\\d+)\\s+)?(day|week|month|year)s?\\s+(?:after|from)\\s+completion',
+    `every\\s+(?:(${OTHER}|\\d+)\\s+)?(day|week|month|year)s?\\s+(?:after|from)\\s+completion`,
     ([count, unit = '']) => {
       const repeat = repeating(FREQUENCY_OF[unit] ?? 'daily', count, [])?.repeat;
       return repeat ? { repeat: { ...repeat, fromCompletion: true } } : null;

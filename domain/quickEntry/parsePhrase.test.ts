@@ -62,7 +62,7 @@ test.each([
   ['pills every day till sat', '2027-01-04', { freq: 'daily', until: '2027-01-09' }],
   ['gym every day except sunday', '2027-01-04', { weekdays: [1, 2, 3, 4, 5, 6] }],
   ['ferns every 5 days after completion', '2027-01-04', { interval: 5, fromCompletion: true }],
-  ['filter 2 months from completion', '2027-01-04', { freq: 'monthly', fromCompletion: true }],
+  ['filter every other month from completion', '2027-01-04', { interval: 2, fromCompletion: true }],
   ['gym every fri to mon', '2027-01-04', { weekdays: [0, 1, 5, 6] }],
   ['rent on the 1st of every month', '2027-02-01', { freq: 'monthly', monthDays: onDates(1) }],
   [
@@ -93,6 +93,7 @@ test.each([
   'meet 13pm',
   'pay 7.30',
   'sat at 3 tables',
+  'pay builder 30 days after completion',
   'stretch every 100 days',
   'club every second tuesday of the month',
   'club first monday of every month',
@@ -109,11 +110,17 @@ test.each([
 
 test.each([
   ['pills every day at 8am, 2pm and 8pm', '2027-01-04 14:00', ['08:00', '14:00', '20:00']],
+  ['pills every day at 6:00, 14:00 and 22:00', '2027-01-04 14:00', ['06:00', '14:00', '22:00']],
+  ['pills every day at 9:00 and 5:30', '2027-01-04 17:30', ['09:00', '17:30']],
   ['pills 9am & 7am every day', '2027-01-05 07:00', ['07:00', '09:00']],
   ['pills every friday 08:00 and 20:00', '2027-01-08 08:00', ['08:00', '20:00']],
 ])('"%s" starts at its first time still ahead', (text, first, times) => {
   const [dueDate, dueTime] = first.split(' ');
   expect(parse(text)).toMatchObject({ title: 'pills', dueDate, dueTime, repeat: { times } });
+});
+
+test('a range is no list of times', () => {
+  expect(parse('bins every tuesday between 7am and 9am').repeat.times).toHaveLength(1);
 });
 
 test('"next" follows the week start', () => {

@@ -1,5 +1,6 @@
 import { FORMS } from './grammar';
 import type { Meaning, PhraseContext } from './grammar';
+import { withTimeLists } from './timeLists';
 
 export interface Span {
   start: number;
@@ -17,7 +18,6 @@ const LEAD = /(?:due\s+)?(on|at|by|due)\s+/y;
 const DESCRIBING = /(?:^|\s)(?:the|last|except|good|black|easter)\s+$/;
 const UNTIL = /\b(?:until|till?)\s+$/;
 const RANGE = /^\s*(?:to|until|till?|[-–])\s*$/;
-const LIST = /^\s*(?:[,&]|(?:,\s*)?and)\s*$/;
 const ONLY_PUNCTUATION = /^[\s,.;:!?()]*$/;
 
 /** A match that means nothing still has an `end`, so that no piece of it is read again. */
@@ -77,20 +77,6 @@ function withEnds(candidates: Part[], text: string): Part[] {
       RANGE.test(text.slice(previous.end, part.start))
     ) {
       previous.staysInTitle = true;
-    } else parts.push(part);
-  }
-  return parts;
-}
-
-/** Times that are listed together are one part, if the repeat can have several. */
-function withTimeLists(candidates: Part[], text: string): Part[] {
-  if (!candidates.some(({ repeat }) => repeat && !repeat.fromCompletion)) return candidates;
-  const parts: Part[] = [];
-  for (const part of candidates) {
-    const list = parts.at(-1);
-    if (part.time && !part.date && list?.time && LIST.test(text.slice(list.end, part.start))) {
-      list.otherTimes = [...(list.otherTimes ?? []), part.time];
-      list.end = part.end;
     } else parts.push(part);
   }
   return parts;

@@ -5,7 +5,7 @@ import type { Alarm, AlarmRecord } from './alarm';
 import { hasRung } from './rung';
 import type { RingLog } from './rung';
 
-/** Android shows nothing new from an app that has 50 notifications on show. */
+/** Leaves room for those that ring before the next sync: at 50, Android shows nothing new. */
 const MOST_ON_SHOW = 24;
 
 export interface SyncSteps {

@@ -1,4 +1,5 @@
-import { nextFullHour, repeatChoices, severalTimesChoices } from './choices';
+import { repeatChoices, severalTimesChoices } from './choices';
+import { nextFullHour } from './times';
 
 test.each([
   ['2027-01-04', ['4th', 'first Monday']],

@@ -1,12 +1,6 @@
 // What the editor offers in one tap.
 import { dayAndMonth, weekdayName } from '@/domain/time/dateWords';
-import {
-  DAY_MINUTES,
-  dayOfMonth,
-  minuteOfDay,
-  timeAtMinute,
-  weekdayOf,
-} from '@/domain/time/localDate';
+import { dayOfMonth, weekdayOf } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import { capitalised } from '@/domain/words';
 import { LAST_DAY_OF_MONTH, monthDaysOf } from './monthDays';
@@ -45,9 +39,6 @@ export function repeatChoices(date: LocalDate): Choice<RepeatPattern>[] {
     { label: `Yearly on ${dayAndMonth(date)}`, value: { freq: 'yearly' } },
   ];
 }
-
-export const nextFullHour = (time: LocalTime): LocalTime =>
-  timeAtMinute(((Math.floor(minuteOfDay(time) / 60) + 1) * 60) % DAY_MINUTES);
 
 /** Twice to four times a day, and then every few hours from `from`. */
 export const severalTimesChoices = (from: LocalTime): Choice<LocalTime[]>[] => [

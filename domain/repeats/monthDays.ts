@@ -55,9 +55,12 @@ export const monthDaysOf = (date: LocalDate): MonthDay[] =>
     .flatMap((of) => nthsOf(of).map((nth) => ({ nth, of })))
     .filter((day) => namesDate(day, date));
 
+export type DayKind = 'day' | 'weekday' | 'workday';
+
+export const kindOf = ({ of }: MonthDay): DayKind => (typeof of === 'number' ? 'weekday' : of);
+
 /** Names `date` in the way that `model` names its own, as far as that can be done. */
 export function monthDayLike(model: MonthDay, date: LocalDate): MonthDay {
-  const kindOf = ({ of }: MonthDay): string => (typeof of === 'number' ? 'weekday' : of);
   const names = monthDaysOf(date);
   const ofKind = names.filter((name) => kindOf(name) === kindOf(model));
   return ofKind.find(({ nth }) => nth * model.nth > 0) ?? ofKind[0] ?? names[0]!;

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { dayOfMonth, monthOf, weekdayOf } from '@/domain/time/localDate';
 import type { DateUnit, LocalDate, LocalTime, Weekday } from '@/domain/time/localDate';
 import { inMonthOrder, onDates } from './monthDays';
@@ -100,3 +101,12 @@ function paceOf(rule: RepeatRule): string {
 
 /** They give as many occurrences as each other, on whichever days and at whichever times. */
 export const haveSamePace = (a: RepeatRule, b: RepeatRule): boolean => paceOf(a) === paceOf(b);
+
+const DAY_FIELDS = ['cycle', 'weekdays', 'monthDays', 'month'] as const;
+
+export const haveSameDays = (a: RepeatRule, b: RepeatRule): boolean =>
+  DAY_FIELDS.every((field) => isEqual(a[field], b[field]));
+
+/** They differ at most in their times, start and end. */
+export const haveSameRhythm = (a: RepeatRule, b: RepeatRule): boolean =>
+  haveSameDays(a, b) && haveSamePace(a, { ...b, times: a.times });

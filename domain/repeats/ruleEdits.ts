@@ -4,15 +4,15 @@ import { daysIntoCycle, firstDateFrom, nextDates, startingFrom } from './dates';
 import { pairDates } from './matching';
 import { monthDayLike, namesDate } from './monthDays';
 import { datesInRound, isNamedDay } from './rounds';
-import { anchorRule, daysPerRound, haveSamePace } from './rule';
+import { anchorRule, daysPerRound, haveSamePace, haveSameRhythm } from './rule';
 import type { RepeatRule } from './rule';
 
-/** A series with more left is no course, and its end stays where it is. */
-export const LONGEST_COURSE = 1000;
+/** The end of a series with more dates left stays where it is when its days move. */
+export const MOST_DATES_RECOUNTED = 1000;
 
 const SHORTEST_ROUND_DAYS = { daily: 1, weekly: 7, monthly: 28, yearly: 365 };
 
-/** Where the days of a course have only moved, its end moves too if it would gain or lose one. */
+/** Where a rule's days have only moved, its last date moves too if it would gain or lose one. */
 function withSameLength(
   rule: RepeatRule,
   old: RepeatRule,
@@ -21,9 +21,10 @@ function withSameLength(
 ): RepeatRule {
   const hasOnlyMoved = old.until === rule.until && haveSamePace(old, rule);
   if (!old.until || old.fromCompletion || !hasOnlyMoved) return rule;
-  const { length } = [from, ...nextDates(old, from, LONGEST_COURSE)];
+  const { length } = [from, ...nextDates(old, from, MOST_DATES_RECOUNTED)];
   const eve = addDays(from < to ? from : to, -1);
-  if (length > LONGEST_COURSE || nextDates(rule, eve, length + 1).length === length) return rule;
+  if (length > MOST_DATES_RECOUNTED || nextDates(rule, eve, length + 1).length === length)
+    return rule;
   return { ...rule, until: nextDates({ ...rule, until: null }, eve, length).at(-1)! };
 }
 
@@ -52,6 +53,14 @@ export function ruleAfterMove(rule: RepeatRule, from: LocalDate, to: LocalDate):
     daysPerRound(rule) > 1 && from < to && daysBetween(from, to) < SHORTEST_ROUND_DAYS[rule.freq];
   const started = passesOthers ? startingFrom(moved, addDays(from, 1)) : moved;
   return withSameLength(started, rule, from, to);
+}
+
+/** A new rule's other start. Days that only came from its first date follow it, and chosen ones stay. */
+export function ruleStartingFrom(rule: RepeatRule, date: LocalDate): RepeatRule {
+  const isFromDate = daysPerRound(rule) <= 1 && rule.monthDays.every(({ of }) => of === 'day');
+  return isFromDate
+    ? anchorRule(withDayMoved(rule, rule.startDate, date), date, rule.weekStart)
+    : { ...rule, startDate: firstDateFrom(rule, date) };
 }
 
 /**
@@ -86,9 +95,13 @@ function cycleOffsetAfter({ old, edited: { cycle }, was }: RuleEdit): number {
   return old?.cycle && cycle ? Math.min(daysIntoCycle(old, was), cycle.on) : 0;
 }
 
-/** A rule with another rhythm, and the date that it gives that occurrence. */
+/** The edited rule with what it now counts from, and the date that it gives that occurrence. */
 export function ruleAfterEdit(edit: RuleEdit): { rule: RepeatRule; date: LocalDate } {
   const { old, edited, was, isRunning } = edit;
+  if (old && haveSameRhythm(old, edited)) {
+    const { times, until, course } = edited;
+    return { rule: { ...old, times, until, course }, date: was };
+  }
   const hasSameRounds =
     old?.freq === edited.freq &&
     old.interval === edited.interval &&

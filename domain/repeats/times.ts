@@ -15,3 +15,6 @@ export const hourStepOf = (times: LocalTime[]): number | undefined =>
   HOUR_STEPS.find(
     (hours) => hours * times.length === 24 && everyHours(hours, times[0]!).join() === times.join(),
   );
+
+export const nextFullHour = (time: LocalTime): LocalTime =>
+  timeAtMinute(((Math.floor(minuteOfDay(time) / 60) + 1) * 60) % DAY_MINUTES);

@@ -1,45 +1,27 @@
 // Works out a series' phases after a change of rule: which occurrences follow it, and which stay.
 import isEqual from 'fast-deep-equal';
-import { fallsOn } from '@/domain/repeats/dates';
-import { pairTimes } from '@/domain/repeats/matching';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import { addDays } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import type { RuleChange } from './carry';
 import { headAt, headOf } from './chain';
+import { slotsInGaps } from './gaps';
 import { findOccurrence } from './occurrences';
 import { overlapOf } from './overlap';
 import type { Turn } from './overlap';
-import { reachBetween } from './pairing';
 import {
   firstAhead,
   gives,
-  hasSlotOn,
   phaseAt,
   phasesBefore,
   replaceSlot,
   ruleAhead,
   slotAfter,
   slotBefore,
-  slotsIn,
 } from './phases';
 import { recordAt } from './revise';
 import type { Phase, Timeline } from './series';
-import {
-  BEGINNING,
-  dateOf,
-  earlier,
-  endOfDay,
-  eveOf,
-  hasPassed,
-  later,
-  timeOf,
-  UNDATED,
-} from './slot';
+import { BEGINNING, dateOf, earlier, endOfDay, eveOf, hasPassed, later, UNDATED } from './slot';
 import type { Slot } from './slot';
-
-/** Each slot of a gap is cut out by itself, so a mistyped year must not count in full. */
-const LONGEST_KEPT_GAP_PERIODS = 366;
 
 const withSlot = (phases: Phase[], slot: Slot, repeat: RepeatRule | null): Phase[] =>
   replaceSlot(phases, slot, { from: slot, through: slot, repeat });
@@ -99,27 +81,6 @@ function keeping(phases: Phase[], old: Slot[], staying: Slot[], end: Slot): Phas
     .reduce((kept, slot) => replaceSlot(kept, slot), phasesBefore(phases, cut));
 }
 
-/** New slots that stand for ones of the running rule which its start, a change or the Bin left out. */
-function leftOutBefore(
-  { before, after, renamed }: RuleChange,
-  { pivot, slot: target, repeat }: Turn,
-  now: Moment,
-): Slot[] {
-  const running = ruleAhead(before, pivot, now);
-  if (!running) return [];
-  const taken = new Set(renamed.values());
-  const keptTimes = new Set<string | null>(pairTimes(running.times, repeat.times).values());
-  const limit = addDays(now.date, LONGEST_KEPT_GAP_PERIODS * reachBetween(running, repeat));
-  const to = earlier(dateOf(before.at(-1)!.from), limit);
-  return slotsIn(after, now.date, to).filter((slot) => {
-    const date = dateOf(slot);
-    const isBroughtIn = taken.has(slot) || (date > target && date <= pivot);
-    const isInGap = !gives(before, slot) && fallsOn(running, date) && slotAfter(before, slot);
-    if (isBroughtIn || !isInGap) return false;
-    return !hasSlotOn(before, date) || keptTimes.has(timeOf(slot));
-  });
-}
-
 export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleChange {
   const before = timeline.series.phases;
   const turn = aimed(before, asked, now);
@@ -156,7 +117,7 @@ export function changeRule(timeline: Timeline, asked: Turn, now: Moment): RuleCh
 
   // One that stays takes the place of the slot that it would have had.
   const left = staying.flatMap((slot) => (pairs.get(slot) === slot ? [] : (pairs.get(slot) ?? [])));
-  left.push(...leftOutBefore({ before, after, renamed }, turn, now));
+  left.push(...slotsInGaps({ before, after, renamed }, turn, now));
   for (const slot of left) if (slot >= border) after = replaceSlot(after, slot);
   for (const slot of staying) {
     if (slot >= border && gives(before, slot) && !gives(after, slot)) {

@@ -4,7 +4,7 @@ import isEqual from 'fast-deep-equal';
 import { Refusal } from '@/domain/errors';
 import { haveSamePace } from '@/domain/repeats/rule';
 import type { Course } from '@/domain/repeats/rule';
-import { LONGEST_COURSE } from '@/domain/repeats/ruleEdits';
+import { MOST_DATES_RECOUNTED } from '@/domain/repeats/ruleEdits';
 import { standsAlone } from './carry';
 import { retimed, spanEnd, startAfterMove, startAt } from './courseSpan';
 import { countSlots, gives, phasesBefore, slotAfter, slotBefore } from './phases';
@@ -91,7 +91,7 @@ function continueCourse(old: Run, fresh: Run, was: Course, course: Course): Phas
   const [oldRule, newRule] = [oldPhase.repeat!, newPhase.repeat!];
   // A chain does not know its later slots.
   const isLaidOut = !oldRule.fromCompletion;
-  const isShort = left <= LONGEST_COURSE * (newRule.times.length || 1);
+  const isShort = left <= MOST_DATES_RECOUNTED * (newRule.times.length || 1);
   const hasOnlyMoved = isLaidOut && isShort && haveSamePace(oldRule, newRule);
 
   let start = retimed(oldPhase.tally!.start, newRule, oldRule.times);

@@ -1,13 +1,14 @@
-import isEqual from 'fast-deep-equal';
 import { fallsOn } from '@/domain/repeats/dates';
 import { datesInRound, isNamedDay } from '@/domain/repeats/rounds';
-import { FREQUENCY_UNITS } from '@/domain/repeats/rule';
+import { FREQUENCY_UNITS, haveSameDays } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { addDays, addUnits, DAY_MINUTES } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
-import { dayPairing, isTakenOut, pairSlots, reachBetween, roundsBetween } from './pairing';
+import { pairsAcrossMidnight, slotAcrossMidnight } from './midnight';
+import { dayPairing, isTakenOut, pairByRounds, reachBetween, roundsBetween } from './pairing';
 import { firstAhead, hasSlotOn, ruleAhead, ruleSlotAfter, slotBefore, slotsIn } from './phases';
+import { recordAt } from './revise';
 import { takesSlot } from './series';
 import type { Phase, Timeline } from './series';
 import {
@@ -73,12 +74,6 @@ function addedBeforeStart(old: RepeatRule, fresh: RepeatRule, divide: Slot): Slo
     .flatMap((date) => (times.length > 0 ? times.map((time) => slotAt(date, time)) : date));
 }
 
-const daysOf = ({ weekdays, monthDays, cycle }: RepeatRule): unknown => [
-  weekdays,
-  monthDays,
-  cycle,
-];
-
 /**
  * The turn's slot is not the pivot's own if the pivot's day or time was only taken out, or if the slot
  * passed before `divide` and the new rule falls again by the pivot's day.
@@ -92,7 +87,7 @@ function isAnothersSlot(
   if (slot === pivot) return false;
   if (isTakenOut(pivot, running, repeat)) return true;
   const isOthersDay = dateOf(slot) !== dateOf(pivot) && hasSlotOn(phases, dateOf(slot));
-  if (isOthersDay && !isEqual(daysOf(running), daysOf(repeat))) return true;
+  if (isOthersDay && !haveSameDays(running, repeat)) return true;
   const next = firstAhead([planned], now) ?? UNDATED;
   return slot < divide && hasPassed(slot, now) && next < endOfDay(dateOf(pivot));
 }
@@ -111,22 +106,38 @@ function pairsOfPivotsDay(
   return [[pivot, slot], ...dayPairing(oldRule, repeat)([was, becomes])];
 }
 
-export function overlapOf(timeline: Timeline, turn: Turn, now: Moment): Overlap {
+/**
+ * A day or time that is added starts with its next occurrence. That can be before the pivot, unless
+ * the user passed over an open one to make the change from a later date.
+ */
+function firstOpenToAdditions(
+  timeline: Timeline,
+  pivot: Slot,
+  rule: RepeatRule,
+  now: Moment,
+): Slot {
+  const previous = slotBefore(timeline.series.phases, pivot);
+  if (!previous || !fallsOn(rule, dateOf(previous))) return pivot;
+  const isPassedOver =
+    dateOf(previous) > now.date && recordAt(timeline, previous).status === 'open';
+  return isPassedOver ? pivot : previous;
+}
+
+function overlapByRounds(
+  timeline: Timeline,
+  turn: Turn,
+  running: RepeatRule | null,
+  now: Moment,
+): Overlap {
   const { pivot, slot, repeat } = turn;
   const { phases } = timeline.series;
-  const running = ruleAhead(phases, pivot, now);
   const oldRule = running ?? repeat;
   const turnsAt = pivot === UNDATED ? slot : pivot;
   const startOf = roundsBetween(oldRule, repeat, [dateOf(turnsAt), dateOf(slot)]);
   // The pivot's own day, week or month begins after this.
   const divide = eveOf(startOf(dateOf(turnsAt)));
 
-  // A day or time that is added starts with its next occurrence, which may be before the pivot.
-  const previous = slotBefore(phases, turnsAt);
-  const earliest = earlier(
-    previous && fallsOn(repeat, dateOf(previous)) ? previous : turnsAt,
-    slot,
-  );
+  const earliest = earlier(firstOpenToAdditions(timeline, turnsAt, repeat, now), slot);
   const floor = eveOf(running ? startOf(dateOf(earliest)) : dateOf(earliest));
   const from = earlier(slot, ruleSlotAfter(repeat, floor) ?? slot);
   const whole = { from, through: null, repeat };
@@ -150,7 +161,7 @@ export function overlapOf(timeline: Timeline, turn: Turn, now: Moment): Overlap 
     ...(others[0] ? slotsIn([planned], addDays(dateOf(others[0]), -reach), to) : []),
   ].filter((each) => !isForced(each, slot));
   const pair = (slots: Slot[], isFree: (each: Slot) => boolean): Map<Slot, Slot> =>
-    pairSlots({ slots, rule: oldRule }, { slots: fresh.filter(isFree), rule: repeat }, startOf);
+    pairByRounds({ slots, rule: oldRule }, { slots: fresh.filter(isFree), rule: repeat }, startOf);
 
   // Apart, so that one from before the pivot cannot take the slot of one after it.
   const early = others.filter((each) => each < divide);
@@ -158,4 +169,14 @@ export function overlapOf(timeline: Timeline, turn: Turn, now: Moment): Overlap 
   const usedTo = [...early, ...before.values()].reduce(later, BEGINNING);
   const after = pair(others.slice(early.length), (each) => each > usedTo);
   return { planned, old, pairs: new Map([...before, ...after, ...forced]) };
+}
+
+export function overlapOf(timeline: Timeline, turn: Turn, now: Moment): Overlap {
+  const { pivot, slot, repeat } = turn;
+  const running = ruleAhead(timeline.series.phases, pivot, now);
+  if (!running || slotAcrossMidnight(pivot, running, repeat) !== slot)
+    return overlapByRounds(timeline, turn, running, now);
+  const { old } = oldSlots(timeline, pivot, eveOf(dateOf(earlier(pivot, slot))), 1, now);
+  const pairs = pairsAcrossMidnight(old, running, repeat)!;
+  return { planned: { from: slot, through: null, repeat }, old, pairs };
 }

@@ -6,6 +6,7 @@ import { daysPerRound } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { daysBetween, minuteOfDay, toDayNumber } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime } from '@/domain/time/localDate';
+import { pairsAcrossMidnight } from './midnight';
 import { dateOf, timeOf } from './slot';
 import type { Slot } from './slot';
 
@@ -92,14 +93,27 @@ export function roundsBetween(
   return isByRound ? round : (date) => date;
 }
 
-/**
- * Which slot of a new rule is the same occurrence as each of an old one. A round that both have is
- * itself, and any other is its neighbour, in order. Both lists are dated and in order.
- */
-export function pairSlots(
-  old: { slots: Slot[]; rule: RepeatRule },
-  fresh: { slots: Slot[]; rule: RepeatRule },
-  startOf: RoundStart = roundsBetween(old.rule, fresh.rule),
+/** The slots are dated and in order. */
+interface RuleSlots {
+  slots: Slot[];
+  rule: RepeatRule;
+}
+
+/** Which slot of a new rule is the same occurrence as each of an old one. */
+export function pairSlots(old: RuleSlots, fresh: RuleSlots): Map<Slot, Slot> {
+  const shifted = pairsAcrossMidnight(old.slots, old.rule, fresh.rule);
+  if (shifted) {
+    const given = new Set(fresh.slots);
+    return new Map([...shifted].filter(([, slot]) => given.has(slot)));
+  }
+  return pairByRounds(old, fresh, roundsBetween(old.rule, fresh.rule));
+}
+
+/** A round that both rules have is itself, and any other is its neighbour, in order. */
+export function pairByRounds(
+  old: RuleSlots,
+  fresh: RuleSlots,
+  startOf: RoundStart,
 ): Map<Slot, Slot> {
   const [olds, news] = [roundsOf(old.slots, startOf), roundsOf(fresh.slots, startOf)];
   const reach = reachBetween(old.rule, fresh.rule);

@@ -1,3 +1,4 @@
+import { haveSameDays, haveSamePace } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Moment } from '@/domain/time/moment';
 import { move } from './actions';
@@ -12,8 +13,9 @@ import { copyOfContent } from './ownContent';
 import { gives } from './phases';
 import { recordAt, reviseSeries } from './revise';
 import type { Timeline } from './series';
-import { dueAt } from './slot';
+import { dateOf, dueAt } from './slot';
 import type { Slot } from './slot';
+import { startPhases } from './start';
 
 interface Target {
   slot: Slot;
@@ -28,6 +30,24 @@ function unchained(timeline: Timeline): Timeline {
   const phases = [...series.phases.slice(0, -1), { from, through: from, repeat: null }];
   const stored = timeline.stored.filter(({ slot }) => gives(phases, slot));
   return { ...timeline, series: { ...series, phases }, stored };
+}
+
+/** A course that nothing was done to yet starts afresh when its first date is corrected. */
+function restarted(
+  timeline: Timeline,
+  pivot: Slot,
+  target: Target,
+  now: Moment,
+): RuleChange | null {
+  const { slot, repeat } = target;
+  const before = timeline.series.phases;
+  const was = before[0]?.from === pivot && before[0].repeat;
+  if (!was || !was.course || !repeat?.course || dateOf(slot) === dateOf(pivot)) return null;
+  const isUntouched = timeline.stored.every(
+    ({ status }) => status === 'open' || status === 'dropped',
+  );
+  if (!isUntouched || !haveSameDays(was, repeat) || !haveSamePace(was, repeat)) return null;
+  return { before, after: startPhases(slot, repeat, now.date), renamed: new Map([[pivot, slot]]) };
 }
 
 function changeTo(timeline: Timeline, pivot: Slot, target: Target, now: Moment): RuleChange {
@@ -48,7 +68,8 @@ export function reschedule(
   now: Moment,
 ): { timeline: Timeline; slot: Slot } {
   const { reminders } = timeline.series;
-  const change = changeTo(timeline, pivot, { slot, repeat }, now);
+  const restart = restarted(timeline, pivot, { slot, repeat }, now);
+  const change = restart ?? changeTo(timeline, pivot, { slot, repeat }, now);
   const { renamed } = change;
 
   // If a tick or a move holds its new slot, the occurrence goes there as a moved one.
@@ -74,12 +95,14 @@ export function reschedule(
   );
 
   const landed = renamed.get(pivot) ?? pivot;
-  const phases = withCourse(
-    { phases: timeline.series.phases, stored: timeline.stored },
-    { phases: change.after, stored: carried },
-    repeat?.course ?? null,
-    landed,
-  );
+  const phases =
+    restart?.after ??
+    withCourse(
+      { phases: timeline.series.phases, stored: timeline.stored },
+      { phases: change.after, stored: carried },
+      repeat?.course ?? null,
+      landed,
+    );
   const stored = carryOver(
     carried,
     { before: change.after, after: phases, renamed: new Map() },

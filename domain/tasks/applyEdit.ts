@@ -130,7 +130,8 @@ function withSchedule(located: Located, draft: Schedule, now: Moment): Located {
   // The rule leaves one behind that is settled, or whose new time has passed.
   const goesWithRule = isNewRule && !!draft.repeat && slotOf(draft) === target;
   const hasStayed = goesWithRule && (slot !== target || !isUnsettled(occurrence));
-  const isPlaced = slotOf(draft) !== slotOf(was) || (isNewRule && !was.repeat);
+  const isPlaced =
+    slotOf(draft) !== slotOf(was) || (isNewRule && (was.repeat?.fromCompletion ?? true));
   if (hasStayed || !isPlaced) return { timeline, occurrence };
   const moved = move(timeline, slot, draft, now);
   return { timeline: moved, occurrence: findOccurrence(moved, slot, now)! };

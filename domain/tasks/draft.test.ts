@@ -1,6 +1,6 @@
 import { momentOf } from '@/domain/time/moment';
 import { repeating } from '@/testing/sampleTasks';
-import { newDraft, withRepeat } from './draft';
+import { newDraft, withDate, withRepeat, withTime } from './draft';
 
 const NEW = { now: momentOf('2027-01-06T10:00', 'UTC'), weekStart: 1, isRunning: false };
 const RUNNING = { ...NEW, isRunning: true };
@@ -50,3 +50,28 @@ test.each([{ cycle: { on: 21, off: 7 } }, { interval: 2 }])(
     });
   },
 );
+
+describe('before a repeat is saved', () => {
+  const LAST_WORKDAY = { freq: 'monthly', monthDays: [{ nth: -1, of: 'workday' }] };
+
+  test.each([
+    [{ freq: 'weekly' }, '2027-01-09', { weekdays: [6] }],
+    [{ freq: 'weekly', weekdays: [1, 2, 3, 4, 5] }, '2027-01-11', { weekdays: [1, 2, 3, 4, 5] }],
+    [LAST_WORKDAY, '2027-01-29', LAST_WORKDAY],
+  ])('a due date of Saturday 9 January starts %j on %s', (pattern, dueDate, repeat) => {
+    const draft = withRepeat(newDraft(), pattern, NEW);
+    expect(withDate(draft, '2027-01-09', 'start')).toMatchObject({ dueDate, repeat });
+  });
+
+  test.each([
+    ['03:00 11:00 19:00', '14:00', '06:00 14:00 22:00'],
+    ['08:00 14:00 20:00', '20:00', '08:00 14:00 20:00'],
+    ['08:00 14:00 20:00', '13:00', '08:00 13:00 20:00'],
+  ])('%s with a due time of %s is %s', (times, dueTime, expected) => {
+    const draft = withRepeat(newDraft(), { freq: 'daily', times: times.split(' ') }, NEW);
+    expect(withTime(draft, dueTime, 'start')).toMatchObject({
+      dueTime,
+      repeat: { times: expected.split(' ') },
+    });
+  });
+});

@@ -1,9 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import { pairTimes } from '@/domain/repeats/matching';
-import { anchorRule } from '@/domain/repeats/rule';
+import { anchorRule, haveSameRhythm } from '@/domain/repeats/rule';
 import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
-import { ruleAfterEdit, ruleAfterMove } from '@/domain/repeats/ruleEdits';
+import { ruleAfterEdit, ruleAfterMove, ruleStartingFrom } from '@/domain/repeats/ruleEdits';
 import { ruleError } from '@/domain/repeats/ruleError';
+import { everyHours, hourStepOf, nextFullHour } from '@/domain/repeats/times';
+import { slotAcrossMidnight } from '@/domain/series/midnight';
 import { ruleSlotAfter } from '@/domain/series/phases';
 import { dateOf, slotAt, slotOf, timeOf, UNDATED } from '@/domain/series/slot';
 import type { Due, Slot } from '@/domain/series/slot';
@@ -27,8 +29,8 @@ export interface TaskDraft extends Schedule, Omit<Content, 'attachmentIds'> {
   attachments: AttachedFile[];
 }
 
-/** "Only this time" or "From now on". */
-export type Scope = 'once' | 'onward';
+/** "Only this time", "From now on", or where a repeat that is not saved yet starts. */
+export type Scope = 'once' | 'onward' | 'start';
 
 /** A task with a date is reminded at its due time unless `fields` says otherwise. */
 export function newDraft(fields: Partial<TaskDraft> = {}): TaskDraft {
@@ -76,8 +78,22 @@ export function withDate(
 ): TaskDraft {
   if (!dueDate) return { ...draft, dueDate, dueTime: null, slot: UNDATED, repeat: null };
   if (scope === 'once') return { ...draft, dueDate };
+  if (scope === 'start' && draft.repeat) {
+    const started = ruleStartingFrom(draft.repeat, dueDate);
+    return onRule(draft, started, slotAt(started.startDate, draft.dueTime));
+  }
   const repeat = draft.repeat && ruleAfterMove(draft.repeat, dateOf(draft.slot), dueDate);
   return onRule(draft, repeat, slotAt(dueDate, ruleTimeOf(draft)));
+}
+
+/** A new repeat can start with any of its own times, and "every 8 hours" counts from its start. */
+function timesWith(draft: TaskDraft, time: LocalTime, scope: Scope): LocalTime[] {
+  const times = timesOf(draft);
+  if (scope === 'start' && times.includes(time)) return times;
+  const hours = scope === 'start' && hourStepOf(times);
+  if (hours) return everyHours(hours, time);
+  const own = times.indexOf(ruleTimeOf(draft) ?? '');
+  return [...times.filter((_, index) => index !== own), time].sort();
 }
 
 export function withTime(
@@ -87,9 +103,7 @@ export function withTime(
 ): TaskDraft {
   if (scope === 'once') return { ...draft, dueTime };
   const { slot, repeat } = draft;
-  const own = repeat?.times.indexOf(ruleTimeOf(draft) ?? '');
-  const others = repeat?.times.filter((_, index) => index !== own) ?? [];
-  const times = dueTime ? [...others, dueTime].sort() : [];
+  const times = dueTime ? timesWith(draft, dueTime, scope) : [];
   return {
     ...draft,
     dueTime,
@@ -107,25 +121,23 @@ export interface RepeatContext {
 
 /** The date that a new rule for the draft would count from. */
 export const ruleDateOf = ({ repeat, slot, dueDate }: Schedule, today: LocalDate): LocalDate =>
-  repeat ? dateOf(slot) : (dueDate ?? today);
+  repeat && !repeat.fromCompletion ? dateOf(slot) : (dueDate ?? today);
 
 /** The times that a new rule for the draft would have. */
 export const timesOf = ({ repeat, dueTime }: Schedule): LocalTime[] =>
   repeat?.times ?? (dueTime ? [dueTime] : []);
 
-const RHYTHM_FIELDS = [
-  'freq',
-  'interval',
-  'fromCompletion',
-  'cycle',
-  'weekdays',
-  'monthDays',
-  'month',
-] as const;
+/** Today it starts with the first time still ahead, and "every 8 hours" with the next full hour. */
+function firstSlot({ times }: RepeatRule, date: LocalDate, now: Moment): Slot {
+  if (date === now.date) return slotAt(date, times.find((time) => time > now.time) ?? times.at(-1));
+  const hour = nextFullHour(now.time);
+  const isFromHour = times.length > 2 && hourStepOf(times) && times.includes(hour);
+  return slotAt(date, isFromHour ? hour : times[0]);
+}
 
 /**
- * The draft's slot on `date` under a rule with other times. In a running series its own time follows
- * or, if that was taken out, gives way to the next. A new one starts with the first still ahead.
+ * The draft's slot on `date` under another rule. It keeps its time if the rule has that. Otherwise, in
+ * a running series, it goes where its time went or, if that was taken out, gives way to the next.
  */
 function slotUnder(
   rule: RepeatRule,
@@ -133,14 +145,14 @@ function slotUnder(
   draft: TaskDraft,
   { now, isRunning }: RepeatContext,
 ): Slot {
-  const own = draft.repeat ? ruleTimeOf(draft) : draft.dueTime;
-  if (rule.times.length === 0 || (own && rule.times.includes(own))) return slotAt(date, own);
-  const nextAfter = (time: LocalTime): Slot =>
-    ruleSlotAfter({ ...rule, until: null }, slotAt(date, time)) ?? slotAt(date, rule.times[0]);
-  if (!own || !draft.repeat || !isRunning)
-    return date === now.date ? nextAfter(now.time) : slotAt(date, rule.times[0]);
-  const partner = pairTimes(draft.repeat.times, rule.times).get(own);
-  return partner ? slotAt(date, partner) : nextAfter(own);
+  const { repeat: old } = draft;
+  const own = old ? ruleTimeOf(draft) : draft.dueTime;
+  const slot = slotAt(date, own);
+  if (!own || !old || !isRunning)
+    return own && rule.times.includes(own) ? slot : firstSlot(rule, date, now);
+  const partner = pairTimes(old.times, rule.times).get(own);
+  const next = ruleSlotAfter({ ...rule, until: null }, slot) ?? slotAt(date, rule.times[0]);
+  return slotAcrossMidnight(slot, old, rule) ?? (partner ? slotAt(date, partner) : next);
 }
 
 /**
@@ -152,25 +164,20 @@ export function withRepeat(
   pattern: RepeatPattern | null,
   context: RepeatContext,
 ): TaskDraft {
-  const { repeat: old } = draft;
   if (!pattern) return { ...draft, repeat: null };
-  const was = ruleDateOf(draft, context.now.date);
+  const { repeat: old } = draft;
+  const { now, weekStart } = context;
   const times = pattern.times?.length ? pattern.times : timesOf(draft);
-  const edited = anchorRule({ ...pattern, times }, was, context.weekStart);
+  const isTodayOver = times.length > 0 && times.every((time) => time <= now.time);
+  const was = ruleDateOf(draft, isTodayOver ? addDays(now.date, 1) : now.date);
+  const edited = anchorRule({ ...pattern, times }, was, weekStart);
   if (ruleError(edited)) return { ...draft, repeat: edited };
 
-  const { until, course } = edited;
-  const kept = old && RHYTHM_FIELDS.every((field) => isEqual(old[field], edited[field])) && old;
-  if (kept && isEqual(kept.times, edited.times))
-    return { ...draft, repeat: { ...kept, until, course } };
-  const { rule, date } = kept
-    ? { rule: { ...kept, until, course, times: edited.times }, date: was }
-    : ruleAfterEdit({ ...context, old, edited, was });
-
-  const slot = slotUnder(rule, date, draft, context);
-  // With all of today's times gone, a new series counts from tomorrow.
-  if (!context.isRunning && dateOf(slot) > date)
-    return withRepeat(withDate(draft, addDays(date, 1)), edited, context);
-  if (old && slotOf(draft) !== draft.slot) return { ...draft, repeat: rule, slot };
-  return { ...onRule(draft, rule, slot), dueTime: timeOf(slot) };
+  const { rule, date } = ruleAfterEdit({ ...context, old, edited, was });
+  const isEndOnly = old && haveSameRhythm(old, rule) && isEqual(old.times, rule.times);
+  const slot = isEndOnly ? draft.slot : slotUnder(rule, date, draft, context);
+  const isMoved = old && slotOf(draft) !== draft.slot;
+  return isMoved
+    ? { ...draft, repeat: rule, slot }
+    : { ...onRule(draft, rule, slot), dueTime: timeOf(slot) };
 }

@@ -5,7 +5,12 @@ import { repeating } from '@/testing/sampleTasks';
 import { userWith } from '@/testing/user';
 import { previewEdit } from './applyEdit';
 import { withRepeat, withTime } from './draft';
-import { lastInWords, nextDatesInWords, placementInWords } from './previewWords';
+import {
+  lastInWords,
+  nextDatesInWords,
+  placementInWords,
+  replacementInWords,
+} from './previewWords';
 
 const tablets = (pattern = {}) =>
   userWith(
@@ -26,6 +31,7 @@ async function editorAt({ core, find }, due, change = (draft, _context) => draft
     next: nextDatesInWords(preview, now).replace(/\s/g, ' '),
     last: lastInWords(preview, now),
     placement: placementInWords(task, edited, preview, now),
+    replacement: replacementInWords(located, preview, now),
   };
 }
 
@@ -91,4 +97,17 @@ describe('an occurrence that does not go where the editor shows', () => {
       'This one is done, so it stays on Mon 4 Jan 14:00.',
     );
   });
+});
+
+test('a new rule says that it replaces one set for later, and a new end does not', async () => {
+  const user = await tablets();
+  await user.setRule('01-11 08:00', { times: ['08:00', '20:00'] });
+  const after = async (change) => (await editorAt(user, '01-04 14:00', change)).replacement;
+  expect(await after((draft) => withTime(draft, '15:00'))).toBe(
+    'This replaces the change that was set from Mon 11 Jan.',
+  );
+  const until = '2027-02-01';
+  expect(
+    await after((draft, context) => withRepeat(draft, { ...draft.repeat, until }, context)),
+  ).toBeUndefined();
 });

@@ -1,15 +1,18 @@
 // What the editor says of a schedule as it would be saved.
+import isEqual from 'fast-deep-equal';
+import { haveSameRhythm } from '@/domain/repeats/rule';
+import type { RepeatRule } from '@/domain/repeats/rule';
 import { skip } from '@/domain/series/actions';
 import { headOf } from '@/domain/series/chain';
 import { openAfter } from '@/domain/series/listing';
 import { findOccurrence } from '@/domain/series/occurrences';
 import type { Located, Occurrence } from '@/domain/series/occurrences';
-import { endOf, slotBefore } from '@/domain/series/phases';
+import { endOf, ruleAhead, slotBefore } from '@/domain/series/phases';
 import { positionOf } from '@/domain/series/position';
 import type { Timeline } from '@/domain/series/series';
-import { hasPassed, later, slotOf, UNDATED } from '@/domain/series/slot';
+import { dateOf, endOfDay, hasPassed, later, slotOf, UNDATED } from '@/domain/series/slot';
 import type { Due, OccurrenceName } from '@/domain/series/slot';
-import { dayAndMonth } from '@/domain/time/dateWords';
+import { dayAndMonth, shortDate } from '@/domain/time/dateWords';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { dueInWords, isOneOfSeveral } from './taskWords';
@@ -65,6 +68,28 @@ export function lastInWords({ timeline, occurrence }: Located, now: Moment): str
   const slot = phase && !headOf(phases) && endOf(phase) && slotBefore(phases, UNDATED);
   const last = slot && slot !== occurrence.slot && findOccurrence(timeline, slot, now);
   return last ? `Last on ${dueInWords(last, now.date)}` : undefined;
+}
+
+/** Says so if the new rule takes the place of another that was set for a later date. */
+export function replacementInWords(
+  saved: Located,
+  preview: Located,
+  now: Moment,
+): string | undefined {
+  const { phases } = saved.timeline.series;
+  const { slot } = saved.occurrence;
+  const left = preview.timeline.series.phases.map(({ repeat }) => repeat);
+  const isKnown = (rule: RepeatRule): boolean =>
+    [ruleAhead(phases, slot, now), ...left].some(
+      (other) => other && haveSameRhythm(other, rule) && isEqual(other.times, rule.times),
+    );
+  const lost = phases.find(
+    ({ from, repeat }) =>
+      from > endOfDay(later(dateOf(slot), now.date)) && repeat && !isKnown(repeat),
+  );
+  return (
+    lost && `This replaces the change that was set from ${shortDate(dateOf(lost.from), now.date)}.`
+  );
 }
 
 /** Why saving would not put the occurrence, which is now at `was`, where the editor shows it. */

@@ -184,3 +184,15 @@ test('a tick that lies beyond the end of a new course is one of its times', asyn
   await move('01-07 15:00', '01-07 16:00', 'onward');
   expect(await rings(9)).toEqual(['01-07 16:00', '01-14 16:00']);
 });
+
+test.each([
+  ['2026-12-24 15:00', '01-07 15:00', '1 of 4', '01-28 15:00'],
+  ['01-07 15:00', '2026-12-24 15:00', '3 of 4', '01-14 15:00'],
+])('a first date of %s, corrected to %s, counts afresh', async (first, to, position, last) => {
+  const { move, rings, positions } = await physio(first);
+  await move(first, to, 'onward');
+  expect([await positions('01-07'), (await rings(9)).at(-1)]).toEqual([
+    [`15:00 ${position}`],
+    last,
+  ]);
+});

@@ -22,6 +22,8 @@ test.each([
   [{ title: 'x', dueDate: '2027-02-30' }, 'date does not exist'],
   [{ title: 'x', dueTime: '10:00' }, 'A time needs a date.'],
   [{ title: 'x', dueDate: '2027-02-01', reminders: [-5] }, 'whole number'],
+  [{ title: 'x', dueDate: '2027-02-01', reminders: [5, 4, 3, 2, 1, 0] }, 'up to 5 reminders'],
+  [{ title: 'x', dueDate: '2027-02-01', reminders: [5, 5] }, 'the same'],
   [{ title: 'x', ...repeating('daily', '2027-02-01', { interval: 100 }) }, '1 to 99'],
   [{ title: 'x', ...repeating('daily', '2027-02-01', { until: '2027-01-31' }) }, 'ends before'],
 ])('refuses %j', async (fields, message) => {

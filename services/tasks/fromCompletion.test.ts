@@ -203,3 +203,10 @@ test('"From now on" leaves its last date', async () => {
   await act(completeTask, '01-08 18:00');
   expect(await list()).toEqual(['01-09 18:00']);
 });
+
+test('a fixed rule counts from where the open one was put off to', async () => {
+  const { move, setRule, rings } = await userWith(FERNS);
+  await move('01-05 18:00', '01-20 18:00', 'onward');
+  await setRule('01-20 18:00', { fromCompletion: false });
+  expect(await rings(2)).toEqual(['01-20 18:00', '01-25 18:00']);
+});

@@ -487,3 +487,13 @@ describe('a course keeps its length when it moves', () => {
     expect(await rings(9)).toEqual(['01-07 09:00', '02-07 09:00']);
   });
 });
+
+test.each([null, { until: '2027-01-17' }, { interval: 2 }])(
+  'a new time keeps every day up to a change of %j that was planned for later',
+  async (planned) => {
+    const { setRule, move, rings } = await userWith(TABLETS);
+    await setRule('01-15 08:00', planned);
+    await move('01-05 08:00', '01-05 09:00', 'onward');
+    expect((await rings(10)).at(-1)).toBe('01-14 09:00');
+  },
+);

@@ -181,3 +181,53 @@ test("the rest of today stays when a time changes and tomorrow's was put off", a
   await move('01-04 14:00', '01-04 15:00', 'onward');
   expect(await rings(3)).toEqual(['01-04 15:00', '01-04 20:00', '01-08 08:00']);
 });
+
+test('a time that is added from a later day starts on that day', async () => {
+  const { setRule, day } = await userWith(TWICE);
+  await setRule('01-11 08:00', { times: ['08:00', '14:00', '20:00'] });
+  expect([(await day('01-10')).length, (await day('01-11')).length]).toEqual([2, 3]);
+});
+
+describe('times that shift across midnight', () => {
+  const [EARLY, LATE] = [
+    ['07:00', '15:00', '23:00'],
+    ['00:00', '08:00', '16:00'],
+  ];
+
+  test.each([
+    [EARLY, '01-05 15:00', '01-05 23:00', LATE, ['01-06 00:00', '01-06 08:00']],
+    [EARLY, '01-05 07:00', '01-05 15:00', LATE, ['01-05 16:00', '01-06 00:00']],
+    [EARLY, '01-05 23:00', '01-06 07:00', LATE, ['01-06 08:00', '01-06 16:00']],
+    [LATE, '01-05 08:00', '01-05 16:00', EARLY, ['01-05 15:00', '01-05 23:00']],
+    [LATE, '01-05 16:00', '01-06 00:00', EARLY, ['01-05 23:00', '01-06 07:00']],
+  ])(
+    '%j, with %s taken, keep the doses 8 hours apart',
+    async (times, taken, next, shifted, expected) => {
+      const { at, act, setRule, rings } = await userRepeating(`01-04 ${times[2]}`, {
+        freq: 'daily',
+        times,
+      });
+      at(taken.replace(':00', ':05'));
+      await act(completeTask, taken);
+      await setRule(next, { times: shifted });
+      expect(await rings(2)).toEqual(expected);
+    },
+  );
+
+  test('take a skip along, and keep a course whole', async () => {
+    const pattern = { freq: 'daily', times: EARLY, course: { count: 1, unit: 'day' } };
+    const { act, setRule, rings, history } = await userRepeating('01-04 15:00', pattern);
+    await act(skipTask, '01-04 23:00');
+    await setRule('01-04 15:00', { times: LATE });
+    expect([await rings(9), await history()]).toEqual([
+      ['01-04 16:00', '01-05 08:00'],
+      ['01-05 00:00 skipped'],
+    ]);
+  });
+
+  test('can be one alone, moved from now on', async () => {
+    const { move, rings } = await userWith('drops every day 08:00 and 23:00');
+    await move('01-04 23:00', '01-05 00:30', 'onward');
+    expect(await rings(3)).toEqual(['01-05 00:30', '01-05 08:00', '01-06 00:30']);
+  });
+});

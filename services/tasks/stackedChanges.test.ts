@@ -16,9 +16,12 @@ const SEEDS = Array.from({ length: Number(process.env.RUNS ?? 25) }, (_, seed) =
 const STEPS = 12;
 const HOURS = Array.from({ length: 24 }, (_, hour) => `${hour}:00`.padStart(5, '0'));
 
-function someTimes(random, count) {
+/** Too far from midnight for a change to take a dose across it. */
+const DAYTIME = HOURS.slice(4, 21);
+
+function someTimes(random, count, hours = HOURS) {
   const times = new Set();
-  while (times.size < count) times.add(random.pick(HOURS));
+  while (times.size < count) times.add(random.pick(hours));
   return [...times].sort();
 }
 
@@ -66,11 +69,11 @@ test.each(SEEDS)(
   'every day keeps its three doses as their times change (seed %i)',
   async (seed) => {
     const random = seededRandom(seed);
-    const times = someTimes(random, 3);
+    const times = someTimes(random, 3, DAYTIME);
     const user = await userRepeating(`01-05 ${times[0]}`, { freq: 'daily', times });
     const edits = [
-      (draft) => withTime(draft, random.pick(HOURS), random.pick(['once', 'onward'])),
-      (_, set) => set({ times: someTimes(random, 3) }),
+      (draft) => withTime(draft, random.pick(DAYTIME), random.pick(['once', 'onward'])),
+      (_, set) => set({ times: someTimes(random, 3, DAYTIME) }),
     ];
     await live(user, random, edits, (occurrences) =>
       occurrences.every(({ slot }, index) =>

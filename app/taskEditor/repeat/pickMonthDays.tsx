@@ -8,8 +8,8 @@ import { Sheet } from '@/components/common/Sheet';
 import { openSheet } from '@/components/common/sheets';
 import { Card } from '@/components/common/states';
 import { Words } from '@/components/common/Words';
-import { inMonthOrder, LAST_DAY_OF_MONTH, nthsOf } from '@/domain/repeats/monthDays';
-import type { MonthDay } from '@/domain/repeats/monthDays';
+import { kindOf, inMonthOrder, LAST_DAY_OF_MONTH, nthsOf } from '@/domain/repeats/monthDays';
+import type { DayKind, MonthDay } from '@/domain/repeats/monthDays';
 import { monthDaysInWords, ordinal } from '@/domain/repeats/repeatWords';
 import { shortWeekdayName } from '@/domain/time/dateWords';
 import { weekdaysFrom } from '@/domain/time/localDate';
@@ -18,23 +18,19 @@ import { capitalised } from '@/domain/words';
 import { useSettings } from '@/stores/settings';
 import { DayToggles } from './DayToggles';
 
-type Kind = 'day' | 'weekday' | 'workday';
-
-const KINDS: Option<Kind>[] = [
+const KINDS: Option<DayKind>[] = [
   { value: 'day', label: 'Dates' },
   { value: 'weekday', label: 'Weekdays' },
   { value: 'workday', label: 'Working days' },
 ];
 
-const HINTS: Record<Kind, string> = {
+const HINTS: Record<DayKind, string> = {
   day: 'A month that is too short uses its last day.',
   weekday: 'Pick one or several.',
   workday: 'Monday to Friday, holidays included.',
 };
 
-const kindOf = ({ of }: MonthDay): Kind => (typeof of === 'number' ? 'weekday' : of);
-
-const daysOf = (kind: Kind, weekStart: Weekday): MonthDay[] =>
+const daysOf = (kind: DayKind, weekStart: Weekday): MonthDay[] =>
   kind === 'weekday'
     ? nthsOf(weekStart).flatMap((nth) => weekdaysFrom(weekStart).map((of) => ({ nth, of })))
     : nthsOf(kind).map((nth) => ({ nth, of: kind }));
