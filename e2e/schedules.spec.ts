@@ -72,6 +72,16 @@ test('a three-a-day course runs to its end with ticks, a miss and a skip', async
     await phone.button(`Edit tablets, ${row}`).scrollIntoViewIfNeeded();
     await expect(phone.button(`Edit tablets, ${row}`)).toBeInViewport();
   }
+
+  await tablets.row('Tue 5 Jan 20:00').click();
+  await rule.open();
+  await phone.field('Number of days').fill('4');
+  await rule.set();
+  await expect(phone.text('Last on Thu 7 Jan 20:00')).toBeVisible();
+  await phone.button('Save').click();
+  await phone.restart();
+  await phone.tab('Tasks').click();
+  await tablets.expectRows(['Thu 7 Jan 08:00']);
 });
 
 test('from completion, a tick sets the next, and Undo or an untick takes it away', async ({
