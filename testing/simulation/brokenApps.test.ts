@@ -26,7 +26,7 @@ const afterEachTransaction = (statement) => (ports) => ({
 });
 
 /** Lives until there is a fault of that kind, and gives their number. */
-async function faultsUntil(wanted, { tamper = undefined, taskCount = 4 } = {}) {
+async function faultsUntil(wanted, { tamper = undefined, taskCount = 8 } = {}) {
   const tally = newTally();
   for (let seed = 1; seed <= 10 && tally.faults[wanted] === 0; seed++)
     await simulate({ platform: 'android', seed, days: 60, tamper, taskCount }, tally);

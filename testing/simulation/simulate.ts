@@ -15,7 +15,7 @@ import {
 } from './actions/occurrences';
 import { changeDate, changeMonthDay, changeWeekdays } from './actions/ruleDays';
 import * as rules from './actions/rules';
-import { addTime, changeTime, swapTime, takeTimeOut } from './actions/ruleTimes';
+import { addTime, changeTime, changeTimeSooner, swapTime, takeTimeOut } from './actions/ruleTimes';
 import * as tasks from './actions/tasks';
 import type { Tally } from './judge/tally';
 import { World, ZONES } from './World';
@@ -56,6 +56,7 @@ const IN_THE_APP: Event[] = [
   [0.3, tasks.changeDefaultStyle],
   [2, tasks.changeReminders],
   [2.5, changeTime],
+  [0.8, changeTimeSooner],
   [2.5, changeDate],
   [2, changeWeekdays],
   [1.5, changeMonthDay],

@@ -61,7 +61,7 @@ function maybeAtAnotherTime(world: World, wish: Wish, edited: Occurrence): Wish 
   return { rule: retimed, slot: slot && { ...slot, time }, inApp: setRepeat(retimed, time) };
 }
 
-/** `wishFor` is given the rule as the editor  states it. */
+/** `wishFor` is given the rule as the editor   states it: the occurrence's own, with the series' end. */
 export const changeOf =
   (
     name: string,
@@ -72,7 +72,11 @@ export const changeOf =
     const target = pickTarget(world, (each, ...rest) => isUnanswered(each) && suits(each, ...rest));
     if (!target) return undefined;
     const { series, occurrence: edited } = target;
-    const wish = wishFor(world, series.rule, target);
+    const shown =
+      series.chain.length > 0
+        ? series.rule
+        : { ...edited.rule, until: series.rule?.until, course: series.rule?.course };
+    const wish = wishFor(world, shown, target);
     if (!wish) return undefined;
     const {
       rule,

@@ -1,5 +1,9 @@
 // Which occurrences a change of rule is made from.
+import { isAhead } from '../model/days';
+import type { Now } from '../model/days';
 import { haveOneRhythm, shareAPeriod } from '../model/rule';
+import type { Rule } from '../model/rule';
+import { nextAfter } from '../model/series';
 import type { Occurrence, Series } from '../model/series';
 import type { Suits } from './acting';
 
@@ -32,3 +36,22 @@ export const hasNoRepeat = ({ rule, standing }: Occurrence, series: Series) =>
 
 export const hasFixedDays: Suits = (each, series) =>
   repeats(each, series) && !each.rule.fromCompletion;
+
+/** It and the next are ahead under an earlier rule, which later changes gave another time or end. */
+export function precedesAChange(occurrence: Occurrence, series: Series, now: Now) {
+  const { rule, slot } = occurrence;
+  if (
+    !isRunning(occurrence, series) ||
+    rule === series.rule ||
+    series.course ||
+    !isAhead(slot, now)
+  )
+    return false;
+  const isAlike = (other: Rule | null) =>
+    other?.times.length === 1 && !other.fromCompletion && haveOneRhythm(other, rule);
+  const later = series.occurrences.slice(series.occurrences.indexOf(occurrence));
+  return (
+    nextAfter(series, occurrence)?.rule === rule &&
+    [series.rule, ...new Set(later.map((each) => each.rule))].every(isAlike)
+  );
+}

@@ -1,9 +1,11 @@
 // The changes of rule that lives stay out of: the result is open, or the app has a known limit.
-import { courseAfter, endsTooSoon, reorders } from '../model/courseChange';
-import { hasComeDue, inOrder, isAhead, isSame } from '../model/days';
+import { courseAfter, endsTooSoon, reorders, startsAfresh } from '../model/courseChange';
+import { dueText, hasComeDue, inOrder, isAhead, isSame } from '../model/days';
 import type { Now } from '../model/days';
+import { earlySlots } from '../model/earlySlots';
+import { hasReachedReminder } from '../model/reminders';
 import { haveOnePace, isByMonth, shareAPeriod } from '../model/rule';
-import { earlySlots, movesDays } from '../model/ruleChange';
+import { movesDays } from '../model/ruleChange';
 import type { RuleChange } from '../model/ruleChange';
 import { isTouched } from '../model/series';
 import type { Series } from '../model/series';
@@ -34,6 +36,22 @@ const IN_ANY_SERIES: Case[] = [
         slot.time !== dose &&
         (times.includes(slot.time) || (standing === 'extra' && dose !== undefined)),
     ),
+  // Which doses a day has, when they move from one that lacked some or pass one of an earlier rule.
+  ({ rule: old, occurrences, taken }, change) => {
+    const { day, time } = change.edited.slot;
+    const later = occurrences.filter(
+      (each) => inOrder(each.slot, { day, time }) > 0 && each.standing !== 'extra',
+    );
+    const isLeftOut = (dose: number) =>
+      dose > time &&
+      taken.has(dueText({ day, time: dose })) &&
+      !later.some((each) => each.slot.day === day && each.dose === dose);
+    return (
+      !!old &&
+      ((movesDays(old, change) && old.times.some(isLeftOut)) ||
+        later.some(({ rule, slot }) => slot.day > day && rule?.times.length < old.times.length))
+    );
+  },
   // Known limit: from an overdue one of several days, a longer interval can leave the next in place.
   (_, { edited, rule }, now) =>
     isByMonth(edited.rule) &&
@@ -61,6 +79,12 @@ const lastOf = ({ occurrences }: Series) =>
   occurrences.findLast((each) => each.standing !== 'extra');
 
 const IN_A_COURSE: Case[] = [
+  // Which is which when it starts afresh, if one was moved or has rung.
+  (series, change, now) =>
+    startsAfresh(series, change) &&
+    series.occurrences.some(
+      (each, index) => each.isMoved || (index > 0 && hasReachedReminder(series, each, now)),
+    ),
   // Where a course of days ends, once they have moved.
   (series, change) => series.course.hasDrifted && !courseAfter(series, change).kept,
   // Whether an added time or day counts if it starts before the course, or uses it up before the edited one.
@@ -72,8 +96,11 @@ const IN_A_COURSE: Case[] = [
     if (before.length > 0 && added.some((slot) => inOrder(slot, first.slot) < 0)) return true;
     return endsTooSoon(series, change, added) && !endsTooSoon(series, change);
   },
-  // Where it starts, if its first is taken out.
-  ({ course }, { edited, slot }) => !slot && edited === course.first,
+  // Where it starts, if its first is taken out or put before one that is no part of it.
+  ({ course: { first, before } }, { edited, slot }) =>
+    slot
+      ? before.some((each) => each.slot.day === slot.day && inOrder(slot, each.slot) < 0)
+      : edited === first,
   // To or from a chain, whether what was settled or moved further ahead counts.
   ({ rule: old, occurrences }, { edited, rule }) =>
     rule.fromCompletion !== old.fromCompletion &&

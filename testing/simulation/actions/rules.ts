@@ -32,9 +32,10 @@ export const countFromCompletion = changeOf(
 export const fixDays = changeOf(
   'from counting from completion',
   (each, series) => series.chain.includes(each),
-  (world, shown, { occurrence }) => ({
-    rule: { ...shown, ...anyRhythm(world, occurrence.slot.day) },
-    slot: { ...occurrence.slot, time: occurrence.dose },
+  (world, shown, { occurrence: { due, dose, isMoved } }) => ({
+    rule: { ...shown, ...anyRhythm(world, due.day) },
+    slot: { day: due.day, time: dose },
+    due: isMoved ? due : undefined,
   }),
 );
 

@@ -1,10 +1,9 @@
 // Adding a task, and the edits that leave its dates alone.
 import { changeSettings, create, reorderSeries, setFields } from '../driver/doing';
-import { catchUp, newCourse } from '../model/course';
 import { NO_DATE, dueText } from '../model/days';
 import { listed } from '../model/listing';
 import { ruleText } from '../model/rule';
-import { beginAt, COLORS, newOccurrence, writeAhead } from '../model/series';
+import { COLORS, layOut, newOccurrence } from '../model/series';
 import type { Series } from '../model/series';
 import type { World } from '../World';
 import { isUnanswered, perform, pickTarget } from './acting';
@@ -32,25 +31,8 @@ export async function add(world: World) {
   const name = first.day < now.today ? 'add with a past date' : 'add';
   world.count(name, `${title} ${dueText(first)} ${ruleText(rule)} reminders ${offsets}`);
   const { seriesId: id } = await world.change((core) => create(core, fields, first, rule));
-  const occurrence = newOccurrence(first, rule);
-  const series: Series = {
-    id,
-    title,
-    color,
-    style,
-    offsets,
-    rule,
-    createdAt: now.epochMs,
-    occurrences: [occurrence],
-    writtenTo: Infinity,
-    taken: new Set(),
-    course: rule?.course ? newCourse(occurrence) : null,
-    chain: rule?.fromCompletion ? [occurrence] : [],
-    held: null,
-  };
-  if (rule) beginAt(series, first, now.today);
-  if (series.course) catchUp(series, first, now.today);
-  writeAhead(series, now.today);
+  const series = { id, title, color, style, offsets, createdAt: now.epochMs, held: null } as Series;
+  layOut(series, newOccurrence(first, rule), now.today);
   judge.series.unshift(series);
 }
 

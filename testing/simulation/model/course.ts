@@ -59,14 +59,10 @@ export function placeInCourse(series: Series, slot: Due, unit = series.rule.cour
   const earlier = membersOf(series).filter((each) =>
     isLink(each) ? each.answer && each.slot !== slot : isBefore(each.slot),
   );
-  const { unseen, staying } = series.course;
-  const slotless = staying.filter((each) => each.standing === 'extra');
-  return (
-    earlier.length +
-    unseen.filter((each) => series.rule.fromCompletion || isBefore(each)).length +
-    slotless.length +
-    1
+  const unseen = series.course.unseen.filter(
+    (each) => series.rule.fromCompletion || isBefore(each),
   );
+  return earlier.length + unseen.length + 1;
 }
 
 export function isPastCourse(series: Series, slot: Due): boolean {
@@ -74,10 +70,10 @@ export function isPastCourse(series: Series, slot: Due): boolean {
   if (!course) return false;
   const { count, unit } = rule.course;
   if (unit !== 'time' && !course.kept) return placeInCourse(series, slot) > count;
-  const later = course.staying.filter(
-    (each) => each.standing !== 'extra' && inOrder(each.slot, slot) > 0,
+  const besides = course.staying.filter(
+    (each) => each.standing === 'extra' || inOrder(each.slot, slot) > 0,
   );
-  return placeInCourse(series, slot, 'time') + later.length > (course.kept ?? count);
+  return placeInCourse(series, slot, 'time') + besides.length > (course.kept ?? count);
 }
 
 export function passUnseen(series: Series, slots: Due[]) {

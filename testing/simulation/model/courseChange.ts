@@ -16,6 +16,17 @@ export function reorders(old: Rule, change: RuleChange) {
   return !keepsOrder || (namedDays(old).length > 1 && movesDays(old, change));
 }
 
+/** Until one is ticked or skipped, a new date for its first starts a course afresh. */
+export const startsAfresh = (
+  { rule: old, occurrences }: Series,
+  { edited, rule, slot }: RuleChange,
+) =>
+  !!(old?.course && rule?.course && slot) &&
+  edited === occurrences[0] &&
+  slot.day !== edited.slot.day &&
+  String(namedDays(old)) === String(namedDays(rule)) &&
+  occurrences.every(({ answer }) => !answer);
+
 /** A new course starts at the edited occurrence. One that is given another length keeps its start. */
 export function courseAfter(series: Series, change: RuleChange): Course | null {
   const { edited, rule } = change;

@@ -1,6 +1,6 @@
 // Carries a change of rule out on the model. Only a choice that is left open is read off the screens.
 
-import { courseAfter } from './courseChange';
+import { courseAfter, startsAfresh } from './courseChange';
 import { dueText, inOrder, isAhead, isSame } from './days';
 import type { Due, Now } from './days';
 import type { Row } from './row';
@@ -8,7 +8,17 @@ import { inPlaceOf, slotsOn } from './rule';
 import type { Rule } from './rule';
 import { isShift, promisesOf } from './ruleChange';
 import type { Prospect, RuleChange } from './ruleChange';
-import { beginAt, isTouched, keepLapsed, rubOutSpare, setDue, stateOf, writeAhead } from './series';
+import {
+  beginAt,
+  isTouched,
+  keepLapsed,
+  layOut,
+  newOccurrence,
+  rubOutSpare,
+  setDue,
+  stateOf,
+  writeAhead,
+} from './series';
 import type { Occurrence, Series } from './series';
 
 const isInDoubt = ({ slots, mayGo, mayRoam }: Prospect) =>
@@ -138,6 +148,10 @@ async function rewrite(
 /** Returns the occurrences that had to be somewhere and were not. */
 export async function followChange(series: Series, change: RuleChange, now: Now, look: Look) {
   const { edited, rule, slot, due } = change;
+  if (startsAfresh(series, change)) {
+    layOut(series, Object.assign(edited, newOccurrence(slot, rule)), now.today);
+    return [];
+  }
   const course = courseAfter(series, change);
   const isChain = series.chain.includes(edited);
   if (!rule?.fromCompletion) {
@@ -145,7 +159,6 @@ export async function followChange(series: Series, change: RuleChange, now: Now,
     if (isChain) edited.rule = null;
     for (const link of series.chain)
       if (link.answer && link.slot.day > edited.slot.day) link.standing = 'extra';
-
     return rewrite(series, change, course, now, look);
   }
   // Counted from completion, the edited one is the only one to come, as if the repeat stopped there.

@@ -18,6 +18,7 @@ export function positionOf(series: Series, occurrence: Occurrence) {
   if (!rule || rule !== series.rule || standing !== 'given' || series.course?.hasDrifted)
     return undefined;
   if (rule.fromCompletion && occurrence.answer) return undefined;
+  if (series.course?.staying.some((each) => each.standing === 'extra')) return undefined;
   const { cycle, course } = rule;
   const doses = sharingItsDay(series, occurrence).filter((each) => each.standing !== 'extra');
   const place = course && placeInCourse(series, slot);

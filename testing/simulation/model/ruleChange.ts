@@ -2,12 +2,12 @@
 // lost, and the past as it was. Where that leaves a choice, every result that keeps it is allowed.
 import { daysFrom, dueText, hasComeDue, inOrder, isAhead, isSame } from './days';
 import type { Due, Now } from './days';
+import { earlySlots } from './earlySlots';
 import {
   fits,
   haveOnePace,
   haveOneRhythm,
   inPlaceOf,
-  namedDays,
   periodAround,
   shareAPeriod,
   slotsOn,
@@ -66,7 +66,8 @@ function counterparts(affected: Occurrence[], change: RuleChange, now: Now) {
     const next = { day: counterpartDay(occurrence, change), time: occurrence.dose };
     if (!next.day || !rule.times.includes(next.time) || used.has(dueText(next))) continue;
     const { day } = occurrence.slot;
-    const goesAlong = day === edited.slot.day && !isAhead(occurrence.slot, now);
+    const goesAlong =
+      day === edited.slot.day && (isTouched(occurrence) || !isAhead(occurrence.slot, now));
     const isFree = isShift(change)
       ? (next.day === day || goesAlong) && inOrder(next, slot) > 0
       : next.day === day ||
@@ -105,47 +106,6 @@ const noLongerGiven = (occurrence: Occurrence): Prospect =>
         mayGo: occurrence.answer === 'skipped',
       }
     : { occurrence, slots: [], mayGo: true };
-
-/**
- * The new rule's slots from today that have passed, or come before the edited one. It need give none
- * of them. A new day may start today though its time has passed, and a new day or time before the
- * edited one.
- */
-export function earlySlots(
-  { occurrences, taken }: Series,
-  { edited, rule, slot }: RuleChange,
-  now: Now,
-) {
-  const { rule: old } = edited;
-  if (!rule || !old) return [];
-  const start = slot ?? edited.slot;
-  function isAddedTime({ day, time }: Due) {
-    if (rule.times.length > old.times.length && !old.times.includes(time)) return true;
-    // One that an earlier change added may not have started yet.
-    if (day === start.day) return false;
-    const times = occurrences.flatMap((each) =>
-      each.slot.day === day && each.dose !== undefined ? each.slot.time : [],
-    );
-    return times.length > 0 && times.length < rule.times.length && !times.includes(time);
-  }
-  const namesNewDays =
-    rule.freq === old.freq &&
-    String(namedDays(rule)) !== String(namedDays(old)) &&
-    (rule.freq === 'weekly' || namedDays(rule).length > 1);
-  const doses = occurrences.flatMap((each) => (each.slot.day === edited.slot.day ? each.dose : []));
-  const wasLeftOut = ({ day, time }: Due) =>
-    day === start.day &&
-    !doses.includes(time) &&
-    taken.has(dueText({ ...edited.slot, time: inPlaceOf(time, rule.times, old.times) ?? null }));
-  const isOptional = (each: Due) =>
-    isAhead(each, now)
-      ? isAddedTime(each) || (namesNewDays && !fits(old, each.day))
-      : start.day <= now.today && !fits(old, each.day);
-  return daysFrom(now.today, Math.max(now.today, start.day))
-    .flatMap((day) => slotsOn(rule, day))
-    .filter((each) => !isAhead(each, now) || inOrder(each, start) < 0 || wasLeftOut(each))
-    .map((each) => ({ slot: each, isOptional: isOptional(each) }));
-}
 
 /** One with no counterpart may be taken for the one whose new time has passed, and so stay. */
 function mayHavePassed({ slot: { day }, dose }: Occurrence, change: RuleChange, now: Now) {

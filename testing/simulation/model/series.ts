@@ -1,5 +1,5 @@
 // What the user expects of one task: every occurrence written out, as on a wall calendar.
-import { endCourseBy, isPastCourse } from './course';
+import { catchUp, endCourseBy, isPastCourse, newCourse } from './course';
 import type { Course } from './course';
 import { dueText, hasComeDue, inOrder, isSame } from './days';
 import type { Due, Now } from './days';
@@ -118,6 +118,21 @@ export function beginAt(series: Series, first: Due, today: number) {
   for (const slot of slotsOn(series.rule, first.day))
     if (inOrder(slot, first) <= 0) series.taken.add(dueText(slot));
   series.writtenTo = Math.max(first.day, today) - 1;
+}
+
+/** Writes a series out afresh from its first occurrence. */
+export function layOut(series: Series, first: Occurrence, today: number) {
+  const { rule, slot } = first;
+  Object.assign(series, {
+    rule,
+    occurrences: [first],
+    taken: new Set(),
+    course: rule?.course ? newCourse(first) : null,
+    chain: rule?.fromCompletion ? [first] : [],
+  });
+  beginAt(series, slot, today);
+  if (series.course) catchUp(series, slot, today);
+  writeAhead(series, today);
 }
 
 export function nextAfter({ occurrences }: Series, occurrence: Occurrence) {
