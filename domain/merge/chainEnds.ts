@@ -24,15 +24,18 @@ export interface ChainEnd {
   earlier: Slot[];
 }
 
+function linksBackFrom(last: Slot | null, records: Chain['records']): Slot[] {
+  const links = new Set<Slot>();
+  for (let slot = last; slot && !links.has(slot); slot = records.get(slot)?.follows ?? null)
+    links.add(slot);
+  return [...links];
+}
+
 export function* chainOf({ series: { phases }, stored }: Timeline): Steps<Chain> {
   const records = yield* keyed(stored, ({ slot }) => slot);
   const head = headOf(phases);
-  const before = new Set<Slot>();
-  for (let slot = head?.follows ?? null; slot && !before.has(slot);) {
-    before.add(slot);
-    slot = records.get(slot)?.follows ?? null;
-  }
-  return { phases, records, links: new Set(head && [head.from, ...before]) };
+  const links = new Set(head && [head.from, ...linksBackFrom(head.follows ?? null, records)]);
+  return { phases, records, links };
 }
 
 export const isSettled = (record: StoredOccurrence | undefined): boolean =>
@@ -74,7 +77,10 @@ const isSetAsideBy = (
 export function endOfChain(side: Chain, other: Chain, merged: Chain): ChainEnd {
   const links = [...side.links];
   const [head] = links;
-  if (!head) return { latest: lastTickOf(side, merged), earlier: [] };
+  if (!head) {
+    const latest = lastTickOf(side, merged);
+    return { latest, earlier: linksBackFrom(latest?.follows ?? null, merged.records) };
+  }
   // The other side may have settled the head's day at another time.
   const sameDay = settledOnlyIn(merged, side, merged.phases).find(
     ({ slot }) => dateOf(slot) === dateOf(head),

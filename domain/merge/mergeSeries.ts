@@ -4,7 +4,7 @@ import { copyOfContent } from '@/domain/series/ownContent';
 import { SERIES_STAMPS } from '@/domain/series/revise';
 import { isSingle, takesSlot } from '@/domain/series/series';
 import type { Series, StoredOccurrence, Timeline } from '@/domain/series/series';
-import { earlier } from '@/domain/series/slot';
+import { BEGINNING, earlier } from '@/domain/series/slot';
 import { forEach, keyed, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import type { Moment } from '@/domain/time/moment';
@@ -21,8 +21,8 @@ function backupLeads(ours: Series, theirs: Series): boolean {
     phases.at(-1)?.through === null && phases.every(({ repeat }) => isEqual(repeat, rule));
   // Under one rule they differ only in when they ran, and the later start invents no missed days.
   const isOneRule = !!rule && keepsToRule(ours) && keepsToRule(theirs);
-  function rank({ scheduledAt, updatedAt, phases }: Series): string {
-    if (phases.length === 0) return '';
+  function rank({ scheduledAt, updatedAt, phases, formerPhases }: Series): string {
+    if (phases.length === 0) return JSON.stringify([BEGINNING, formerPhases]);
     // A chain's head can go back as well as on, so its date does not tell which is newer.
     const tieBreak = headOf(phases) ? [updatedAt] : [phases.at(-1)!.from, phases];
     return JSON.stringify([isOneRule || scheduledAt, ...tieBreak]);
@@ -89,6 +89,7 @@ export function* mergeSeries(
   const series = {
     ...mergeFields(ours.series, theirs.series, joinFiles),
     phases: phasesHolding(aligned.stored, leader.series),
+    formerPhases: leader.series.formerPhases,
   };
 
   function recordsOf(side: Timeline): Steps<StoredOccurrence[]> {

@@ -120,6 +120,14 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
     expect(await calendar('01-04', '02-04')).toBe('01-07 done, 01-14, 01-21');
   });
 
+  test('a week that is put off keeps a tick that the other phone made at a new time', async () => {
+    const { a, b, calendar } = await seriesFrom('01-05T08:00', { freq: 'weekly' });
+    await a(changingRule({ times: ['09:00'] }), '01-05T08:00');
+    await a(completeTask, '01-12T09:00');
+    await b(onwardFrom('2027-01-24'), '01-12T08:00');
+    expect(await calendar('01-06', '01-31')).toBe('01-24 08:00 done, 01-31 08:00');
+  });
+
   test('a daily course that is put off past a tick keeps the days that it was given', async () => {
     const { a, b, calendar } = await seriesFrom('01-05', {
       freq: 'daily',
@@ -128,6 +136,14 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
     await a(completeTask, '01-05');
     await b(onwardFrom('2027-01-07'), '01-05');
     expect(await calendar('01-04', '01-14')).toBe('01-05 done, 01-07, 01-08, 01-09');
+  });
+
+  test('a dose that the new times take past midnight keeps its tick', async () => {
+    const times = ['07:00', '15:00', '23:00'];
+    const { a, b, calendar } = await seriesFrom('01-05T07:00', { freq: 'daily', times });
+    await a(completeTask, '01-06T23:00');
+    await b(changingRule({ times: ['00:00', '08:00', '16:00'] }), '01-05T07:00');
+    expect(await calendar('01-07')).toBe('01-07 00:00 done, 01-07 08:00, 01-07 16:00');
   });
 
   test('years after its day changed, a tick still finds its own year', async () => {
