@@ -48,7 +48,10 @@ export function precedesAChange(occurrence: Occurrence, series: Series, now: Now
   )
     return false;
   const isAlike = (other: Rule | null) =>
-    other?.times.length === 1 && !other.fromCompletion && haveOneRhythm(other, rule);
+    other?.times.length === 1 &&
+    !other.fromCompletion &&
+    other.countsFrom === rule.countsFrom &&
+    haveOneRhythm(other, rule);
   const later = series.occurrences.slice(series.occurrences.indexOf(occurrence));
   return (
     nextAfter(series, occurrence)?.rule === rule &&

@@ -52,6 +52,9 @@ const IN_ANY_SERIES: Case[] = [
         later.some(({ rule, slot }) => slot.day > day && rule?.times.length < old.times.length))
     );
   },
+  // Whether the doses that a stopped repeat had that day count towards the one that starts.
+  ({ occurrences }, { edited, rule }) =>
+    !edited.rule && rule.times.length > 1 && occurrences.at(-2)?.slot.day === edited.slot.day,
   // Known limit: from an overdue one of several days, a longer interval can leave the next in place.
   (_, { edited, rule }, now) =>
     isByMonth(edited.rule) &&

@@ -19,7 +19,10 @@ const changeOfTime = (name: string, suits: Suits) =>
     return (
       time !== occurrence.due.time &&
       !shown.times.includes(time) && {
-        rule: { ...shown, times: swapped(shown.times, occurrence.slot.time, time) },
+        rule: {
+          ...shown,
+          times: shown.times.length > 1 ? swapped(shown.times, occurrence.dose, time) : [time],
+        },
         slot: { ...occurrence.slot, time },
         due: occurrence.isMoved ? due : undefined,
         inApp: setDate(due, true),

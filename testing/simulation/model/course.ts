@@ -45,7 +45,7 @@ function nthUnit(series: Series, slot: Due, unit: Unit) {
   const [earliest = first] = membersOf(series);
   const { slot: start, dose = start.time } =
     isLink(earliest) || unseen.includes(first.slot) ? first : earliest;
-  const time = series.rule.fromCompletion && dose === series.rule.times[0] ? slot.time : dose;
+  const time = series.rule.fromCompletion || start.time === null ? null : dose;
   let nth = 0;
   while (inOrder({ day: dayAfter(start.day, nth, unit), time }, slot) <= 0) nth++;
   return nth;
