@@ -17,6 +17,7 @@ import { changeDate, changeMonthDay, changeWeekdays } from './actions/ruleDays';
 import * as rules from './actions/rules';
 import { addTime, changeTime, changeTimeSooner, swapTime, takeTimeOut } from './actions/ruleTimes';
 import * as tasks from './actions/tasks';
+import { isRefusal } from './driver/doing';
 import type { Tally } from './judge/tally';
 import { World, ZONES } from './World';
 import type { Life } from './World';
@@ -164,6 +165,9 @@ export async function simulate(life: Life, tally: Tally) {
   const world = new World(life, tally);
   try {
     await live(world, life);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    world.judge.fault('wrongRefusal', error.message);
   } finally {
     crypto.randomUUID = randomUUID;
     await world.app.driver.close();

@@ -103,7 +103,7 @@ export const beRefused = (world: World, action: Omit<Action, 'expect'>) =>
     ...action,
     async inApp(core, id) {
       if (!(await action.inApp(core, id).then(() => false, isRefusal)))
-        world.judge.fault('notRefused', `${action.name} ${action.series.title}`);
+        world.judge.fault('wrongRefusal', `allows ${action.name} ${action.series.title}`);
       return null;
     },
     expect() {},

@@ -21,7 +21,8 @@ export const newTally = () => ({
     wrongHistory: 0,
     /** A change of rule lost an occurrence, or its tick or move. */
     lost: 0,
-    notRefused: 0,
+    /** The app refused what it should allow, or the reverse. */
+    wrongRefusal: 0,
   },
   /** Reminders that the platform made impossible. There are no other excuses. */
   excused: { phoneOff: 0, forceStopped: 0, zoneChange: 0, pastNotice: 0 },
