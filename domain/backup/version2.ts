@@ -69,7 +69,9 @@ export const OccurrenceRecord: v.GenericSchema<unknown, StoredOccurrence> = v.pi
   }),
   v.check(
     (record) =>
-      (!record.dueTime || !!record.dueDate) && (!record.deletedAt || record.status === 'done'),
+      (!record.dueTime || !!record.dueDate) &&
+      (!record.deletedAt || record.status === 'done') &&
+      (!record.own || record.status !== 'dropped'),
   ),
 );
 

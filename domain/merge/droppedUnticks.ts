@@ -10,9 +10,16 @@ import { countOnDayOf, namesOf } from './clues';
 
 const UNTICKED = { status: 'open', completedAt: null, completedOn: null, deletedAt: null } as const;
 
+const droppedIn = ({ stored }: Timeline): StoredOccurrence[] =>
+  stored.filter((record) => !takesSlot(record));
+
+const untickOf = ({ slot, tickedAt }: StoredOccurrence): string => `${slot} ${tickedAt}`;
+
 /** An untick on the other side holds, even where its rule has since dropped that occurrence. */
 export function* withDroppedUnticks(side: Timeline, other: Timeline): Steps<Timeline> {
-  const dropped = other.stored.filter((record) => !takesSlot(record));
+  // One that this side has too is of no other occurrence here.
+  const known = new Set(droppedIn(side).map(untickOf));
+  const dropped = droppedIn(other).filter((record) => !known.has(untickOf(record)));
   if (dropped.length === 0) return side;
   // The two sides may have the occurrence at different times of its day.
   const isAloneOnDay = (slot: Slot): boolean =>

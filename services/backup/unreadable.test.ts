@@ -93,6 +93,7 @@ test.each([
   ['occurrences.0.formerSlots', ['soon']],
   ['occurrences.0.status', 'missed'],
   ['occurrences.0.status', 'open'],
+  ['occurrences.0', (file) => ({ ...file.occurrences[0], status: 'dropped', deletedAt: null })],
   ['occurrences.0.dueDate', null],
   ['occurrences.0.own.title', ''],
   ['occurrences.0.own.attachmentIds', [OTHER_ID]],
