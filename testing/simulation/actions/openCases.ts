@@ -36,6 +36,16 @@ const IN_ANY_SERIES: Case[] = [
         slot.time !== dose &&
         (times.includes(slot.time) || (standing === 'extra' && dose !== undefined)),
     ),
+  // Known limit: one that a change left at its old time can be taken for a time that is added nearer to it.
+  ({ rule: old, occurrences }, { rule: { times } }, { today }) =>
+    times.length > old?.times.length &&
+    occurrences.some(
+      ({ slot: { day, time }, dose }) =>
+        day >= today &&
+        times.some(
+          (each) => !old.times.includes(each) && Math.abs(each - time) <= Math.abs(dose - time),
+        ),
+    ),
   // Which doses a day has, when they move from one that lacked some or pass one of an earlier rule.
   ({ rule: old, occurrences, taken }, change) => {
     const { day, time } = change.edited.slot;

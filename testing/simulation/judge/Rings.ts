@@ -31,6 +31,8 @@ export class Rings {
   /** The zone in which the app last ran, and the flights since. */
   private home: string;
   private flights: { zone: string; at: number }[] = [];
+  /** What a flight put in the past, at its old instant. Those that were armed are owed a ring then. */
+  private jumpedOver: Reminder[] = [];
   private owed: Reminder[] = [];
 
   constructor(
@@ -125,7 +127,9 @@ export class Rings {
     });
     const owed = this.stillOwed().filter(({ at }) => at > from && at <= epochMs);
     const silent = [...due, ...owed].filter((reminder) => !fates.of(reminder).hasRung);
-    if (!judge.phone.askApp) for (const reminder of [...due, ...owed]) this.away.allow(reminder);
+    const reached = this.jumpedOver.filter(({ at }) => at > from && at <= epochMs);
+    this.jumpedOver = this.jumpedOver.filter(({ at }) => at > epochMs);
+    if (!judge.phone.askApp) for (const reminder of [...due, ...reached]) this.away.allow(reminder);
     for (const { at, title, body } of nameless) {
       const isInPlaceOfOne = silent.some((reminder) => isSameMinute(reminder.at, at));
       judge.fault(isInPlaceOfOne ? 'wrongText' : 'stray', `${title}, ${body}`);
@@ -184,6 +188,7 @@ export class Rings {
       if (!flights.some(({ zone }) => timeIn(reminder, zone) <= epochMs)) continue;
       const fate = fates.of(reminder);
       const wasArmed = !fate.wasDropped && !places.hasRunOutBy(reminder);
+      this.jumpedOver.push(reminder);
       if (wasArmed) this.owed.push(reminder);
       fate.owedAt = reminder.at;
       this.excuse(reminder, 'zoneChange');

@@ -42,7 +42,7 @@ export function courseAfter(series: Series, change: RuleChange): Course | null {
     haveOnePace(old, rule) &&
     namedDays(old).length === namedDays(rule).length &&
     old.times.length === rule.times.length;
-  const counted = countedIn({ ...series, course });
+  const counted = series.course ? countedIn(series) : occurrences.filter((each) => !isBefore(each));
   const recounted = {
     ...course,
     staying: counted.filter((each) => stays(each) && !each.rule?.fromCompletion),

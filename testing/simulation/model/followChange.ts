@@ -127,7 +127,7 @@ async function rewrite(
   // The new rule may begin ahead of the edited one, so one before it that fits both is of either.
   for (const each of series.occurrences) {
     const fitsBoth = each.rule !== rule && isSlotOf(rule, each.slot) && isAhead(each.slot, now);
-    if (!fitsBoth || each.standing === 'extra') continue;
+    if (!fitsBoth || each.standing === 'extra' || each.rule?.fromCompletion) continue;
     each.standing = 'kept';
     if (rows.find(({ slot }) => isSame(slot, each.slot))?.freq === rule.freq) each.rule = rule;
   }
