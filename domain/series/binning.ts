@@ -35,7 +35,9 @@ export function restoreSeries(timeline: Timeline, now: Moment): Timeline {
   const restored = reviseSeries(timeline, { deletedAt: null, heldThrough: null }, now);
   const held = heldThrough ?? before[0]?.from;
   if (!deletedAt || !held || isSingle(restored.series) || headOf(before)) return restored;
-  const after = withGap(before, held, firstAhead(before, now));
+  const resumed = firstAhead(before, now);
+  // One that ended in the Bin keeps its first at least, or it could not be opened.
+  const after = withGap(before, resumed ? held : later(held, before[0]?.from ?? held), resumed);
   if (after === before) return restored;
   return {
     ...restored,

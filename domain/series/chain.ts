@@ -21,6 +21,12 @@ export function headOf(phases: Phase[]): Head | undefined {
   return last?.repeat?.fromCompletion ? (last as Head) : undefined;
 }
 
+/** Leaves the head as a task with no repeat. */
+export function withoutChain(phases: Phase[]): Phase[] {
+  const from = headOf(phases)?.from;
+  return from ? [...phases.slice(0, -1), { from, through: from, repeat: null }] : phases;
+}
+
 /** The head at another slot, `steps` links further on. */
 export function headAt(
   { repeat, tally }: Pick<Head, 'repeat' | 'tally'>,

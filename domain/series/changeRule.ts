@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Moment } from '@/domain/time/moment';
 import type { RuleChange } from './carry';
-import { headAt, headOf } from './chain';
+import { headAt, headOf, withoutChain } from './chain';
 import { slotsInGaps } from './gaps';
 import { findOccurrence } from './occurrences';
 import { overlapOf } from './overlap';
@@ -54,7 +54,7 @@ export function countFromCompletion(timeline: Timeline, turn: Turn, now: Moment)
   const from = isFollowing ? slot : last;
   const head = headAt({ repeat }, from, headOf(before)?.follows ?? null, 0);
   const renamed = new Map(isFollowing ? [[pivot, slot]] : []);
-  return { before, after: [...phasesBefore(before, last), head], renamed };
+  return { before, after: [...phasesBefore(withoutChain(before), last), head], renamed };
 }
 
 /** A new end alone belongs to the last rule before it, from whichever occurrence it was set. */

@@ -7,7 +7,7 @@ import type { Course } from '@/domain/repeats/rule';
 import { MOST_DATES_RECOUNTED } from '@/domain/repeats/ruleEdits';
 import { standsAlone } from './carry';
 import { retimed, spanEnd, startAfterMove, startAt } from './courseSpan';
-import { countSlots, gives, phasesBefore, slotAfter, slotBefore } from './phases';
+import { countSlots, gives, lastRuleOf, phasesBefore, slotAfter, slotBefore } from './phases';
 import { takesSlot } from './series';
 import type { Phase, StoredOccurrence } from './series';
 import { eveOf, UNDATED } from './slot';
@@ -88,7 +88,7 @@ function continueCourse(old: Run, fresh: Run, was: Course, course: Course): Phas
   const firstNumber = numberInCourse(oldPhase, oldLast) - countBefore(old.phases, oldLast);
   const oldCount = countBefore(old.phases, UNDATED);
   const left = oldCount - countBefore(phases, newPhase.from);
-  const [oldRule, newRule] = [oldPhase.repeat!, newPhase.repeat!];
+  const [oldRule, newRule] = [lastRuleOf(old.phases)!, newPhase.repeat!];
   // A chain does not know its later slots.
   const isLaidOut = !oldRule.fromCompletion;
   const isShort = left <= MOST_DATES_RECOUNTED * (newRule.times.length || 1);
@@ -123,12 +123,12 @@ function continueCourse(old: Run, fresh: Run, was: Course, course: Course): Phas
  */
 export function withCourse(old: Run, fresh: Run, course: Course | null, slot: Slot): Phase[] {
   if (!course) return fresh.phases.map(withoutCourse);
-  const was = old.phases.at(-1)?.repeat?.course;
+  const was = lastRuleOf(old.phases)?.course;
   const isGiven = gives(fresh.phases, slot);
   const first = isGiven ? slot : (slotAfter(fresh.phases, slot) ?? slot);
   const phases = was ? continueCourse(old, fresh, was, course) : startCourse(fresh, course, first);
   // Someone on day 5 who types "3 days" may mean three more, and must not lose the rest unawares.
-  if (phases.length === 0 || (isGiven && !gives(phases, slot)))
+  if (isGiven && !gives(phases, slot))
     throw new Refusal('Counted from its first, the repeat would end before this one.');
   return phases;
 }

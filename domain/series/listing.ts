@@ -25,6 +25,8 @@ function firstOpenDay(
       (phases[index + 1]?.from ?? UNDATED) >= today &&
       end >= dateOf(missedBefore ?? BEGINNING)
     ) {
+      // A phase's first slot can be long before its rule starts.
+      if (phase.repeat.startDate >= today) return earlier(dateOf(phase.from), today);
       return addDays(earlier(today, end), -periodDays(phase.repeat));
     }
   }

@@ -30,8 +30,12 @@ export function pairsAcrossMidnight(
       return Math.abs(minute - minuteOfDay(time));
     });
   const total = (step: number): number => distances(step).reduce((sum, each) => sum + each);
+  const furthest = old.times.map((time) =>
+    fresh.times.includes(time) ? 0 : LONGEST_SHIFT_MINUTES,
+  );
   const step = [1, -1].find(
-    (each) => total(each) < total(0) && Math.max(...distances(each)) <= LONGEST_SHIFT_MINUTES,
+    (each) =>
+      total(each) < total(0) && distances(each).every((far, index) => far <= furthest[index]!),
   );
   if (!step) return null;
 

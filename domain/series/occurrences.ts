@@ -90,8 +90,10 @@ export function* occurrencesOf(
 function currentSlot(phases: Phase[], stored: StoredOccurrence[], slot: Slot): Slot | undefined {
   if (gives(phases, slot) || stored.some((record) => record.slot === slot)) return slot;
   const isNamed = (each: Slot | null): each is Slot => !!each?.startsWith(slot);
-  const renamed = stored.find(({ formerSlots }) => formerSlots.some(isNamed));
-  if (renamed) return renamed.slot;
+  const renamed = stored.filter(({ formerSlots }) => formerSlots.some(isNamed));
+  // Two can have had the slot in turn.
+  const heir = renamed.find((record) => dateOf(record.slot) === dateOf(slot)) ?? renamed[0];
+  if (heir) return heir.slot;
   return [slotAfter(phases, slot), ...stored.map((record) => record.slot)].find(isNamed);
 }
 

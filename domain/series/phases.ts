@@ -102,6 +102,9 @@ export function phaseAt(phases: Phase[], slot: Slot): Phase | undefined {
   return phases.find(reaches) ?? phases.at(-1);
 }
 
+export const lastRuleOf = (phases: Phase[]): RepeatRule | undefined =>
+  phases.flatMap(({ repeat }) => repeat ?? []).at(-1);
+
 /** The rule of what is still to come after a slot's day, which may not be the one that gave it. */
 export function ruleAhead(phases: Phase[], slot: Slot, now: Moment): RepeatRule | null {
   const own = phaseAt(phases, slot)?.repeat;

@@ -1,10 +1,12 @@
+import { Refusal } from '@/domain/errors';
+import { fallsOn } from '@/domain/repeats/dates';
 import { haveSameDays, haveSamePace } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Moment } from '@/domain/time/moment';
 import { move } from './actions';
 import { carryOver, standsAlone } from './carry';
 import type { RuleChange } from './carry';
-import { headOf, withNextDue } from './chain';
+import { headOf, withNextDue, withoutChain } from './chain';
 import { changeRule, countFromCompletion, stopRepeating } from './changeRule';
 import { withCourse } from './course';
 import { hasReachedReminder } from './listing';
@@ -13,7 +15,7 @@ import { copyOfContent } from './ownContent';
 import { gives } from './phases';
 import { recordAt, reviseSeries } from './revise';
 import type { Timeline } from './series';
-import { dateOf, dueAt } from './slot';
+import { dateOf, dueAt, UNDATED } from './slot';
 import type { Slot } from './slot';
 import { startPhases } from './start';
 
@@ -22,13 +24,14 @@ interface Target {
   repeat: RepeatRule | null;
 }
 
-/** A chain that is given up leaves its head as a task with no repeat. No rule takes its other links. */
-function unchained(timeline: Timeline): Timeline {
+/** Of a chain that is given up, a new rule takes only the head and links on its own days. */
+function unchained(timeline: Timeline, rule: RepeatRule | null): Timeline {
   const { series } = timeline;
-  const from = headOf(series.phases)?.from;
-  if (!from) return timeline;
-  const phases = [...series.phases.slice(0, -1), { from, through: from, repeat: null }];
-  const stored = timeline.stored.filter(({ slot }) => gives(phases, slot));
+  if (!headOf(series.phases)) return timeline;
+  const phases = withoutChain(series.phases);
+  const stored = timeline.stored.filter(
+    ({ slot }) => gives(phases, slot) || (rule && slot !== UNDATED && fallsOn(rule, dateOf(slot))),
+  );
   return { ...timeline, series: { ...series, phases }, stored };
 }
 
@@ -52,9 +55,9 @@ function restarted(
 
 function changeTo(timeline: Timeline, pivot: Slot, target: Target, now: Moment): RuleChange {
   const { slot, repeat } = target;
-  if (!repeat) return stopRepeating(unchained(timeline), pivot, now);
+  if (!repeat) return stopRepeating(unchained(timeline, repeat), pivot, now);
   if (repeat.fromCompletion) return countFromCompletion(timeline, { pivot, slot, repeat }, now);
-  return changeRule(unchained(timeline), { pivot, slot, repeat }, now);
+  return changeRule(unchained(timeline, repeat), { pivot, slot, repeat }, now);
 }
 
 /**
@@ -103,6 +106,7 @@ export function reschedule(
       repeat?.course ?? null,
       landed,
     );
+  if (phases.length === 0) throw new Refusal('That would leave the repeat with no dates.');
   const stored = carryOver(
     carried,
     { before: change.after, after: phases, renamed: new Map() },

@@ -4,7 +4,7 @@ import { move } from '@/domain/series/actions';
 import { headOf } from '@/domain/series/chain';
 import { findOccurrence } from '@/domain/series/occurrences';
 import type { Located } from '@/domain/series/occurrences';
-import { endOf, ruleAhead } from '@/domain/series/phases';
+import { endOf, lastRuleOf, ruleAhead } from '@/domain/series/phases';
 import { reschedule } from '@/domain/series/reschedule';
 import { recordAt, reviseOccurrence, reviseSeries } from '@/domain/series/revise';
 import type { Phase, Series, Timeline } from '@/domain/series/series';
@@ -56,7 +56,7 @@ export function startSeries(draft: TaskDraft, identity: Identity, now: Moment): 
 /** The last date of the whole series, unless a course or the ticks decide it. */
 function untilOf(phases: Phase[], slot: Slot): LocalDate | null {
   const last = phases.at(-1);
-  if (!last || last.repeat?.course) return null;
+  if (!last || lastRuleOf(phases)?.course) return null;
   const end = last.repeat?.fromCompletion ? last.repeat.until : endOf(last);
   return end && later(end, dateOf(slot));
 }

@@ -196,3 +196,12 @@ test.each([
     last,
   ]);
 });
+
+test('one that ended in the Bin before it began can still be opened', async () => {
+  const { core, seriesId, at, act, history } = await antibiotic(times(1));
+  await act(skipTask, '01-04 14:00');
+  await act(deleteSeriesOf, '01-04 14:00');
+  at('01-10 10:00');
+  await restoreTask(core, seriesId);
+  expect(await history()).toEqual(['01-04 14:00 skipped']);
+});

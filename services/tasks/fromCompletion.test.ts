@@ -210,3 +210,10 @@ test('a fixed rule counts from where the open one was put off to', async () => {
   await setRule('01-20 18:00', { fromCompletion: false });
   expect(await rings(2)).toEqual(['01-20 18:00', '01-25 18:00']);
 });
+
+test('a day that was done early is not due again under a fixed rule at another time', async () => {
+  const { act, setRule, day } = await userWith(FERNS.replace('tomorrow', '20 Jan'));
+  await act(completeTask, '01-20 18:00');
+  await setRule('01-09 18:00', { fromCompletion: false, interval: 1, times: ['09:00'] });
+  expect((await day('01-20')).map(({ status }) => status)).toEqual(['done']);
+});

@@ -497,3 +497,20 @@ test.each([null, { until: '2027-01-17' }, { interval: 2 }])(
     expect((await rings(10)).at(-1)).toBe('01-14 09:00');
   },
 );
+
+test('a slot that two had in turn names the one that is still on its day', async () => {
+  const { core, at, find, move, history } = await userWith(TABLETS);
+  await move('01-05 08:00', '01-08 08:00', 'onward');
+  await move('01-08 08:00', '01-07 08:00', 'onward');
+  at('01-08 08:05');
+  const { id } = await find('01-08 08:00');
+  await move('01-08 08:00', '01-08 09:00', 'onward');
+  await completeTask(core, id);
+  expect((await history())[0]).toBe('01-08 09:00 done');
+});
+
+test('a move that would take the whole of a series into the past is refused', async () => {
+  const { move, list } = await userWith('pills every day until 5 jan');
+  await expect(move('01-04', '2026-12-31', 'onward')).rejects.toThrow('no dates');
+  expect(await list()).toEqual(['01-04']);
+});

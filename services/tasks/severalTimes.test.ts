@@ -176,10 +176,12 @@ test("a day's other doses take no slot of another day", async () => {
 });
 
 test("the rest of today stays when a time changes and tomorrow's was put off", async () => {
-  const { move, rings } = await userWith(THRICE);
+  const { at, move, rings, list } = await userWith(THRICE);
   await move('01-05 08:00', '01-08 08:00', 'onward');
   await move('01-04 14:00', '01-04 15:00', 'onward');
   expect(await rings(3)).toEqual(['01-04 15:00', '01-04 20:00', '01-08 08:00']);
+  at('01-07 12:00');
+  expect(await list()).toEqual(['01-04 20:00']);
 });
 
 test('a time that is added from a later day starts on that day', async () => {
