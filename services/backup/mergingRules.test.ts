@@ -146,6 +146,18 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
     expect(await calendar('01-07')).toBe('01-07 00:00 done, 01-07 08:00, 01-07 16:00');
   });
 
+  test('a first Friday that one phone no longer has is not taken for the next', async () => {
+    const { a, b, calendar } = await seriesFrom('05-07', {
+      freq: 'monthly',
+      monthDays: [{ nth: 1, of: 5 }],
+    });
+    await a(changingRule({ monthDays: onDates(10) }), '05-07');
+    await a(completeTask, '06-10');
+    await b(completeTask, '07-02');
+    await b(editing({ repeat: null }), '05-07');
+    expect(await calendar('06-01', '07-31')).toBe('06-10 done, 07-02 done');
+  });
+
   test('years after its day changed, a tick still finds its own year', async () => {
     const { A, B, merged, seriesId } = await twoPhones({
       title: 'Tax',
