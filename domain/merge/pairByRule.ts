@@ -8,7 +8,7 @@ import type { Phase, Timeline } from '@/domain/series/series';
 import { compareSlots, dateOf, earlier, endOfDay, UNDATED } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
 import type { Steps } from '@/domain/steps';
-import { addDays, addUnits } from '@/domain/time/localDate';
+import { addDays, addUnits, endOfMonth } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 
 /** How far a stretch reaches each way, so that no step's cost follows the series' age. */
@@ -50,14 +50,15 @@ function slotsOf({ phases, storedSlots }: Side, from: LocalDate, to: LocalDate):
 
 /** Slots are paired in order, so each period in which a side was not running gets a stand-in. */
 function withGapsFilled(real: Slot[], rule: RepeatRule): { slots: Slot[]; rule: RepeatRule } {
-  // A weekday of a month can come up to a week sooner than the same date would.
-  const drift = rule.monthDays.length > 0 ? WEEK_DAYS : 0;
+  // A weekday of a month can come up to a week sooner in its month than it did before.
+  const withDrift = (date: LocalDate): LocalDate =>
+    rule.monthDays.length > 0 ? earlier(addDays(date, WEEK_DAYS), endOfMonth(date)) : date;
   const periodsAfter = (slot: Slot, count: number): LocalDate =>
     rule.monthDays.length > 0
       ? addUnits(dateOf(slot), count * rule.interval, FREQUENCY_UNITS[rule.freq])
       : addDays(dateOf(slot), count * periodDays(rule));
   const slots = real.flatMap((slot, index) => {
-    const [run, next] = [[slot], addDays(dateOf(real[index + 1] ?? slot), drift)];
+    const [run, next] = [[slot], withDrift(dateOf(real[index + 1] ?? slot))];
     const isWithin = (date: LocalDate): boolean => date <= next && date > run.at(-1)!;
     while (isWithin(periodsAfter(slot, run.length + 1))) run.push(periodsAfter(slot, run.length));
     return run;

@@ -158,6 +158,14 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
     expect(await calendar('06-01', '07-31')).toBe('06-10 done, 07-02 done');
   });
 
+  test('rent that goes from the 1st to the 28th in its second month keeps each tick', async () => {
+    const { a, b, calendar } = await seriesFrom('02-01', { freq: 'monthly' });
+    await a(changingRule({ monthDays: onDates(2) }), '03-01');
+    await a(completeTask, '04-02');
+    await b(changingRule({ monthDays: onDates(28) }), '03-01');
+    expect(await calendar('02-01', '04-30')).toBe('02-01, 03-28, 04-28 done');
+  });
+
   test('years after its day changed, a tick still finds its own year', async () => {
     const { A, B, merged, seriesId } = await twoPhones({
       title: 'Tax',
