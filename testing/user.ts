@@ -2,7 +2,7 @@ import { changesBetween } from '@/domain/changesBetween';
 import { parsePhrase } from '@/domain/quickEntry/parsePhrase';
 import { anchorRule } from '@/domain/repeats/rule';
 import { positionInWords } from '@/domain/series/positionWords';
-import { withDate, withRepeat, withTime } from '@/domain/tasks/draft';
+import { withDate, withRepeat, withTime } from '@/domain/tasks/scheduleEdits';
 import { loadCalendar } from '@/services/calendar';
 import { editTask, loadTask } from '@/services/tasks/editing';
 import { loadHistory, loadTaskList } from '@/services/tasks/lists';

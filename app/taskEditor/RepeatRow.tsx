@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FieldNote, FormRow, ValueButton } from '@/components/common/FormRow';
 import { layout } from '@/components/common/layout';
 import { repeatInWords } from '@/domain/repeats/repeatWords';
-import { withRepeat } from '@/domain/tasks/draft';
+import { withRepeat } from '@/domain/tasks/scheduleEdits';
 import { lastInWords, nextDatesInWords, replacementInWords } from '@/domain/tasks/previewWords';
 import { useNow } from '@/stores/now';
 import { useSettings } from '@/stores/settings';

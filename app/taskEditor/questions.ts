@@ -1,7 +1,7 @@
 import { ask, confirmLoss } from '@/components/common/dialogs';
 import { repeatInBrief } from '@/domain/repeats/repeatWords';
 import type { RepeatRule } from '@/domain/repeats/rule';
-import type { Scope } from '@/domain/tasks/draft';
+import type { Scope } from '@/domain/tasks/scheduleEdits';
 import type { LocalTime } from '@/domain/time/localDate';
 import { listed } from '@/domain/words';
 

@@ -1,8 +1,8 @@
-import { periodDays } from '@/domain/repeats/dates';
-import { anchorRule, FREQUENCY_UNITS } from '@/domain/repeats/rule';
+import { fallsOn, periodDays } from '@/domain/repeats/dates';
+import { anchorRule, daysPerRound, FREQUENCY_UNITS } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { pairSlots, reachBetween } from '@/domain/series/pairing';
-import { gives, phaseAt, ruleGives, slotsIn } from '@/domain/series/phases';
+import { gives, lastRuleOf, phaseAt, ruleGives, slotsIn } from '@/domain/series/phases';
 import { isSingle, takesSlot } from '@/domain/series/series';
 import type { Phase, Timeline } from '@/domain/series/series';
 import { compareSlots, dateOf, earlier, endOfDay, UNDATED } from '@/domain/series/slot';
@@ -36,7 +36,7 @@ interface Stretch {
 const sideOf = ({ series: { phases }, stored }: Timeline): Side => ({
   phases,
   storedSlots: stored.filter(takesSlot).map(({ slot }) => slot),
-  lastRule: phases.flatMap(({ repeat }) => repeat ?? []).at(-1),
+  lastRule: lastRuleOf(phases),
 });
 
 const firstSlotOf = ({ phases, storedSlots }: Side): Slot =>
@@ -91,6 +91,14 @@ function stretchAround(
   return { rules, pairs, end: endOfDay(addDays(day, days)) };
 }
 
+/** Two slots or days of one rule are two occurrences, even where a side was not running for both. */
+function tellsApart(rule: RepeatRule, ...slots: [Slot, Slot]): boolean {
+  const dates = slots.map(dateOf);
+  return dates[0] !== dates[1] && daysPerRound(rule) > 1
+    ? dates.every((date) => fallsOn(rule, date))
+    : slots.every((slot) => ruleGives(rule, slot));
+}
+
 /** Where a change from the follower's rule to the leader's would take these slots, given those `matched`. */
 export function* pairByRule(
   slots: Slot[],
@@ -126,9 +134,7 @@ export function* pairByRule(
     }
     const partner = stretch.pairs.get(slot);
     if (!partner) continue;
-    // Two slots of one rule are two occurrences, even where a side was not running for both.
-    const areApart = rules.some((rule) => ruleGives(rule, slot) && ruleGives(rule, partner));
-    if (!areApart) partners.set(slot, partner);
+    if (!rules.some((rule) => tellsApart(rule, slot, partner))) partners.set(slot, partner);
   }
   return partners;
 }

@@ -4,7 +4,7 @@ import { loadTask } from '@/services/tasks/editing';
 import { repeating } from '@/testing/sampleTasks';
 import { userWith } from '@/testing/user';
 import { previewEdit } from './applyEdit';
-import { withRepeat, withTime } from './draft';
+import { withRepeat, withTime } from './scheduleEdits';
 import {
   lastInWords,
   nextDatesInWords,

@@ -1,4 +1,4 @@
-import { withTime } from '@/domain/tasks/draft';
+import { withTime } from '@/domain/tasks/scheduleEdits';
 import { deleteTask, restoreTask } from '@/services/tasks/binning';
 import { completeTask, reopenTask, skipTask } from '@/services/tasks/completion';
 import { editTask, loadTask } from '@/services/tasks/editing';

@@ -1,6 +1,6 @@
 import { readAlarms } from '@/data/alarms';
 import { everyHours } from '@/domain/repeats/times';
-import { withTime } from '@/domain/tasks/draft';
+import { withTime } from '@/domain/tasks/scheduleEdits';
 import { changeSettings } from '@/services/settings';
 import { undoChange } from '@/services/tasks/acting';
 import { deleteSeriesOf, deleteTask } from '@/services/tasks/binning';

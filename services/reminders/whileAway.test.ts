@@ -1,4 +1,4 @@
-import { withTime } from '@/domain/tasks/draft';
+import { withTime } from '@/domain/tasks/scheduleEdits';
 import { completeTask } from '@/services/tasks/completion';
 import { editTask, loadTask } from '@/services/tasks/editing';
 import { loadAwayReminders } from '@/services/tasks/lists';

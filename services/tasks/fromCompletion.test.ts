@@ -1,4 +1,4 @@
-import { withDate } from '@/domain/tasks/draft';
+import { withDate } from '@/domain/tasks/scheduleEdits';
 import { userRepeating, userWith } from '@/testing/user';
 import { undoChange } from './acting';
 import { deleteSeriesOf, restoreTask } from './binning';

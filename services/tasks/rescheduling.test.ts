@@ -1,6 +1,6 @@
 import { onDates } from '@/domain/repeats/monthDays';
 import { anchorRule } from '@/domain/repeats/rule';
-import { withDate, withTime } from '@/domain/tasks/draft';
+import { withDate, withTime } from '@/domain/tasks/scheduleEdits';
 import { changesBetween } from '@/domain/changesBetween';
 import { repeating } from '@/testing/sampleTasks';
 import { dueOf, userWith } from '@/testing/user';

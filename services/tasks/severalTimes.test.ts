@@ -1,4 +1,4 @@
-import { withTime } from '@/domain/tasks/draft';
+import { withTime } from '@/domain/tasks/scheduleEdits';
 import { dueOf, userRepeating, userWith } from '@/testing/user';
 import { undoChange } from './acting';
 import { completeTask, skipTask } from './completion';

@@ -3,7 +3,7 @@ import { Refusal } from '@/domain/errors';
 import { changesBetween } from '@/domain/changesBetween';
 import { occurrencesOf } from '@/domain/series/occurrences';
 import { occurrenceId, UNDATED } from '@/domain/series/slot';
-import { withDate, withRepeat, withTime } from '@/domain/tasks/draft';
+import { withDate, withRepeat, withTime } from '@/domain/tasks/scheduleEdits';
 import { addDays } from '@/domain/time/localDate';
 import { wholeTimelines } from '@/data/backup';
 import { seededRandom } from '@/testing/seededRandom';

@@ -1,5 +1,5 @@
 // Actions for `twoPhones`. Each takes a core and an occurrence's id.
-import { withDate, withTime } from '@/domain/tasks/draft';
+import { withDate, withTime } from '@/domain/tasks/scheduleEdits';
 import { respondToReminder } from '@/services/reminders/responses';
 import { edit, withRuleParts } from './phones';
 

@@ -1,6 +1,6 @@
 import { readBin } from '@/data/bin';
 import { changesBetween } from '@/domain/changesBetween';
-import { withRepeat } from '@/domain/tasks/draft';
+import { withRepeat } from '@/domain/tasks/scheduleEdits';
 import { stageFile } from '@/services/attachments/attaching';
 import { loadCalendar } from '@/services/calendar';
 import { openNote, saveNote } from '@/services/notes/editing';

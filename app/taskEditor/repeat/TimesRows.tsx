@@ -11,7 +11,7 @@ import { TIMES_PER_DAY } from '@/constants/limits';
 import { severalTimesChoices } from '@/domain/repeats/choices';
 import { timesADayInWords } from '@/domain/repeats/repeatWords';
 import { nextFullHour } from '@/domain/repeats/times';
-import { timesOf } from '@/domain/tasks/draft';
+import { timesOf } from '@/domain/tasks/scheduleEdits';
 import type { Schedule } from '@/domain/tasks/draft';
 import type { LocalTime } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';

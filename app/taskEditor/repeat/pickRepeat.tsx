@@ -8,7 +8,7 @@ import { openSheet } from '@/components/common/sheets';
 import { repeatChoices } from '@/domain/repeats/choices';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
-import { ruleDateOf, timesOf } from '@/domain/tasks/draft';
+import { ruleDateOf, timesOf } from '@/domain/tasks/scheduleEdits';
 import { RepeatSheet } from './RepeatSheet';
 import type { RepeatRequest, RepeatSheetProps } from './RepeatSheet';
 import { USUAL_CYCLE } from './ruleForm';

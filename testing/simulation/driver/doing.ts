@@ -2,7 +2,8 @@
 import { Refusal } from '@/domain/errors';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatPattern } from '@/domain/repeats/rule';
-import { newDraft, withRepeat, withTime } from '@/domain/tasks/draft';
+import { newDraft } from '@/domain/tasks/draft';
+import { withRepeat, withTime } from '@/domain/tasks/scheduleEdits';
 import type { Core } from '@/services/core';
 import { addTask } from '@/services/tasks/editing';
 import { moveTask, saveInEditor } from '@/testing/story/screens';

@@ -1,6 +1,7 @@
 import { momentOf } from '@/domain/time/moment';
 import { repeating } from '@/testing/sampleTasks';
-import { newDraft, withDate, withRepeat, withTime } from './draft';
+import { newDraft } from './draft';
+import { withDate, withRepeat, withTime } from './scheduleEdits';
 
 const NEW = { now: momentOf('2027-01-06T10:00', 'UTC'), weekStart: 1, isRunning: false };
 const RUNNING = { ...NEW, isRunning: true };
