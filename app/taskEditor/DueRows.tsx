@@ -4,7 +4,8 @@ import { layout } from '@/components/common/layout';
 import { Segments } from '@/components/common/Segments';
 import { pickDate } from '@/components/dates/pickDate';
 import { pickTime } from '@/components/dates/pickTime';
-import { withDate, withTime } from '@/domain/tasks/scheduleEdits';
+import { slotOf } from '@/domain/series/slot';
+import { withDate, withTime, withTimeAlone } from '@/domain/tasks/scheduleEdits';
 import type { Scope } from '@/domain/tasks/scheduleEdits';
 import { placementInWords } from '@/domain/tasks/previewWords';
 import { shortDate } from '@/domain/time/dateWords';
@@ -49,7 +50,10 @@ export function DueRows(props: ScheduleRowProps & { needsDate: boolean }): React
     const times = draft.repeat?.times ?? [];
     const losesTimes = !time && scope !== 'once' && times.length > 1;
     if (!scope || (losesTimes && !(await confirmAllDay(times)))) return;
-    setDraft((current) => withTime(current, time, scope));
+    const isAlone = scope === 'onward' && slotOf(draft) === saved?.task.slot;
+    setDraft((current) =>
+      isAlone ? withTimeAlone(current, time) : withTime(current, time, scope),
+    );
   }
 
   const shortcuts = [

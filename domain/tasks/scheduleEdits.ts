@@ -79,6 +79,13 @@ export function withTime(
   };
 }
 
+/** "From now on", given a time and no date: tonight's 23:00 dose, put at 00:30, is the coming 00:30. */
+export function withTimeAlone(draft: TaskDraft, dueTime: LocalTime | null): TaskDraft {
+  const timed = withTime(draft, dueTime);
+  const slot = draft.repeat && slotAcrossMidnight(draft.slot, draft.repeat, timed.repeat!);
+  return slot ? { ...timed, slot, dueDate: dateOf(slot) } : timed;
+}
+
 export interface RepeatContext {
   now: Moment;
   weekStart: Weekday;

@@ -128,6 +128,16 @@ describe.each(['A', 'B'])('merged into %s', (into) => {
     expect(await calendar('01-06', '01-31')).toBe('01-24 08:00 done, 01-31 08:00');
   });
 
+  test('a tick of one of two dates is not taken for the other, after the repeat stops', async () => {
+    const pattern = { freq: 'monthly', monthDays: onDates(5, 25) };
+    const { a, b, calendar } = await seriesFrom('01-05T08:00', pattern);
+    await a(changingRule({ times: ['09:00'] }), '01-05T08:00');
+    await a(completeTask, '02-05T09:00');
+    await b(completeTask, '02-25T08:00');
+    await b(changingRule({ until: '2027-01-31' }), '01-05T08:00');
+    expect(await calendar('02-01', '02-28')).toBe('02-05 09:00 done, 02-25 08:00 done');
+  });
+
   test('a daily course that is put off past a tick keeps the days that it was given', async () => {
     const { a, b, calendar } = await seriesFrom('01-05', {
       freq: 'daily',

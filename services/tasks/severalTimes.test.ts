@@ -1,4 +1,4 @@
-import { withTime } from '@/domain/tasks/scheduleEdits';
+import { withTime, withTimeAlone } from '@/domain/tasks/scheduleEdits';
 import { dueOf, userRepeating, userWith } from '@/testing/user';
 import { undoChange } from './acting';
 import { completeTask, skipTask } from './completion';
@@ -227,9 +227,12 @@ describe('times that shift across midnight', () => {
     ]);
   });
 
-  test('can be one alone, moved from now on', async () => {
-    const { move, rings } = await userWith('drops every day 08:00 and 23:00');
-    await move('01-04 23:00', '01-05 00:30', 'onward');
-    expect(await rings(3)).toEqual(['01-05 00:30', '01-05 08:00', '01-06 00:30']);
+  test.each([
+    ['its date and time', ({ move }) => move('01-04 23:00', '01-05 00:30', 'onward')],
+    ['its time', ({ edit }) => edit('01-04 23:00', (draft) => withTimeAlone(draft, '00:30'))],
+  ])('can be one alone, moved from now on by %s', async (_, change) => {
+    const user = await userWith('drops every day 08:00 and 23:00');
+    await change(user);
+    expect(await user.rings(3)).toEqual(['01-05 00:30', '01-05 08:00', '01-06 00:30']);
   });
 });
