@@ -8,6 +8,7 @@ import { ruleError } from '@/domain/repeats/ruleError';
 import { headOf } from '@/domain/series/chain';
 import { numberInCourse } from '@/domain/series/course';
 import { slotBefore } from '@/domain/series/phases';
+import { isSettled } from '@/domain/series/series';
 import type { Phase, StoredOccurrence } from '@/domain/series/series';
 import { dateOf, slotAt, timeOf, UNDATED } from '@/domain/series/slot';
 import * as version1 from './version1';
@@ -70,9 +71,9 @@ function fitsChain({ from, through, repeat, follows }: Phase, next: Phase | unde
 }
 
 /** Only a chain that has ended has a settled head. Another would never come due again. */
-export function fitsHead({ slot, status }: StoredOccurrence, phases: Phase[]): boolean {
+export function fitsHead(record: StoredOccurrence, phases: Phase[]): boolean {
   const head = headOf(phases);
-  return slot !== head?.from || slot === head.follows || status === 'open' || status === 'dropped';
+  return record.slot !== head?.from || record.slot === head.follows || !isSettled(record);
 }
 
 /**

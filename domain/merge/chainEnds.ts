@@ -1,6 +1,6 @@
 // Where a series that counts from completion has got to, once the ticks of both sides are known.
 import { canHeadBeAt, headOf } from '@/domain/series/chain';
-import { NEVER } from '@/domain/series/series';
+import { isSettled, NEVER } from '@/domain/series/series';
 import type { Phase, StoredOccurrence, Timeline } from '@/domain/series/series';
 import { dateOf } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
@@ -37,9 +37,6 @@ export function* chainOf({ series: { phases }, stored }: Timeline): Steps<Chain>
   const links = new Set(head && [head.from, ...linksBackFrom(head.follows ?? null, records)]);
   return { phases, records, links };
 }
-
-export const isSettled = (record: StoredOccurrence | undefined): boolean =>
-  !!record && record.status !== 'open' && record.status !== 'dropped';
 
 export const settledAt = ({ completedAt, updatedAt }: StoredOccurrence): Instant =>
   completedAt ?? updatedAt;

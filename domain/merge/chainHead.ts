@@ -12,7 +12,7 @@ import {
 } from '@/domain/series/chain';
 import type { Head } from '@/domain/series/chain';
 import { recordAt } from '@/domain/series/revise';
-import { NEVER } from '@/domain/series/series';
+import { isSettled, NEVER } from '@/domain/series/series';
 import type { StoredOccurrence, Timeline } from '@/domain/series/series';
 import { BEGINNING, dateOf, slotAt } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
@@ -20,7 +20,7 @@ import { map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import { momentAt } from '@/domain/time/moment';
 import type { Instant, Moment } from '@/domain/time/moment';
-import { chainOf, endOfChain, isSettled, overtakes, settledAt, settledOnlyIn } from './chainEnds';
+import { chainOf, endOfChain, overtakes, settledAt, settledOnlyIn } from './chainEnds';
 import type { Chain, ChainEnd } from './chainEnds';
 
 type Chains = Record<'merged' | 'leader' | 'follower', Chain>;

@@ -2,14 +2,14 @@
 // or none if it keeps a fixed rule.
 import { canHeadBeAt, headOf, withoutOpenLink } from '@/domain/series/chain';
 import { gives } from '@/domain/series/phases';
-import { takesSlot } from '@/domain/series/series';
+import { isSettled, takesSlot } from '@/domain/series/series';
 import type { StoredOccurrence, Timeline } from '@/domain/series/series';
 import { BEGINNING, later } from '@/domain/series/slot';
 import type { Slot } from '@/domain/series/slot';
 import { filter, forEach, map } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import type { Instant, Moment } from '@/domain/time/moment';
-import { chainOf, isSettled } from './chainEnds';
+import { chainOf } from './chainEnds';
 import { withOneHead } from './chainHead';
 import { namesOf } from './clues';
 

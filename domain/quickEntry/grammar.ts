@@ -3,7 +3,7 @@ import { LAST_DAY_OF_MONTH, onDates, WORKDAYS } from '@/domain/repeats/monthDays
 import type { Frequency, RepeatPattern } from '@/domain/repeats/rule';
 import {
   addDays,
-  addMonths,
+  addUnits,
   daysIntoWeek,
   firstOnMonthDay,
   MINUTE_MS,
@@ -83,9 +83,8 @@ function repeating(
 }
 
 function inAWhile(count: number, unit: string, now: Moment): Meaning {
-  if (unit === 'day' || unit === 'week')
-    return { date: addDays(now.date, count * (unit === 'week' ? 7 : 1)) };
-  if (unit === 'month') return { date: addMonths(now.date, count) };
+  if (unit === 'day' || unit === 'week' || unit === 'month')
+    return { date: addUnits(now.date, count, unit) };
   const { date, time } = momentAt(
     now.epochMs + count * (unit.startsWith('h') ? 60 : 1) * MINUTE_MS,
     now.zone,

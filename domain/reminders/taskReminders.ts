@@ -1,5 +1,5 @@
-import { headOf } from '@/domain/series/chain';
-import { findOccurrence, occurrencesOf, storedOccurrences } from '@/domain/series/occurrences';
+import { openLink } from '@/domain/series/chain';
+import { occurrencesOf, storedOccurrences } from '@/domain/series/occurrences';
 import type { Occurrence } from '@/domain/series/occurrences';
 import type { Timeline, Timing } from '@/domain/series/series';
 import { BEGINNING, dateOf, later, occurrenceId, UNDATED } from '@/domain/series/slot';
@@ -116,8 +116,7 @@ export function remindersAfter(
 ): IterableIterator<Reminder> {
   const offsets = timeline.series.reminders;
   const streams = offsets.map((offsetMin) => remindersByRule(timeline, offsetMin, afterMs, now));
-  const head = headOf(timeline.series.phases);
-  const open = head && findOccurrence(timeline, head.from, now);
+  const open = openLink(timeline, now);
   if (open) streams.push(overdueReminders(open, offsets, afterMs, now.zone));
   if (timeline.stored.length === 0 && streams.length > 0) return streams.reduce(inTurn);
   const ofStored = storedOccurrences(timeline, now)

@@ -110,3 +110,7 @@ export const haveSameDays = (a: RepeatRule, b: RepeatRule): boolean =>
 /** They differ at most in their times, start and end. */
 export const haveSameRhythm = (a: RepeatRule, b: RepeatRule): boolean =>
   haveSameDays(a, b) && haveSamePace(a, { ...b, times: a.times });
+
+/** They differ at most in their start and end. */
+export const fallAlike = (a: RepeatRule, b: RepeatRule): boolean =>
+  haveSameRhythm(a, b) && isEqual(a.times, b.times);

@@ -7,10 +7,12 @@ import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { spanEnd } from './courseSpan';
 import { lapsedBefore } from './missedCount';
+import { findOccurrence } from './occurrences';
 import type { Occurrence } from './occurrences';
 import { isSpareCopy } from './ownContent';
 import { recordAt } from './revise';
-import type { Phase, StoredOccurrence, Timeline } from './series';
+import { isSettled } from './series';
+import type { Phase, StoredOccurrence, Timeline, Timing } from './series';
 import { BEGINNING, dateOf, slotAt, UNDATED } from './slot';
 import type { Slot } from './slot';
 
@@ -19,6 +21,13 @@ export type Head = Phase & { repeat: RepeatRule };
 export function headOf(phases: Phase[]): Head | undefined {
   const last = phases.at(-1);
   return last?.repeat?.fromCompletion ? (last as Head) : undefined;
+}
+
+/** Null for a series that is no chain, or has ended. */
+export function openLink(timeline: Timeline<Timing>, now: Moment): Occurrence | null {
+  const head = headOf(timeline.series.phases);
+  const link = head && findOccurrence(timeline, head.from, now);
+  return link?.status === 'open' ? link : null;
 }
 
 /** Leaves the head as a task with no repeat. */
@@ -83,8 +92,7 @@ function freeSlotAfter(
   rule: RepeatRule,
   day: LocalDate,
 ): Slot | null {
-  const settled = stored.filter(({ status }) => status !== 'open' && status !== 'dropped');
-  const taken = new Set(settled.map(({ slot }) => dateOf(slot)));
+  const taken = new Set(stored.filter(isSettled).map(({ slot }) => dateOf(slot)));
   for (let from = day; ;) {
     const date = addUnits(from, rule.interval, FREQUENCY_UNITS[rule.freq]);
     // Dates run out with the year 9999.

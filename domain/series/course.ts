@@ -7,7 +7,15 @@ import type { Course } from '@/domain/repeats/rule';
 import { MOST_DATES_RECOUNTED } from '@/domain/repeats/ruleEdits';
 import { standsAlone } from './carry';
 import { retimed, spanEnd, startAfterMove, startAt } from './courseSpan';
-import { countSlots, gives, lastRuleOf, phasesBefore, slotAfter, slotBefore } from './phases';
+import {
+  countBefore,
+  countSlots,
+  gives,
+  lastRuleOf,
+  phasesBefore,
+  slotAfter,
+  slotBefore,
+} from './phases';
 import { takesSlot } from './series';
 import type { Phase, StoredOccurrence } from './series';
 import { eveOf, UNDATED } from './slot';
@@ -21,9 +29,6 @@ interface Run {
 /** Of a slot that a phase with a tally gives. The course's first is 1. */
 export const numberInCourse = ({ repeat, tally }: Phase, slot: Slot): number =>
   tally!.number + countSlots({ from: tally!.slot, through: null, repeat }, slot);
-
-const countBefore = (phases: Phase[], slot: Slot): number =>
-  phases.reduce((sum, phase) => sum + countSlots(phase, slot), 0);
 
 const withoutCourse = ({ tally: _tally, ...phase }: Phase): Phase => ({
   ...phase,

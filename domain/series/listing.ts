@@ -3,8 +3,8 @@ import { periodDays } from '@/domain/repeats/dates';
 import { addDays, DAY_MINUTES, daysBetween } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
-import { headOf } from './chain';
-import { canBeMissed, findOccurrence, occurrencesOf, storedOccurrences } from './occurrences';
+import { headOf, openLink } from './chain';
+import { canBeMissed, occurrencesOf, storedOccurrences } from './occurrences';
 import type { Occurrence } from './occurrences';
 import { endOf } from './phases';
 import type { Timeline, Timing } from './series';
@@ -79,9 +79,8 @@ export function nextOpen(
   now: Moment,
 ): Occurrence | undefined {
   if (!occurrence.repeat?.fromCompletion) return openAfter(timeline, occurrence, 1, now)[0];
-  const head = headOf(timeline.series.phases);
-  const next = head && findOccurrence(timeline, head.from, now);
-  return next?.status === 'open' && next.slot !== occurrence.slot ? next : undefined;
+  const next = openLink(timeline, now);
+  return next && next.slot !== occurrence.slot ? next : undefined;
 }
 
 export function hasReachedReminder(due: Due, reminders: number[], now: Moment): boolean {

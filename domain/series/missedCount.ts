@@ -2,7 +2,7 @@
 // that a stored occurrence answers for.
 import type { Moment } from '@/domain/time/moment';
 import { canBeMissed, storedOccurrences } from './occurrences';
-import { countSlots, gives, slotAfter, slotBefore } from './phases';
+import { countBefore, gives, slotAfter, slotBefore } from './phases';
 import type { Phase, StoredOccurrence, Timeline, Timing } from './series';
 import { BEGINNING, earlier, eveOf, hasComeDue, later } from './slot';
 import type { Slot } from './slot';
@@ -31,10 +31,7 @@ export function countMissed(
   answered: number,
   now: Moment,
 ): number {
-  const lapsed = missable(timeline.series.phases).reduce(
-    (sum, phase) => sum + countSlots(phase, before),
-    0,
-  );
+  const lapsed = countBefore(missable(timeline.series.phases), before);
   const storedAndMissed = storedOccurrences(timeline, now).filter(
     ({ status }) => status === 'missed',
   );

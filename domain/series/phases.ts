@@ -141,6 +141,9 @@ export function countSlots(phase: Phase, before: Slot): number {
   return countOn(firstDay) + daysBetween * (repeat.times.length || 1) + countOn(lastDay);
 }
 
+export const countBefore = (phases: Phase[], before: Slot): number =>
+  phases.reduce((sum, phase) => sum + countSlots(phase, before), 0);
+
 /** Only the slots before `before`. Null leaves them all. */
 export function phasesBefore(phases: Phase[], before: Slot | null): Phase[] {
   if (before === null) return phases;

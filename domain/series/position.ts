@@ -1,6 +1,7 @@
 import { daysIntoCycle } from '@/domain/repeats/dates';
 import type { Course } from '@/domain/repeats/rule';
 import { addDays, unitsBetween } from '@/domain/time/localDate';
+import { headOf } from './chain';
 import { numberInCourse } from './course';
 import type { Occurrence } from './occurrences';
 import { endOf, gives, phaseAt, slotAfter, slotsIn } from './phases';
@@ -56,7 +57,7 @@ export function positionOf(phases: Phase[], occurrence: Occurrence): Position | 
     (count): count is Count => !!count && count.nth >= 1 && count.nth <= count.total,
   );
   // Any other end of a chain depends on when this one is ticked.
-  const isLast = phases.at(-1)!.repeat?.fromCompletion
+  const isLast = headOf(phases)
     ? course?.unit === 'time' && course.nth >= course.total
     : endOf(phases.at(-1)!) !== null && !slotAfter(phases, slot);
   return (isLast || counts.length > 0) && gives(phases, slot) ? { counts, isLast } : null;

@@ -14,6 +14,7 @@ import { lapsedBefore } from './missedCount';
 import { copyOfContent } from './ownContent';
 import { gives } from './phases';
 import { recordAt, reviseSeries } from './revise';
+import { isSettled } from './series';
 import type { Timeline } from './series';
 import { dateOf, dueAt, UNDATED } from './slot';
 import type { Slot } from './slot';
@@ -46,9 +47,7 @@ function restarted(
   const before = timeline.series.phases;
   const was = before[0]?.from === pivot && before[0].repeat;
   if (!was || !was.course || !repeat?.course || dateOf(slot) === dateOf(pivot)) return null;
-  const isUntouched = timeline.stored.every(
-    ({ status }) => status === 'open' || status === 'dropped',
-  );
+  const isUntouched = !timeline.stored.some(isSettled);
   if (!isUntouched || !haveSameDays(was, repeat) || !haveSamePace(was, repeat)) return null;
   return { before, after: startPhases(slot, repeat, now.date), renamed: new Map([[pivot, slot]]) };
 }

@@ -114,6 +114,10 @@ export const isSingle = ({ phases }: Pick<Series, 'phases'>): boolean =>
 
 export const takesSlot = ({ status }: StoredOccurrence): boolean => status !== 'dropped';
 
+/** Ticked or skipped. With no record, it is neither. */
+export const isSettled = (record: StoredOccurrence | undefined): boolean =>
+  !!record && takesSlot(record) && record.status !== 'open';
+
 /** A record that says no more than the rule does. */
 export const untouched = ({ seriesId, slot }: OccurrenceName): StoredOccurrence => ({
   seriesId,

@@ -1,9 +1,8 @@
 // What the editor says of a schedule as it would be saved.
-import isEqual from 'fast-deep-equal';
-import { haveSameRhythm } from '@/domain/repeats/rule';
+import { fallAlike } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { skip } from '@/domain/series/actions';
-import { headOf } from '@/domain/series/chain';
+import { headOf, openLink } from '@/domain/series/chain';
 import { openAfter } from '@/domain/series/listing';
 import { findOccurrence } from '@/domain/series/occurrences';
 import type { Located, Occurrence } from '@/domain/series/occurrences';
@@ -18,12 +17,6 @@ import type { Moment } from '@/domain/time/moment';
 import { dueInWords, isOneOfSeveral } from './taskWords';
 
 const SHOWN_AHEAD = 3;
-
-function openLink(timeline: Timeline, now: Moment): Occurrence | null {
-  const head = headOf(timeline.series.phases);
-  const link = head && findOccurrence(timeline, head.from, now);
-  return link?.status === 'open' ? link : null;
-}
 
 /** A chain from its open link on, if each is settled on its day, or today if that has passed. */
 function linksIfOnTime(timeline: Timeline, count: number, now: Moment): Occurrence[] {
@@ -80,9 +73,7 @@ export function replacementInWords(
   const { slot } = saved.occurrence;
   const left = preview.timeline.series.phases.map(({ repeat }) => repeat);
   const isKnown = (rule: RepeatRule): boolean =>
-    [ruleAhead(phases, slot, now), ...left].some(
-      (other) => other && haveSameRhythm(other, rule) && isEqual(other.times, rule.times),
-    );
+    [ruleAhead(phases, slot, now), ...left].some((other) => other && fallAlike(other, rule));
   const lost = phases.find(
     ({ from, repeat }) =>
       from > endOfDay(later(dateOf(slot), now.date)) && repeat && !isKnown(repeat),

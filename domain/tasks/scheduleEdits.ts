@@ -1,7 +1,6 @@
 // What a new date, time or repeat makes of a draft.
-import isEqual from 'fast-deep-equal';
 import { pairTimes } from '@/domain/repeats/matching';
-import { anchorRule, haveSameRhythm } from '@/domain/repeats/rule';
+import { anchorRule, fallAlike } from '@/domain/repeats/rule';
 import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
 import { ruleAfterEdit, ruleAfterMove, ruleStartingFrom } from '@/domain/repeats/ruleEdits';
 import { ruleError } from '@/domain/repeats/ruleError';
@@ -148,7 +147,7 @@ export function withRepeat(
   if (ruleError(edited)) return { ...draft, repeat: edited };
 
   const { rule, date } = ruleAfterEdit({ ...context, old, edited, was });
-  const isEndOnly = old && haveSameRhythm(old, rule) && isEqual(old.times, rule.times);
+  const isEndOnly = old && fallAlike(old, rule);
   const slot = isEndOnly ? draft.slot : slotUnder(rule, date, draft, context);
   const isMoved = old && slotOf(draft) !== draft.slot;
   return isMoved
