@@ -50,6 +50,7 @@ const config: ExpoConfig = {
   plugins: [
     // A plugin's changes are made after those of the plugins below it, so these have the last word.
     './plugins/withAndroidPermissions.ts',
+    './plugins/withClockBroadcasts.ts',
     './plugins/withoutAndroidBackup.ts',
     './plugins/withoutVendorServices.ts',
     [

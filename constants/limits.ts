@@ -10,6 +10,7 @@ export const CYCLE_MAX_DAYS = 365;
 export const COURSE_MAX_COUNT = 999;
 export const REMINDERS_PER_TASK = 5;
 export const REMINDER_MAX_OFFSET_DAYS = 365;
+export const RING_AGAIN_MAX_MINUTES = 240;
 
 export const ATTACHMENT_MAX_BYTES = 25 * MB;
 export const ATTACHMENTS_PER_TASK = 10;

@@ -6,16 +6,20 @@ import type { Row } from './table';
 
 const ALARMS = defineTable<AlarmRecord>('alarms', {
   id: 'plain',
+  phoneId: 'plain',
   request: 'plain',
   state: 'plain',
   fireAt: 'plain',
   noticedAt: 'plain',
   zone: 'plain',
   wallClock: 'plain',
+  period: 'plain',
+  delivery: 'plain',
   style: 'plain',
   title: 'plain',
   body: 'plain',
   isNotice: 'flag',
+  isInCrowd: 'flag',
 });
 
 export async function readAlarms(sql: Sql, id?: string): Promise<AlarmRecord[]> {

@@ -1,17 +1,18 @@
 import type { Sql } from '@/domain/ports/database';
 import type { RemindedSeries } from '@/domain/reminders/alarm';
 import type { Timeline } from '@/domain/series/series';
-import { UNDATED } from '@/domain/series/slot';
-import type { OccurrenceName } from '@/domain/series/slot';
+import { earlier, UNDATED } from '@/domain/series/slot';
 import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import { selectTimelines } from './readTimelines';
+import type { Reach } from './readTimelines';
 import { TIMING_COLUMNS } from './series';
 import { defineTable } from './table';
 
 const REMINDED = defineTable<RemindedSeries>('series', {
   ...TIMING_COLUMNS,
   title: 'plain',
+  keepRemindingMin: 'plain',
   alertStyle: 'plain',
 });
 
@@ -19,20 +20,18 @@ const SERIES_PER_READ = 1000;
 /** `ringFrom` can be a day early, and travel can move a ring by up to two more. */
 const SLACK_DAYS = 3;
 
-/**
- * Every series that can have rung or have one of the next `count` reminders, with the occurrences
- * that `names` name.
- */
+/** Every series that can have rung within `reach`, or have one of the next `count` reminders. */
 export async function readRemindedSeries(
   sql: Sql,
-  { today, count, names }: { today: LocalDate; count: number; names: OccurrenceName[] },
+  { count, ...reach }: Required<Reach> & { count: number },
 ): Promise<Timeline<RemindedSeries>[]> {
+  const { today, names } = reach;
   const [last] = await sql.all<{ ringFrom: LocalDate }>(
     'SELECT ringFrom FROM series WHERE ringFrom > ? AND isSingle = 1 ORDER BY ringFrom LIMIT 1 OFFSET ?',
     [addDays(today, SLACK_DAYS), count],
   );
   const lastDay = last ? addDays(last.ringFrom, SLACK_DAYS) : UNDATED;
-  const since = addDays(today, -SLACK_DAYS);
+  const since = earlier(reach.since, addDays(today, -SLACK_DAYS));
   const timelines: Timeline<RemindedSeries>[] = [];
   for (;;) {
     const clauses = `INDEXED BY series_by_ring WHERE ringFrom <= ? AND coalesce(openUntil >= ?, TRUE)

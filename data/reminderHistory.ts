@@ -36,7 +36,7 @@ export async function unansweredReminders(sql: Sql, now: Moment): Promise<(Task 
     const { seriesId, slot, due, fireAt } = reminder;
     const timeline = byId.get(seriesId);
     const occurrence = timeline && findOccurrence(timeline, slot, now);
-    if (!occurrence || !isUnanswered(reminder, occurrence)) continue;
+    if (!occurrence || !isUnanswered(reminder, occurrence, now)) continue;
     const task = taskOf(timeline.series, occurrence);
     tasks.set(task.id, { ...task, due, fireAt });
   }

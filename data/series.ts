@@ -26,6 +26,7 @@ export const SHOWN = defineTable<ShownSeries>('series', SHOWN_COLUMNS);
 
 export const SERIES = defineTable<Series>('series', {
   ...SHOWN_COLUMNS,
+  keepRemindingMin: 'plain',
   alertStyle: 'plain',
   heldThrough: 'plain',
   formerPhases: 'json',

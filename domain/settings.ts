@@ -9,6 +9,9 @@ export type ThemeChoice = (typeof THEME_CHOICES)[number];
 export interface Settings {
   theme: ThemeChoice;
   defaultAlert: RingStyle;
+  snoozeMinutes: number;
+  /** Android only. An alarm clock is never held back, and shows its icon in the status bar. */
+  usesAlarmClock: boolean;
   weekStart: Weekday;
   holidaysEnabled: boolean;
   /** Null stands for the phone's region. */
@@ -20,9 +23,15 @@ export interface Settings {
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   defaultAlert: 'both',
+  snoozeMinutes: 10,
+  usesAlarmClock: true,
   weekStart: 1,
   holidaysEnabled: false,
   country: null,
   holidaysFetchedAt: null,
   taskSort: 'due',
 };
+
+/** The only ones that a reminder sync reads. */
+export const ALARM_SETTINGS = ['defaultAlert', 'snoozeMinutes', 'usesAlarmClock'] as const;
+export type AlarmSettings = Pick<Settings, (typeof ALARM_SETTINGS)[number]>;

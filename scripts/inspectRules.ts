@@ -1,6 +1,7 @@
+import { ABILITIES } from '@/constants/reminders';
 import { parsePhrase } from '@/domain/quickEntry/parsePhrase';
 import { planAlarms } from '@/domain/reminders/plan';
-import { ringLogOf } from '@/domain/reminders/rung';
+import { ringLogOf } from '@/domain/reminders/ringLog';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatPattern, RepeatRule } from '@/domain/repeats/rule';
 import { headOf } from '@/domain/series/chain';
@@ -72,8 +73,10 @@ export async function inspectReminders(input: Input): Promise<unknown> {
     return saved({ dueDate, dueTime, reminders, repeat: rule }, now, place);
   });
   const log = ringLogOf([], timelines, now);
-  const { defaultAlert } = DEFAULT_SETTINGS;
-  const alarms = await stepThrough(planAlarms({ timelines, log, now, limit, defaultAlert }));
+  const phone = { abilities: { ...ABILITIES.web, limit }, allowsExact: true };
+  const { alarms } = await stepThrough(
+    planAlarms({ timelines, log, now, settings: DEFAULT_SETTINGS, ...phone }),
+  );
   return alarms.map(({ id, isNotice, fireAt }) => ({
     taskId: isNotice ? null : tasks[Number(nameIn(id)?.seriesId)]?.id,
     fireAt: toInstant(fireAt),

@@ -1,7 +1,7 @@
 import { deleteBinned } from '@/data/bin';
 import type { BinItem } from '@/domain/bin';
 import { releaseFiles } from './attachments/releaseFiles';
-import { commit } from './core';
+import { store } from './core';
 import type { Core } from './core';
 import { restoreNote } from './notes/binning';
 import { restoreTask } from './tasks/binning';
@@ -13,7 +13,7 @@ export const restoreFromBin = (core: Core, { kind, id }: BinItem): Promise<void>
 async function purge(core: Core, id?: string): Promise<void> {
   await releaseFiles(
     core,
-    await commit(core, ['tasks', 'notes'], (tx, now) => deleteBinned(tx, now.date, id)),
+    await store(core, ['tasks', 'notes'], (tx, now) => deleteBinned(tx, now.date, id)),
   );
 }
 

@@ -34,20 +34,32 @@ export function createCore(ports: Ports): Core {
   return { ...parts, reminders: createReminderSync(parts) };
 }
 
-/** One transaction, then the announcement, then one reminder sync that nobody waits for. */
-export async function commit<Result>(
+type Work<Result> = (tx: Sql, now: Moment) => Promise<Result>;
+
+/** One transaction, then the announcement. For a change that cannot alter an alarm. */
+export async function store<Result>(
   core: Core,
   topics: Topic[],
-  work: (tx: Sql, now: Moment) => Promise<Result>,
+  work: Work<Result>,
 ): Promise<Result> {
   const result = await core.db.transaction((tx) => work(tx, core.clock.now()));
   core.changes.announce(...topics);
-  if (topics.includes('tasks') || topics.includes('settings')) void core.reminders.sync();
+  return result;
+}
+
+/** `store`, then one reminder sync that nobody waits for. */
+export async function commit<Result>(
+  core: Core,
+  topics: Topic[],
+  work: Work<Result>,
+): Promise<Result> {
+  const result = await store(core, topics, work);
+  void core.reminders.sync();
   return result;
 }
 
 /** Reads with nothing changing between the queries. */
 export const query = <Result>(
   { db, clock }: Pick<Ports, 'db' | 'clock'>,
-  work: (sql: Sql, now: Moment) => Promise<Result>,
+  work: Work<Result>,
 ): Promise<Result> => db.read((sql) => work(sql, clock.now()));

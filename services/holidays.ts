@@ -4,7 +4,7 @@ import { holidayCountry, isRefreshDue, yearsToFetch } from '@/domain/holidays/ho
 import type { HolidaySource } from '@/domain/ports/holidaySource';
 import type { Settings } from '@/domain/settings';
 import { toInstant } from '@/domain/time/moment';
-import { commit } from './core';
+import { store } from './core';
 import type { Core } from './core';
 
 export const HOLIDAYS_FAILURE = "Couldn't update holidays";
@@ -21,7 +21,7 @@ export const wantedCountry = (settings: Settings, ports: HolidayPorts): string |
   settings.holidaysEnabled ? holidayCountry(settings.country, ports.region) : null;
 
 export const turnHolidaysOff = (core: Core): Promise<void> =>
-  commit(core, ['settings', 'holidays'], async (tx) => {
+  store(core, ['settings', 'holidays'], async (tx) => {
     await writeSettings(tx, { holidaysEnabled: false, holidaysFetchedAt: null });
     await deleteHolidays(tx);
   });
@@ -38,7 +38,7 @@ export async function refreshHolidays(core: Core, ports: HolidayPorts): Promise<
   );
   const failed = replies.find((reply) => reply.status === 'rejected');
   if (failed) core.failures.report(HOLIDAYS_FAILURE, failed.reason);
-  return commit(core, ['settings', 'holidays'], async (tx, now) => {
+  return store(core, ['settings', 'holidays'], async (tx, now) => {
     if (wantedCountry(await readSettings(tx), ports) !== country) return 'unwanted';
     for (const reply of replies) {
       if (reply.status === 'rejected') continue;

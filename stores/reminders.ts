@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { SNOOZE_MINUTES } from '@/constants/reminders';
 import { readAlarms } from '@/data/alarms';
 import type { AlarmDetails, ReminderResponse } from '@/domain/ports/reminderScheduler';
 import type { ReminderHealth } from '@/services/reminders/reminderSync';
@@ -37,7 +36,7 @@ export const answerReminder = (response: ReminderResponse): Promise<boolean> =>
       requestScreen({ name: 'TaskEditor', params: { taskId: outcome.taskId } });
     }
     if (outcome.kind === 'done') offerToUndo(outcome.change, tickInWords);
-    if (outcome.kind === 'snoozed') showToast(`Snoozed for ${SNOOZE_MINUTES} minutes`);
+    if (outcome.kind === 'snoozed') showToast('Snoozed');
   });
 
 /** A ring goes when its task is completed, deleted or moved, as the system's notification does. */

@@ -26,7 +26,7 @@ export function createTestClock(wallClock = '2027-01-04T10:00', zone = 'Europe/L
 export function createTestCore({
   driver = sqliteDriver(),
   clock = createTestClock(),
-  scheduler = createMemoryScheduler(200),
+  scheduler = createMemoryScheduler(),
   files = createMemoryFiles(),
   logFile = createMemoryLogFile(),
   nextTurn = () => setImmediate(),

@@ -8,6 +8,7 @@ export const CREATE_SERIES = `
     colorRank INTEGER NOT NULL,
     phases TEXT NOT NULL,
     reminders TEXT NOT NULL,
+    keepRemindingMin INTEGER,
     color TEXT NOT NULL,
     alertStyle TEXT NOT NULL,
     manualOrder REAL NOT NULL,
@@ -75,6 +76,11 @@ export const CREATE_SERIES = `
     FROM missed_reminders AS missed JOIN tasks USING (seriesId)
     WHERE status = 'open' AND deletedAt IS NULL AND dueDate IS NOT NULL;
   ALTER TABLE alarms ADD COLUMN noticedAt INTEGER;
+  ALTER TABLE alarms ADD COLUMN period TEXT;
+  ALTER TABLE alarms ADD COLUMN delivery TEXT NOT NULL DEFAULT 'exact';
+  ALTER TABLE alarms ADD COLUMN isInCrowd INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE alarms ADD COLUMN phoneId TEXT;
+  UPDATE alarms SET phoneId = id;
 
   ALTER TABLE notes ADD COLUMN editedAt TEXT;
   ALTER TABLE notes ADD COLUMN styledAt TEXT;

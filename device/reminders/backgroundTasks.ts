@@ -2,7 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import type { ReminderResponse } from '@/domain/ports/reminderScheduler';
-import { toReminderResponse } from './phoneScheduler';
+import { toReminderResponse } from './buttons';
 
 export interface BackgroundWork {
   respond(response: ReminderResponse): Promise<unknown>;
@@ -16,7 +16,8 @@ const REFRESH_EVERY_MINUTES = 60;
 /** Call while the bundle loads: the system starts these tasks with no screen mounted. */
 export function defineBackgroundTasks({ respond, refresh }: BackgroundWork): void {
   TaskManager.defineTask<Notifications.NotificationTaskPayload>(BUTTON_TASK, async ({ data }) => {
-    if (data && 'actionIdentifier' in data) await respond(toReminderResponse(data));
+    // Android gives no response after a restart, a change of zone or clock, or a wake.
+    await (data && 'actionIdentifier' in data ? respond(toReminderResponse(data)) : refresh());
     return Notifications.BackgroundNotificationTaskResult.NoData;
   });
   // The system runs this when it likes and only with a network, so nothing depends on it.

@@ -1,3 +1,4 @@
+import { ABILITIES } from '@/constants/reminders';
 import type {
   AlarmDetails,
   ReminderListener,
@@ -25,10 +26,7 @@ export interface MemoryScheduler extends ReminderScheduler {
   respond(response: ReminderResponse): void;
 }
 
-export function createMemoryScheduler(
-  limit: number,
-  permission: ReminderPermission = 'granted',
-): MemoryScheduler {
+export function createMemoryScheduler(permission: ReminderPermission = 'granted'): MemoryScheduler {
   const held = new Map<string, HeldAlarm>();
   const shown = new Map<string, HeldAlarm>();
   const listeners = new Set<ReminderListener>();
@@ -41,16 +39,21 @@ export function createMemoryScheduler(
   }
 
   return {
-    limit,
+    abilities: ABILITIES.web,
     calls,
     shown,
     pending,
     schedule: (id, fireAt, style, details) =>
-      logged('schedule', void held.set(id, { id, fireAt, style, ...details })),
+      logged('schedule', void held.set(id, { ...details, id, fireAt, style })),
     cancel: (id) => logged('cancel', void held.delete(id)),
     cancelAll: () => logged('cancelAll', held.clear()),
     dismiss: (id) => logged('dismiss', void shown.delete(id)),
     pendingIds: () => logged('pendingIds', [...held.keys()]),
+    onShow: async () => new Map([...shown].map(([id, { fireAt }]) => [id, fireAt])),
+    prepare: async () => {},
+    wakeAt: async () => {},
+    allowsExact: async () => true,
+    requestExact: async () => {},
     permission: () => logged('permission', permission),
     requestPermission: () => logged('requestPermission', permission),
     listen(listener) {

@@ -1,37 +1,26 @@
 import type * as Notifications from 'expo-notifications';
-import { ALARM_LIMITS, SNOOZE_MINUTES } from '@/constants/reminders';
-import type {
-  AlarmDetails,
-  ReminderPermission,
-  ReminderResponse,
-  ReminderScheduler,
-} from '@/domain/ports/reminderScheduler';
+import { ABILITIES } from '@/constants/reminders';
+import type { ReminderPermission, ReminderScheduler } from '@/domain/ports/reminderScheduler';
 import type { RingStyle } from '@/domain/tasks/task';
-import { channelId, createChannels, isAnyChannelMuted, VIBRATION_PATTERN } from './channels';
+import { buttonsFor, CATEGORY, toReminderResponse } from './buttons';
+import { createChannels, isAnyChannelMuted, VIBRATION_PATTERN } from './channels';
 import type { NotificationsLibrary } from './channels';
+import { androidTrigger, iosTrigger } from './triggers';
 
 export interface Phone {
   platform: 'ios' | 'android';
   library: NotificationsLibrary;
 }
 
-const CATEGORY = 'reminder';
+/** For an alarm with this id, the patch of expo-notifications runs the background task and shows nothing. */
+export const WAKE_ID = 'wake';
 /** iOS cannot be asked to vibrate, but it does so along with any sound, even a silent one. */
 const SILENT_SOUND = 'silence.wav';
-
-/** Uses the identifier alone, because a background task gets the content in a raw form. */
-export function toReminderResponse(response: Notifications.NotificationResponse): ReminderResponse {
-  const { actionIdentifier: button, notification } = response;
-  return {
-    alarmId: notification.request.identifier,
-    action: button === 'done' || button === 'snooze' ? button : 'open',
-    deliveredAt: notification.date,
-  };
-}
 
 function alertFor(
   { platform, library }: Phone,
   style: RingStyle,
+  isNotice: boolean,
 ): Notifications.NotificationContentInput {
   if (platform === 'ios') {
     return {
@@ -40,35 +29,11 @@ function alertFor(
     };
   }
   return {
-    priority: library.AndroidNotificationPriority.HIGH,
+    priority: library.AndroidNotificationPriority[isNotice ? 'MAX' : 'HIGH'],
     sound: style !== 'vibration',
     // With neither a sound nor a pattern the library silences the notification, channel or not.
     ...(style !== 'sound' && { vibrate: VIBRATION_PATTERN }),
   };
-}
-
-function triggerFor(
-  { platform, library }: Phone,
-  fireAt: number,
-  style: RingStyle,
-  { wallClock }: AlarmDetails,
-): Notifications.NotificationTriggerInput {
-  const { CALENDAR, DATE } = library.SchedulableTriggerInputTypes;
-  if (platform === 'android') return { type: DATE, date: fireAt, channelId: channelId(style) };
-  if (!wallClock) return { type: DATE, date: fireAt };
-  // With no zone given, iOS follows the local clock through travel.
-  const [year, month, day, hour, minute] = wallClock.split(/\D/).map(Number);
-  return { type: CALENDAR, year, month, day, hour, minute, second: 0 };
-}
-
-async function setUp({ platform, library }: Phone): Promise<void> {
-  if (platform === 'android') await createChannels(library);
-  // iOS runs no background task for a button, so there the buttons open the app.
-  const options = { opensAppToForeground: platform === 'ios' };
-  await library.setNotificationCategoryAsync(CATEGORY, [
-    { identifier: 'done', buttonTitle: 'Done', options },
-    { identifier: 'snooze', buttonTitle: `Snooze ${SNOOZE_MINUTES} min`, options },
-  ]);
 }
 
 async function toPermission(
@@ -84,11 +49,8 @@ async function toPermission(
 
 export function createPhoneScheduler(phone: Phone): ReminderScheduler {
   const { platform, library } = phone;
-  let isSetUp = false;
-  async function ready(): Promise<void> {
-    if (!isSetUp) await setUp(phone);
-    isSetUp = true;
-  }
+  const isAndroid = platform === 'android';
+  let preparedFor: number | undefined;
 
   // For a ring with the app in front. `shouldPlaySound: false` would also stop the vibration.
   library.setNotificationHandler({
@@ -101,14 +63,15 @@ export function createPhoneScheduler(phone: Phone): ReminderScheduler {
   });
 
   return {
-    limit: ALARM_LIMITS[platform],
+    abilities: ABILITIES[platform],
     async schedule(id, fireAt, style, details) {
-      await ready();
-      const { title, body } = details;
+      const { title, body, isNotice } = details;
       await library.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, categoryIdentifier: CATEGORY, ...alertFor(phone, style) },
-        trigger: triggerFor(phone, fireAt, style, details),
+        content: { title, body, categoryIdentifier: CATEGORY, ...alertFor(phone, style, isNotice) },
+        trigger: isAndroid
+          ? androidTrigger(library, fireAt, style, details)
+          : iosTrigger(library, fireAt, details),
       });
     },
     cancel: (id) => library.cancelScheduledNotificationAsync(id),
@@ -116,12 +79,31 @@ export function createPhoneScheduler(phone: Phone): ReminderScheduler {
     dismiss: (id) => library.dismissNotificationAsync(id),
     async pendingIds() {
       const requests = await library.getAllScheduledNotificationsAsync();
-      return requests.map((request) => request.identifier);
+      return requests.map((request) => request.identifier).filter((id) => id !== WAKE_ID);
     },
+    async onShow() {
+      const shown = await library.getPresentedNotificationsAsync();
+      return new Map(shown.map(({ request, date }) => [request.identifier, date]));
+    },
+    async prepare(snoozeMinutes) {
+      if (preparedFor === snoozeMinutes) return;
+      if (isAndroid) await createChannels(library);
+      // iOS runs no background task for a button, so there the buttons open the app.
+      await library.setNotificationCategoryAsync(CATEGORY, buttonsFor(snoozeMinutes, !isAndroid));
+      preparedFor = snoozeMinutes;
+    },
+    async wakeAt(date) {
+      if (!isAndroid) return;
+      if (date === null) return library.cancelScheduledNotificationAsync(WAKE_ID);
+      const trigger = { type: library.SchedulableTriggerInputTypes.DATE, date } as const;
+      await library.scheduleNotificationAsync({ identifier: WAKE_ID, content: {}, trigger });
+    },
+    allowsExact: async () => (await library.getExactAlarmPermissionsAsync()).granted,
+    requestExact: async () => void (await library.requestExactAlarmPermissionsAsync()),
     permission: async () => toPermission(phone, await library.getPermissionsAsync()),
     async requestPermission() {
       // Android 13 shows its question only once a channel exists.
-      await ready();
+      if (isAndroid) await createChannels(library);
       return toPermission(phone, await library.requestPermissionsAsync());
     },
     listen({ onRing, onResponse }) {

@@ -1,4 +1,3 @@
-import { ALARM_LIMITS } from '@/constants/reminders';
 import type { ReminderPermission, ReminderScheduler } from '@/domain/ports/reminderScheduler';
 import { createMemoryScheduler } from './memoryScheduler';
 import type { HeldAlarm } from './memoryScheduler';
@@ -6,7 +5,7 @@ import type { HeldAlarm } from './memoryScheduler';
 const CHECK_EVERY_MS = 1000;
 const VIBRATION_PATTERN = [400, 200, 400];
 
-const memory = createMemoryScheduler(ALARM_LIMITS.web);
+const memory = createMemoryScheduler();
 const onShow = new Map<string, Notification>();
 
 function permission(): ReminderPermission {

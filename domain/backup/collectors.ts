@@ -9,6 +9,7 @@ import type { Attachment, Content } from '@/domain/tasks/task';
 import { must } from './format';
 import type { Backup } from './format';
 import { upgradeTasks } from './upgradeTasks';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 import * as version1 from './version1';
 import * as version2 from './version2';
 import { fitsHead } from './version2Phases';
@@ -40,7 +41,8 @@ function collectVersion1(): Collector {
       if (list === 'notes') notes.push(v.parse(version1.NoteRecord, record));
     },
     *end(envelope, files) {
-      const { createdAt, settings } = v.parse(version1.Envelope, envelope);
+      const { createdAt, settings: chosen } = v.parse(version1.Envelope, envelope);
+      const settings = { ...DEFAULT_SETTINGS, ...chosen };
       must(yield* version1.isConsistent({ tasks, notes, attachments: files }));
       const { names: _names, ...upgraded } = yield* upgradeTasks(tasks, files);
       const stamped = yield* map(notes, (note) => ({

@@ -17,7 +17,16 @@ function upgradeDraft(draft: Version1Draft): TaskDraft {
   const { title, body, color, alertStyle, attachments, dueDate, dueTime } = draft;
   const schedule = { dueDate, dueTime, slot: slotOfRow(draft), repeat: ruleOfRow(draft) };
   const reminders = remindersOfRow(draft);
-  return { title, body, color, alertStyle, attachments, reminders, ...schedule };
+  return {
+    title,
+    body,
+    color,
+    alertStyle,
+    attachments,
+    reminders,
+    keepRemindingMin: null,
+    ...schedule,
+  };
 }
 
 /** An editor that version 1 was ended in. `names` says what each row became, by its id. */

@@ -70,6 +70,7 @@ function seriesOf({ id, head, past }: Family): Series {
     attachmentIds: head?.attachmentIds ?? [],
     phases: head ? phasesOf(head, past.length > 0, createdAt) : [],
     reminders: head ? remindersOfRow(head) : [],
+    keepRemindingMin: null,
     alertStyle,
     manualOrder,
     createdAt,

@@ -8,6 +8,7 @@ import { phaseList, slot } from './version2Phases';
 
 const REMINDERS_PER_TASK = 5;
 const FILES_PER_TASK = 10;
+const RING_AGAIN_MAX_MINUTES = 240;
 
 const task = version1.TaskRecord.entries;
 const { id, title, body, color, dueDate, dueTime, updatedAt: instant } = task;
@@ -17,6 +18,13 @@ const isDistinct = <Item>(items: Item[]): boolean => new Set(items).size === ite
 const attachmentIds = v.pipe(
   v.array(id),
   v.check((ids) => ids.length <= FILES_PER_TASK && isDistinct(ids)),
+);
+
+const ringAgainMinutes = v.pipe(
+  v.number(),
+  v.integer(),
+  v.minValue(1),
+  v.maxValue(RING_AGAIN_MAX_MINUTES),
 );
 
 export const SeriesRecord: v.GenericSchema<unknown, Series> = v.pipe(
@@ -29,6 +37,7 @@ export const SeriesRecord: v.GenericSchema<unknown, Series> = v.pipe(
     phases: phaseList,
     formerPhases: v.nullable(phaseList),
     reminders: v.array(task.reminderOffsetMin.wrapped),
+    keepRemindingMin: v.nullable(ringAgainMinutes),
     alertStyle: task.alertStyle,
     manualOrder: task.manualOrder,
     createdAt: instant,
@@ -85,4 +94,9 @@ export const Envelope = v.object({
   ...version1.Envelope.entries,
   version: v.literal(2),
   occurrences: v.custom(Array.isArray),
+  settings: v.object({
+    ...version1.Envelope.entries.settings.entries,
+    snoozeMinutes: ringAgainMinutes,
+    usesAlarmClock: v.boolean(),
+  }),
 });

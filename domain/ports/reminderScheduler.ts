@@ -1,11 +1,38 @@
 import type { RingStyle } from '@/domain/tasks/task';
 import type { LocalDateTime } from '@/domain/time/localDate';
 
+/** What a platform can do. */
+export interface Abilities {
+  /** How many alarms may be armed at once. */
+  limit: number;
+  /** How many of those places one task's single alarms may take while no other task needs them. */
+  mostPerTask: number;
+  mostOnShow: number;
+  canRepeat: boolean;
+  /** An armed alarm keeps its local time in a new zone, and not its instant. */
+  followsClock: boolean;
+  /** It can start the app with no screen: when asked to, on a restart, and in a new zone. */
+  canWake: boolean;
+}
+
+export const PERIODS = ['daily', 'weekly', 'monthly'] as const;
+export type Period = (typeof PERIODS)[number];
+
+/** Android never holds back an alarm clock. An exact alarm can be minutes late, an inexact one an hour. */
+export type Delivery = 'alarmClock' | 'exact' | 'inexact';
+
 export interface AlarmDetails {
   title: string;
   body: string;
   /** The local time to follow where the system can, or null to hold to the instant. */
   wallClock: LocalDateTime | null;
+  /** Makes it a standing alarm, which the phone repeats at the time and day of `wallClock`. */
+  period: Period | null;
+  delivery: Delivery;
+  /** Stands in for the first reminder that was left out, and asks the user to open the app. */
+  isNotice: boolean;
+  /** It is one of many that ring at once, the notice among them. */
+  isInCrowd: boolean;
 }
 
 /**
@@ -17,6 +44,8 @@ export type ReminderPermission = 'granted' | 'muted' | 'denied' | 'undetermined'
 export interface ReminderResponse {
   alarmId: string;
   action: 'open' | 'done' | 'snooze';
+  /** The length of a snooze, if its button said one. */
+  minutes?: number;
   /** Tells one ring of an alarm from another, and a repeated delivery from a new one. */
   deliveredAt: number;
 }
@@ -27,9 +56,11 @@ export interface ReminderListener {
   onResponse(response: ReminderResponse): void;
 }
 
+/** When each notification on show was delivered, by its alarm's id. */
+export type OnShow = Map<string, number>;
+
 export interface ReminderScheduler {
-  /** How many alarms may be armed at once. */
-  readonly limit: number;
+  readonly abilities: Abilities;
   /** Replaces any alarm with the same id. `fireAt` is in epoch milliseconds. */
   schedule(id: string, fireAt: number, style: RingStyle, details: AlarmDetails): Promise<void>;
   cancel(id: string): Promise<void>;
@@ -38,8 +69,16 @@ export interface ReminderScheduler {
   dismiss(id: string): Promise<void>;
   /** Alarms not yet delivered. After a force-stop, Android lists ones it no longer holds. */
   pendingIds(): Promise<string[]>;
+  onShow(): Promise<OnShow>;
+  /** Sets up the sounds and buttons, which the phone looks up when an alarm rings. */
+  prepare(snoozeMinutes: number): Promise<void>;
+  /** Has the phone start a sync, in silence, if it can. Each call replaces the last; null is never. */
+  wakeAt(epochMs: number | null): Promise<void>;
   permission(): Promise<ReminderPermission>;
   requestPermission(): Promise<ReminderPermission>;
+  allowsExact(): Promise<boolean>;
+  /** Opens the system's setting, and resolves when the user is back. */
+  requestExact(): Promise<void>;
   /** Also delivers the response that launched the app. Returns a function that stops listening. */
   listen(listener: ReminderListener): () => void;
 }

@@ -1,6 +1,7 @@
 import { REPEAT_MAX_INTERVAL } from '@/constants/limits';
 import { LAST_DAY_OF_MONTH, onDates, WORKDAYS } from '@/domain/repeats/monthDays';
 import type { Frequency, RepeatPattern } from '@/domain/repeats/rule';
+import { HOUR_STEPS } from '@/domain/repeats/times';
 import {
   addDays,
   addUnits,
@@ -29,6 +30,8 @@ export interface Meaning {
   /** A repeat's further times of day. */
   otherTimes?: LocalTime[];
   repeat?: RepeatPattern;
+  /** The N of "every N hours". */
+  hourStep?: number;
   until?: Pick<Meaning, 'date' | 'weekday'>;
   /** Could be ordinary words, so it counts only at the end or beside another part. */
   isDoubtful?: boolean;
@@ -157,6 +160,10 @@ export const FORMS: Form[] = [
   form(`every\\s+(?:(${OTHER}|\\d+)\\s+)?(day|week|month|year)s?`, ([count, unit = '']) =>
     repeating(FREQUENCY_OF[unit] ?? 'daily', count, []),
   ),
+  form('every\\s+(\\d+)\\s*(?:hours|hrs)', ([count]) => {
+    const hourStep = Number(count);
+    return HOUR_STEPS.includes(hourStep) ? { repeat: { freq: 'daily' }, hourStep } : null;
+  }),
   form('every\\s+weekday', () => repeating('weekly', undefined, WORKDAYS)),
   form(`every\\s+(?:(${OTHER})\\s+)?(${DAYS})`, ([count, days]) =>
     repeating('weekly', count, weekdaysIn(days)),

@@ -1,6 +1,7 @@
 import { firstDateFrom } from '@/domain/repeats/dates';
 import { anchorRule } from '@/domain/repeats/rule';
 import type { RepeatRule } from '@/domain/repeats/rule';
+import { everyHours, nextFullHour } from '@/domain/repeats/times';
 import { addDays, firstOn } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import type { Meaning, PhraseContext } from './grammar';
@@ -49,9 +50,11 @@ export function parsePhrase(phrase: string, context: PhraseContext): ParsedPhras
   const parts = phrase.length <= LONGEST_PHRASE ? findParts(phrase, context) : [];
   const meaning: Meaning = Object.assign({}, ...parts);
   const { now, weekStart } = context;
-  const { time, otherTimes = [], repeat } = meaning;
-  const times = time ? [...new Set([time, ...otherTimes])].sort() : [];
-  const dueDate = dueDateOf(meaning, times, context);
+  const { hourStep, time = hourStep && nextFullHour(now.time), otherTimes = [], repeat } = meaning;
+  const starts = time ? [...new Set([time, ...otherTimes])].sort() : [];
+  const stepped = hourStep && time ? everyHours(hourStep, time) : [];
+  const times = [...new Set([...starts, ...stepped])];
+  const dueDate = dueDateOf(meaning, starts, context);
   return {
     title:
       titleWithout(
@@ -59,7 +62,8 @@ export function parsePhrase(phrase: string, context: PhraseContext): ParsedPhras
         parts.filter((part) => !part.staysInTitle),
       ) || phrase.trim(),
     dueDate,
-    dueTime: times.find((each) => dueDate !== now.date || each > now.time) ?? times.at(-1) ?? null,
+    dueTime:
+      starts.find((each) => dueDate !== now.date || each > now.time) ?? starts.at(-1) ?? null,
     repeat:
       repeat && dueDate
         ? anchorRule({ ...repeat, times, until: untilOf(meaning, dueDate) }, dueDate, weekStart)

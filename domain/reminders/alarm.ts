@@ -2,16 +2,17 @@ import type { AlarmDetails } from '@/domain/ports/reminderScheduler';
 import type { Series, Timing } from '@/domain/series/series';
 import type { RingStyle } from '@/domain/tasks/task';
 
-export type RemindedSeries = Timing & Pick<Series, 'title' | 'alertStyle'>;
+export type RemindedSeries = Timing & Pick<Series, 'title' | 'alertStyle' | 'keepRemindingMin'>;
 
+/** One ring. A standing alarm is known by its next. */
 export interface Alarm extends AlarmDetails {
   id: string;
+  /** What the phone calls it. The rings of a standing alarm share one; any other goes by its `id`. */
+  phoneId: string;
   /** That of its `Reminder`. */
   request: string;
   fireAt: number;
   style: RingStyle;
-  /** Stands in for the first reminder that was left out, and asks the user to open the app. */
-  isNotice: boolean;
 }
 
 /**
@@ -29,5 +30,7 @@ export interface AlarmRecord extends Alarm {
   /** What the clock said when it was found to have rung. */
   noticedAt: number | null;
 }
+
+export const hasRung = ({ state }: AlarmRecord): boolean => state === 'rung' || state === 'cleared';
 
 export const TEST_ALARM_ID = 'test';

@@ -10,11 +10,15 @@ export const RING_STYLE_NAMES: Record<RingStyle, string> = {
 
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
+/** "10 min", "1 hour", "2 days" */
+export function minutesInWords(minutes: number): string {
+  if (minutes % WEEK_MINUTES === 0) return counted(minutes / WEEK_MINUTES, 'week');
+  if (minutes % DAY_MINUTES === 0) return counted(minutes / DAY_MINUTES, 'day');
+  return minutes % 60 === 0 ? counted(minutes / 60, 'hour') : `${minutes} min`;
+}
+
 /** "At due time", "10 min before", "2 days before" */
 export function offsetInWords(minutes: number | null): string {
   if (minutes === null) return 'None';
-  if (minutes === 0) return 'At due time';
-  if (minutes % WEEK_MINUTES === 0) return `${counted(minutes / WEEK_MINUTES, 'week')} before`;
-  if (minutes % DAY_MINUTES === 0) return `${counted(minutes / DAY_MINUTES, 'day')} before`;
-  return minutes % 60 === 0 ? `${counted(minutes / 60, 'hour')} before` : `${minutes} min before`;
+  return minutes === 0 ? 'At due time' : `${minutesInWords(minutes)} before`;
 }

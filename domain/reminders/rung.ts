@@ -1,122 +1,130 @@
 // The one place that decides whether a reminder has rung.
-import { findOccurrence } from '@/domain/series/occurrences';
-import type { Occurrence } from '@/domain/series/occurrences';
-import type { Timeline, Timing } from '@/domain/series/series';
-import { dateOf, nameIn } from '@/domain/series/slot';
-import type { Slot } from '@/domain/series/slot';
+import type { Abilities, Delivery, OnShow } from '@/domain/ports/reminderScheduler';
+import { dueAt } from '@/domain/series/slot';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/localDate';
 import { epochMsAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
+import { hasRung } from './alarm';
 import type { AlarmRecord } from './alarm';
-import { remindersOf } from './taskReminders';
-import type { Reminder } from './taskReminders';
+import { cadenceIn, firstRingFrom, periodsOn, ringClock, ringDeliveredAt, ringId } from './cadence';
+import { requestOf } from './taskReminders';
 
-const HOUR_MS = 3_600_000;
 /** No two zones' clocks are further apart than this. */
-export const WIDEST_ZONE_GAP_MS = 26 * HOUR_MS;
+const WIDEST_ZONE_GAP_MS = 26 * HOUR_MS;
+/** By then no zone can put a ring's occurrence ahead again. */
+export const REMEMBERED_MS = 3 * DAY_MS;
 /** A clock that goes back by more was wrong, and what it rang early has yet to ring. */
 const CLOCK_ADJUSTMENT_MS = 3 * HOUR_MS;
+/** A sync that was killed or refused is tried again within this. */
+const RETRY_MS = 2 * MINUTE_MS;
+const LONGEST_DELAY_MS: Record<Delivery, number> = {
+  alarmClock: MINUTE_MS,
+  exact: 30 * MINUTE_MS,
+  inexact: 75 * MINUTE_MS,
+};
 
-export const hasRung = (record: AlarmRecord): boolean =>
-  record.state === 'rung' || record.state === 'cleared';
+/** What is known of the phone. */
+export interface Evidence {
+  now: Moment;
+  abilities: Abilities;
+  /** Null if it was not asked. */
+  pendingIds: string[] | null;
+  onShow: OnShow;
+  /** The app has been in front since the last sync, so nothing was swiped away unnoticed. */
+  hasWatched: boolean;
+}
 
 export const isFromAnotherZone = (record: AlarmRecord, now: Moment): boolean =>
   record.zone !== now.zone && !hasRung(record);
+
+export const isByFastClock = (epochMs: number, now: Moment): boolean =>
+  epochMs > now.epochMs + CLOCK_ADJUSTMENT_MS;
 
 const isFarAhead = (record: AlarmRecord, now: Moment): boolean =>
   record.fireAt > now.epochMs + WIDEST_ZONE_GAP_MS;
 
 const rangByFastClock = ({ fireAt, noticedAt }: AlarmRecord, now: Moment): boolean =>
-  fireAt > now.epochMs && (noticedAt ?? fireAt) > now.epochMs + CLOCK_ADJUSTMENT_MS;
+  fireAt > now.epochMs && isByFastClock(noticedAt ?? fireAt, now);
+
+/** Each ring of a standing alarm is shown in place of the one before. */
+export function isOnShow(record: AlarmRecord, { onShow, now }: Evidence): boolean {
+  const deliveredAt = onShow.get(record.phoneId);
+  if (deliveredAt === undefined || isByFastClock(deliveredAt, now)) return false;
+  const cadence = cadenceIn(record.id);
+  return !cadence || ringDeliveredAt(cadence, deliveredAt, now.zone).slot === cadence.slot;
+}
+
+/** It is due, and the phone may be holding it back. */
+export const mayBeOnItsWay = (record: AlarmRecord, evidence: Evidence): boolean =>
+  record.state === 'rung' &&
+  evidence.now.epochMs < latestDelivery(record) &&
+  !isOnShow(record, evidence);
+
+export const latestDelivery = ({ fireAt, delivery }: AlarmRecord): number =>
+  fireAt + LONGEST_DELAY_MS[delivery];
+
+/** A standing alarm's next ring, passing over those too old to need a record. */
+function ringAfter(record: AlarmRecord, now: Moment): AlarmRecord | null {
+  const cadence = cadenceIn(record.id);
+  if (!cadence) return null;
+  const oldest = periodsOn(firstRingFrom(cadence, (now.epochMs - REMEMBERED_MS) / MINUTE_MS), -1);
+  const next = oldest.slot > cadence.slot ? oldest : periodsOn(cadence, 1);
+  const wallClock = ringClock(next);
+  const request = requestOf(dueAt(next.slot), next.offsetMin);
+  return {
+    ...record,
+    id: ringId(next),
+    request,
+    wallClock,
+    fireAt: epochMsAt(wallClock, record.zone),
+  };
+}
 
 /**
- * Marks the alarms that have rung by now, and returns the others as they are. After travel or a
- * clock set back the time alone cannot tell: iOS moves an alarm with the local time and Android
- * does not. The phone's pending list then decides, if it is given.
+ * After travel or a clock set back the time alone cannot tell: iOS moves an alarm with the local time
+ * and Android does not. What the phone shows and what it still holds then decide.
  */
-export function settle(
-  records: AlarmRecord[],
-  now: Moment,
-  pendingIds: string[] | null,
-): AlarmRecord[] {
+function judgeOf(records: AlarmRecord[], evidence: Evidence): (record: AlarmRecord) => boolean {
+  const { now, pendingIds, abilities, hasWatched } = evidence;
   const pending = new Set(pendingIds);
-  const isGone = ({ id, state }: AlarmRecord): boolean =>
-    pendingIds !== null && state === 'armed' && !pending.has(id);
+  const isGone = ({ phoneId, state }: AlarmRecord): boolean =>
+    pendingIds !== null && state === 'armed' && !pending.has(phoneId);
   // A phone that lost its alarms has not rung them, and a second ring is better than none.
   const isListWhole =
     pending.size > 0 && !records.some((record) => isGone(record) && isFarAhead(record, now));
 
-  function hasComeDue(record: AlarmRecord): boolean {
+  return (record) => {
     const isDue = record.fireAt <= now.epochMs;
     const isDueHere =
       record.zone !== now.zone && record.wallClock
         ? epochMsAt(record.wallClock, now.zone) <= now.epochMs
         : isDue;
-    if (pending.has(record.id)) return isDue && isDueHere;
+    if ((record.period || isDue) && isOnShow(record, evidence)) return true;
+    if (record.state === 'arming' && record.fireAt > now.epochMs - RETRY_MS) return false;
+    if (record.period) return abilities.followsClock ? isDueHere && (isDue || !hasWatched) : isDue;
+    if (pending.has(record.phoneId)) return isDue && isDueHere;
     return isDue || (isGone(record) && (isDueHere || isListWhole));
-  }
-
-  return records.map((record): AlarmRecord => {
-    if (hasRung(record))
-      return rangByFastClock(record, now) ? { ...record, state: 'arming' } : record;
-    if (!hasComeDue(record)) return record;
-    const fireAt = Math.min(record.fireAt, now.epochMs);
-    return { ...record, state: 'rung', fireAt, noticedAt: now.epochMs };
-  });
-}
-
-/** The occurrence that an alarm is for. A snooze that is named by a date alone goes by who holds it. */
-export function occurrenceOfAlarm(
-  timeline: Timeline<Timing>,
-  named: Slot,
-  record: AlarmRecord | undefined,
-  now: Moment,
-): Occurrence | null {
-  const holders = timeline.stored.filter(({ snoozedUntil }) => snoozedUntil === record?.request);
-  const slot = holders.length === 1 && named === dateOf(named) ? holders[0]!.slot : named;
-  return findOccurrence(timeline, slot, now);
-}
-
-/** Settled records, matched with the reminders that they stand for. */
-export interface RingLog {
-  /** When the phone rang it, or null if it has not. */
-  rungAt(reminder: Reminder): number | null;
-  /** Its alarm, if that is still to ring. */
-  waitingAs(reminder: Reminder): AlarmRecord | undefined;
-  /** False once the record's occurrence was settled, moved or deleted. */
-  isWanted(record: AlarmRecord): boolean;
-}
-
-export function ringLogOf(
-  records: AlarmRecord[],
-  timelines: Timeline<Timing>[],
-  now: Moment,
-): RingLog {
-  const names = records.map(({ id }) => nameIn(id));
-  const named = new Set(names.map((name) => name?.seriesId));
-  const bySeries = new Map(
-    timelines.filter(({ series }) => named.has(series.id)).map((each) => [each.series.id, each]),
-  );
-  const byReminder = new Map<string, AlarmRecord>();
-  for (const [index, record] of records.entries()) {
-    const name = names[index];
-    const timeline = name && bySeries.get(name.seriesId);
-    const occurrence = timeline && occurrenceOfAlarm(timeline, name.slot, record, now);
-    if (!occurrence) continue;
-    const around = { epochMs: record.fireAt, zone: now.zone };
-    const reminders = remindersOf(occurrence, timeline.series.reminders, around);
-    const reminder = reminders.find(({ request }) => request === record.request);
-    if (reminder) byReminder.set(reminder.id, record);
-  }
-  const wanted = new Set(byReminder.values());
-  return {
-    rungAt({ id }) {
-      const record = byReminder.get(id);
-      return record && hasRung(record) ? record.fireAt : null;
-    },
-    waitingAs({ id }) {
-      const record = byReminder.get(id);
-      return record && !hasRung(record) ? record : undefined;
-    },
-    isWanted: (record) => wanted.has(record),
   };
+}
+
+/**
+ * Marks the alarms that have rung by now, and returns the others as they are. A standing alarm that
+ * has rung gains a record of its next ring.
+ */
+export function settle(records: AlarmRecord[], evidence: Evidence): AlarmRecord[] {
+  const { now } = evidence;
+  const hasComeDue = judgeOf(records, evidence);
+  const settled = new Map(records.map((record) => [record.id, record]));
+  for (const record of records) {
+    if (hasRung(record) && rangByFastClock(record, now))
+      settled.set(record.id, { ...record, state: 'arming' });
+    let ring = hasRung(record) ? null : record;
+    while (ring && hasComeDue(ring)) {
+      const fireAt = Math.min(ring.fireAt, now.epochMs);
+      settled.set(ring.id, { ...ring, state: 'rung', fireAt, noticedAt: now.epochMs });
+      ring = ringAfter(ring, now);
+      if (ring && !settled.has(ring.id)) settled.set(ring.id, ring);
+    }
+  }
+  return [...settled.values()];
 }

@@ -1,30 +1,37 @@
-import { nameIn } from '@/domain/series/slot';
-import { DAY_MS } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
+import { hasRung, TEST_ALARM_ID } from './alarm';
 import type { Alarm, AlarmRecord } from './alarm';
-import { hasRung } from './rung';
-import type { RingLog } from './rung';
-
-/** Leaves room for those that ring before the next sync: at 50, Android shows nothing new. */
-const MOST_ON_SHOW = 24;
+import type { Plan } from './plan';
+import type { RingLog } from './ringLog';
+import { latestDelivery, mayBeOnItsWay } from './rung';
+import type { Evidence } from './rung';
+import { isForgettable, tidying } from './tidying';
+import { nextWake } from './waking';
 
 export interface SyncSteps {
-  /** To take off the phone. One that has rung is dismissed too. */
-  withdraw: AlarmRecord[];
-  /** Ids whose records are no longer needed. */
+  /** The phone's ids of what has rung or has no record: to take off show, and out of its list. */
+  dismiss: string[];
+  drop: string[];
+  cleared: AlarmRecord[];
+  /** Ids of cleared records that are no longer needed. */
   forget: string[];
+  /** Waiting, and not in the plan. */
+  withdraw: AlarmRecord[];
+  /** In the plan, and not known to be on the phone as planned. */
   arm: Alarm[];
-  /** Those of `arm` that the phone was holding already, and so may ring meanwhile. */
+  /** The rest of the plan. */
+  unchanged: Alarm[];
+  /** Ids of the planned rings that the phone is holding already, and so may give meanwhile. */
   heldIds: Set<string>;
+  /** The phone's ids of standing alarms to leave alone for now: a change would drop a late ring. */
+  busyIds: Set<string>;
+  wakeAt: number | null;
 }
 
-interface SyncInput {
-  plan: Alarm[];
+interface SyncInput extends Evidence {
+  plan: Plan;
   records: AlarmRecord[];
   log: RingLog;
-  now: Moment;
-  /** Trust nothing that is recorded as armed: a force-stop drops Android's alarms silently. */
-  armAll: boolean;
 }
 
 const isArmedAs = (record: AlarmRecord | undefined, alarm: Alarm, now: Moment): boolean =>
@@ -33,46 +40,50 @@ const isArmedAs = (record: AlarmRecord | undefined, alarm: Alarm, now: Moment): 
   record.request === alarm.request &&
   record.fireAt === alarm.fireAt &&
   record.wallClock === alarm.wallClock &&
+  record.delivery === alarm.delivery &&
   record.style === alarm.style &&
   record.title === alarm.title &&
-  record.body === alarm.body;
-
-/** By then no zone can put the record's occurrence ahead again. */
-const isForgettable = (record: AlarmRecord, now: Moment): boolean =>
-  record.fireAt < now.epochMs - 3 * DAY_MS;
-
-/** Old rings of a series that has rung again since, which would pile up while it is unticked. */
-function superseded(records: AlarmRecord[], now: Moment): Set<AlarmRecord> {
-  const rung = records.filter(({ state }) => state === 'rung').sort((a, b) => a.fireAt - b.fireAt);
-  const latest = new Set(new Map(rung.map((ring) => [nameIn(ring.id)?.seriesId, ring])).values());
-  const recent = new Set(rung.slice(-MOST_ON_SHOW).filter((ring) => !isForgettable(ring, now)));
-  return new Set(rung.filter((ring) => !latest.has(ring) && !recent.has(ring)));
-}
+  record.body === alarm.body &&
+  record.isInCrowd === alarm.isInCrowd;
 
 /** The least that has to be done to turn what is recorded into the plan. */
-export function syncSteps({ plan, records, log, now, armAll }: SyncInput): SyncSteps {
-  const planned = new Map(plan.map((alarm) => [alarm.id, alarm]));
+export function syncSteps(input: SyncInput): SyncSteps {
+  const { plan, records, log, now, abilities, pendingIds } = input;
+  const planned = new Set(plan.alarms.map(({ id }) => id));
   const recorded = new Map(records.map((record) => [record.id, record]));
-  const stale = superseded(records, now);
-  const withdraw: AlarmRecord[] = [];
-  const forget: string[] = [];
+  const { cleared, dismiss, unseen, room } = tidying(records, log, input);
 
-  for (const record of records) {
-    if (!hasRung(record)) {
-      if (planned.get(record.id)?.request === record.request) continue;
-      withdraw.push(record);
-      forget.push(record.id);
-    } else if (record.state === 'cleared') {
-      if (isForgettable(record, now)) forget.push(record.id);
-    } else if (stale.has(record) || !log.isWanted(record)) {
-      withdraw.push(record);
-    }
-  }
-
-  const arm = plan.filter((alarm) => armAll || !isArmedAs(recorded.get(alarm.id), alarm, now));
-  const held = arm.filter(({ id, request }) => {
+  const isLateStanding = (ring: AlarmRecord): boolean =>
+    abilities.canWake && !!ring.period && mayBeOnItsWay(ring, input);
+  const recalled = unseen.filter(isLateStanding);
+  const busy = records.filter((ring) => isLateStanding(ring) && log.isWanted(ring));
+  // Arming a standing alarm again is the only way to stop a ring that is late.
+  const isAsPlanned = (alarm: Alarm): boolean =>
+    isArmedAs(recorded.get(alarm.id), alarm, now) &&
+    !recalled.some(({ phoneId }) => phoneId === alarm.phoneId);
+  const arm = new Set(plan.alarms.filter((alarm) => !isAsPlanned(alarm)));
+  const held = plan.alarms.filter(({ id, request }) => {
     const record = recorded.get(id);
     return record?.state === 'armed' && record.request === request;
   });
-  return { withdraw, forget, arm, heldIds: new Set(held.map(({ id }) => id)) };
+
+  // Left alone, a standing alarm whose record was lost would ring for ever.
+  const known = pendingIds && new Set(records.map(({ phoneId }) => phoneId)).add(TEST_ALARM_ID);
+  const strays = pendingIds?.filter((id) => !known!.has(id)) ?? [];
+  return {
+    dismiss,
+    drop: [...unseen.filter(({ period }) => !period).map(({ phoneId }) => phoneId), ...strays],
+    cleared,
+    forget: records
+      .filter((record) => record.state === 'cleared' && isForgettable(record, now))
+      .map(({ id }) => id),
+    withdraw: records
+      .filter((record) => !hasRung(record) && !planned.has(record.id))
+      .sort((a, b) => a.fireAt - b.fireAt),
+    arm: [...arm],
+    unchanged: plan.alarms.filter((alarm) => !arm.has(alarm)),
+    heldIds: new Set(held.map(({ id }) => id)),
+    busyIds: new Set(busy.map(({ phoneId }) => phoneId)),
+    wakeAt: nextWake({ plan, room, unfinished: busy.map(latestDelivery), now }),
+  };
 }

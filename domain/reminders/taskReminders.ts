@@ -3,7 +3,7 @@ import { occurrencesOf, storedOccurrences } from '@/domain/series/occurrences';
 import type { Occurrence } from '@/domain/series/occurrences';
 import type { Timeline, Timing } from '@/domain/series/series';
 import { BEGINNING, dateOf, later, occurrenceId, UNDATED } from '@/domain/series/slot';
-import type { Slot } from '@/domain/series/slot';
+import type { Due, Slot } from '@/domain/series/slot';
 import { isUnsettled } from '@/domain/tasks/task';
 import {
   addDays,
@@ -28,18 +28,48 @@ export interface Reminder {
   /** What the user asked for. Only a change to this lets it ring again. */
   request: string;
   fireAt: number;
-  isSnooze: boolean;
+  /** Minutes before the due time. Null if it counts from a snooze, and so holds to its instant. */
+  offsetMin: number | null;
 }
 
-const reminderBefore = (occurrence: Occurrence, offsetMin: number, zone: string): Reminder => ({
+/** The slots that are wanted of one offset, none of them after `lastDay`. */
+export interface Remainder {
+  offsetMin: number;
+  lastDay: LocalDate;
+  has(slot: Slot): boolean;
+}
+
+export const requestOf = ({ dueDate, dueTime }: Due, offsetMin: number): string =>
+  `${dueDate} ${dueTime ?? 'all-day'} -${offsetMin}`;
+
+export const reminderBefore = (
+  occurrence: Occurrence,
+  offsetMin: number,
+  zone: string,
+): Reminder => ({
   id: `${occurrenceId(occurrence)}_${offsetMin}`,
   occurrence,
-  request: `${occurrence.dueDate} ${occurrence.dueTime ?? 'all-day'} -${offsetMin}`,
+  request: requestOf(occurrence, offsetMin),
   fireAt: reminderEpochMs(occurrence, offsetMin, zone),
-  isSnooze: false,
+  offsetMin,
 });
 
-/** One that counts from completion rings at its due time on each later day. Endless, if it rings. */
+export function snoozeOf(occurrence: Occurrence): Reminder | null {
+  const request = occurrence.stored?.snoozedUntil;
+  if (!request) return null;
+  const id = `${occurrenceId(occurrence)}_snooze`;
+  return { id, occurrence, request, fireAt: Date.parse(request), offsetMin: null };
+}
+
+export function wasSnoozedAfter(epochMs: number, { stored }: Occurrence): boolean {
+  if (!stored?.snoozedUntil) return false;
+  return Date.parse(stored.updatedAt) >= epochMs && Date.parse(stored.snoozedUntil) > epochMs;
+}
+
+/**
+ * One that counts from completion rings at its due time on each later day, once any snooze is over.
+ * Endless, if it rings.
+ */
 function* overdueReminders(
   occurrence: Occurrence,
   offsets: number[],
@@ -47,10 +77,11 @@ function* overdueReminders(
   zone: string,
 ): Generator<Reminder> {
   if (!occurrence.dueDate || offsets.length === 0 || !isUnsettled(occurrence)) return;
-  const daysLate = Math.floor(afterMs / DAY_MS) - toDayNumber(occurrence.dueDate);
+  const fromMs = Math.max(afterMs, snoozeOf(occurrence)?.fireAt ?? afterMs);
+  const daysLate = Math.floor(fromMs / DAY_MS) - toDayNumber(occurrence.dueDate);
   for (let days = Math.max(daysLate - 1, 1); ; days++) {
     const reminder = reminderBefore(occurrence, -days * DAY_MINUTES, zone);
-    if (reminder.fireAt > afterMs) yield reminder;
+    if (reminder.fireAt > fromMs) yield reminder;
   }
 }
 
@@ -58,10 +89,8 @@ function* overdueReminders(
 function chosenReminders(occurrence: Occurrence, offsets: number[], zone: string): Reminder[] {
   if (!occurrence.dueDate || !isUnsettled(occurrence)) return [];
   const reminders = offsets.map((offsetMin) => reminderBefore(occurrence, offsetMin, zone));
-  const request = occurrence.stored?.snoozedUntil;
-  if (!request) return reminders;
-  const id = `${occurrenceId(occurrence)}_snooze`;
-  return [...reminders, { id, occurrence, request, fireAt: Date.parse(request), isSnooze: true }];
+  const snooze = snoozeOf(occurrence);
+  return snooze ? [...reminders, snooze] : reminders;
 }
 
 /** All of an occurrence's reminders, but of its daily ones only those near `around`. */
@@ -85,11 +114,13 @@ function* remindersByRule(
   offsetMin: number,
   afterMs: number,
   now: Moment,
+  only: Remainder | undefined,
 ): Generator<Reminder> {
   const firstDue = fromDayNumber(Math.floor((afterMs + offsetMin * MINUTE_MS) / DAY_MS) - 1);
-  const range = { from: later(firstDue, timeline.from), to: UNDATED };
+  const range = { from: later(firstDue, timeline.from), to: only?.lastDay ?? UNDATED };
+  if (range.from > range.to) return;
   for (const occurrence of occurrencesOf(timeline, range, now)) {
-    if (occurrence.stored || !occurrence.dueDate) continue;
+    if (occurrence.stored || !occurrence.dueDate || only?.has(occurrence.slot) === false) continue;
     const reminder = reminderBefore(occurrence, offsetMin, now.zone);
     if (reminder.fireAt > afterMs) yield reminder;
   }
@@ -113,15 +144,21 @@ export function remindersAfter(
   timeline: Timeline<Timing>,
   afterMs: number,
   now: Moment,
+  remainders: Remainder[] = [],
 ): IterableIterator<Reminder> {
   const offsets = timeline.series.reminders;
-  const streams = offsets.map((offsetMin) => remindersByRule(timeline, offsetMin, afterMs, now));
+  const remainderAt = (offset: number | null): Remainder | undefined =>
+    remainders.find(({ offsetMin }) => offsetMin === offset);
+  const streams = offsets.map((offset) =>
+    remindersByRule(timeline, offset, afterMs, now, remainderAt(offset)),
+  );
   const open = openLink(timeline, now);
   if (open) streams.push(overdueReminders(open, offsets, afterMs, now.zone));
   if (timeline.stored.length === 0 && streams.length > 0) return streams.reduce(inTurn);
   const ofStored = storedOccurrences(timeline, now)
     .flatMap((occurrence) => chosenReminders(occurrence, offsets, now.zone))
     .filter(({ fireAt }) => fireAt > afterMs)
+    .filter(({ offsetMin, occurrence }) => remainderAt(offsetMin)?.has(occurrence.slot) ?? true)
     .sort((a, b) => a.fireAt - b.fireAt);
   return streams.reduce<IterableIterator<Reminder>>(inTurn, ofStored.values());
 }

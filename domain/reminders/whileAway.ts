@@ -1,15 +1,17 @@
 import { listedOccurrences } from '@/domain/series/listing';
-import { storedOccurrences } from '@/domain/series/occurrences';
+import { occurrencesOf, storedOccurrences } from '@/domain/series/occurrences';
 import type { Occurrence } from '@/domain/series/occurrences';
-import type { Timeline, Timing } from '@/domain/series/series';
-import { slotOf } from '@/domain/series/slot';
+import { later, slotOf } from '@/domain/series/slot';
 import type { OccurrenceName, Slot } from '@/domain/series/slot';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
-import { epochMsAt, wallClockAt } from '@/domain/time/moment';
+import { addDays } from '@/domain/time/localDate';
+import type { LocalDate } from '@/domain/time/localDate';
+import { epochMsAt, momentAt, wallClockAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
-import type { RingLog } from './rung';
-import { remindersOf } from './taskReminders';
+import type { Situation } from './candidates';
+import { ringsOf } from './followUps';
+import { snoozeOf, wasSnoozedAfter } from './taskReminders';
 import type { Reminder } from './taskReminders';
 
 /** An occurrence's latest reminder that came due while the app was not open. */
@@ -21,18 +23,36 @@ export interface AwayReminder extends OccurrenceName {
 
 export type LastOpen = Pick<Moment, 'epochMs' | 'zone'>;
 
-/** A missed one is left to its series' History, unless the user put it off. */
-const awaitsAnswer = ({ status, dueDate, stored }: Occurrence): boolean =>
-  dueDate !== null && (status === 'open' || (status === 'missed' && !!stored?.snoozedUntil));
+/** A missed occurrence that is older is left to its series' History, unless the user put it off. */
+const MISSED_LISTED_DAYS = 30;
 
-/** Moving it, alone or with its rule, is an answer too. */
-export const isUnanswered = ({ due }: AwayReminder, occurrence: Occurrence): boolean =>
-  awaitsAnswer(occurrence) && slotOf(occurrence) === due;
+/** Nothing that was due before this day, and is missed, can be listed for the time away. */
+export const firstDayAway = (lastOpen: LastOpen, now: Moment): LocalDate =>
+  later(
+    addDays(momentAt(Math.min(lastOpen.epochMs, now.epochMs), now.zone).date, -2),
+    addDays(now.date, -MISSED_LISTED_DAYS),
+  );
+
+function awaitsAnswer({ status, dueDate, stored }: Occurrence, now: Moment): boolean {
+  if (dueDate === null || status !== 'missed') return dueDate !== null && status === 'open';
+  return !!stored?.snoozedUntil || dueDate >= addDays(now.date, -MISSED_LISTED_DAYS);
+}
+
+/** Moving it, alone or with its rule, is an answer too. So is a snooze, until that rings. */
+export function isUnanswered(
+  { due, fireAt }: AwayReminder,
+  occurrence: Occurrence,
+  now: Moment,
+): boolean {
+  const isPutOff =
+    wasSnoozedAfter(fireAt, occurrence) && snoozeOf(occurrence)!.fireAt > now.epochMs;
+  return !isPutOff && awaitsAnswer(occurrence, now) && slotOf(occurrence) === due;
+}
 
 /** Read from the series as well as the log, to catch reminders that were never armed. */
 export function* remindersSince(
   lastOpen: LastOpen,
-  { timelines, log, now }: { timelines: Timeline<Timing>[]; log: RingLog; now: Moment },
+  { timelines, log, now }: Situation,
 ): Steps<AwayReminder[]> {
   // After a flight east, the hours that the clock jumped over count as time away.
   const sameTimeHere =
@@ -44,18 +64,23 @@ export function* remindersSince(
   function cameDueAt(reminder: Reminder): number[] {
     const rungAt = log.rungAt(reminder);
     if (rungAt !== null) return rungAt > lastOpen.epochMs ? [rungAt] : [];
-    const { fireAt, isSnooze } = reminder;
-    return fireAt > (isSnooze ? lastOpen.epochMs : since) && fireAt <= now.epochMs ? [fireAt] : [];
+    const { fireAt, offsetMin } = reminder;
+    return fireAt > (offsetMin === null ? lastOpen.epochMs : since) && fireAt <= now.epochMs
+      ? [fireAt]
+      : [];
   }
 
   const found: AwayReminder[] = [];
+  const daysAway = { from: firstDayAway(lastOpen, now), to: now.date };
   yield* forEach(timelines, (timeline) => {
-    const snoozed = storedOccurrences(timeline, now).filter(({ stored }) => stored?.snoozedUntil);
-    for (const occurrence of [...listedOccurrences(timeline, now), ...snoozed].filter(
-      awaitsAnswer,
-    )) {
+    const mayHaveRung = [
+      ...listedOccurrences(timeline, now),
+      ...[...occurrencesOf(timeline, daysAway, now)].filter(({ status }) => status === 'missed'),
+      ...storedOccurrences(timeline, now).filter(({ stored }) => stored?.snoozedUntil),
+    ];
+    for (const occurrence of mayHaveRung.filter((each) => awaitsAnswer(each, now))) {
       const { seriesId, slot } = occurrence;
-      const times = remindersOf(occurrence, timeline.series.reminders, now).flatMap(cameDueAt);
+      const times = ringsOf(occurrence, timeline.series, now).flatMap(cameDueAt);
       if (times.length > 0)
         found.push({ seriesId, slot, due: slotOf(occurrence), fireAt: Math.max(...times) });
     }

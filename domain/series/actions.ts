@@ -3,7 +3,7 @@
 import { Refusal } from '@/domain/errors';
 import { isUnsettled } from '@/domain/tasks/task';
 import { toInstant } from '@/domain/time/moment';
-import type { Instant, Moment } from '@/domain/time/moment';
+import type { Moment } from '@/domain/time/moment';
 import { isEarlierLink, withHeadBackAt, withNextDue } from './chain';
 import type { Occurrence } from './occurrences';
 import { copyOfContent, ownOnceOpen } from './ownContent';
@@ -45,12 +45,14 @@ export const skip: Action = (timeline, occurrence, now) => {
   return withNextDue(reviseOccurrence(timeline, occurrence.slot, skipped, now), now);
 };
 
+/** Null ends a snooze. */
 export const snoozeUntil =
-  (snoozedUntil: Instant): Action =>
-  (timeline, occurrence, now) =>
-    isUnsettled(occurrence)
-      ? reviseOccurrence(timeline, occurrence.slot, { snoozedUntil }, now)
-      : timeline;
+  (epochMs: number | null): Action =>
+  (timeline, occurrence, now) => {
+    if (!isUnsettled(occurrence) || !occurrence.dueDate) return timeline;
+    const snoozedUntil = epochMs === null ? null : toInstant(epochMs);
+    return reviseOccurrence(timeline, occurrence.slot, { snoozedUntil }, now);
+  };
 
 export function move(timeline: Timeline, slot: Slot, due: Due, now: Moment): Timeline {
   const { dueDate, dueTime } = due;

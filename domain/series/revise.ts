@@ -16,6 +16,7 @@ export const SERIES_STAMPS: Record<Exclude<keyof Series, SeriesStamp>, SeriesSta
   color: 'styledAt',
   alertStyle: 'styledAt',
   reminders: 'styledAt',
+  keepRemindingMin: 'styledAt',
   phases: 'scheduledAt',
   formerPhases: 'scheduledAt',
   missedBefore: 'scheduledAt',

@@ -45,6 +45,8 @@ export interface Series extends Content {
   missedBefore: Slot | null;
   /** Minutes before each occurrence is due. */
   reminders: number[];
+  /** Minutes between the rings that follow the due time, or null for none. */
+  keepRemindingMin: number | null;
   alertStyle: AlertStyle;
   manualOrder: number;
   createdAt: Instant;

@@ -20,8 +20,16 @@ import type { AttachedFile, Content } from './task';
 
 type Identity = Pick<Series, 'id' | 'attachmentIds' | 'manualOrder'>;
 
+type Alerts = Pick<Series, 'reminders' | 'keepRemindingMin' | 'alertStyle'>;
+
+const alertsOf = ({ reminders, keepRemindingMin, alertStyle }: Alerts): Alerts => ({
+  reminders,
+  keepRemindingMin,
+  alertStyle,
+});
+
 export function newTimeline(draft: TaskDraft, identity: Identity, now: Moment): Timeline {
-  const { body, color, alertStyle, reminders, repeat } = draft;
+  const { body, color, repeat } = draft;
   const stamp = toInstant(now.epochMs);
   const slot = slotOf(draft);
   const series: Series = {
@@ -31,8 +39,7 @@ export function newTimeline(draft: TaskDraft, identity: Identity, now: Moment): 
     color,
     attachmentIds: identity.attachmentIds,
     phases: startPhases(slot, repeat, now.date),
-    reminders,
-    alertStyle,
+    ...alertsOf(draft),
     manualOrder: identity.manualOrder,
     createdAt: stamp,
     deletedAt: null,
@@ -75,8 +82,8 @@ export function draftOf(
   attachments: AttachedFile[],
   now: Moment,
 ): TaskDraft {
-  const { alertStyle, reminders } = located.timeline.series;
-  return { ...scheduleOf(located, now), title, body, color, attachments, alertStyle, reminders };
+  const alerts = alertsOf(located.timeline.series);
+  return { ...scheduleOf(located, now), ...alerts, title, body, color, attachments };
 }
 
 function withOwnContent(timeline: Timeline, slot: Slot, content: Content, now: Moment): Timeline {
@@ -87,17 +94,13 @@ function withOwnContent(timeline: Timeline, slot: Slot, content: Content, now: M
 }
 
 /** Turning reminders off ends the snoozes too. */
-function withAlerts(
-  timeline: Timeline,
-  { alertStyle, reminders }: TaskDraft,
-  now: Moment,
-): Timeline {
-  const isSilenced = reminders.length === 0 && timeline.series.reminders.length > 0;
+function withAlerts(timeline: Timeline, draft: TaskDraft, now: Moment): Timeline {
+  const isSilenced = draft.reminders.length === 0 && timeline.series.reminders.length > 0;
   return timeline.stored
     .filter(({ snoozedUntil }) => snoozedUntil && isSilenced)
     .reduce(
       (revised, { slot }) => reviseOccurrence(revised, slot, { snoozedUntil: null }, now),
-      reviseSeries(timeline, { alertStyle, reminders }, now),
+      reviseSeries(timeline, alertsOf(draft), now),
     );
 }
 

@@ -13,6 +13,7 @@ export interface Schedule extends Due {
 /** What the user can type or choose. */
 export interface TaskDraft extends Schedule, Omit<Content, 'attachmentIds'> {
   reminders: number[];
+  keepRemindingMin: number | null;
   alertStyle: AlertStyle;
   /** Already copied into the attachments folder. */
   attachments: AttachedFile[];
@@ -25,6 +26,7 @@ export function newDraft(fields: Partial<TaskDraft> = {}): TaskDraft {
     title: '',
     body: '',
     color: 'violet',
+    keepRemindingMin: null,
     alertStyle: 'default',
     attachments: [],
     reminders: dueDate ? [0] : [],

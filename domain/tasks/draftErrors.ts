@@ -1,6 +1,7 @@
 import {
   ATTACHMENTS_PER_TASK,
   REMINDER_MAX_OFFSET_DAYS,
+  RING_AGAIN_MAX_MINUTES,
   REMINDERS_PER_TASK,
   TITLE_MAX_LENGTH,
 } from '@/constants/limits';
@@ -15,6 +16,12 @@ export const offsetError = (minutes: number): string | undefined =>
   Number.isInteger(minutes) && minutes >= 0 && minutes <= REMINDER_MAX_OFFSET_DAYS * DAY_MINUTES
     ? undefined
     : `Enter a whole number, up to ${REMINDER_MAX_OFFSET_DAYS} days.`;
+
+/** For a snooze length, and for the interval of "keep reminding". */
+export const ringAgainError = (minutes: number): string | undefined =>
+  Number.isInteger(minutes) && minutes >= 1 && minutes <= RING_AGAIN_MAX_MINUTES
+    ? undefined
+    : `Enter a whole number of minutes, from 1 to ${RING_AGAIN_MAX_MINUTES}.`;
 
 function remindersError(offsets: number[]): string | undefined {
   if (offsets.length > REMINDERS_PER_TASK)
@@ -49,6 +56,8 @@ export function draftErrors(draft: TaskDraft): DraftErrors {
     title: titleError(draft.title),
     dueDate: dueError(draft),
     reminders: remindersError(draft.reminders),
+    keepRemindingMin:
+      draft.keepRemindingMin === null ? undefined : ringAgainError(draft.keepRemindingMin),
     repeat: repeatError(draft),
     attachments:
       draft.attachments.length > ATTACHMENTS_PER_TASK

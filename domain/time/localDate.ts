@@ -12,6 +12,7 @@ export type Weekday = number;
 export type DateUnit = 'day' | 'week' | 'month' | 'year';
 
 export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MINUTES = 1440;
 export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 

@@ -37,7 +37,8 @@ const weeksIn = remembered((zone: string) => {
   });
 });
 
-function offsetAt(zone: string, epochMs: number): number {
+/** How far the zone's clock is ahead of UTC, in milliseconds. */
+export function offsetAt(zone: string, epochMs: number): number {
   const { before, changedAt, after } = weeksIn(zone)(Math.floor(epochMs / WEEK_MS));
   return epochMs < changedAt ? before : after;
 }
@@ -64,6 +65,23 @@ export function epochMsAt(wallClock: LocalDateTime, zone: string): number {
   const after = offsetAt(zone, asUtc + DAY_MS);
   const holds = (offset: number): boolean => offsetAt(zone, asUtc - offset) === offset;
   return asUtc - (before === after || holds(before) || !holds(after) ? before : after);
+}
+
+/** The local times that a clock change skips or doubles, in minutes since 1970 on the local clock. */
+export interface ClockChange {
+  start: number;
+  end: number;
+}
+
+export function clockChangesIn(zone: string, fromMs: number, toMs: number): ClockChange[] {
+  const changes: ClockChange[] = [];
+  for (let week = Math.floor(fromMs / WEEK_MS); week * WEEK_MS < toMs; week++) {
+    const { before, changedAt, after } = weeksIn(zone)(week);
+    if (before === after || changedAt < fromMs || changedAt > toMs) continue;
+    const start = (changedAt + Math.min(before, after)) / MINUTE_MS;
+    changes.push({ start, end: start + Math.abs(after - before) / MINUTE_MS });
+  }
+  return changes;
 }
 
 export const momentOf = (wallClock: LocalDateTime, zone: string): Moment =>

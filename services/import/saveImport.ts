@@ -10,7 +10,7 @@ import { newTimeline } from '@/domain/tasks/applyEdit';
 import { newDraft } from '@/domain/tasks/draft';
 import { toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
-import { commit } from '@/services/core';
+import { commit, store } from '@/services/core';
 import type { Core } from '@/services/core';
 import { paced } from '@/services/progress';
 import type { OnProgress } from '@/services/progress';
@@ -53,7 +53,9 @@ export async function saveImport(
   onProgress: OnProgress = () => undefined,
 ): Promise<void> {
   const progress = paced(core, onProgress);
-  await commit(core, ['tasks', 'notes'], async (tx, now) => {
+  const hasReminders = tasks.some(isReminded);
+  const save = hasReminders ? commit : store;
+  await save(core, ['tasks', 'notes'], async (tx, now) => {
     const firstOrder = (await topOrder(tx)) - tasks.length + 1;
     const newTasks = map(tasks, (task, index) => toTimeline(task, firstOrder + index, now));
     const newNotes = map(notes, (note) => toNote(note, now));
@@ -64,5 +66,5 @@ export async function saveImport(
     };
     await putRecords(tx, records, progress);
   });
-  if (tasks.some(isReminded)) void core.reminders.askPermissionOnce();
+  if (hasReminders) void core.reminders.askPermissionOnce();
 }

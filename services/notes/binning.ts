@@ -1,10 +1,10 @@
 import { noteStates, setNoteState } from '@/data/notes';
 import { stampAfter, toInstant } from '@/domain/time/moment';
-import { commit } from '@/services/core';
+import { store } from '@/services/core';
 import type { Core } from '@/services/core';
 
 const moveNote = (core: Core, id: string, intoBin: boolean): Promise<boolean> =>
-  commit(core, ['notes'], async (tx, now) => {
+  store(core, ['notes'], async (tx, now) => {
     const [note] = await noteStates(tx, [id]);
     if (!note || (note.deletedAt !== null) === intoBin) return false;
     const deletedAt = intoBin ? toInstant(now.epochMs) : null;

@@ -6,7 +6,7 @@ import { plainText } from '@/domain/notes/document';
 import { isLoadableDocument, readDocument } from '@/domain/notes/documentCheck';
 import type { NoteDraft } from '@/domain/notes/draft';
 import { stampAfter, toInstant } from '@/domain/time/moment';
-import { commit } from '@/services/core';
+import { store } from '@/services/core';
 import type { Core } from '@/services/core';
 
 export const UNLOADABLE = "This note can't be shown. It is kept as it was.";
@@ -30,7 +30,7 @@ export async function saveNote(core: Core, draft: NoteDraft, isNew: boolean): Pr
   if (new TextEncoder().encode(written).length > NOTE_MAX_BYTES) {
     throw new Refusal(`A note holds up to ${NOTE_MAX_BYTES / 2 ** 20} MB. Shorten it to save it.`);
   }
-  await commit(core, ['notes'], async (tx, now) => {
+  await store(core, ['notes'], async (tx, now) => {
     if (isNew && written.trim() === '') return deleteRows(tx, 'notes', [draft.id]);
     const stored = await findNote(tx, draft.id);
     const createdAt = stored?.createdAt ?? toInstant(now.epochMs);

@@ -1,28 +1,17 @@
 // The record is written before each step on the phone, so a kill leaves no alarm that the next sync
 // does not know.
+import { HANDOVER_MS } from '@/constants/reminders';
 import { deleteAlarms, putAlarms } from '@/data/alarms';
-import type { Sql } from '@/domain/ports/database';
 import type { Alarm, AlarmRecord, AlarmState } from '@/domain/reminders/alarm';
-import { hasRung } from '@/domain/reminders/rung';
 import type { SyncSteps } from '@/domain/reminders/syncSteps';
 import type { Moment } from '@/domain/time/moment';
 import type { Ports } from '@/services/core';
 
-type PhonePorts = Pick<Ports, 'db' | 'clock' | 'scheduler'>;
-
-/** The error of each call that the phone refused, by the alarm's id. */
-type Refusals = Map<string, unknown>;
-
-/** Android deletes, and iOS refuses, an alarm whose time passes before it is handed over. */
-const HANDOVER_MS = 2000;
-
-async function callInTurn<Item extends Alarm>(
-  alarms: Item[],
-  call: (alarm: Item) => Promise<void>,
-): Promise<Refusals> {
-  const refused: Refusals = new Map();
-  for (const alarm of alarms) await call(alarm).catch((error) => refused.set(alarm.id, error));
-  return refused;
+export interface Handover extends Pick<Ports, 'db' | 'clock' | 'scheduler'> {
+  steps: SyncSteps;
+  now: Moment;
+  /** Gives false, and keeps the error, if the phone refused the call. */
+  succeeds(call: Promise<void>): Promise<boolean>;
 }
 
 const recordOf = (alarm: Alarm, state: AlarmState, { zone }: Moment): AlarmRecord => ({
@@ -32,72 +21,76 @@ const recordOf = (alarm: Alarm, state: AlarmState, { zone }: Moment): AlarmRecor
   noticedAt: null,
 });
 
-export async function withdrawAlarms(
-  { db, scheduler }: PhonePorts,
-  records: AlarmRecord[],
-): Promise<Refusals> {
-  // Still marked as armed, one that was cancelled would be taken for one that rang.
-  const cancelled = records.filter((record) => !hasRung(record));
-  await putAlarms(
-    db,
-    cancelled.map((record) => ({ ...record, state: 'arming' })),
-  );
-  return callInTurn(records, async (record) => {
-    await scheduler.cancel(record.id);
-    if (hasRung(record)) await scheduler.dismiss(record.id);
+const marked = (records: AlarmRecord[], state: AlarmState): AlarmRecord[] =>
+  records.map((record) => ({ ...record, state }));
+
+/** Takes away what is over, and records that with what has rung and what is about to change. */
+export async function clearAndRecord(
+  { db, scheduler, steps, now, succeeds }: Handover,
+  newlySettled: AlarmRecord[],
+): Promise<void> {
+  const stuck = new Set<string>();
+  for (const id of steps.dismiss) if (!(await succeeds(scheduler.dismiss(id)))) stuck.add(id);
+  for (const id of steps.drop) if (!(await succeeds(scheduler.cancel(id)))) stuck.add(id);
+  const cleared = steps.cleared.filter(({ phoneId }) => !stuck.has(phoneId));
+  const fresh = steps.arm.filter(({ id }) => !steps.heldIds.has(id));
+  await db.transaction(async (tx) => {
+    await deleteAlarms(tx, steps.forget);
+    await putAlarms(tx, [
+      ...newlySettled,
+      ...marked(cleared, 'cleared'),
+      // Still marked as armed, one that was cancelled would be taken for one that rang.
+      ...marked(steps.withdraw, 'arming'),
+      ...fresh.map((alarm) => recordOf(alarm, 'arming', now)),
+    ]);
   });
 }
 
-interface Intent {
-  newlySettled: AlarmRecord[];
-  steps: SyncSteps;
-  /** What could not be withdrawn. */
-  stuck: Refusals;
-  now: Moment;
-}
-
-/** Records what has rung, what was withdrawn and what is about to be armed. */
-export async function recordIntent(
-  tx: Sql,
-  { newlySettled, steps, stuck, now }: Intent,
-): Promise<void> {
-  const cleared = steps.withdraw.filter((record) => hasRung(record) && !stuck.has(record.id));
-  const fresh = steps.arm.filter(({ id }) => !steps.heldIds.has(id));
-  await putAlarms(tx, newlySettled);
-  await putAlarms(
-    tx,
-    cleared.map((record) => ({ ...record, state: 'cleared' })),
-  );
-  await deleteAlarms(
-    tx,
-    steps.forget.filter((id) => !stuck.has(id)),
-  );
-  await putAlarms(
-    tx,
-    fresh.map((alarm) => recordOf(alarm, 'arming', now)),
-  );
-}
-
-async function arm({ scheduler, clock }: PhonePorts, alarm: Alarm, isHeld: boolean): Promise<void> {
-  const { id, fireAt, style, title, body, wallClock } = alarm;
+async function handOver({ scheduler, clock, steps }: Handover, alarm: Alarm): Promise<void> {
+  const { id, phoneId, fireAt, style, period } = alarm;
   const soonest = (): number => clock.now().epochMs + HANDOVER_MS;
-  if (fireAt >= soonest()) return scheduler.schedule(id, fireAt, style, { title, body, wallClock });
+  if (period || fireAt >= soonest()) return scheduler.schedule(phoneId, fireAt, style, alarm);
   // It rang while this sync was under way.
-  if (isHeld && !(await scheduler.pendingIds()).includes(id)) return;
-  return scheduler.schedule(id, soonest(), style, { title, body, wallClock: null });
+  if (steps.heldIds.has(id) && !(await scheduler.pendingIds()).includes(phoneId)) return;
+  return scheduler.schedule(phoneId, soonest(), style, { ...alarm, wallClock: null });
 }
 
-export async function armAlarms(
-  ports: PhonePorts,
-  steps: SyncSteps,
-  now: Moment,
-): Promise<Refusals> {
-  const refused = await callInTurn(steps.arm, (alarm) =>
-    arm(ports, alarm, steps.heldIds.has(alarm.id)),
-  );
-  await putAlarms(
-    ports.db,
-    steps.arm.map((alarm) => recordOf(alarm, refused.has(alarm.id) ? 'arming' : 'armed', now)),
-  );
-  return refused;
+async function arm(handover: Handover, alarm: Alarm): Promise<AlarmRecord> {
+  const { steps, succeeds, now } = handover;
+  const isTaken = !steps.busyIds.has(alarm.phoneId) && (await succeeds(handOver(handover, alarm)));
+  return recordOf(alarm, isTaken ? 'armed' : 'arming', now);
+}
+
+/**
+ * Arms and withdraws by turns, soonest first. The phone is never more than one over its limit, and a
+ * kill between a standing alarm and the single ones in its place leaves the next ring armed.
+ */
+export async function armWhatDiffers(handover: Handover): Promise<void> {
+  const { db, scheduler, steps, succeeds } = handover;
+  const turns = Math.max(steps.arm.length, steps.withdraw.length);
+  if (turns === 0) return;
+  const plannedIds = new Set([...steps.arm, ...steps.unchanged].map(({ phoneId }) => phoneId));
+  const withdraws = async ({ phoneId }: AlarmRecord): Promise<boolean> =>
+    plannedIds.has(phoneId) || (!steps.busyIds.has(phoneId) && succeeds(scheduler.cancel(phoneId)));
+
+  const records: AlarmRecord[] = [];
+  const withdrawnIds: string[] = [];
+  for (let turn = 0; turn < turns; turn++) {
+    const [alarm, record] = [steps.arm[turn], steps.withdraw[turn]];
+    if (alarm) records.push(await arm(handover, alarm));
+    if (record && (await withdraws(record))) withdrawnIds.push(record.id);
+  }
+  await db.transaction(async (tx) => {
+    await deleteAlarms(tx, withdrawnIds);
+    await putAlarms(tx, records);
+  });
+}
+
+export async function armTheRestAgain(handover: Handover): Promise<void> {
+  const doubtful: AlarmRecord[] = [];
+  for (const alarm of handover.steps.unchanged) {
+    const record = await arm(handover, alarm);
+    if (record.state !== 'armed') doubtful.push(record);
+  }
+  await putAlarms(handover.db, doubtful);
 }

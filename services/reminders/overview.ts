@@ -32,7 +32,7 @@ export async function reminderOverview({ db, clock }: Core): Promise<ReminderOve
 export async function sendTestReminder({ db, clock, scheduler, reminders }: Core): Promise<void> {
   await reminders.askPermissionOnce();
   if (reminders.health().permission === 'denied') throw new Refusal('Allow notifications first.');
-  const { defaultAlert } = await readSettings(db);
+  const { defaultAlert, usesAlarmClock } = await readSettings(db);
   await scheduler.schedule(
     TEST_ALARM_ID,
     clock.now().epochMs + TEST_DELAY_SECONDS * 1000,
@@ -41,6 +41,10 @@ export async function sendTestReminder({ db, clock, scheduler, reminders }: Core
       title: 'Test reminder',
       body: 'Reminders will arrive like this.',
       wallClock: null,
+      period: null,
+      delivery: usesAlarmClock ? 'alarmClock' : 'exact',
+      isNotice: false,
+      isInCrowd: false,
     },
   );
 }

@@ -1,7 +1,7 @@
 import { readDeviceState, writeDeviceState } from '@/data/preferences';
 import { clearAwayReminders, putAwayReminders, unansweredReminders } from '@/data/reminderHistory';
-import type { Sql } from '@/domain/ports/database';
-import type { PlanInput } from '@/domain/reminders/plan';
+import type { Database } from '@/domain/ports/database';
+import type { Situation } from '@/domain/reminders/candidates';
 import { remindersSince } from '@/domain/reminders/whileAway';
 import { stepThrough } from '@/domain/steps';
 import type { Progress } from '@/domain/steps';
@@ -10,21 +10,23 @@ export type Presence = 'away' | 'returning' | 'present';
 
 /** Notes when the user was last here, and on their return lists what came due since. */
 export async function notePresence(
-  tx: Sql,
+  db: Database,
   user: Presence,
-  found: PlanInput,
+  found: Situation,
   progress: Progress,
 ): Promise<void> {
   if (user === 'away') return;
   const { now } = found;
-  const { lastOpen } = await readDeviceState(tx);
+  const { lastOpen } = await readDeviceState(db);
   // A zone change can jump over reminders even with the app in front.
   const wasAway = lastOpen && (user === 'returning' || lastOpen.zone !== now.zone);
   const cameDue = wasAway ? await stepThrough(remindersSince(lastOpen, found), progress) : [];
-  if (cameDue.length > 0) {
-    const unanswered = await unansweredReminders(tx, now);
-    await clearAwayReminders(tx);
-    await putAwayReminders(tx, [...unanswered, ...cameDue]);
-  }
-  await writeDeviceState(tx, { lastOpen: { epochMs: now.epochMs, zone: now.zone } });
+  await db.transaction(async (tx) => {
+    if (cameDue.length > 0) {
+      const unanswered = await unansweredReminders(tx, now);
+      await clearAwayReminders(tx);
+      await putAwayReminders(tx, [...unanswered, ...cameDue]);
+    }
+    await writeDeviceState(tx, { lastOpen: { epochMs: now.epochMs, zone: now.zone } });
+  });
 }

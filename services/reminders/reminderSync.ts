@@ -2,11 +2,14 @@ import { readDeviceState, writeDeviceState } from '@/data/preferences';
 import type { ReminderPermission } from '@/domain/ports/reminderScheduler';
 import type { Changes } from '@/services/changes';
 import type { Failures } from '@/services/failures';
+import type { SyncOptions } from './survey';
 import { syncAlarms } from './syncAlarms';
-import type { SyncOptions, SyncPorts } from './syncAlarms';
+import type { SyncPorts } from './syncAlarms';
 
 export interface ReminderHealth {
   permission: ReminderPermission;
+  /** Without that, Android rings up to an hour late. */
+  allowsExact: boolean;
   /** Why the last sync could not arm or withdraw everything, unless the user's refusal is why. */
   failure: string | null;
 }
@@ -28,6 +31,7 @@ export function createReminderSync(
 ): ReminderSync {
   const { db, scheduler, changes, failures } = ports;
   let permission: ReminderPermission = 'undetermined';
+  let allowsExact = true;
   let hasAsked = false;
   let failure: string | null = null;
   let owesArmAll = true;
@@ -51,11 +55,13 @@ export function createReminderSync(
       user: owesAwayList ? 'returning' : presence,
     };
     owesArmAll = owesAwayList = false;
-    const errors = await syncAlarms(ports, options).catch((error: unknown) => {
+    const result = await syncAlarms(ports, options).catch((error: unknown) => {
       owesArmAll ||= options.armAll;
       owesAwayList ||= options.user === 'returning';
-      return [error];
+      return { errors: [error], allowsExact };
     });
+    const { errors } = result;
+    allowsExact = result.allowsExact;
     // iOS refuses every alarm once the user has said no, which is not a fault.
     const hasFailed = errors.length > 0 && !isDenied();
     failure = hasFailed ? failures.report("Some reminders couldn't be set", errors[0]) : null;
@@ -84,7 +90,8 @@ export function createReminderSync(
   }
 
   function health(): ReminderHealth {
-    return isDenied() ? { permission: 'denied', failure: null } : { permission, failure };
+    if (isDenied()) return { permission: 'denied', allowsExact, failure: null };
+    return { permission, allowsExact, failure };
   }
 
   return {

@@ -1,18 +1,18 @@
-import { SNOOZE_MINUTES } from '@/constants/reminders';
 import { readAlarms } from '@/data/alarms';
+import { readSettings } from '@/data/preferences';
 import { timelineNamedBy } from '@/data/readTimelines';
 import { claimResponse } from '@/data/reminderHistory';
 import type { Sql } from '@/domain/ports/database';
 import type { ReminderResponse } from '@/domain/ports/reminderScheduler';
-import { occurrenceOfAlarm } from '@/domain/reminders/rung';
+import { cadenceIn, ringDeliveredAt, ringId } from '@/domain/reminders/cadence';
+import { occurrenceOfAlarm } from '@/domain/reminders/ringLog';
 import { snoozeUntil, tick } from '@/domain/series/actions';
 import type { Located } from '@/domain/series/occurrences';
 import { occurrenceId } from '@/domain/series/slot';
 import { isUnsettled } from '@/domain/tasks/task';
 import { MINUTE_MS } from '@/domain/time/localDate';
-import { toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
-import { commit } from '@/services/core';
+import { store } from '@/services/core';
 import type { Core } from '@/services/core';
 import { applyAction } from '@/services/tasks/acting';
 import type { TaskChange } from '@/services/tasks/acting';
@@ -20,16 +20,22 @@ import type { TaskChange } from '@/services/tasks/acting';
 export type ResponseOutcome =
   | { kind: 'nothing' }
   | { kind: 'open'; taskId: string }
-  | { kind: 'snoozed' }
+  | { kind: 'snoozed'; untilMs: number }
   | { kind: 'done'; change: TaskChange };
 
 const NOTHING: ResponseOutcome = { kind: 'nothing' };
 
-async function locateAlarm(sql: Sql, alarmId: string, now: Moment): Promise<Located | null> {
-  const named = await timelineNamedBy(sql, alarmId, { today: now.date });
+async function locateRing(
+  sql: Sql,
+  { alarmId, deliveredAt }: ReminderResponse,
+  now: Moment,
+): Promise<Located | null> {
+  const cadence = cadenceIn(alarmId);
+  const id = cadence ? ringId(ringDeliveredAt(cadence, deliveredAt, now.zone)) : alarmId;
+  const named = await timelineNamedBy(sql, id, { today: now.date });
   if (!named) return null;
   const { timeline, slot } = named;
-  const [record] = await readAlarms(sql, alarmId);
+  const [record] = await readAlarms(sql, id);
   const occurrence = occurrenceOfAlarm(timeline, slot, record, now);
   return occurrence && { timeline, occurrence };
 }
@@ -37,24 +43,40 @@ async function locateAlarm(sql: Sql, alarmId: string, now: Moment): Promise<Loca
 async function answer(tx: Sql, response: ReminderResponse, now: Moment): Promise<ResponseOutcome> {
   const { alarmId, action, deliveredAt } = response;
   const isFirst = await claimResponse(tx, `${alarmId} ${action} ${deliveredAt}`, now.epochMs);
-  const found = isFirst && (await locateAlarm(tx, alarmId, now));
+  const found = isFirst && (await locateRing(tx, response, now));
   if (!found) return NOTHING;
   if (action === 'open') return { kind: 'open', taskId: occurrenceId(found.occurrence) };
   if (!isUnsettled(found.occurrence)) return NOTHING;
-  const snooze = snoozeUntil(toInstant(now.epochMs + SNOOZE_MINUTES * MINUTE_MS));
-  const change = await applyAction(tx, found, action === 'done' ? tick : snooze, now);
-  return change && action === 'done' ? { kind: 'done', change } : { kind: 'snoozed' };
+  if (action === 'done')
+    return { kind: 'done', change: (await applyAction(tx, found, tick, now))! };
+  const minutes = response.minutes ?? (await readSettings(tx)).snoozeMinutes;
+  const untilMs = now.epochMs + minutes * MINUTE_MS;
+  const change = await applyAction(tx, found, snoozeUntil(untilMs), now);
+  return change ? { kind: 'snoozed', untilMs } : NOTHING;
 }
 
-/** Acts on a tap or a button once, however often the system delivers it. Needs no screen. */
+/** Android leaves a notification on show after one of its buttons is pressed. */
+async function takeOffShow(
+  { scheduler }: Core,
+  { alarmId, deliveredAt }: ReminderResponse,
+): Promise<void> {
+  const shownAt = (await scheduler.onShow()).get(alarmId) ?? Infinity;
+  // A response can come again much later, when a new ring has taken its notification's place.
+  if (shownAt < deliveredAt + MINUTE_MS / 2) await scheduler.dismiss(alarmId);
+}
+
+/**
+ * Acts on a tap or a button once, however often the system delivers it. Needs no screen. The system
+ * may stop a background task as soon as it returns, so the sync is waited for.
+ */
 export async function respondToReminder(
   core: Core,
   response: ReminderResponse,
 ): Promise<ResponseOutcome> {
-  const outcome = await commit(core, ['tasks'], (tx, now) => answer(tx, response, now));
-  // The system may stop a background task as soon as it returns, so this sync is waited for.
-  await core.reminders.sync();
-  // Android leaves a notification on show after one of its buttons is pressed.
-  await core.scheduler.dismiss(response.alarmId).catch(() => undefined);
+  const outcome = await store(core, ['tasks'], (tx, now) => answer(tx, response, now));
+  const takenOff = takeOffShow(core, response).catch((error: unknown) =>
+    core.failures.report("Couldn't take a notification away", error),
+  );
+  await Promise.all([takenOff, core.reminders.sync()]);
   return outcome;
 }

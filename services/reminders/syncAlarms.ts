@@ -1,68 +1,53 @@
-import { readAlarms } from '@/data/alarms';
-import { readSettings } from '@/data/preferences';
-import { readRemindedSeries } from '@/data/remindedSeries';
-import type { AlarmRecord } from '@/domain/reminders/alarm';
 import { planAlarms } from '@/domain/reminders/plan';
-import type { PlanInput } from '@/domain/reminders/plan';
-import { isFromAnotherZone, ringLogOf, settle } from '@/domain/reminders/rung';
 import { syncSteps } from '@/domain/reminders/syncSteps';
-import { nameIn } from '@/domain/series/slot';
 import { stepThrough } from '@/domain/steps';
-import type { Moment } from '@/domain/time/moment';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/localDate';
 import type { Ports } from '@/services/core';
 import { paced } from '@/services/progress';
-import { armAlarms, recordIntent, withdrawAlarms } from './handover';
+import { armTheRestAgain, armWhatDiffers, clearAndRecord } from './handover';
 import { notePresence } from './presence';
-import type { Presence } from './presence';
+import { survey } from './survey';
+import type { SyncOptions } from './survey';
 
 export type SyncPorts = Pick<Ports, 'db' | 'clock' | 'scheduler' | 'nextTurn'>;
 
-export interface SyncOptions {
-  armAll: boolean;
-  user: Presence;
+export interface SyncResult {
+  /** Those of the calls that the phone refused. */
+  errors: unknown[];
+  allowsExact: boolean;
 }
 
-interface Survey extends PlanInput {
-  records: AlarmRecord[];
-  /** Those of `records` that differ from what is stored. */
-  newlySettled: AlarmRecord[];
-}
-
-/** Finds out what is asked for, what is armed and what has rung. */
-async function survey(
-  { db, scheduler }: SyncPorts,
-  { armAll, user }: SyncOptions,
-  now: Moment,
-): Promise<Survey> {
-  const { limit } = scheduler;
-  const { defaultAlert } = await readSettings(db);
-  const stored = await readAlarms(db);
-  const names = stored.flatMap(({ id }) => nameIn(id) ?? []).filter(({ slot }) => slot < now.date);
-  const timelines = await db.read((sql) =>
-    readRemindedSeries(sql, { today: now.date, count: limit, names }),
-  );
-  const asksPhone =
-    armAll || user === 'returning' || stored.some((record) => isFromAnotherZone(record, now));
-  const records = settle(stored, now, asksPhone ? await scheduler.pendingIds() : null);
-  const newlySettled = records.filter((record, index) => record !== stored[index]);
-  const log = ringLogOf(records, timelines, now);
-  return { timelines, log, now, limit, defaultAlert, records, newlySettled };
-}
-
-/** Makes the phone match the plan, and gives the errors of the calls that it refused. */
-export async function syncAlarms(ports: SyncPorts, options: SyncOptions): Promise<unknown[]> {
+/** Makes the phone match the plan. */
+export async function syncAlarms(ports: SyncPorts, options: SyncOptions): Promise<SyncResult> {
+  const { db, clock, scheduler } = ports;
   // Taken first: the app may be suspended at any `await`, and `user` is only true of this moment.
-  const now = ports.clock.now();
+  const now = clock.now();
   const progress = paced(ports);
-  const found = await survey(ports, options, now);
-  const plan = await stepThrough(planAlarms(found), progress);
-  const steps = syncSteps({ ...found, plan, armAll: options.armAll });
+  const errors: unknown[] = [];
+  const succeeds = (call: Promise<void>): Promise<boolean> =>
+    call.then(
+      () => true,
+      (error: unknown) => (errors.push(error), false),
+    );
 
-  const stuck = await withdrawAlarms(ports, steps.withdraw);
-  await ports.db.transaction(async (tx) => {
-    await recordIntent(tx, { ...found, steps, stuck });
-    await notePresence(tx, options.user, found, progress);
-  });
-  const refused = await armAlarms(ports, steps, now);
-  return [...stuck.values(), ...refused.values()];
+  // If the system ends the app in mid-sync, this starts it again to finish.
+  await succeeds(scheduler.wakeAt(now.epochMs + MINUTE_MS));
+  const retryAt = now.epochMs + HOUR_MS;
+  let wakeAt: number | null = retryAt;
+  try {
+    const found = await survey(ports, options, now);
+    const plan = await stepThrough(planAlarms(found), progress);
+    const steps = syncSteps({ ...found, plan });
+    const handover = { db, clock, scheduler, steps, now, succeeds };
+    await clearAndRecord(handover, found.newlySettled);
+    await armWhatDiffers(handover);
+
+    await succeeds(scheduler.prepare(found.settings.snoozeMinutes));
+    await notePresence(db, options.user, found, progress);
+    if (options.armAll) await armTheRestAgain(handover);
+    wakeAt = errors.length > 0 ? Math.min(steps.wakeAt ?? retryAt, retryAt) : steps.wakeAt;
+    return { errors, allowsExact: found.allowsExact };
+  } finally {
+    await succeeds(scheduler.wakeAt(wakeAt));
+  }
 }

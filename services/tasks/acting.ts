@@ -6,7 +6,8 @@ import type { Action } from '@/domain/series/actions';
 import { nextOpen } from '@/domain/series/listing';
 import { findOccurrence } from '@/domain/series/occurrences';
 import type { Located } from '@/domain/series/occurrences';
-import type { Due } from '@/domain/series/slot';
+import { nameIn } from '@/domain/series/slot';
+import type { Due, OccurrenceName } from '@/domain/series/slot';
 import { touchedSlots, undo } from '@/domain/series/undo';
 import type { Revision } from '@/domain/series/undo';
 import type { Task } from '@/domain/tasks/task';
@@ -63,15 +64,38 @@ export const act = (core: Core, id: string, action: Action): Promise<TaskChange 
     return found && applyAction(tx, found, action, now);
   });
 
-export const undoChange = (core: Core, { task, revision }: TaskChange): Promise<void> =>
+/** One transaction for them all. Gives what `undoRevisions` takes: a revision for each series it changed. */
+export const actOnAll = (core: Core, ids: string[], action: Action): Promise<Revision[]> =>
   commit(core, ['tasks'], async (tx, now) => {
-    const { seriesId } = task;
-    const names = touchedSlots(revision).map((slot) => ({ seriesId, slot }));
-    const before = await findTimeline(tx, seriesId, {
-      today: now.date,
-      since: revision.before.from,
-      names,
-    });
-    if (!before) throw taskIsGone();
-    await putRevision(tx, { before, after: undo(before, revision, now) });
+    const bySeries = new Map<string, OccurrenceName[]>();
+    for (const name of ids.flatMap((id) => nameIn(id) ?? []))
+      bySeries.set(name.seriesId, [...(bySeries.get(name.seriesId) ?? []), name]);
+    const revisions: Revision[] = [];
+    for (const [seriesId, names] of bySeries) {
+      const before = await findTimeline(tx, seriesId, { today: now.date, names });
+      if (!before) continue;
+      const after = names.reduce((timeline, { slot }) => {
+        const occurrence = findOccurrence(timeline, slot, now);
+        return occurrence ? action(timeline, occurrence, now) : timeline;
+      }, before);
+      if (after === before) continue;
+      await putRevision(tx, { before, after });
+      revisions.push({ before, after });
+    }
+    return revisions;
   });
+
+export const undoRevisions = (core: Core, revisions: Revision[]): Promise<void> =>
+  commit(core, ['tasks'], async (tx, now) => {
+    for (const revision of revisions) {
+      const seriesId = revision.before.series.id;
+      const names = touchedSlots(revision).map((slot) => ({ seriesId, slot }));
+      const reach = { today: now.date, since: revision.before.from, names };
+      const before = await findTimeline(tx, seriesId, reach);
+      if (!before) throw taskIsGone();
+      await putRevision(tx, { before, after: undo(before, revision, now) });
+    }
+  });
+
+export const undoChange = (core: Core, { revision }: TaskChange): Promise<void> =>
+  undoRevisions(core, [revision]);

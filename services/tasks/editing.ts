@@ -14,7 +14,7 @@ import { taskOf } from '@/domain/tasks/taskOf';
 import { addDays } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { releaseFiles } from '@/services/attachments/releaseFiles';
-import { commit, query } from '@/services/core';
+import { commit, query, store } from '@/services/core';
 import type { Core } from '@/services/core';
 import { applyAction, locate, taskIsGone } from './acting';
 import type { TaskChange } from './acting';
@@ -86,6 +86,8 @@ export async function addTask(core: Core, draft: TaskDraft): Promise<Task> {
   return task;
 }
 
+const NOT_IN_ALARMS: string[] = ['body', 'color', 'attachments'] satisfies (keyof TaskDraft)[];
+
 /**
  * Saves what an editor changed. The content is that which the editor was showing: the occurrence's
  * own if `wasOwn`, and otherwise the series', even if a notification has ticked it meanwhile.
@@ -96,7 +98,10 @@ export async function editTask(
   changes: Partial<TaskDraft>,
   wasOwn = true,
 ): Promise<TaskChange | null> {
-  const { change, released } = await commit(core, ['tasks'], async (tx, now) => {
+  const save = Object.keys(changes).every((field) => NOT_IN_ALARMS.includes(field))
+    ? store
+    : commit;
+  const { change, released } = await save(core, ['tasks'], async (tx, now) => {
     const located = await locateForEdit(tx, id, now, changes.slot);
     const { series } = located.timeline;
     const own = wasOwn ? located.occurrence.stored?.own : null;

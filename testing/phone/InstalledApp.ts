@@ -1,5 +1,6 @@
 import { createDatabase } from '@/data/database';
-import { createPhoneScheduler, toReminderResponse } from '@/device/reminders/phoneScheduler';
+import { toReminderResponse } from '@/device/reminders/buttons';
+import { createPhoneScheduler } from '@/device/reminders/phoneScheduler';
 import type { ReminderResponse } from '@/domain/ports/reminderScheduler';
 import { remembered } from '@/domain/remembered';
 import { momentAt } from '@/domain/time/moment';
@@ -13,7 +14,9 @@ import { sqliteDriver } from '@/testing/sqliteDriver';
 import { fakeNotifications, responseTo, TAP } from './fakeNotifications';
 import type { FakePhone, Ring } from './FakePhone';
 
-export type Button = 'done' | 'snooze' | typeof TAP;
+/** From left to right. */
+const BUTTONS = ['done', 'snooze', 'snoozeAnHour'] as const;
+export type Button = (typeof BUTTONS)[number] | typeof TAP;
 
 const never = () => new Promise<never>(() => {});
 
@@ -25,7 +28,7 @@ export class InstalledApp {
   core: Core | null = null;
   outcomes: ResponseOutcome[] = [];
   /** Runs ahead of each call to the library. Throwing fails the call. */
-  onLibraryCall: (name: string) => unknown = () => {};
+  onLibraryCall: (name: string, argument: unknown) => unknown = () => {};
   private notifications!: ReturnType<typeof fakeNotifications>;
   private isListening = false;
   private work: Promise<unknown>[] = [];
@@ -41,6 +44,7 @@ export class InstalledApp {
     // A simulated life runs the same few statements thousands of times.
     const { raw } = this.driver;
     raw.prepare = remembered(raw.prepare.bind(raw)) as typeof raw.prepare;
+    phone.runTask = () => this.runTask();
   }
 
   get isInFront() {
@@ -66,7 +70,10 @@ export class InstalledApp {
       all: mortal(driver.all),
       script: mortal(driver.script),
     };
-    this.notifications = fakeNotifications(phone, (name) => step() ?? this.onLibraryCall(name));
+    this.notifications = fakeNotifications(
+      phone,
+      (...call) => step() ?? this.onLibraryCall(...call),
+    );
     const core: Core = createCore(
       this.tamper({
         db: createDatabase(async () => connection),
@@ -130,6 +137,13 @@ export class InstalledApp {
     await this.finish();
   }
 
+  /** expo-task-manager ends an app that it started, once the task returns. */
+  async runTask() {
+    const wasRunning = this.core !== null;
+    await this.finish(this.start().reminders.sync());
+    if (!wasRunning) this.kill();
+  }
+
   leave() {
     this.phone.askApp = null;
     this.core?.reminders.leftFront();
@@ -144,12 +158,10 @@ export class InstalledApp {
   /** Delivers a press as ExpoHandlingDelegate.kt and EmitterModule.swift do. */
   async press(ring: Ring, button: Button) {
     const { phone } = this;
-    const action = phone.categories
-      .get(ring.category)
-      ?.find(({ identifier }: { identifier: string }) => identifier === button);
+    const action = button !== TAP && phone.categories.get(ring.category)?.[BUTTONS.indexOf(button)];
     if (button !== TAP && !action) throw new Error(`The notification has no ${button} button`);
     if (button === TAP || phone.platform === 'ios') phone.shown.delete(ring.id);
-    const response = responseTo(ring, button);
+    const response = responseTo(ring, action ? action.identifier : TAP);
     this.start();
     // Android runs the background task and tells the listeners, or the next ones to be added.
     if (phone.platform === 'android' && button !== TAP && !this.isInFront) {

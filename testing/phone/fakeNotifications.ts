@@ -1,35 +1,37 @@
-import { ANDROID_ALARM_LIMIT, IOS_PENDING_LIMIT } from './FakePhone';
+import { IOS_PENDING_LIMIT } from './FakePhone';
 import type { FakePhone, PendingRequest, Ring } from './FakePhone';
 import { askForPermission, permissionStatus } from './fakePermissions';
+import type { RepeatingTrigger } from './fakeTriggers';
 import { instantOf } from './zoneRules';
 
 export const TAP = 'expo.modules.notifications.actions.DEFAULT';
 
-type Trigger =
-  | { type: 'date'; date: number; channelId?: string }
-  | ({ type: 'calendar' } & Record<'year' | 'month' | 'day' | 'hour' | 'minute', number>);
+type OneOff =
+  | { type: 'date'; date: number }
+  | ({ type: 'calendar' } & Record<
+      'year' | 'month' | 'day' | 'hour' | 'minute' | 'second',
+      number
+    >);
+type Trigger = (OneOff | RepeatingTrigger) & { channelId?: string; delivery?: string };
 type Request = Pick<PendingRequest, 'identifier' | 'content'> & { trigger: Trigger };
 type Listener = (event: unknown) => void;
 
-/** As ExpoSchedulingDelegate.kt: a time in the past deletes the request with that id. */
 function scheduleOnAndroid(phone: FakePhone, { identifier, content, trigger }: Request) {
-  if (trigger.type !== 'date') throw new Error(`Trigger of type: ${trigger.type} is not supported`);
-  phone.pending.delete(identifier);
-  if (trigger.date < phone.epochMs) return;
-  if (phone.pending.size >= ANDROID_ALARM_LIMIT) throw new Error('Too many concurrent alarms');
-  phone.pending.set(identifier, {
+  if (trigger.type === 'calendar') throw new Error('Trigger of type: calendar is not supported');
+  phone.armOnAndroid({
     identifier,
     content,
     channelId: trigger.channelId,
-    at: trigger.date,
+    isAlarmClock: trigger.delivery === 'alarmClock',
+    ...(trigger.type === 'date' ? { date: trigger.date } : { repeats: trigger }),
   });
 }
 
 /** As TriggerRecords.swift: a date becomes an interval in whole seconds, which must be positive. */
-function iosTiming(phone: FakePhone, trigger: Trigger) {
+function iosTiming(phone: FakePhone, trigger: OneOff) {
   if (trigger.type === 'calendar') {
-    const { year, month, day, hour, minute } = trigger;
-    const wall = Date.UTC(year, month - 1, day, hour, minute);
+    const { year, month, day, hour, minute, second } = trigger;
+    const wall = Date.UTC(year, month - 1, day, hour, minute, second);
     const at = instantOf(wall, phone.zone);
     return { wall, at: at > phone.epochMs ? at : Infinity };
   }
@@ -40,7 +42,9 @@ function iosTiming(phone: FakePhone, trigger: Trigger) {
 
 function scheduleOnIos(phone: FakePhone, { identifier, content, trigger }: Request) {
   if (phone.permission !== 'allowed') throw new Error('Notifications are not allowed');
-  phone.pending.set(identifier, { identifier, content, ...iosTiming(phone, trigger) });
+  if (trigger.type === 'date' || trigger.type === 'calendar')
+    phone.pending.set(identifier, { identifier, content, ...iosTiming(phone, trigger) });
+  else phone.repeatOnIos({ identifier, content, repeats: trigger });
   if (phone.pending.size <= IOS_PENDING_LIMIT) return;
   const latest = [...phone.pending.values()].reduce((a, b) => (b.at > a.at ? b : a));
   phone.pending.delete(latest.identifier);
@@ -75,7 +79,7 @@ function subscribe(listeners: Set<Listener>, listener: Listener) {
  */
 export function fakeNotifications(
   phone: FakePhone,
-  beforeCall: (name: string) => unknown = () => {},
+  beforeCall: (name: string, argument: unknown) => unknown = () => {},
 ) {
   const receivedListeners = new Set<Listener>();
   const responseListeners = new Set<Listener>();
@@ -89,6 +93,11 @@ export function fakeNotifications(
     cancelAllScheduledNotificationsAsync: () => phone.pending.clear(),
     dismissNotificationAsync: (id: string) => void phone.shown.delete(id),
     getAllScheduledNotificationsAsync: () => [...phone.pending.values()],
+    getPresentedNotificationsAsync: () => [...phone.shown.values()].map(notificationOf),
+    getExactAlarmPermissionsAsync: () => ({
+      granted: phone.platform === 'ios' || phone.allowsExact,
+    }),
+    requestExactAlarmPermissionsAsync: () => ({ granted: (phone.allowsExact ||= phone.willAllow) }),
     getPermissionsAsync: () => permissionStatus(phone),
     requestPermissionsAsync: () => askForPermission(phone),
     setNotificationCategoryAsync: (id: string, actions: unknown) =>
@@ -101,7 +110,7 @@ export function fakeNotifications(
   const guarded = Object.entries(nativeCalls).map(([name, call]) => [
     name,
     async (first: never, second: never) => {
-      await beforeCall(name);
+      await beforeCall(name, first);
       return call(first, second);
     },
   ]);
@@ -110,8 +119,14 @@ export function fakeNotifications(
     library: {
       ...Object.fromEntries(guarded),
       AndroidImportance: { NONE: 2, MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6 },
-      AndroidNotificationPriority: { HIGH: 'high' },
-      SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
+      AndroidNotificationPriority: { HIGH: 'high', MAX: 'max' },
+      SchedulableTriggerInputTypes: {
+        CALENDAR: 'calendar',
+        DATE: 'date',
+        DAILY: 'daily',
+        WEEKLY: 'weekly',
+        MONTHLY: 'monthly',
+      },
       setNotificationHandler: (given: typeof handler) => void (handler = given),
       addNotificationReceivedListener: (listener: Listener) =>
         subscribe(receivedListeners, listener),

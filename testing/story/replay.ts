@@ -7,7 +7,7 @@ import { completeTask, reopenTask, skipTask } from '@/services/tasks/completion'
 import { FakePhone } from '@/testing/phone/FakePhone';
 import type { Ring } from '@/testing/phone/FakePhone';
 import { InstalledApp } from '@/testing/phone/InstalledApp';
-import { dueWords, dueWordsOn } from '@/testing/phone/ringText';
+import { dueWords, isAbout } from '@/testing/phone/ringText';
 import { findShown, historyRows, moveTask, openRows, typePhrase } from './screens';
 import { readStep, readStory } from './story';
 import type { Step, Story } from './story';
@@ -72,8 +72,8 @@ class Replay {
     } while (phone.epochMs < end);
   }
 
-  private fly(zone: string) {
-    this.phone.flyTo(zone);
+  private async fly(zone: string) {
+    await this.phone.flyTo(zone);
     return this.syncIfInFront();
   }
 
@@ -94,7 +94,7 @@ class Replay {
 
   private press({ press: button, on: title, due }: Step<'press'>) {
     const ring = this.rings
-      .filter((each) => each.title === title && dueWordsOn(each) === dueWords(due))
+      .filter((each) => each.title === title && isAbout(each, each.localTime, due))
       .at(-1);
     if (!ring) throw new Error(`No notification has said "${title}", "${dueWords(due)}".`);
     return this.app.press(ring, button);

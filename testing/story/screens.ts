@@ -28,12 +28,17 @@ export async function saveInEditor(
   return editTask(core, id, changesBetween(draft, change(draft)), task.hasOwnContent);
 }
 
-export async function typePhrase(core: Core, { type, remind }: Step<'type'>) {
+export async function typePhrase(core: Core, { type, remind, insist }: Step<'type'>) {
   const phrase = parsePhrase(type, { now: core.clock.now(), weekStart });
   const task = await addTask(core, newDraft(phrase));
-  if (!remind) return task;
-  if (!task.dueDate && remind.length > 0) throw new Error('A task with no date has no reminder.');
-  await saveInEditor(core, task.id, (draft) => ({ ...draft, reminders: remind }));
+  if (!remind && insist === undefined) return task;
+  if (!task.dueDate && (remind?.length || insist))
+    throw new Error('A task with no date has no reminder.');
+  await saveInEditor(core, task.id, (draft) => ({
+    ...draft,
+    reminders: remind ?? draft.reminders,
+    keepRemindingMin: insist ?? null,
+  }));
   return task;
 }
 

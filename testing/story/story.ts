@@ -25,7 +25,7 @@ const STEPS = {
   type: v.strictObject({
     type: v.string(),
     remind: v.optional(v.array(v.pipe(v.number(), v.integer(), v.minValue(0)))),
-    insist: v.optional(v.never('The app has no "keep reminding" yet')),
+    insist: v.optional(v.number()),
   }),
   at: v.strictObject({ at: localTime }),
   close: v.strictObject({ close: v.literal(true) }),

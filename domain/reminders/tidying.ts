@@ -1,0 +1,59 @@
+// Which notifications a sync takes off show.
+import { nameIn } from '@/domain/series/slot';
+import type { Moment } from '@/domain/time/moment';
+import { hasRung } from './alarm';
+import type { AlarmRecord } from './alarm';
+import type { RingLog } from './ringLog';
+import { isByFastClock, isOnShow, REMEMBERED_MS } from './rung';
+import type { Evidence } from './rung';
+
+/** Past this many, a notification goes once its series has rung again. */
+const MOST_REPEATS_ON_SHOW = 24;
+/** For those that ring before the next sync, where the phone shows only so many. */
+const LEAST_ROOM = 12;
+
+export interface Tidying {
+  /** Rings that are over and done with. */
+  cleared: AlarmRecord[];
+  /** The phone's ids of the notifications to take away. */
+  dismiss: string[];
+  /** Those of `cleared` that are not on show, which the phone may still be holding. */
+  unseen: AlarmRecord[];
+  /** How many more the phone can show after that. */
+  room: number;
+}
+
+export const isForgettable = (record: AlarmRecord, now: Moment): boolean =>
+  record.fireAt < now.epochMs - REMEMBERED_MS;
+
+/** Of rings in the order that they came. Without this, those of an unticked series would pile up. */
+function worthShowing(rings: AlarmRecord[], { now, abilities }: Evidence): AlarmRecord[] {
+  const latest = new Set(new Map(rings.map((ring) => [nameIn(ring.id)?.seriesId, ring])).values());
+  const repeats = rings
+    .slice(-MOST_REPEATS_ON_SHOW)
+    .filter((ring) => !latest.has(ring) && !isForgettable(ring, now));
+  return [...repeats, ...rings.filter((ring) => latest.has(ring))].slice(
+    LEAST_ROOM - abilities.mostOnShow,
+  );
+}
+
+export function tidying(records: AlarmRecord[], log: RingLog, evidence: Evidence): Tidying {
+  const { onShow, now, abilities } = evidence;
+  const rung = records.filter(hasRung).sort((a, b) => a.fireAt - b.fireAt);
+  const shown = rung.filter((ring) => isOnShow(ring, evidence));
+  const kept = new Set(worthShowing(shown.filter(log.isWanted), evidence));
+  const takenOff = new Set(shown.filter((ring) => !kept.has(ring)));
+  const isOver = (ring: AlarmRecord): boolean =>
+    takenOff.has(ring) || !log.isWanted(ring) || (isForgettable(ring, now) && !kept.has(ring));
+  const cleared = rung.filter((ring) => ring.state === 'rung' && isOver(ring));
+  const dismiss = [
+    ...[...takenOff].map(({ phoneId }) => phoneId),
+    ...[...onShow].filter(([, at]) => isByFastClock(at, now)).map(([id]) => id),
+  ];
+  return {
+    cleared,
+    dismiss,
+    unseen: cleared.filter((ring) => !takenOff.has(ring)),
+    room: abilities.mostOnShow - onShow.size + dismiss.length,
+  };
+}

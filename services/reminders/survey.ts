@@ -1,0 +1,62 @@
+import { readAlarms } from '@/data/alarms';
+import { readDeviceState, readSettings } from '@/data/preferences';
+import { readRemindedSeries } from '@/data/remindedSeries';
+import type { AlarmRecord } from '@/domain/reminders/alarm';
+import type { PlanInput } from '@/domain/reminders/plan';
+import { ringLogOf } from '@/domain/reminders/ringLog';
+import { isFromAnotherZone, settle } from '@/domain/reminders/rung';
+import type { Evidence } from '@/domain/reminders/rung';
+import { firstDayAway } from '@/domain/reminders/whileAway';
+import { nameIn } from '@/domain/series/slot';
+import type { Moment } from '@/domain/time/moment';
+import type { Ports } from '@/services/core';
+import type { Presence } from './presence';
+
+export interface SyncOptions {
+  /** Trust nothing that is recorded as armed: a force-stop drops Android's alarms silently. */
+  armAll: boolean;
+  user: Presence;
+}
+
+export interface Survey extends PlanInput, Evidence {
+  records: AlarmRecord[];
+  /** Those of `records` that differ from what is stored. */
+  newlySettled: AlarmRecord[];
+}
+
+/** Finds out what is asked for, what is armed and what has rung. */
+export async function survey(
+  { db, scheduler }: Pick<Ports, 'db' | 'scheduler'>,
+  { armAll, user }: SyncOptions,
+  now: Moment,
+): Promise<Survey> {
+  const { abilities } = scheduler;
+  const [settings, stored, device, onShow, allowsExact] = await Promise.all([
+    readSettings(db),
+    readAlarms(db),
+    user === 'returning' ? readDeviceState(db) : null,
+    scheduler.onShow(),
+    scheduler.allowsExact(),
+  ]);
+  const asksPhone =
+    armAll || user === 'returning' || stored.some((record) => isFromAnotherZone(record, now));
+  const pendingIds = asksPhone ? await scheduler.pendingIds() : null;
+  const evidence = { now, abilities, pendingIds, onShow, hasWatched: user === 'present' };
+  const records = settle(stored, evidence);
+  const unchanged = new Set(stored);
+
+  const names = records.flatMap(({ id }) => nameIn(id) ?? []).filter(({ slot }) => slot < now.date);
+  const since = device?.lastOpen ? firstDayAway(device.lastOpen, now) : now.date;
+  const timelines = await db.read((sql) =>
+    readRemindedSeries(sql, { today: now.date, since, count: abilities.limit, names }),
+  );
+  return {
+    ...evidence,
+    timelines,
+    log: ringLogOf(records, timelines, now),
+    settings,
+    allowsExact,
+    records,
+    newlySettled: records.filter((record) => !unchanged.has(record)),
+  };
+}
