@@ -1,6 +1,6 @@
 import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
-import { App } from '@/app/App';
+import { createElement } from 'react';
 import { defineBackgroundTasks } from '@/device/reminders/backgroundTasks';
 import { watchUncaughtErrors } from '@/device/uncaughtErrors';
 import { respondToReminder } from '@/services/reminders/responses';
@@ -16,4 +16,8 @@ defineBackgroundTasks({
   refresh: () => core.reminders.sync(),
 });
 
-registerRootComponent(App);
+registerRootComponent(function Root() {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- a background task has no time to load screens
+  const { App } = require('@/app/App') as typeof import('@/app/App');
+  return createElement(App);
+});

@@ -1,14 +1,12 @@
 import type { Sql } from '@/domain/ports/database';
 import { isUnanswered } from '@/domain/reminders/whileAway';
 import type { AwayReminder } from '@/domain/reminders/whileAway';
-import { findOccurrence } from '@/domain/series/occurrences';
 import type { Task } from '@/domain/tasks/task';
 import { taskOf } from '@/domain/tasks/taskOf';
 import { DAY_MS } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
-import { selectTimelines } from './readTimelines';
 import { upsertRows } from './rows';
-import { SHOWN } from './series';
+import { occurrencesNamed } from './tasks';
 
 const RESPONSES_KEPT_MS = 60 * DAY_MS;
 
@@ -23,21 +21,11 @@ export async function unansweredReminders(sql: Sql, now: Moment): Promise<(Task 
   const names = await sql.all<AwayReminder>(
     'SELECT seriesId, slot, due, fireAt FROM away_reminders ORDER BY fireAt',
   );
-  if (names.length === 0) return [];
-  const timelines = await selectTimelines(
-    sql,
-    SHOWN,
-    ['WHERE id IN (SELECT seriesId FROM away_reminders)', []],
-    { today: now.date, names },
-  );
-  const byId = new Map(timelines.map((timeline) => [timeline.series.id, timeline]));
   const tasks = new Map<string, Task & AwayReminder>();
-  for (const reminder of names) {
-    const { seriesId, slot, due, fireAt } = reminder;
-    const timeline = byId.get(seriesId);
-    const occurrence = timeline && findOccurrence(timeline, slot, now);
-    if (!occurrence || !isUnanswered(reminder, occurrence, now)) continue;
-    const task = taskOf(timeline.series, occurrence);
+  for (const { name, series, occurrence } of await occurrencesNamed(sql, names, now)) {
+    if (!isUnanswered(name, occurrence, now)) continue;
+    const { due, fireAt } = name;
+    const task = taskOf(series, occurrence);
     tasks.set(task.id, { ...task, due, fireAt });
   }
   return [...tasks.values()].sort((a, b) => b.fireAt - a.fireAt);

@@ -9,7 +9,7 @@ import type { Moment } from '@/domain/time/moment';
 import { selectNotes, selectNoteSummaries } from './notes';
 import { selectTimelines } from './readTimelines';
 import { LIST } from './rows';
-import { DONE, OPEN_SINGLE, RUNNING, SHOWN } from './series';
+import { DONE, OPEN_SINGLE, RUNNING, SHOWN, SKIPPED_SINGLE } from './series';
 import { listedTasks, selectStoredTasks } from './tasks';
 
 /** GLOB skips ahead several times faster than `instr`. Its own wildcards are made text. */
@@ -55,7 +55,8 @@ export async function findTasks(
     `occurrences WHERE rowid IN (SELECT id FROM (
        SELECT occurrences.rowid AS id, occurrences.updatedAt FROM series NOT INDEXED
          CROSS JOIN occurrences ON seriesId = series.id
-         WHERE isSingle = 1 AND ${holdsAll('series', words)} AND own IS NULL AND ${DONE}
+         WHERE isSingle = 1 AND ${holdsAll('series', words)} AND own IS NULL
+           AND (${DONE} OR ${SKIPPED_SINGLE})
        UNION ALL SELECT occurrences.rowid, occurrences.updatedAt FROM occurrences NOT INDEXED
          CROSS JOIN series ON seriesId = series.id
          WHERE ${holdsAll('occurrences', words)} AND occurrences.deletedAt IS NULL

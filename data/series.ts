@@ -62,6 +62,8 @@ export const OPEN_SINGLE = 'openFrom IS NOT NULL AND isSingle = 1';
 export const RUNNING = "openFrom IS NOT NULL AND isSingle = 0 AND coalesce(openUntil, '~') >= ?";
 /** Occurrences that are done and outside the Bin. */
 export const DONE = "status = 'done' AND occurrences.deletedAt IS NULL";
+/** For occurrences joined to their series. */
+export const SKIPPED_SINGLE = "status = 'skipped' AND isSingle = 1 AND series.deletedAt IS NULL";
 
 /** `clauses` is what follows `FROM series`. */
 export async function selectSeries<Fields>(

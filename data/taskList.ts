@@ -3,7 +3,7 @@ import { soonestFirst } from '@/domain/tasks/task';
 import type { Task, TaskFilter, TaskSort } from '@/domain/tasks/task';
 import type { Moment } from '@/domain/time/moment';
 import { selectTimelines } from './readTimelines';
-import { DONE, OPEN_SINGLE, RUNNING, SHOWN } from './series';
+import { DONE, OPEN_SINGLE, RUNNING, SHOWN, SKIPPED_SINGLE } from './series';
 import { listedTasks, missedCounts, selectStoredTasks } from './tasks';
 
 export interface TaskListQuery {
@@ -56,15 +56,21 @@ async function listOpen(sql: Sql, { sort, limit }: TaskListQuery, now: Moment): 
   return tasks;
 }
 
-/** The first `limit` tasks. Under All, open tasks come first unless the order is manual. */
+/** A task with no repeat has no History to be found in. */
+const skippedSingles = (sort: TaskSort): string =>
+  `occurrences INDEXED BY occurrences_skipped CROSS JOIN series ON seriesId = series.id
+   WHERE ${SKIPPED_SINGLE} ORDER BY ${sort === 'manual' ? 'manualOrder' : 'dueDate DESC'}`;
+
+/** The first `limit` tasks. All has the open, the skipped and then the done, unless the order is manual. */
 export async function listTasks(sql: Sql, query: TaskListQuery, now: Moment): Promise<Task[]> {
   const { filter, sort, limit } = query;
-  const open = filter === 'done' ? [] : await listOpen(sql, query, now);
-  const room = sort === 'manual' ? limit : limit - open.length;
-  if (filter === 'open' || room === 0) return open;
-  const tasks = open.concat(
-    await selectStoredTasks(sql, `${DONE_SOURCES[sort]} LIMIT ?`, [room], now),
-  );
+  let tasks = filter === 'done' ? [] : await listOpen(sql, query, now);
+  if (filter === 'open') return tasks;
+  for (const source of [...(filter === 'all' ? [skippedSingles(sort)] : []), DONE_SOURCES[sort]]) {
+    const room = sort === 'manual' ? limit : limit - tasks.length;
+    if (room > 0)
+      tasks = tasks.concat(await selectStoredTasks(sql, `${source} LIMIT ?`, [room], now));
+  }
   if (sort === 'manual') tasks.sort((a, b) => a.manualOrder - b.manualOrder);
   return tasks.slice(0, limit);
 }

@@ -1,14 +1,18 @@
 import type { Sql, SqlValue } from '@/domain/ports/database';
 import { listedOccurrences } from '@/domain/series/listing';
 import { countMissed, lapsedBefore } from '@/domain/series/missedCount';
-import { storedOccurrences } from '@/domain/series/occurrences';
+import { findOccurrence, storedOccurrences } from '@/domain/series/occurrences';
+import type { Occurrence } from '@/domain/series/occurrences';
 import type { Timeline, Timing } from '@/domain/series/series';
 import { UNDATED } from '@/domain/series/slot';
+import type { OccurrenceName } from '@/domain/series/slot';
 import type { Task } from '@/domain/tasks/task';
 import { taskOf } from '@/domain/tasks/taskOf';
 import type { ShownSeries } from '@/domain/tasks/taskOf';
 import type { Moment } from '@/domain/time/moment';
-import { selectStored, seriesWithIds } from './series';
+import { selectTimelines } from './readTimelines';
+import { LIST } from './rows';
+import { selectStored, seriesWithIds, SHOWN } from './series';
 
 export const listedTasks = (timelines: Timeline<ShownSeries>[], now: Moment): Task[] =>
   timelines.flatMap((timeline) =>
@@ -35,6 +39,27 @@ export async function selectStoredTasks(
     return shown.map((occurrence) => taskOf(series, occurrence));
   });
 }
+
+/** Leaves out those that are gone or in the Bin. */
+export async function occurrencesNamed<Name extends OccurrenceName>(
+  sql: Sql,
+  names: Name[],
+  now: Moment,
+): Promise<{ name: Name; series: ShownSeries; occurrence: Occurrence }[]> {
+  if (names.length === 0) return [];
+  const ids = JSON.stringify([...new Set(names.map(({ seriesId }) => seriesId))]);
+  const reach = { today: now.date, names };
+  const timelines = await selectTimelines(sql, SHOWN, [`WHERE id IN ${LIST}`, [ids]], reach);
+  const byId = new Map(timelines.map((timeline) => [timeline.series.id, timeline]));
+  return names.flatMap((name) => {
+    const timeline = byId.get(name.seriesId);
+    const occurrence = timeline && findOccurrence(timeline, name.slot, now);
+    return occurrence ? [{ name, series: timeline.series, occurrence }] : [];
+  });
+}
+
+export const tasksNamed = async (sql: Sql, names: OccurrenceName[], now: Moment): Promise<Task[]> =>
+  (await occurrencesNamed(sql, names, now)).map((found) => taskOf(found.series, found.occurrence));
 
 /** How many occurrences of each series are missed, by its id. */
 export async function missedCounts(

@@ -43,6 +43,9 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     const phone = new FakePhone(platform, ms('01-04T10:00'), ZONE);
     const old = createPhoneScheduler({ platform, library: fakeNotifications(phone).library });
     for (const each of alarms) await old.schedule(each.id, each.fireAt, each.style, each);
+    const options = { opensAppToForeground: platform === 'ios' };
+    const buttons = ['done', 'snooze'].map((identifier) => ({ identifier, options }));
+    phone.categories.set('reminder', buttons);
     const app = new InstalledApp(phone);
     writeVersion1(app.driver, { tasks: series('Tablets', fields), alarms, ...otherTables });
     const rings = [];

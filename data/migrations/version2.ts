@@ -109,6 +109,7 @@ export const DROP_TASKS = `
     WHERE status = 'done' AND deletedAt IS NULL;
   CREATE INDEX occurrences_by_completion ON occurrences (completedOn, dueDate)
     WHERE status = 'done' AND deletedAt IS NULL;
+  CREATE INDEX occurrences_skipped ON occurrences (seriesId) WHERE status = 'skipped';
   CREATE INDEX occurrences_in_bin ON occurrences (deletedAt) WHERE deletedAt IS NOT NULL;
 
   CREATE INDEX attachments_by_file ON attachments (localPath);

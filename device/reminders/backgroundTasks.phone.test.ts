@@ -21,7 +21,7 @@ jest.mock('expo-background-task', () => ({
 /** A process started with no screen after a ring. `run` runs the task that a library registered. */
 async function startedBySystem() {
   jest.clearAllMocks();
-  const tools = await openPhone(Platform.OS as never);
+  const tools = await openPhone(Platform.OS as never, { runsTasks: false });
   const { app } = tools;
   await tools.add(TABLETS);
   app.kill();
@@ -45,16 +45,14 @@ test('a button has done all its work by the time its task returns', async () => 
   expect(await ringsUntil('2027-01-05T12:00')).toEqual(['05 08:11']);
 });
 
-test('a payload that is not a button changes nothing', async () => {
-  const { phone, run } = await startedBySystem();
-  await run(Notifications, { notification: null, data: {} });
-  expect(phone.shown.size).toBe(1);
-});
-
-test('the refresh task follows a change of zone', async () => {
+test.each([
+  ['the refresh task', BackgroundTask, undefined],
+  ['the notification task, given no response,', Notifications, {}],
+])('%s follows a change of zone', async (_, library, data) => {
   const { phone, app, run, ringsUntil } = await startedBySystem();
-  phone.flyTo('Asia/Tokyo');
-  await run(BackgroundTask);
+  await phone.flyTo('America/New_York');
+  await run(library, data);
   app.kill();
+  expect(phone.shown.size).toBe(1);
   expect(await ringsUntil('2027-01-07T00:00')).toEqual(['06 08:00']);
 });

@@ -23,6 +23,7 @@ describe.each([false, true])('with the app in front: %s', (isInFront) => {
   ] as const)('on %s, %s sounds: %s, vibrates: %s', async (platform, style, sounds, vibrates) => {
     const { phone, notifications, scheduler } = setUp(platform);
     if (isInFront) phone.askApp = notifications.ringInFront;
+    await scheduler.prepare(10);
     await scheduler.schedule('a', NOON, style, DETAILS);
     expect(await phone.passTimeTo(NOON)).toMatchObject([{ id: 'a', at: NOON, sounds, vibrates }]);
   });
@@ -41,10 +42,12 @@ describe.each(['ios', 'android'])('%s', (platform) => {
   test('the response that launched the app is delivered to the first listener only', async () => {
     const { phone, notifications, scheduler } = setUp(platform);
     await scheduler.schedule('a', NOON, 'both', DETAILS);
-    notifications.emitResponse(responseTo((await phone.passTimeTo(NOON))[0], 'snooze'));
+    notifications.emitResponse(responseTo((await phone.passTimeTo(NOON))[0], 'snooze-15'));
     const listener = { onResponse: jest.fn(), onRing: jest.fn() };
     scheduler.listen(listener)();
     scheduler.listen(listener);
-    expect(listener.onResponse.mock.calls).toMatchObject([[{ alarmId: 'a', action: 'snooze' }]]);
+    expect(listener.onResponse.mock.calls).toMatchObject([
+      [{ alarmId: 'a', action: 'snooze', minutes: 15 }],
+    ]);
   });
 });

@@ -13,7 +13,7 @@ export interface Phone {
 }
 
 /** For an alarm with this id, the patch of expo-notifications runs the background task and shows nothing. */
-export const WAKE_ID = 'wake';
+const WAKE_ID = 'wake';
 /** iOS cannot be asked to vibrate, but it does so along with any sound, even a silent one. */
 const SILENT_SOUND = 'silence.wav';
 

@@ -20,6 +20,13 @@ jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => (
 
 const AT = Date.UTC(2027, 0, 31, 8);
 
+const DETAILS = {
+  title: 'Rent',
+  body: 'Due',
+  wallClock: '2027-01-31T08:00',
+  delivery: 'alarmClock',
+};
+
 const EXPECTED = {
   ios: [
     { sound: 'silence.wav', interruptionLevel: 'timeSensitive' },
@@ -36,20 +43,40 @@ const EXPECTED = {
   ],
   android: [
     { sound: false, vibrate: [0, 400, 200, 400], priority: 'high' },
-    { type: 'date', timestamp: AT, channelId: 'reminders-vibration-v1' },
+    { type: 'date', timestamp: AT, channelId: 'reminders-vibration-v1', delivery: 'alarmClock' },
   ],
 };
 
 test('a reminder that only vibrates reaches native code whole', async () => {
   const [alert, trigger] = EXPECTED[Platform.OS];
-  await scheduler.schedule('a', AT, 'vibration', {
-    title: 'Rent',
-    body: 'Due',
-    wallClock: '2027-01-31T08:00',
-  });
+  await scheduler.schedule('a', AT, 'vibration', DETAILS);
   expect(nativeScheduler.scheduleNotificationAsync).toHaveBeenCalledWith(
     'a',
     { title: 'Rent', body: 'Due', categoryIdentifier: 'reminder', ...alert },
     trigger,
+  );
+});
+
+test.each([
+  ['daily', {}],
+  ['weekly', { weekday: 1 }],
+  ['monthly', { day: 24 }],
+])('a %s alarm from Sunday 24 January reaches native code as that trigger', async (period, day) => {
+  await scheduler.schedule('a', AT, 'both', { ...DETAILS, wallClock: '2027-01-24T21:05', period });
+  const manner = { channelId: 'reminders-both-v1', delivery: 'alarmClock' };
+  expect(nativeScheduler.scheduleNotificationAsync.mock.lastCall[2]).toEqual({
+    type: period,
+    hour: 21,
+    minute: 5,
+    ...day,
+    ...(Platform.OS === 'android' && manner),
+  });
+});
+
+test('only Android is asked for a wake, and not as an alarm clock', async () => {
+  nativeScheduler.scheduleNotificationAsync.mockClear();
+  await scheduler.wakeAt(AT);
+  expect(nativeScheduler.scheduleNotificationAsync.mock.calls).toEqual(
+    Platform.OS === 'android' ? [['wake', {}, { type: 'date', timestamp: AT }]] : [],
   );
 });

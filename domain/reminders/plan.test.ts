@@ -1,6 +1,8 @@
+import { ABILITIES } from '@/constants/reminders';
 import { anchorRule } from '@/domain/repeats/rule';
 import { move } from '@/domain/series/actions';
 import { nameIn } from '@/domain/series/slot';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { stepThrough } from '@/domain/steps';
 import { newTimeline } from '@/domain/tasks/applyEdit';
 import { newDraft } from '@/domain/tasks/draft';
@@ -8,20 +10,22 @@ import { momentOf, toInstant } from '@/domain/time/moment';
 import { repeating } from '@/testing/sampleTasks';
 import cases from './cases.json';
 import { planAlarms } from './plan';
-import { ringLogOf } from './rung';
+import { ringLogOf } from './ringLog';
 
 const NOW = momentOf('2027-01-04T10:00', 'Europe/London');
 
 const task = (id, fields) =>
   newTimeline(newDraft({ title: id, ...fields }), { id, attachmentIds: [], manualOrder: 0 }, NOW);
 
-function plan(
+async function plan(
   timelines,
   { now: wallClock = '2027-01-04T10:00', zone = NOW.zone, limit = 60 } = {},
 ) {
   const now = momentOf(wallClock, zone);
   const log = ringLogOf([], timelines, now);
-  return stepThrough(planAlarms({ timelines, log, now, limit, defaultAlert: 'both' }));
+  const phone = { abilities: { ...ABILITIES.web, limit }, allowsExact: true };
+  const planning = planAlarms({ timelines, log, now, settings: DEFAULT_SETTINGS, ...phone });
+  return (await stepThrough(planning)).alarms;
 }
 
 const times = (alarms) => alarms.map(({ fireAt }) => toInstant(fireAt).slice(5, 16));

@@ -9,6 +9,7 @@ import { RandomUser } from '@/testing/backup/RandomUser';
 import { seeds } from '@/testing/backup/seeds';
 import { backupOf, createMemoryOutbox, everythingIn, restore } from '@/testing/backups';
 import { addTaskWithFiles, repeating } from '@/testing/records';
+import { add } from '@/testing/sampleTasks';
 import { seededRandom } from '@/testing/seededRandom';
 import { createTestCore } from '@/testing/testCore';
 import { dueOf } from '@/testing/user';
@@ -139,4 +140,14 @@ test('a file that the phone has lost or cut short does not stop the rest being k
   expect((await everythingIn(core)).attachments).toMatchObject([
     { fileName: 'short', sizeBytes: 2, content: btoa('ab') },
   ]);
+});
+
+test('a new phone keeps reminding, and snoozes, as the old one did', async () => {
+  const [old, core] = [createTestCore(), createTestCore()];
+  await add(old, { title: 'Insulin', dueDate: '2027-01-05', keepRemindingMin: 15 });
+  await changeSettings(old, { snoozeMinutes: 25, usesAlarmClock: false });
+  await restore(core, await backupOf(old), 'replace');
+  await core.reminders.sync();
+  expect(core.scheduler.pending().at(-1).fireAt).toBe(Date.UTC(2027, 0, 5, 10, 30));
+  expect(await readSettings(core.db)).toMatchObject({ snoozeMinutes: 25, usesAlarmClock: false });
 });

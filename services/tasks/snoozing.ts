@@ -1,7 +1,6 @@
-import { REMINDER_MAX_OFFSET_DAYS } from '@/constants/limits';
 import { Refusal } from '@/domain/errors';
+import { snoozeError } from '@/domain/reminders/snoozing';
 import { snoozeUntil } from '@/domain/series/actions';
-import { DAY_MS } from '@/domain/time/localDate';
 import type { Core } from '@/services/core';
 import { act } from './acting';
 import type { TaskChange } from './acting';
@@ -13,10 +12,8 @@ export async function snoozeTask(
   untilMs: number | null,
 ): Promise<TaskChange | null> {
   if (untilMs === null) return act(core, id, snoozeUntil(null));
-  const waitMs = untilMs - core.clock.now().epochMs;
-  if (!(waitMs > 0)) throw new Refusal('That time has passed.');
-  if (waitMs > REMINDER_MAX_OFFSET_DAYS * DAY_MS)
-    throw new Refusal(`A snooze can last up to ${REMINDER_MAX_OFFSET_DAYS} days.`);
+  const error = snoozeError(untilMs, core.clock.now().epochMs);
+  if (error) throw new Refusal(error);
   const change = await act(core, id, snoozeUntil(untilMs));
   void core.reminders.askPermissionOnce();
   return change;

@@ -7,6 +7,11 @@ import { InstalledApp } from './InstalledApp';
 export const PLATFORMS = ['ios', 'android'] as const;
 
 export const TABLETS = { title: 'Tablets', ...repeating('daily', '2027-01-05'), dueTime: '08:00' };
+/** No trigger can repeat it. */
+export const ALTERNATE_DAYS = {
+  ...TABLETS,
+  ...repeating('daily', '2027-01-05', { interval: 2 }),
+};
 export const DENTIST = { title: 'Dentist', dueDate: '2027-01-05', dueTime: '08:00' };
 
 /** A phone with the app in front, on Monday 4 January 2027 at 10:00 in London. */
@@ -34,6 +39,12 @@ export async function openPhone(platform: 'ios' | 'android', settings: Partial<F
       const adding = add(app.core, fields);
       await app.finish(adding);
       return adding;
+    },
+    /** Waits for a service and for the sync that it starts. */
+    async run(service, ...args) {
+      const running = service(app.core, ...args);
+      await app.finish(running);
+      return running;
     },
     datesOf: async (status: 'open' | 'done') =>
       (await loadTaskList(onlooker, { filter: status, sort: 'due', limit: 100 }))
