@@ -14,6 +14,7 @@ const REMINDED = defineTable<RemindedSeries>('series', {
   title: 'plain',
   keepRemindingMin: 'plain',
   alertStyle: 'plain',
+  updatedAt: 'plain',
 });
 
 const SERIES_PER_READ = 1000;

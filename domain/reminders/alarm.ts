@@ -2,7 +2,8 @@ import type { AlarmDetails } from '@/domain/ports/reminderScheduler';
 import type { Series, Timing } from '@/domain/series/series';
 import type { RingStyle } from '@/domain/tasks/task';
 
-export type RemindedSeries = Timing & Pick<Series, 'title' | 'alertStyle' | 'keepRemindingMin'>;
+export type RemindedSeries = Timing &
+  Pick<Series, 'title' | 'alertStyle' | 'keepRemindingMin' | 'updatedAt'>;
 
 /** One ring. A standing alarm is known by its next. */
 export interface Alarm extends AlarmDetails {

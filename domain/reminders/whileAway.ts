@@ -9,6 +9,7 @@ import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import { epochMsAt, momentAt, wallClockAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
+import type { RemindedSeries } from './alarm';
 import type { Situation } from './candidates';
 import { ringsOf } from './followUps';
 import { snoozeOf, wasSnoozedAfter } from './taskReminders';
@@ -61,10 +62,13 @@ export function* remindersSince(
       : epochMsAt(wallClockAt(lastOpen.epochMs, lastOpen.zone), now.zone);
   const since = Math.min(lastOpen.epochMs, sameTimeHere);
 
-  function cameDueAt(reminder: Reminder): number[] {
+  function cameDueAt(reminder: Reminder, { updatedAt }: RemindedSeries): number[] {
     const rungAt = log.rungAt(reminder);
     if (rungAt !== null) return rungAt > lastOpen.epochMs ? [rungAt] : [];
-    const { fireAt, offsetMin } = reminder;
+    const { fireAt, offsetMin, occurrence } = reminder;
+    // A link of a chain has had no reminders before the button that made it due.
+    const isNewer = Date.parse(updatedAt) > Math.max(fireAt, lastOpen.epochMs);
+    if (isNewer && occurrence.repeat?.fromCompletion) return [];
     return fireAt > (offsetMin === null ? lastOpen.epochMs : since) && fireAt <= now.epochMs
       ? [fireAt]
       : [];
@@ -73,6 +77,7 @@ export function* remindersSince(
   const found: AwayReminder[] = [];
   const daysAway = { from: firstDayAway(lastOpen, now), to: now.date };
   yield* forEach(timelines, (timeline) => {
+    const { series } = timeline;
     const mayHaveRung = [
       ...listedOccurrences(timeline, now),
       ...[...occurrencesOf(timeline, daysAway, now)].filter(({ status }) => status === 'missed'),
@@ -80,7 +85,7 @@ export function* remindersSince(
     ];
     for (const occurrence of mayHaveRung.filter((each) => awaitsAnswer(each, now))) {
       const { seriesId, slot } = occurrence;
-      const times = ringsOf(occurrence, timeline.series, now).flatMap(cameDueAt);
+      const times = ringsOf(occurrence, series, now).flatMap((ring) => cameDueAt(ring, series));
       if (times.length > 0)
         found.push({ seriesId, slot, due: slotOf(occurrence), fireAt: Math.max(...times) });
     }

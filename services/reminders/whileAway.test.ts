@@ -5,6 +5,7 @@ import { completeAll, completeTask, skipAll } from '@/services/tasks/completion'
 import { editTask, loadTask } from '@/services/tasks/editing';
 import { loadAwayReminders, loadTaskList } from '@/services/tasks/lists';
 import { ALTERNATE_DAYS, DENTIST, openPhone, PLATFORMS, TABLETS } from '@/testing/phone/openPhone';
+import { repeating } from '@/testing/sampleTasks';
 import { dismissAwayReminders } from './overview';
 
 describe.each(PLATFORMS)('%s', (platform) => {
@@ -82,6 +83,16 @@ describe.each(PLATFORMS)('%s', (platform) => {
     const { app } = await backAfter('2027-06-30T12:00');
     const dates = (await loadAwayReminders(app.core)).map(({ dueDate }) => dueDate);
     expect([dates.length, ...dates.slice(-2)]).toEqual([32, '2027-05-31', '2027-01-05']);
+  });
+
+  test("after Done on a chain, the next one's early reminder that had passed is not listed", async () => {
+    const { app, add, until, cameDue } = await openPhone(platform);
+    const chain = repeating('daily', '2027-01-05', { fromCompletion: true });
+    await add({ ...TABLETS, ...chain, reminders: [1440, 0] });
+    app.kill();
+    await app.press((await until('2027-01-05T12:00'))[0], 'done');
+    await app.open();
+    expect(await cameDue()).toEqual([]);
   });
 
   test('a sync in the background does not count as having seen them', async () => {
