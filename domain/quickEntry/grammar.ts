@@ -56,6 +56,9 @@ const NTH = '\\d{1,2}(?:st|nd|rd|th)?';
 const YEAR = '(?:,?\\s+20\\d\\d)?';
 const OTHER = '(?:other|second|2nd)';
 const WORDS_TOO = /^(?:sun|sat|weds?)$/;
+/** Beside these, "every 8 hours" alone would give doses that are not meant. */
+const NARROWS_HOURS =
+  /\bfor\s.*(?:day|week|fortnight|month)|\b(?:times|doses)\b|\bevery\b.*\bevery\b/;
 const FREQUENCY_OF: Record<string, Frequency> = {
   day: 'daily',
   week: 'weekly',
@@ -160,9 +163,10 @@ export const FORMS: Form[] = [
   form(`every\\s+(?:(${OTHER}|\\d+)\\s+)?(day|week|month|year)s?`, ([count, unit = '']) =>
     repeating(FREQUENCY_OF[unit] ?? 'daily', count, []),
   ),
-  form('every\\s+(\\d+)\\s*(?:hours|hrs)', ([count]) => {
+  form('every\\s+(\\d+)\\s*(?:hours|hrs)', ([count], _, { text }) => {
     const hourStep = Number(count);
-    return HOUR_STEPS.includes(hourStep) ? { repeat: { freq: 'daily' }, hourStep } : null;
+    const isWhole = HOUR_STEPS.includes(hourStep) && !NARROWS_HOURS.test(text);
+    return isWhole ? { repeat: { freq: 'daily' }, hourStep } : null;
   }),
   form('every\\s+weekday', () => repeating('weekly', undefined, WORKDAYS)),
   form(`every\\s+(?:(${OTHER})\\s+)?(${DAYS})`, ([count, days]) =>

@@ -63,6 +63,8 @@ test.each([
   ['gym every day except sunday', '2027-01-04', { weekdays: [1, 2, 3, 4, 5, 6] }],
   ['ferns every 5 days after completion', '2027-01-04', { interval: 5, fromCompletion: true }],
   ['filter every other month from completion', '2027-01-04', { interval: 2, fromCompletion: true }],
+  ['drops every 8 hours', '2027-01-04', { freq: 'daily', times: ['03:00', '11:00', '19:00'] }],
+  ['drops every 12 hours at 6.30am', '2027-01-05', { times: ['06:30', '18:30'] }],
   ['gym every fri to mon', '2027-01-04', { weekdays: [0, 1, 5, 6] }],
   ['rent on the 1st of every month', '2027-02-01', { freq: 'monthly', monthDays: onDates(1) }],
   [
@@ -95,6 +97,8 @@ test.each([
   'sat at 3 tables',
   'pay builder 30 days after completion',
   'stretch every 100 days',
+  'drops every 5 hours',
+  'antibiotic every 8 hours for 7 days',
   'club every second tuesday of the month',
   'club first monday of every month',
   'dentist friday 16th',

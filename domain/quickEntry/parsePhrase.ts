@@ -52,8 +52,7 @@ export function parsePhrase(phrase: string, context: PhraseContext): ParsedPhras
   const { now, weekStart } = context;
   const { hourStep, time = hourStep && nextFullHour(now.time), otherTimes = [], repeat } = meaning;
   const starts = time ? [...new Set([time, ...otherTimes])].sort() : [];
-  const stepped = hourStep && time ? everyHours(hourStep, time) : [];
-  const times = [...new Set([...starts, ...stepped])];
+  const times = hourStep && starts.length === 1 ? everyHours(hourStep, starts[0]!) : starts;
   const dueDate = dueDateOf(meaning, starts, context);
   return {
     title:
