@@ -14,6 +14,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `resumed` is an edit that the app was ended in. */
   TaskEditor: { taskId?: string; dueDate?: LocalDate; resumed?: TaskEdit };
+  Away: undefined;
   History: { seriesId: string };
   /** `scanned` is text that Scan hands back to the open note. */
   NoteEditor: { noteId?: string; scanned?: string };

@@ -21,7 +21,9 @@ const ANDROID: SystemSettings = {
     : undefined,
   openBattery: () => startActivityAsync(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS),
   reminderAdvice:
-    'After a flight, a force-stop or a battery saver closing the app, open it once to set your reminders again.',
+    'After a force-stop, or a battery saver stopping the app, open it once to set your reminders again.',
+  alarmClockNote:
+    'A task with a time rings as an alarm clock, which battery savers leave alone. Turn this off to keep the alarm icon out of the status bar; reminders can then be some minutes late.',
 };
 
 const IOS: SystemSettings = {

@@ -24,7 +24,7 @@ async function expectRings(phone: Phone, instant: string, titles: string[]) {
 
 async function pressDone(phone: Phone) {
   await phone.button('Done').click();
-  await expect(phone.button('Snooze')).toBeHidden();
+  await expect(phone.button('Snooze 10 min')).toBeHidden();
 }
 
 test('a fortnight of tablets, bins and rent, with a flight and a new phone', async ({

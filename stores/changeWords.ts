@@ -1,11 +1,17 @@
 // What the Undo toast says. Each reads what an action did, which may not be what the screen expected.
 import isEqual from 'fast-deep-equal';
+import { untilInWords } from '@/domain/reminders/reminderWords';
 import { findOccurrence } from '@/domain/series/occurrences';
+import { recordAt } from '@/domain/series/revise';
+import { touchedSlots } from '@/domain/series/undo';
+import type { Revision } from '@/domain/series/undo';
 import { dueInWords, isOneOfSeveral } from '@/domain/tasks/taskWords';
 import { shortDate } from '@/domain/time/dateWords';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
+import { counted } from '@/domain/words';
 import type { TaskChange } from '@/services/tasks/acting';
+import { isSilenced, useReminderHealth } from './reminderHealth';
 
 export type ChangeWords = (change: TaskChange, now: Moment) => string;
 
@@ -24,6 +30,23 @@ const settled =
 export const tickInWords = settled('Done');
 
 export const skipInWords = settled('Skipped');
+
+const settledCount = ({ before, after }: Revision): number =>
+  touchedSlots({ before, after }).filter(
+    (slot) => recordAt(before, slot).status !== recordAt(after, slot).status,
+  ).length;
+
+/** "Done · 12 tasks" */
+export function manyInWords(verb: string, revisions: Revision[]): string {
+  const count = revisions.reduce((sum, revision) => sum + settledCount(revision), 0);
+  return `${verb} · ${counted(count, 'task')}`;
+}
+
+export function snoozingInWords(untilMs: number | null, now: Moment): string {
+  if (untilMs === null) return 'Snooze ended';
+  const warning = isSilenced(useReminderHealth.getState()) ? ', but will not ring' : '';
+  return `Snoozed ${untilInWords(untilMs, now)}${warning}`;
+}
 
 export const reopeningInWords: ChangeWords = ({ task: { title, status, isEarlierLink } }) => {
   if (isEarlierLink) return `Changed to skipped · ${title}`;

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@/domain/time/localDate';
 import { sweepStrayFiles } from '@/services/attachments/staging';
 import { resumeEdit } from '@/services/tasks/interruptedEdit';
 import { core, outbox, picker } from '@/services/wiring';
+import { watchAwayCount } from './away';
 import { watchHolidays } from './holidays';
 import { refreshNow, useNow } from './now';
 import { watchReminders } from './reminders';
@@ -11,7 +12,23 @@ import { requestScreen } from './screenRequests';
 import { loadSettings } from './settings';
 import { attempt, showToast } from './toasts';
 
+/** More than two clocks drift apart in a minute. */
+const CLOCK_SET_MS = 2000;
+
+/** The time of day against a clock that nobody can set. */
+const clockLead = (): number => core.clock.now().epochMs - performance.now();
+
+let knownLead = clockLead();
+
+/** Since this was last asked. */
+function wasClockSet(): boolean {
+  const before = knownLead;
+  knownLead = clockLead();
+  return Math.abs(knownLead - before) > CLOCK_SET_MS;
+}
+
 function cameToFront(): void {
+  knownLead = clockLead();
   refreshNow();
   void core.reminders.cameToFront();
 }
@@ -20,7 +37,7 @@ function minutePassed(): void {
   const before = useNow.getState();
   refreshNow();
   const now = useNow.getState();
-  const hasClockMoved = now.zone !== before.zone || now.date !== before.date;
+  const hasClockMoved = wasClockSet() || now.zone !== before.zone || now.date !== before.date;
   if (hasClockMoved || core.reminders.health().failure) void core.reminders.sync();
 }
 
@@ -67,6 +84,7 @@ export function runLifecycle(): () => void {
     () => appState.remove(),
     everyMinute(minutePassed),
     watchReminders(),
+    watchAwayCount(),
     watchHolidays(),
     core.changes.subscribe(
       ['settings'],

@@ -21,6 +21,9 @@ export interface Live<Data> extends Answer<Data> {
 
 type Topics = [Topic, ...Topic[]];
 
+/** `shown` is the answer that it will replace. */
+type Load<Query, Data> = (query: Query, shown: NoInfer<Data> | undefined) => Promise<Data>;
+
 interface Source<Data> {
   topics: Topics;
   store: StoreApi<Answer<Data>>;
@@ -33,10 +36,7 @@ export function useIsCurrentScreen(): boolean {
   return useNavigationState(({ routes, index }) => routes[index]?.key === key);
 }
 
-function createSource<Query, Data>(
-  topics: Topics,
-  load: (query: Query) => Promise<Data>,
-): Source<Data> {
+function createSource<Query, Data>(topics: Topics, load: Load<Query, Data>): Source<Data> {
   const store = createStore<Answer<Data>>(() => ({ data: undefined, failure: null }));
   let latest = 0;
 
@@ -46,7 +46,7 @@ function createSource<Query, Data>(
       if (ticket !== latest) return;
       store.setState((shown) => keepUnchanged(shown, { ...shown, ...answer }), true);
     }
-    load(JSON.parse(key)[0]).then(
+    load(JSON.parse(key)[0], store.getState().data).then(
       (data) => show({ data, failure: null }),
       (error) => {
         const failure = causeInWords(error);
@@ -84,7 +84,7 @@ function useSource<Data>({ topics, store, reload }: Source<Data>, query: unknown
  */
 export function createLiveStore<Query, Data>(
   topics: Topics,
-  load: (query: Query) => Promise<Data>,
+  load: Load<Query, Data>,
 ): (query: Query) => Live<Data> {
   const source = createSource(topics, load);
   return function useLive(query) {
@@ -95,7 +95,7 @@ export function createLiveStore<Query, Data>(
 /** The same with an answer for each caller, for a screen that can be open on several things. */
 export function createLiveQuery<Query, Data>(
   topics: Topics,
-  load: (query: Query) => Promise<Data>,
+  load: Load<Query, Data>,
 ): (query: Query) => Live<Data> {
   return function useLive(query) {
     const [source] = useState(() => createSource(topics, load));

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 import { readAlarms } from '@/data/alarms';
 import type { AlarmDetails, ReminderResponse } from '@/domain/ports/reminderScheduler';
-import type { ReminderHealth } from '@/services/reminders/reminderSync';
 import { respondToReminder } from '@/services/reminders/responses';
 import { core } from '@/services/wiring';
-import { tickInWords } from './changeWords';
+import { snoozingInWords, tickInWords } from './changeWords';
+import { useReminderHealth } from './reminderHealth';
 import { requestScreen } from './screenRequests';
 import { offerToUndo } from './taskActions';
 import { attempt, showToast } from './toasts';
@@ -15,13 +15,11 @@ export interface Ring extends Pick<AlarmDetails, 'title' | 'body'> {
 }
 
 interface Reminders {
-  /** Null until the first sync, before which the phone has not been asked. */
-  health: ReminderHealth | null;
   /** The latest reminders that rang with the app in front, one for each alarm. */
   rings: Ring[];
 }
 
-export const useReminders = create<Reminders>(() => ({ health: null, rings: [] }));
+export const useReminders = create<Reminders>(() => ({ rings: [] }));
 
 export const closeRing = (alarmId: string): void =>
   useReminders.setState(({ rings }) => ({
@@ -36,7 +34,7 @@ export const answerReminder = (response: ReminderResponse): Promise<boolean> =>
       requestScreen({ name: 'TaskEditor', params: { taskId: outcome.taskId } });
     }
     if (outcome.kind === 'done') offerToUndo(outcome.change, tickInWords);
-    if (outcome.kind === 'snoozed') showToast('Snoozed');
+    if (outcome.kind === 'snoozed') showToast(snoozingInWords(outcome.untilMs, core.clock.now()));
   });
 
 /** A ring goes when its task is completed, deleted or moved, as the system's notification does. */
@@ -49,7 +47,7 @@ async function closeClearedRings(): Promise<void> {
 }
 
 function synced(): void {
-  useReminders.setState({ health: core.reminders.health() });
+  useReminderHealth.setState(core.reminders.health(), true);
   void attempt("Couldn't read the reminders", closeClearedRings);
 }
 

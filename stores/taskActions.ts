@@ -1,18 +1,28 @@
 // Each acts on the occurrence that it is given, offers Undo, and says whether it worked.
 import { confirmByTouch } from '@/device/haptics';
+import type { Revision } from '@/domain/series/undo';
 import type { Schedule, TaskDraft } from '@/domain/tasks/draft';
 import type { Task } from '@/domain/tasks/task';
-import { undoChange } from '@/services/tasks/acting';
+import { undoChange, undoRevisions } from '@/services/tasks/acting';
 import type { TaskChange } from '@/services/tasks/acting';
 import { deleteSeriesOf, deleteTask } from '@/services/tasks/binning';
-import { completeTask, reopenTask, skipTask } from '@/services/tasks/completion';
+import {
+  completeAll,
+  completeTask,
+  reopenTask,
+  skipAll,
+  skipTask,
+} from '@/services/tasks/completion';
 import { editTask } from '@/services/tasks/editing';
+import { snoozeTask } from '@/services/tasks/snoozing';
 import { core } from '@/services/wiring';
 import {
   deletionInWords,
+  manyInWords,
   reopeningInWords,
   reschedulingInWords,
   skipInWords,
+  snoozingInWords,
   tickInWords,
 } from './changeWords';
 import type { ChangeWords } from './changeWords';
@@ -42,6 +52,34 @@ export function toggleTask({ id, status }: Pick<Task, 'id' | 'status'>): Promise
 
 export const skipOne = ({ id }: Named): Promise<boolean> =>
   attempt("Couldn't skip the task", async () => offerToUndo(await skipTask(core, id), skipInWords));
+
+const idsOf = (tasks: Named[]): string[] => tasks.map(({ id }) => id);
+
+function offerToUndoMany(verb: string, revisions: Revision[]): void {
+  if (revisions.length > 0)
+    offerUndo(manyInWords(verb, revisions), () => undoRevisions(core, revisions));
+}
+
+export function tickMany(tasks: Named[]): Promise<boolean> {
+  confirmByTouch();
+  return attempt("Couldn't complete the tasks", async () =>
+    offerToUndoMany('Done', await completeAll(core, idsOf(tasks))),
+  );
+}
+
+export const skipMany = (tasks: Named[]): Promise<boolean> =>
+  attempt("Couldn't skip the tasks", async () =>
+    offerToUndoMany('Skipped', await skipAll(core, idsOf(tasks))),
+  );
+
+/** Null ends the snooze. */
+export const snoozeOne = ({ id }: Named, untilMs: number | null): Promise<boolean> =>
+  attempt("Couldn't snooze the task", async () =>
+    offerToUndo(
+      await snoozeTask(core, id, untilMs),
+      ({ task }, now) => `${snoozingInWords(untilMs, now)} · ${task.title}`,
+    ),
+  );
 
 export const deleteOne = ({ id }: Named): Promise<boolean> =>
   attempt("Couldn't delete the task", async () =>

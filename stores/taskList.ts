@@ -1,6 +1,6 @@
 import type { TaskListQuery } from '@/data/taskList';
 import type { Task } from '@/domain/tasks/task';
-import { loadAwayReminders, loadTaskList } from '@/services/tasks/lists';
+import { loadTaskList } from '@/services/tasks/lists';
 import { core } from '@/services/wiring';
 import { createLiveStore } from './liveStore';
 
@@ -12,7 +12,3 @@ export const useTaskList = createLiveStore<TaskListQuery, TaskPage>(['tasks'], a
   ...query,
   tasks: await loadTaskList(core, query),
 }));
-
-export const useAwayReminders = createLiveStore<void, Task[]>(['tasks', 'reminders'], () =>
-  loadAwayReminders(core),
-);

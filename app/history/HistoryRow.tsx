@@ -2,13 +2,15 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Words } from '@/components/common/Words';
-import { EndCell, TaskFrame } from '@/components/tasks/TaskFrame';
+import { canSkipOrPutBack, SkipCell } from '@/components/tasks/SkipCell';
+import { SnoozedLine } from '@/components/tasks/SnoozedLine';
+import { TaskFrame } from '@/components/tasks/TaskFrame';
 import { GAP } from '@/constants/theme';
 import type { Task } from '@/domain/tasks/task';
-import { dueInWords, placeInSeries, statusInWords, taskName } from '@/domain/tasks/taskWords';
+import { dueInWords, placeInSeries, statusInWords } from '@/domain/tasks/taskWords';
 import { capitalised } from '@/domain/words';
 import { useNow, useToday } from '@/stores/now';
-import { skipOne, toggleTask } from '@/stores/taskActions';
+import { toggleTask } from '@/stores/taskActions';
 
 interface HistoryRowProps {
   task: Task;
@@ -26,16 +28,8 @@ export const HistoryRow = memo(function HistoryRow({
   const state = useNow((now) => statusInWords(task, now));
   const due = dueInWords(task, today);
   const place = placeInSeries(task, today);
-  const isSkipped = task.status === 'skipped';
   const isDone = task.status === 'done';
-  const [label, act] = isSkipped ? ['Put back', onReopen] : ['Skip', skipOne];
-  const end = !isDone && !(isSkipped && task.isEarlierLink) && (
-    <EndCell aria-label={`${label} ${taskName(task, today)}`} onPress={() => act(task)}>
-      <Words size="small" style={styles.action}>
-        {label}
-      </Words>
-    </EndCell>
-  );
+  const end = canSkipOrPutBack(task) && <SkipCell task={task} onPutBack={onReopen} />;
   return (
     <View style={styles.slot}>
       <TaskFrame
@@ -49,6 +43,7 @@ export const HistoryRow = memo(function HistoryRow({
           <Words size="small" tone={task.status === 'missed' ? 'error' : 'secondText'}>
             {state}
           </Words>
+          <SnoozedLine task={task} />
           {place.length > 0 && (
             <Words size="small" tone="secondText">
               {capitalised(place.join(' · '))}
@@ -68,5 +63,4 @@ export const HistoryRow = memo(function HistoryRow({
 const styles = StyleSheet.create({
   slot: { paddingBottom: GAP },
   lines: { flex: 1, gap: 2 },
-  action: { minWidth: 64, textAlign: 'center' },
 });

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FactRow } from '@/components/common/FormRow';
-import { Page } from '@/components/common/Page';
+import { Page, PageHeading } from '@/components/common/Page';
 import { EmptyState, LoadFailure } from '@/components/common/states';
-import { Words } from '@/components/common/Words';
 import type { ScreenProps } from '@/components/routes';
-import { GAP, PADDING, ROW_HEIGHT } from '@/constants/theme';
+import { GAP } from '@/constants/theme';
 import type { History } from '@/data/history';
 import { useHistory } from '@/stores/history';
 import { HistoryRow } from './HistoryRow';
@@ -32,11 +31,7 @@ function HistoryList({
   );
   return (
     <>
-      <View style={styles.title}>
-        <Words role="heading" size="large" numberOfLines={2}>
-          {title}
-        </Words>
-      </View>
+      <PageHeading>{title}</PageHeading>
       {rows.length === 0 ? (
         <EmptyState message="Nothing yet — done, skipped and missed ones will show here" />
       ) : (
@@ -76,7 +71,5 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // As high as a toast, which lies over it and so covers no row.
-  title: { minHeight: ROW_HEIGHT, justifyContent: 'center', paddingHorizontal: PADDING },
   totals: { gap: GAP, paddingBottom: GAP },
 });

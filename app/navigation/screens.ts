@@ -1,5 +1,6 @@
 import { lazy } from 'react';
 import type { ComponentType } from 'react';
+import { AwayScreen } from '@/app/away/AwayScreen';
 import { BinScreen } from '@/app/bin/BinScreen';
 import { CalendarScreen } from '@/app/calendar/CalendarScreen';
 import { HistoryScreen } from '@/app/history/HistoryScreen';
@@ -28,6 +29,7 @@ type StackScreens = { [Name in Exclude<keyof Routes, 'Tabs'>]: ComponentType<Scr
 
 export const STACK_SCREENS: StackScreens = {
   TaskEditor: TaskEditorScreen,
+  Away: AwayScreen,
   History: HistoryScreen,
   Search: SearchScreen,
   Settings: SettingsScreen,

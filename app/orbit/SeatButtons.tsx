@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import type { ViewInstance } from 'react-native';
 import { Tappable } from '@/components/common/Tappable';
 import type { TappableProps } from '@/components/common/Tappable';
+import { askToSnooze } from '@/components/reminders/askToSnooze';
 import { PLACE_NAMES } from '@/domain/orbit/rings';
 import type { Place } from '@/domain/orbit/rings';
+import { canSnooze, snoozedInWords } from '@/domain/reminders/snoozing';
 import { isOverdue } from '@/domain/series/slot';
 import type { Task } from '@/domain/tasks/task';
 import { scheduleInBrief } from '@/domain/tasks/taskWords';
@@ -26,6 +28,9 @@ interface TaskButtonProps extends Pick<TappableProps, 'look' | 'style'> {
   label: (isLate: boolean) => ReactElement;
 }
 
+const EDIT = { name: 'edit', label: 'Edit' };
+const SNOOZE = { name: 'snooze', label: 'Snooze' };
+
 /** A tap completes the task, and a long press opens it. */
 export function TaskButton({
   task,
@@ -38,14 +43,18 @@ export function TaskButton({
   const start = useRef<ViewInstance>(null);
   const isLate = useNow((now) => isOverdue(task, now));
   const schedule = scheduleInBrief(task, useToday(), true) || 'no date';
+  const snoozed = useNow((now) => snoozedInWords(task, now));
   const edit = (): void => navigation.navigate('TaskEditor', { taskId: task.id });
   return (
     <Tappable
       {...rest}
-      aria-label={[task.title, isLate && 'overdue', schedule].filter(Boolean).join(', ')}
+      aria-label={[task.title, isLate && 'overdue', schedule, snoozed].filter(Boolean).join(', ')}
       accessibilityHint="Marks it as done"
-      accessibilityActions={[{ name: 'edit', label: 'Edit' }]}
-      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'edit' && edit()}
+      accessibilityActions={canSnooze(task) ? [EDIT, SNOOZE] : [EDIT]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+        if (actionName === EDIT.name) edit();
+        if (actionName === SNOOZE.name) void askToSnooze(task);
+      }}
       onPress={() => onComplete(task, start.current)}
       onLongPress={edit}
     >

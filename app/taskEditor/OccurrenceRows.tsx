@@ -17,7 +17,7 @@ interface OccurrenceRowsProps {
   finishWith: (action: (task: Task) => Promise<boolean>) => void;
 }
 
-/** What has become of one occurrence of a series, and the way to the others. */
+/** What has become of an occurrence, and the way to the others of its series. */
 export function OccurrenceRows({ task, canSkip, finishWith }: OccurrenceRowsProps): ReactElement {
   const navigation = useNavigation();
   const status = useNow((now) => statusInWords(task, now));
@@ -37,14 +37,18 @@ export function OccurrenceRows({ task, canSkip, finishWith }: OccurrenceRowsProp
           <FieldNote note={capitalised(place)} />
         </FormRow>
       )}
-      <FormRow label="History">
-        <ValueButton
-          label="History"
-          value="Done, skipped, missed"
-          icon="forward"
-          onPress={() => navigation.navigate('History', { seriesId: task.seriesId }, { pop: true })}
-        />
-      </FormRow>
+      {task.hasHistory && (
+        <FormRow label="History">
+          <ValueButton
+            label="History"
+            value="Done, skipped, missed"
+            icon="forward"
+            onPress={() =>
+              navigation.navigate('History', { seriesId: task.seriesId }, { pop: true })
+            }
+          />
+        </FormRow>
+      )}
     </>
   );
 }

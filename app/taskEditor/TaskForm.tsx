@@ -10,9 +10,11 @@ import { useLeaveGuard } from '@/components/common/useLeaveGuard';
 import { askToDelete } from '@/components/tasks/askToDelete';
 import { FONT_SIZES } from '@/constants/theme';
 import { changesBetween } from '@/domain/changesBetween';
+import { canSnooze } from '@/domain/reminders/snoozing';
 import type { TaskDraft } from '@/domain/tasks/draft';
 import { draftErrors } from '@/domain/tasks/draftErrors';
 import type { TaskEdit } from '@/domain/tasks/edit';
+import { isUnsettled } from '@/domain/tasks/task';
 import { addTask } from '@/services/tasks/editing';
 import type { LoadedTask } from '@/services/tasks/editing';
 import { core } from '@/services/wiring';
@@ -23,10 +25,12 @@ import { useAttaching } from './attachments/useAttaching';
 import { AttachmentsRow } from './AttachmentsRow';
 import { ColorRow } from './ColorRow';
 import { DueRows } from './DueRows';
+import { KeepRemindingRow } from './KeepRemindingRow';
 import { OccurrenceRows } from './OccurrenceRows';
 import { ReminderRow } from './ReminderRow';
 import { RepeatRow } from './RepeatRow';
 import { RingLine } from './RingLine';
+import { SnoozeRow } from './SnoozeRow';
 import { useDraft } from './useDraft';
 import { usePreview } from './usePreview';
 
@@ -59,6 +63,8 @@ export function TaskForm({ opened, saved, isResumed }: TaskFormProps): ReactElem
   const isDoneOfSeries = isDone && isOwn && task.hasHistory;
   // The last of a finished course is the only place to lengthen it.
   const canRepeat = (!isDoneOfSeries || !!task.position?.isLast) && (!isDone || !!draft.repeat);
+  const canRemind = !isDoneOfSeries && !!draft.dueDate;
+  const hasMoreToDo = !task || isUnsettled(task) || !!draft.repeat;
   const set = (fields: Partial<TaskDraft>): void =>
     setDraft((current) => ({ ...current, ...fields }));
 
@@ -125,9 +131,11 @@ export function TaskForm({ opened, saved, isResumed }: TaskFormProps): ReactElem
           <FieldNote note="Changes to the text, colour and files are for this one alone." />
         )}
         <DueRows {...row} needsDate={isDoneOfSeries} />
-        {!isDoneOfSeries && draft.dueDate && <ReminderRow {...row} />}
+        {task && canSnooze(task) && <SnoozeRow task={task} preview={preview} />}
+        {canRemind && <ReminderRow {...row} />}
+        {canRemind && hasMoreToDo && draft.reminders.length > 0 && <KeepRemindingRow {...row} />}
         {canRepeat && <RepeatRow {...row} />}
-        {task?.hasHistory && (
+        {task && (task.hasHistory || task.status === 'skipped') && (
           <OccurrenceRows
             task={task}
             canSkip={!!task.repeat && !!draft.repeat}

@@ -1,16 +1,9 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-import { Button } from '@/components/common/Button';
 import { choose } from '@/components/common/dialogs';
-import { FieldNote } from '@/components/common/FormRow';
-import { Segments } from '@/components/common/Segments';
-import { Sheet } from '@/components/common/Sheet';
 import { openSheet } from '@/components/common/sheets';
-import { TextField } from '@/components/common/TextField';
+import { MinutesSheet } from '@/components/reminders/MinutesSheet';
 import { offsetInWords } from '@/domain/reminders/reminderWords';
 import { offsetError } from '@/domain/tasks/draftErrors';
 import { DAY_MINUTES } from '@/domain/time/localDate';
-import { readWholeNumber } from '@/domain/words';
 
 const PRESETS = [0, 5, 10, 30, 60, DAY_MINUTES, 7 * DAY_MINUTES];
 const UNITS = [
@@ -18,40 +11,6 @@ const UNITS = [
   { value: 60, label: 'Hours' },
   { value: DAY_MINUTES, label: 'Days' },
 ];
-
-interface CustomOffsetProps {
-  current: number;
-  others: number[];
-  close: (minutes?: number) => void;
-}
-
-function CustomOffset({ current, others, close }: CustomOffsetProps): ReactElement {
-  const [unit, setUnit] = useState([DAY_MINUTES, 60].find((size) => current % size === 0) ?? 1);
-  const [amount, setAmount] = useState(`${current / unit}`);
-  const minutes = readWholeNumber(amount) * unit;
-  const error = others.includes(minutes) ? 'That reminder is already set.' : offsetError(minutes);
-  const accept = (): void => (error ? undefined : close(minutes));
-  return (
-    <Sheet
-      title="Reminder"
-      onCancel={() => close()}
-      actions={<Button label="Set" look="solid" onPress={accept} />}
-    >
-      <TextField
-        label="How long before"
-        value={amount}
-        invalid={!!error}
-        inputMode="numeric"
-        autoFocus
-        selectTextOnFocus
-        onChangeText={setAmount}
-        onSubmitEditing={accept}
-      />
-      <FieldNote error={error} note={error ?? offsetInWords(minutes)} />
-      <Segments label="Unit" options={UNITS} value={unit} onChange={setUnit} />
-    </Sheet>
-  );
-}
 
 /** An offset that is not among the task's `others`. Null for none, undefined if dismissed. */
 export async function pickReminder(
@@ -70,6 +29,16 @@ export async function pickReminder(
   );
   if (picked !== 'custom') return picked;
   return openSheet((close) => (
-    <CustomOffset current={current || 15} others={others} close={close} />
+    <MinutesSheet
+      title="Reminder"
+      fieldLabel="How long before"
+      current={current || 15}
+      units={UNITS}
+      errorOf={(minutes) =>
+        others.includes(minutes) ? 'That reminder is already set.' : offsetError(minutes)
+      }
+      inWords={offsetInWords}
+      close={close}
+    />
   ));
 }

@@ -17,11 +17,11 @@ interface Outcome {
 /** What saving would make of the schedule. Typing does not redo it. */
 export function usePreview(
   saved: Located | null,
-  { slot, dueDate, dueTime, repeat, reminders }: TaskDraft,
+  { slot, dueDate, dueTime, repeat, reminders, keepRemindingMin }: TaskDraft,
 ): Outcome {
   const now = useNow();
   return useMemo(() => {
-    const draft = { ...newDraft(), slot, dueDate, dueTime, repeat, reminders };
+    const draft = { ...newDraft(), slot, dueDate, dueTime, repeat, reminders, keepRemindingMin };
     const errors = draftErrors(draft);
     if (errors.dueDate || errors.repeat || errors.reminders) return { preview: null };
     try {
@@ -30,5 +30,5 @@ export function usePreview(
       if (error instanceof Refusal) return { preview: null, refusal: error.message };
       throw error;
     }
-  }, [saved, slot, dueDate, dueTime, repeat, reminders, now]);
+  }, [saved, slot, dueDate, dueTime, repeat, reminders, keepRemindingMin, now]);
 }

@@ -18,6 +18,7 @@ import type { Moment } from '@/domain/time/moment';
 import { addTask } from '@/services/tasks/editing';
 import { core } from '@/services/wiring';
 import { useNow } from '@/stores/now';
+import { isSilenced, useReminderHealth } from '@/stores/reminderHealth';
 import { useSettings } from '@/stores/settings';
 
 export function QuickEntry({ onAdded }: { onAdded: () => void }): ReactElement {
@@ -35,6 +36,8 @@ export function QuickEntry({ onAdded }: { onAdded: () => void }): ReactElement {
       isPlain || isEmpty ? { title: text.trim() } : parsePhrase(text, { now: moment, weekStart }),
     );
   const draft = draftAt(now);
+  const hasRingAhead = !!draft.dueDate && willRing(draft, now);
+  const isBlocked = useReminderHealth(isSilenced) && hasRingAhead;
 
   function type(typed: string): void {
     setText(typed);
@@ -85,13 +88,14 @@ export function QuickEntry({ onAdded }: { onAdded: () => void }): ReactElement {
         <Tappable look="bare" onPress={() => setIsPlain(!isPlain)} style={styles.preview}>
           <Words
             size="small"
-            tone={isOverdue(draft, now) ? 'error' : 'text'}
+            tone={isBlocked || isOverdue(draft, now) ? 'error' : 'text'}
             numberOfLines={3}
             style={styles.previewText}
           >
             {previewOf(draft, now)}
+            {isBlocked && ' · will not ring'}
           </Words>
-          {willRing(draft, now) && <Icon name="bell" size={14} />}
+          {hasRingAhead && !isBlocked && <Icon name="bell" size={14} />}
           <Words size="small" tone="secondText" style={styles.switch}>
             {isPlain ? 'Read the date' : 'Keep as text'}
           </Words>

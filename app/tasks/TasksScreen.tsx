@@ -13,8 +13,8 @@ import { TASK_SORTS } from '@/domain/tasks/task';
 import type { TaskFilter, TaskSort } from '@/domain/tasks/task';
 import { saveSettings, useSettings } from '@/stores/settings';
 import { useTaskList } from '@/stores/taskList';
+import { AwayLine } from './AwayLine';
 import { ManualTasks } from './ManualTasks';
-import { AwayReminders } from './AwayReminders';
 import { QuickEntry } from './QuickEntry';
 import { SortedTasks } from './SortedTasks';
 
@@ -32,12 +32,7 @@ const SORT_NAMES: Record<TaskSort, string> = {
 };
 const SORTS = TASK_SORTS.map((value) => ({ value, label: SORT_NAMES[value] }));
 
-const HEADER = (
-  <View>
-    <ReminderBanner />
-    <AwayReminders />
-  </View>
-);
+const HEADER = <ReminderBanner />;
 
 export function TasksScreen(): ReactElement {
   const sort = useSettings((settings) => settings.taskSort);
@@ -86,6 +81,7 @@ export function TasksScreen(): ReactElement {
         <ValueButton label="Sort" value={SORT_NAMES[sort]} size="small" onPress={pickSort} />
       </View>
       <View style={layout.fill}>{list()}</View>
+      <AwayLine />
       <Toasts />
     </>
   );

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ScrollViewInstance } from 'react-native';
-import { GAP } from '@/constants/theme';
+import { GAP, PADDING, ROW_HEIGHT } from '@/constants/theme';
 import { ActionBar } from './ActionBar';
 import { Backdrop } from './Backdrop';
 import { layout } from './layout';
 import { Toasts } from './Toasts';
+import { Words } from './Words';
 
 interface PageProps {
   title: string;
@@ -23,13 +24,24 @@ export function Page({ title, actions, children }: PageProps): ReactElement {
       <View style={styles.content}>
         {children}
         <View style={styles.toasts}>
-          <Toasts />
+          <Toasts actsOnce />
         </View>
       </View>
       <ActionBar title={title} onBack={() => navigation.goBack()}>
         {actions}
       </ActionBar>
     </Backdrop>
+  );
+}
+
+/** Goes above a list. It is as high as a toast, which lies over it and so covers no row. */
+export function PageHeading({ children }: { children: string }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Words role="heading" size="large" numberOfLines={2}>
+        {children}
+      </Words>
+    </View>
   );
 }
 
@@ -57,5 +69,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: GAP, paddingTop: GAP },
   // At the top, because the form's controls are at the bottom.
   toasts: { position: 'absolute', top: GAP, left: 0, right: 0 },
+  heading: { minHeight: ROW_HEIGHT, justifyContent: 'center', paddingHorizontal: PADDING },
   form: { flexGrow: 1, justifyContent: 'flex-end', gap: GAP },
 });

@@ -8,6 +8,7 @@ import { captureBack } from '@/device/backButton';
 import { useTheme } from '@/stores/settings';
 import { ClearArea } from './Backdrop';
 import { Concealed } from './Concealed';
+import { isSpentTap } from './doubleTap';
 import { layout } from './layout';
 import { useSheets } from './sheets';
 
@@ -35,7 +36,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
             <Pressable
               aria-hidden
               tabIndex={-1}
-              onPress={sheet.dismiss}
+              onPress={(event) => isSpentTap(event) || sheet.dismiss()}
               style={StyleSheet.absoluteFill}
             />
             <View

@@ -4,10 +4,13 @@ import { Pressable, StyleSheet } from 'react-native';
 import type { GestureResponderEvent, PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { RADIUS, TARGET } from '@/constants/theme';
 import { useTheme } from '@/stores/settings';
+import { isSpentTap, spendSecondTap } from './doubleTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   /** `solid` marks the chosen option or the main action. */
   look?: 'outline' | 'solid' | 'bare';
+  /** A double tap counts as one, even if the first puts something else under the finger. */
+  actsOnce?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -16,6 +19,7 @@ const LONGEST_TAP_TRAVEL = 24;
 /** Whatever can be pressed: thumb-sized, a button unless told otherwise, and it shows the press. */
 export function Tappable({
   look = 'outline',
+  actsOnce,
   style,
   onPressIn,
   onPress,
@@ -34,7 +38,9 @@ export function Tappable({
     const { pageX = NaN, pageY = NaN } = event?.nativeEvent ?? {};
     const travel = Math.hypot(pageX - origin.current.x, pageY - origin.current.y);
     origin.current = { x: NaN, y: NaN };
-    if (!(travel > LONGEST_TAP_TRAVEL)) onPress?.(event as GestureResponderEvent);
+    if (travel > LONGEST_TAP_TRAVEL || isSpentTap(event)) return;
+    if (actsOnce) spendSecondTap(event);
+    onPress?.(event as GestureResponderEvent);
   }
 
   return (

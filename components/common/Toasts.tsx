@@ -6,10 +6,11 @@ import { useTheme } from '@/stores/settings';
 import { undoLast, useToasts } from '@/stores/toasts';
 import { layout } from './layout';
 import { Tappable } from './Tappable';
+import type { TappableProps } from './Tappable';
 import { Words } from './Words';
 
 /** Each tab places this where it covers nothing; `Page` has its own. */
-export function Toasts(): ReactElement | null {
+export function Toasts({ actsOnce }: Pick<TappableProps, 'actsOnce'>): ReactElement | null {
   const theme = useTheme();
   const { message, undoables } = useToasts();
   const undoable = undoables.at(-1);
@@ -29,7 +30,7 @@ export function Toasts(): ReactElement | null {
           <Words tone="onSolid" numberOfLines={2} style={styles.message}>
             {undoable.message}
           </Words>
-          <Tappable look="solid" onPress={undoLast} style={styles.undo}>
+          <Tappable look="solid" actsOnce={actsOnce} onPress={undoLast} style={styles.undo}>
             <Words tone="onSolid" bold>
               Undo
             </Words>
@@ -47,6 +48,6 @@ const styles = StyleSheet.create({
     minHeight: ROW_HEIGHT,
     borderRadius: RADIUS,
   },
-  message: { flex: 1, paddingHorizontal: PADDING, paddingVertical: GAP },
+  message: { flex: 1, paddingHorizontal: PADDING, marginVertical: GAP },
   undo: { alignSelf: 'stretch', paddingHorizontal: PADDING + GAP },
 });

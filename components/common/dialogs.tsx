@@ -67,9 +67,11 @@ export const choose = <Value,>(
   title: string,
   options: readonly Option<Value>[],
   current: Value | undefined,
+  message?: string,
 ): Promise<Value | undefined> =>
   openSheet<Value>((close) => (
     <Sheet title={title} onCancel={() => close()}>
+      {message ? <Words style={layout.card}>{message}</Words> : null}
       <OptionList label={title} options={options} value={current} onChange={close} />
     </Sheet>
   ));
@@ -78,6 +80,8 @@ interface Question<Value> {
   title: string;
   message?: string;
   answers: readonly (Option<Value> & { destructive?: boolean })[];
+  /** For a question that lies over rows, which a second tap on an answer would reach. */
+  actsOnce?: boolean;
 }
 
 /** A menu or a question: one button for each answer. Undefined if dismissed. */
@@ -85,6 +89,7 @@ export const ask = <Value,>({
   title,
   message,
   answers,
+  actsOnce,
 }: Question<Value>): Promise<Value | undefined> =>
   openSheet<Value>((close) => (
     <Sheet title={title} onCancel={() => close()}>
@@ -94,6 +99,7 @@ export const ask = <Value,>({
           key={label}
           label={label}
           destructive={destructive}
+          actsOnce={actsOnce}
           onPress={() => close(value)}
           style={styles.answer}
         />

@@ -29,19 +29,26 @@ interface TimeRequest {
   current: LocalTime | null;
   /** The button that answers null. Left out, there is none. */
   clearLabel?: string;
+  /** Why a time will not do. */
+  errorOf?: (time: LocalTime) => string | undefined;
 }
 
 function TimeSheet({
   title,
   current,
   clearLabel,
+  errorOf,
   close,
 }: TimeRequest & { close: (time?: LocalTime | null) => void }): ReactElement {
   const [text, setText] = useState(current ?? ALL_DAY_TIME);
   const [error, setError] = useState<string>();
   const time = readTypedTime(text);
   const [hour, minute] = time?.split(':') ?? [];
-  const accept = (): void => (time ? close(time) : setError('Enter a time from 00:00 to 23:59.'));
+  function accept(): void {
+    const problem = time ? errorOf?.(time) : 'Enter a time from 00:00 to 23:59.';
+    if (problem) setError(problem);
+    else close(time);
+  }
   function change(next: string): void {
     setText(next);
     setError(undefined);

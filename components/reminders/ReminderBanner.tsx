@@ -4,22 +4,26 @@ import { Button } from '@/components/common/Button';
 import { layout } from '@/components/common/layout';
 import { Words } from '@/components/common/Words';
 import { GAP } from '@/constants/theme';
-import { systemSettings } from '@/device/systemSettings';
 import type { ReminderHealth } from '@/services/reminders/reminderSync';
 import { core } from '@/services/wiring';
+import {
+  openExactAlarmSetting,
+  openNotificationSettings,
+  useReminderHealth,
+} from '@/stores/reminderHealth';
 import { useReminderOverview } from '@/stores/reminderOverview';
-import { useReminders } from '@/stores/reminders';
 import { useTheme } from '@/stores/settings';
-import { attempt } from '@/stores/toasts';
 
 type Trouble = [message: string, remedy: string, onPress: () => unknown];
 
-const openSettings = (): Promise<boolean> =>
-  attempt("Couldn't open the settings", systemSettings.openNotifications);
-
-function troubleOf({ permission, failure }: ReminderHealth, hasReminders: boolean): Trouble | null {
+function troubleOf(health: ReminderHealth, hasReminders: boolean): Trouble | null {
+  const { permission, allowsExact, failure } = health;
   if (permission === 'denied')
-    return ["Notifications are off, so reminders can't ring.", 'Open settings', openSettings];
+    return [
+      "Notifications are off, so reminders can't ring.",
+      'Open settings',
+      openNotificationSettings,
+    ];
   // Reminders that came by import or restore, with no save to prompt the question.
   if (permission === 'undetermined' && (hasReminders || failure)) {
     return [
@@ -29,16 +33,26 @@ function troubleOf({ permission, failure }: ReminderHealth, hasReminders: boolea
     ];
   }
   if (failure) return [failure, 'Try again', () => core.reminders.sync()];
+  if (!allowsExact)
+    return [
+      'Exact alarms are off, so reminders can be up to an hour late.',
+      'Open settings',
+      openExactAlarmSetting,
+    ];
   if (permission === 'muted')
-    return ['Reminders are muted, so you may miss them.', 'Open settings', openSettings];
+    return [
+      'Reminders are muted, so you may miss them.',
+      'Open settings',
+      openNotificationSettings,
+    ];
   return null;
 }
 
 /** Shows only when something stands between a reminder and the user. */
 export function ReminderBanner(): ReactElement | null {
   const theme = useTheme();
-  const health = useReminders((state) => state.health);
-  const hasReminders = !!useReminderOverview().data?.count;
+  const health = useReminderHealth();
+  const hasReminders = !!useReminderOverview().data?.next;
   const trouble = health && troubleOf(health, hasReminders);
   if (!trouble) return null;
   const [message, remedy, onPress] = trouble;

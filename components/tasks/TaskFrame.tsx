@@ -4,19 +4,27 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/common/Tappable';
 import type { TappableProps } from '@/components/common/Tappable';
 import { Icon } from '@/components/icons/Icon';
+import { askToSnooze } from '@/components/reminders/askToSnooze';
 import { GAP, PADDING, RADIUS, TARGET } from '@/constants/theme';
+import { canSnooze, snoozedInWords } from '@/domain/reminders/snoozing';
 import type { Task } from '@/domain/tasks/task';
 import { taskName } from '@/domain/tasks/taskWords';
-import { useToday } from '@/stores/now';
+import { useNow, useToday } from '@/stores/now';
 import { useTheme } from '@/stores/settings';
 import { askToDelete } from './askToDelete';
 
-interface TickProps {
+/** Any larger, and the words of an `EndCell` would leave the title no room. */
+export const MAX_END_SCALE = 1.3;
+
+const SNOOZE = { name: 'snooze', label: 'Snooze', act: askToSnooze };
+const DELETE = { name: 'bin', label: 'Delete', act: askToDelete };
+
+interface TickProps extends Pick<TappableProps, 'actsOnce'> {
   task: Task;
   onToggle: (task: Task) => void;
 }
 
-function Tick({ task, onToggle }: TickProps): ReactElement {
+function Tick({ task, onToggle, actsOnce }: TickProps): ReactElement {
   const theme = useTheme();
   const isDone = task.status === 'done';
   return (
@@ -25,6 +33,7 @@ function Tick({ task, onToggle }: TickProps): ReactElement {
       aria-checked={isDone}
       aria-label={taskName(task, useToday())}
       look="bare"
+      actsOnce={actsOnce}
       onPress={() => onToggle(task)}
       style={styles.tick}
     >
@@ -50,19 +59,23 @@ interface TaskFrameProps extends TickProps {
 }
 
 /** What every row of a task has: its checkbox, and a body that opens it. */
-export function TaskFrame({ task, onToggle, spoken, children, end }: TaskFrameProps): ReactElement {
+export function TaskFrame({ spoken, children, end, ...tick }: TaskFrameProps): ReactElement {
+  const { task } = tick;
   const theme = useTheme();
   const navigation = useNavigation();
+  const snoozed = useNow((now) => snoozedInWords(task, now));
+  const actions = canSnooze(task) ? [SNOOZE, DELETE] : [DELETE];
   return (
     <View style={[styles.row, { borderColor: theme.solid }]}>
-      <Tick task={task} onToggle={onToggle} />
+      <Tick {...tick} />
       <Tappable
         look="bare"
-        aria-label={[`Edit ${task.title}`, ...spoken].filter(Boolean).join(', ')}
-        accessibilityActions={[{ name: 'bin', label: 'Delete' }]}
+        aria-label={[`Edit ${task.title}`, ...spoken, snoozed].filter(Boolean).join(', ')}
+        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'bin' && askToDelete(task)
+          actions.find(({ name }) => name === nativeEvent.actionName)?.act(task)
         }
+        actsOnce={tick.actsOnce}
         // Its editor may be the screen under this one.
         onPress={() => navigation.navigate('TaskEditor', { taskId: task.id }, { pop: true })}
         style={styles.body}

@@ -15,10 +15,8 @@ import { capitalised } from '@/domain/words';
 import { useNow, useToday } from '@/stores/now';
 import { useTheme } from '@/stores/settings';
 import { toggleTask } from '@/stores/taskActions';
-import { EndCell, TaskFrame } from './TaskFrame';
-
-/** Any larger, and the count would leave the title no room. */
-const MAX_COUNT_SCALE = 1.3;
+import { SnoozedLine } from './SnoozedLine';
+import { EndCell, MAX_END_SCALE, TaskFrame } from './TaskFrame';
 
 export interface TaskRowProps {
   task: Task;
@@ -48,10 +46,10 @@ function MissedCount({ task: { seriesId, title, missedCount } }: { task: Task })
       aria-label={`${missedCount} missed: History of ${title}`}
       onPress={() => navigation.navigate('History', { seriesId })}
     >
-      <Words bold tone="error" maxFontSizeMultiplier={MAX_COUNT_SCALE}>
+      <Words bold tone="error" maxFontSizeMultiplier={MAX_END_SCALE}>
         {missedCount}
       </Words>
-      <Words size="small" tone="error" maxFontSizeMultiplier={MAX_COUNT_SCALE}>
+      <Words size="small" tone="error" maxFontSizeMultiplier={MAX_END_SCALE}>
         missed
       </Words>
     </EndCell>
@@ -122,6 +120,7 @@ export const TaskRow = memo(function TaskRow({
             </View>
           </View>
         )}
+        <SnoozedLine task={task} />
       </View>
       <Hexagon size={16} fill={SWATCHES[task.color]} />
     </TaskFrame>

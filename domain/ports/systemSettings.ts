@@ -4,6 +4,8 @@ export interface SystemSettings {
   openAlarms?: () => Promise<unknown>;
   openBattery?: () => Promise<unknown>;
   reminderAdvice: string;
+  /** Present where a reminder can be delivered as an alarm clock. */
+  alarmClockNote?: string;
   /** Present where the system does not let the app choose sound and vibration freely. */
   alertStyleNote?: string;
 }

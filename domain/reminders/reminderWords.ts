@@ -1,5 +1,8 @@
 import type { RingStyle } from '@/domain/tasks/task';
+import { shortDate } from '@/domain/time/dateWords';
 import { DAY_MINUTES } from '@/domain/time/localDate';
+import { momentAt } from '@/domain/time/moment';
+import type { Moment } from '@/domain/time/moment';
 import { counted } from '@/domain/words';
 
 export const RING_STYLE_NAMES: Record<RingStyle, string> = {
@@ -7,6 +10,8 @@ export const RING_STYLE_NAMES: Record<RingStyle, string> = {
   sound: 'Sound',
   vibration: 'Vibration',
 };
+
+export const SILENCED_IN_WORDS = 'Notifications are off, so it will not ring.';
 
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
@@ -21,4 +26,16 @@ export function minutesInWords(minutes: number): string {
 export function offsetInWords(minutes: number | null): string {
   if (minutes === null) return 'None';
   return minutes === 0 ? 'At due time' : `${minutesInWords(minutes)} before`;
+}
+
+/** Of "keep reminding": "Off", "Every 10 min", "Every hour" */
+export function intervalInWords(minutes: number | null): string {
+  if (minutes === null) return 'Off';
+  return `Every ${minutes === 60 ? 'hour' : minutesInWords(minutes)}`;
+}
+
+/** "until 14:30", or if that is not on the day of `from`, "until Tue 5 Jan 14:30". */
+export function untilInWords(epochMs: number, from: Moment): string {
+  const { date, time } = momentAt(epochMs, from.zone);
+  return date === from.date ? `until ${time}` : `until ${shortDate(date, from.date)} ${time}`;
 }

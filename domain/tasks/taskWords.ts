@@ -1,6 +1,4 @@
-import { nextReminder, remindersOf } from '@/domain/reminders/taskReminders';
 import { repeatInBrief } from '@/domain/repeats/repeatWords';
-import type { Located } from '@/domain/series/occurrences';
 import { positionInWords } from '@/domain/series/positionWords';
 import type { Due } from '@/domain/series/slot';
 import { onDayAt, shortDate } from '@/domain/time/dateWords';
@@ -52,19 +50,4 @@ export function seriesInBrief(task: Task, today: LocalDate): string[] {
 export function scheduleInBrief(task: Task, today: LocalDate, withDate: boolean): string {
   const when = whenInBrief(task, today, withDate);
   return when && [when, ...seriesInBrief(task, today)].join(' · ');
-}
-
-/** "Rings tomorrow at 06:50" */
-export function ringInWords({ timeline, occurrence }: Located, now: Moment): string {
-  const { reminders } = timeline.series;
-  if (occurrence.status === 'done') return 'Done, so it will not ring';
-  if (occurrence.status === 'skipped') return 'Skipped, so it will not ring';
-  if (!occurrence.dueDate || reminders.length === 0) return 'No reminder';
-  const when = (fireAt: number): string => onDayAt(momentAt(fireAt, now.zone), now.date);
-  const ahead = remindersOf(occurrence, reminders, now).filter(
-    ({ fireAt }) => fireAt > now.epochMs,
-  );
-  if (ahead.length > 0) return `Rings ${when(Math.min(...ahead.map(({ fireAt }) => fireAt)))}`;
-  const next = nextReminder(timeline, now);
-  return next ? `The next one rings ${when(next.fireAt)}` : 'The time for this reminder has passed';
 }

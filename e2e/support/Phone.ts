@@ -39,6 +39,26 @@ export class Phone {
     await this.started();
   }
 
+  /** Closes the app, and opens it again at `time`. */
+  async comeBackAt(time: string) {
+    await this.stored();
+    await this.page.goto('/metadata.json');
+    await this.page.clock.setSystemTime(time);
+    await this.page.goto('/');
+    await this.started();
+  }
+
+  /** So that the next tap is not the second of a double tap. */
+  pause = () => this.passTime(500);
+
+  /** The Reminders page shows what is armed, so waiting for it waits for the sync. */
+  async expectNextReminder(words: string) {
+    await this.openSettings('Reminders');
+    await expect(this.fact(`Next: ${words}`)).toBeVisible();
+    await this.button('Back').click();
+    await this.button('Back').click();
+  }
+
   /** Jumps the clock on. Real time would not overtake a sync, so this waits for it. */
   async passTime(length: number | string) {
     await this.stored();
