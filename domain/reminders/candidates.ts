@@ -1,8 +1,5 @@
 // The rings that ask for a place on the phone.
-import { HANDOVER_MS } from '@/constants/reminders';
 import type { Timeline } from '@/domain/series/series';
-import { byDue } from '@/domain/series/slot';
-import { hasRung } from './alarm';
 import type { RemindedSeries } from './alarm';
 import type { Cadence } from './cadence';
 import { followUpsOf, occurrencesToFollow } from './followUps';
@@ -60,24 +57,4 @@ export function* followUpsAhead(
         yield { series, reminder, fireAt, followsUp };
     }
   }
-}
-
-/** An early reminder of a later occurrence does not speak for one that is due. */
-const overtakes = (other: Reminder, reminder: Reminder): boolean =>
-  other.occurrence.seriesId === reminder.occurrence.seriesId &&
-  other.fireAt > reminder.fireAt &&
-  byDue(other.occurrence, reminder.occurrence) >= 0 &&
-  (other.offsetMin ?? 0) <= Math.max(reminder.offsetMin ?? 0, 0);
-
-/** What was armed and has not rung though its time has passed, as after a flight east, rings at once. */
-export function owedRings({ log, now }: Situation): Candidate[] {
-  const passed = log.rings.filter(({ reminder }) => reminder.fireAt <= now.epochMs);
-  const soonest = now.epochMs + HANDOVER_MS;
-  return passed
-    .filter(({ record }) => !hasRung(record))
-    .filter(({ reminder }) => !passed.some((other) => overtakes(other.reminder, reminder)))
-    .map(({ series, reminder, record }) => {
-      const fireAt = record.fireAt > now.epochMs ? Math.min(record.fireAt, soonest) : soonest;
-      return { series, reminder, fireAt };
-    });
 }

@@ -11,7 +11,7 @@ import type { RemindedSeries } from './alarm';
 import { reminderBefore, remindersOf, snoozeOf } from './taskReminders';
 import type { Reminder } from './taskReminders';
 
-export const insists = ({ keepRemindingMin, reminders }: RemindedSeries): boolean =>
+const insists = ({ keepRemindingMin, reminders }: RemindedSeries): boolean =>
   keepRemindingMin !== null && reminders.length > 0;
 
 /** A snooze that rings after the due time holds them back, and they count from its ring. */
@@ -50,6 +50,7 @@ export function* occurrencesToFollow(
   timeline: Timeline<RemindedSeries>,
   now: Moment,
 ): Generator<Occurrence> {
+  if (!insists(timeline.series)) return;
   const from = later(timeline.from, addDays(now.date, -2));
   yield* storedOccurrences(timeline, now).filter(
     (occurrence) => occurrence.stored?.snoozedUntil && slotOf(occurrence) < from,

@@ -1,15 +1,16 @@
 // Shares out the places that the phone has for alarms.
 import { ARMED_AHEAD_PER_TASK, FOLLOW_UPS } from '@/constants/reminders';
+import type { Abilities } from '@/domain/ports/reminderScheduler';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import { DAY_MS } from '@/domain/time/localDate';
-import { firstRingsOf, followUpsAhead, owedRings } from './candidates';
+import { firstRingsOf, followUpsAhead } from './candidates';
 import type { Candidate, Situation } from './candidates';
-import { insists } from './followUps';
+import { owedRings } from './owed';
 
 /** A first ring within this gives its place to nothing that rings later. */
 const NEAR_MS = 3 * DAY_MS;
-/** Two long courses fill an iPhone, and would otherwise leave "keep reminding" silent. */
+/** Where nothing tops up the places that were lent. */
 const MOST_BORROWED = 2 * FOLLOW_UPS;
 /** Keeps each sort short. */
 const MOST_SPARE_CANDIDATES = 2000;
@@ -44,18 +45,21 @@ function shortlist(
   };
 }
 
-/** The soonest follow-ups go ahead of the furthest first rings of tasks that have sooner ones armed. */
+/**
+ * The soonest follow-ups go ahead of the furthest first rings of tasks that have sooner ones armed. Two
+ * long courses fill an iPhone, and would otherwise leave "keep reminding" silent.
+ */
 function withFollowUps(
   firsts: Candidate[],
   followUps: Candidate[],
   canWait: (candidate: Candidate) => boolean,
-  limit: number,
+  { limit, canWake }: Abilities,
 ): Candidate[] {
   const lenders = firsts
     .slice(0, limit - 1)
     .filter(canWait)
     .reverse()
-    .slice(0, MOST_BORROWED)
+    .slice(0, canWake ? limit : MOST_BORROWED)
     .filter(({ fireAt }, index) => fireAt > (followUps[index]?.fireAt ?? Infinity));
   return [
     ...firsts.slice(0, limit - 1).filter((candidate) => !lenders.includes(candidate)),
@@ -81,7 +85,7 @@ function* queueFor(
   const nextFollowUps = shortlist(limit, bySoonest, leaveOut);
   const spare = shortlist(limit, bySoonest, leaveOut);
 
-  owedRings(situation).forEach(firsts.add);
+  (yield* owedRings(situation)).forEach(firsts.add);
   const begun: Generator<Candidate>[] = [];
   yield* forEach(timelines, (timeline) => {
     const { standing, single } = firstRingsOf(timeline, situation);
@@ -105,7 +109,7 @@ function* queueFor(
     }
   });
   yield* forEach(timelines, (timeline) => {
-    if (!insists(timeline.series)) return;
+    if (timeline.series.keepRemindingMin === null) return;
     let count = 0;
     for (const ring of followUpsAhead(timeline, situation)) {
       if (ring.followsUp === 'next') nextFollowUps.add(ring);
@@ -114,7 +118,9 @@ function* queueFor(
     }
   });
   const canWait = (ring: Candidate): boolean => further.has(ring);
-  return withFollowUps(firsts.best(), nextFollowUps.best(), canWait, limit).concat(spare.best());
+  return withFollowUps(firsts.best(), nextFollowUps.best(), canWait, abilities).concat(
+    spare.best(),
+  );
 }
 
 export function* sharePlaces(situation: Situation): Steps<Places> {

@@ -1,11 +1,9 @@
 import type { Moment } from '@/domain/time/moment';
 import { hasRung, TEST_ALARM_ID } from './alarm';
 import type { Alarm, AlarmRecord } from './alarm';
-import type { Plan } from './plan';
-import type { RingLog } from './ringLog';
 import { latestDelivery, mayBeOnItsWay } from './rung';
-import type { Evidence } from './rung';
 import { isForgettable, tidying } from './tidying';
+import type { SyncInput } from './tidying';
 import { nextWake } from './waking';
 
 export interface SyncSteps {
@@ -28,12 +26,6 @@ export interface SyncSteps {
   wakeAt: number | null;
 }
 
-interface SyncInput extends Evidence {
-  plan: Plan;
-  records: AlarmRecord[];
-  log: RingLog;
-}
-
 const isArmedAs = (record: AlarmRecord | undefined, alarm: Alarm, now: Moment): boolean =>
   record?.state === 'armed' &&
   record.zone === now.zone &&
@@ -51,7 +43,7 @@ export function syncSteps(input: SyncInput): SyncSteps {
   const { plan, records, log, now, abilities, pendingIds } = input;
   const planned = new Set(plan.alarms.map(({ id }) => id));
   const recorded = new Map(records.map((record) => [record.id, record]));
-  const { cleared, dismiss, unseen, room } = tidying(records, log, input);
+  const { cleared, dismiss, unseen, room } = tidying(input);
 
   const isLateStanding = (ring: AlarmRecord): boolean =>
     abilities.canWake && !!ring.period && mayBeOnItsWay(ring, input);

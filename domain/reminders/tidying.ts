@@ -1,8 +1,11 @@
 // Which notifications a sync takes off show.
 import { nameIn } from '@/domain/series/slot';
+import { MINUTE_MS } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { hasRung } from './alarm';
 import type { AlarmRecord } from './alarm';
+import { cadenceIn } from './cadence';
+import type { Plan } from './plan';
 import type { RingLog } from './ringLog';
 import { isByFastClock, isOnShow, REMEMBERED_MS } from './rung';
 import type { Evidence } from './rung';
@@ -11,6 +14,14 @@ import type { Evidence } from './rung';
 const MOST_REPEATS_ON_SHOW = 24;
 /** For those that ring before the next sync, where the phone shows only so many. */
 const LEAST_ROOM = 12;
+/** Rings this close together may have no sync between them. */
+const BURST_MS = 30 * MINUTE_MS;
+
+export interface SyncInput extends Evidence {
+  plan: Plan;
+  records: AlarmRecord[];
+  log: RingLog;
+}
 
 export interface Tidying {
   /** Rings that are over and done with. */
@@ -27,28 +38,38 @@ export const isForgettable = (record: AlarmRecord, now: Moment): boolean =>
   record.fireAt < now.epochMs - REMEMBERED_MS;
 
 /** Of rings in the order that they came. Without this, those of an unticked series would pile up. */
-function worthShowing(rings: AlarmRecord[], { now, abilities }: Evidence): AlarmRecord[] {
+function worthShowing(rings: AlarmRecord[], most: number, now: Moment): AlarmRecord[] {
   const latest = new Set(new Map(rings.map((ring) => [nameIn(ring.id)?.seriesId, ring])).values());
   const repeats = rings
     .slice(-MOST_REPEATS_ON_SHOW)
     .filter((ring) => !latest.has(ring) && !isForgettable(ring, now));
-  return [...repeats, ...rings.filter((ring) => latest.has(ring))].slice(
-    LEAST_ROOM - abilities.mostOnShow,
-  );
+  const worstFirst = [...repeats, ...rings.filter((ring) => latest.has(ring))];
+  return worstFirst.slice(Math.max(worstFirst.length - most, 0));
 }
 
-export function tidying(records: AlarmRecord[], log: RingLog, evidence: Evidence): Tidying {
-  const { onShow, now, abilities } = evidence;
+function roomFor({ alarms }: Plan): number {
+  const burst = alarms.filter(({ fireAt }) => fireAt <= alarms[0]!.fireAt + BURST_MS);
+  return Math.max(burst.length, LEAST_ROOM);
+}
+
+export function tidying(input: SyncInput): Tidying {
+  const { records, log, plan, onShow, now, abilities } = input;
   const rung = records.filter(hasRung).sort((a, b) => a.fireAt - b.fireAt);
-  const shown = rung.filter((ring) => isOnShow(ring, evidence));
-  const kept = new Set(worthShowing(shown.filter(log.isWanted), evidence));
+  const shown = rung.filter((ring) => isOnShow(ring, input));
+  const kept = new Set(
+    worthShowing(shown.filter(log.isWanted), abilities.mostOnShow - roomFor(plan), now),
+  );
   const takenOff = new Set(shown.filter((ring) => !kept.has(ring)));
   const isOver = (ring: AlarmRecord): boolean =>
     takenOff.has(ring) || !log.isWanted(ring) || (isForgettable(ring, now) && !kept.has(ring));
   const cleared = rung.filter((ring) => ring.state === 'rung' && isOver(ring));
+  // A standing alarm can ring for no occurrence, when iOS brings a day's time round in the west.
+  const isFalse = ([id, deliveredAt]: [string, number]): boolean =>
+    isByFastClock(deliveredAt, now) ||
+    (deliveredAt < now.epochMs && !shown.some(({ phoneId }) => phoneId === id) && !!cadenceIn(id));
   const dismiss = [
     ...[...takenOff].map(({ phoneId }) => phoneId),
-    ...[...onShow].filter(([, at]) => isByFastClock(at, now)).map(([id]) => id),
+    ...[...onShow].filter(isFalse).map(([id]) => id),
   ];
   return {
     cleared,

@@ -1,11 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
+import type { Alarm } from './alarm';
 import type { Plan } from './plan';
 
 /** Well within the month for which a standing alarm is known to be clear of clock changes. */
 const LONGEST_SLEEP_MS = 14 * DAY_MS;
 /** A start with no screen can spoil one that a tap makes in the same seconds, so it keeps clear of a ring. */
 const AFTER_A_RING_MS = 5 * MINUTE_MS;
+/** In Doze a wake holds back an ordinary alarm for this long, unless the two are due together. */
+const DOZE_SPACING_MS = 9 * MINUTE_MS;
 
 interface WakeInput {
   plan: Plan;
@@ -22,7 +25,10 @@ function halfWayTo(end: number, { alarms }: Plan): number {
   const before = alarms.filter(({ fireAt }) => fireAt < end);
   const middle = before[Math.floor(before.length / 2)]?.fireAt;
   if (middle === undefined) return end + MINUTE_MS / 2;
-  return Math.min(middle + AFTER_A_RING_MS, (middle + end) / 2);
+  const time = Math.min(middle + AFTER_A_RING_MS, (middle + end) / 2);
+  const wouldBeHeld = ({ fireAt, delivery }: Alarm): boolean =>
+    delivery === 'exact' && fireAt > time && fireAt < time + DOZE_SPACING_MS;
+  return before.find(wouldBeHeld)?.fireAt ?? time;
 }
 
 /** When the app has to run again if the user does nothing, or null if it need not. */

@@ -1,6 +1,6 @@
 import { editTask } from '@/services/tasks/editing';
 import { DENTIST, openPhone, PLATFORMS, TABLETS } from '@/testing/phone/openPhone';
-import { dueWordsOn } from '@/testing/phone/ringText';
+import { dueWordsOn, isNotice } from '@/testing/phone/ringText';
 import { DAY, HOUR } from '@/testing/phone/zoneRules';
 import { repeating } from '@/testing/sampleTasks';
 
@@ -153,6 +153,25 @@ test('on iOS with the app closed, a ring that comes round again is for the same 
   await phone.flyTo('America/New_York');
   await app.press((await until('2027-01-05T08:30'))[0], 'done');
   expect(await datesOf('done')).toEqual(['2027-01-05']);
+});
+
+test('on iOS, a ring that comes round before its series has begun is taken off show', async () => {
+  const { phone, app, add, until } = await openPhone('ios');
+  await add(TABLETS);
+  app.kill();
+  await phone.flyTo('America/New_York');
+  expect(await until('2027-01-04T08:30')).toHaveLength(1);
+  await app.open();
+  expect(phone.shown.size).toBe(0);
+});
+
+test('a flight east owes a ring that had no place on the phone too', async () => {
+  const { phone, app, add, until } = await openPhone('ios');
+  for (let count = 0; count < 65; count++) await add(DENTIST);
+  await until('2027-01-05T06:00');
+  await phone.flyTo('Asia/Tokyo');
+  await app.core.reminders.sync();
+  expect((await until('2027-01-05T15:01')).filter(isNotice)).toHaveLength(1);
 });
 
 test('on iOS a reminder that rang across the border does not ring again at home', async () => {
