@@ -17,7 +17,6 @@ import {
   daysFrom,
   firstOn,
   firstOnMonthDay,
-  HOUR_MS,
   MINUTE_MS,
   weekdayOf,
 } from '@/domain/time/localDate';
@@ -33,10 +32,8 @@ import type { Reminder, Remainder } from './taskReminders';
 
 /** The platforms differ on a day that a month lacks. */
 const LAST_SURE_DAY = 28;
-/** Past the next ring of any cadence. */
+/** Takes in the last ring and the next of any cadence. */
 const CLOCK_WATCH_MS = 32 * DAY_MS;
-/** Until a doubled hour is over, a phone could ring in its second pass. */
-const CLOCK_SETTLING_MS = 2 * HOUR_MS;
 /** A trigger that is handed over just after its time skips that ring. */
 const SYNC_MS = 10_000;
 /** Bounds the walk up to a change of rule that is planned far ahead. */
@@ -97,10 +94,14 @@ function covers({ slot: first, period }: Cadence, slot: Slot): boolean {
   return period === 'daily' || dayOf(dateOf(slot)) === dayOf(dateOf(first));
 }
 
-/** The change skips or doubles a ring's time, or comes between it and a due time that it counts from. */
+/**
+ * The change skips or doubles a ring's time, or comes between it and a due time that it counts from. The
+ * last ring matters too, since Android works the next one out from it.
+ */
 function isUpsetBy(cadence: Cadence, { start, end }: ClockChange): boolean {
   const elapsed = cadence.offsetMin % DAY_MINUTES === 0 ? 0 : cadence.offsetMin;
-  return ringMinute(firstRingFrom(cadence, start - elapsed)) < end;
+  const from = Math.max(start - elapsed, ringMinute(periodsOn(cadence, -1)));
+  return ringMinute(firstRingFrom(cadence, from)) < end;
 }
 
 /** A ring in the month before is on another day of it each time. */
@@ -134,7 +135,7 @@ function standingAt(
   const { epochMs, zone } = now;
   const nextMinute = Math.floor((epochMs + offsetAt(zone, epochMs)) / MINUTE_MS) + 1;
   const watchedUntil = epochMs + CLOCK_WATCH_MS + offsetMin * MINUTE_MS;
-  const changes = clockChangesIn(zone, epochMs - CLOCK_SETTLING_MS, watchedUntil);
+  const changes = clockChangesIn(zone, epochMs - CLOCK_WATCH_MS, watchedUntil);
 
   function nextRing(slot: Slot, period: Period): StandingRing[] {
     const armedIn = abilities.followsClock ? null : zone;

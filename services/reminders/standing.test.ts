@@ -143,6 +143,19 @@ describe.each(PLATFORMS)('%s', (platform) => {
     },
   );
 
+  test.each([
+    ['daily', '03-28', ['29 01:30']],
+    ['weekly', '04-02', ['04 01:30']],
+    ['monthly', '03-31', ['28 01:30']],
+  ])('a %s time that was skipped last time is right the next', async (freq, day, rings) => {
+    const { app, add, until, ringsUntil } = await openPhone(platform);
+    await add({ ...TABLETS, ...repeating(freq, '2027-02-28'), dueTime: '01:30' });
+    app.kill();
+    await until(`2027-${day}T12:00`);
+    await app.open();
+    expect((await ringsUntil('2027-05-01T00:00')).slice(0, 1)).toEqual(rings);
+  });
+
   test('each ring is a response of its own, and a late repeat of one leaves the next on show', async () => {
     const { phone, app, add, until, datesOf } = await openPhone(platform);
     await add(TABLETS);

@@ -1,6 +1,6 @@
 // When a repeating trigger next fires: NotificationTriggers.kt on Java's calendar, and
 // TriggerRecords.swift on Foundation's.
-import { DAY, HOUR, instantOf, MINUTE, wallOf } from './zoneRules';
+import { DAY, HOUR, instantOf, localDay, MINUTE, wallOf } from './zoneRules';
 
 export type RepeatingTrigger = { hour: number; minute: number } & (
   { type: 'daily' } | { type: 'weekly'; weekday: number } | { type: 'monthly'; day: number }
@@ -11,11 +11,7 @@ function matches(trigger: RepeatingTrigger, date: Date) {
   return trigger.type === 'daily' || date.getUTCDate() === trigger.day;
 }
 
-/** The local times that it names, from today's on. */
-function* wallsOf(trigger: RepeatingTrigger, epochMs: number, zone: string) {
-  for (let day = Math.floor(wallOf(epochMs, zone) / DAY) * DAY; ; day += DAY)
-    if (matches(trigger, new Date(day))) yield day + trigger.hour * HOUR + trigger.minute * MINUTE;
-}
+const timeOf = ({ hour, minute }: RepeatingTrigger) => hour * HOUR + minute * MINUTE;
 
 const offsetAt = (epochMs: number, zone: string) => wallOf(epochMs, zone) - epochMs;
 
@@ -29,22 +25,33 @@ function javaSet(wall: number, zone: string) {
 function javaAddDays(epochMs: number, days: number, zone: string) {
   const later = epochMs + days * DAY;
   const corrected = later + offsetAt(epochMs, zone) - offsetAt(later, zone);
-  const dayOf = (instant: number) => Math.floor(wallOf(instant, zone) / DAY);
-  return dayOf(corrected) === dayOf(epochMs) + days ? corrected : later;
+  return localDay(corrected, zone) === localDay(epochMs, zone) + days ? corrected : later;
+}
+
+/** The day that `Calendar.set` lands on: today, or in this week or month. The week starts on Sunday. */
+function dayInThisPeriod(trigger: RepeatingTrigger, today: Date) {
+  if (trigger.type === 'daily') return today.getTime();
+  const days =
+    trigger.type === 'weekly'
+      ? trigger.weekday - 1 - today.getUTCDay()
+      : trigger.day - today.getUTCDate();
+  return today.getTime() + days * DAY;
 }
 
 /** An instant, which stays as it is in a new zone. Some time passes before the library reads the clock. */
 export function nextOnAndroid(trigger: RepeatingTrigger, epochMs: number, zone: string) {
-  const [wall, wallAfter] = wallsOf(trigger, epochMs, zone);
-  const first = javaSet(wall!, zone);
+  const day = dayInThisPeriod(trigger, new Date(localDay(epochMs, zone) * DAY));
+  const first = javaSet(day + timeOf(trigger), zone);
   if (first > epochMs) return first;
-  if (trigger.type === 'monthly') return javaSet(wallAfter!, zone);
-  return javaAddDays(first, (wallAfter! - wall!) / DAY, zone);
+  if (trigger.type !== 'monthly') return javaAddDays(first, trigger.type === 'daily' ? 1 : 7, zone);
+  const fields = new Date(wallOf(first, zone));
+  return javaSet(fields.setUTCMonth(fields.getUTCMonth() + 1), zone);
 }
 
 /** A local time, written as if it were UTC. */
 export function nextOnIos(trigger: RepeatingTrigger, epochMs: number, zone: string) {
-  for (const wall of wallsOf(trigger, epochMs, zone))
-    if (instantOf(wall, zone) > epochMs) return wall;
-  throw new Error('The days ran out');
+  for (let day = localDay(epochMs, zone) * DAY; ; day += DAY) {
+    const wall = day + timeOf(trigger);
+    if (matches(trigger, new Date(day)) && instantOf(wall, zone) > epochMs) return wall;
+  }
 }
