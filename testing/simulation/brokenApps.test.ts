@@ -1,5 +1,7 @@
 import { tick } from '@/domain/series/actions';
-import { HOUR } from '@/testing/phone/zoneRules';
+import { UNDATED } from '@/domain/series/slot';
+import { FakePhone } from '@/testing/phone/FakePhone';
+import { DAY, HOUR } from '@/testing/phone/zoneRules';
 import { newTally } from './judge/tally';
 import { simulate } from './simulate';
 
@@ -7,6 +9,9 @@ const withScheduler = (replace) => (ports) => ({
   ...ports,
   scheduler: { ...ports.scheduler, ...replace(ports.scheduler) },
 });
+
+const withAbilities = (claimed) =>
+  withScheduler(({ abilities }) => ({ abilities: { ...abilities, ...claimed } }));
 
 const withAlarms = (change) =>
   withScheduler(({ schedule }) => ({
@@ -33,18 +38,23 @@ async function forgetRung(tx, { scheduler }) {
 }
 
 /** Lives until there is a fault of that kind, and gives their number. */
-async function faultsUntil(wanted, { tamper = undefined, taskCount = 8 } = {}) {
+async function faultsUntil(wanted, life = {}) {
   const tally = newTally();
   for (let seed = 1; seed <= 30 && tally.faults[wanted] === 0; seed++)
-    await simulate({ platform: 'android', seed, days: 60, tamper, taskCount }, tally);
+    await simulate({ platform: 'android', seed, days: 60, taskCount: 8, ...life }, tally);
   return tally.faults[wanted];
 }
 
 test.each([
   ['never cancels', 'stray', withScheduler(() => ({ cancel: async () => {} }))],
   ['never dismisses', 'stray', withScheduler(() => ({ dismiss: async () => {} }))],
-
-  ['gives the notice too early', 'missed', withScheduler(() => ({ limit: 4 }))],
+  ['sets no wake', 'missed', withScheduler(() => ({ wakeAt: async () => {} }))],
+  [
+    'leaves follow-ups armed after Done',
+    'stray',
+    withScheduler(({ cancel }) => ({ cancel: async (id) => id.includes('+') || cancel(id) })),
+  ],
+  ['lets Doze hold timed tasks back', 'late', withAlarms(() => ({ delivery: 'exact' }))],
   [
     'skips the alarms that the phone lists',
     'missed',
@@ -88,9 +98,13 @@ test.each([
   expect(await faultsUntil(fault, { tamper })).toBeGreaterThan(0);
 });
 
-test('a sync that ignores the limit is caught: missed', async () => {
-  const tamper = withScheduler(() => ({ limit: 1000 }));
-  expect(await faultsUntil('missed', { tamper, taskCount: 70 })).toBeGreaterThan(0);
+test.each([
+  ['gives the notice with places free', 'ios', 8, { limit: 4 }],
+  ["ignores an iPhone's limit", 'ios', 70, { limit: 100 }],
+  ['lets notifications pile up', 'android', 70, { mostOnShow: Infinity }],
+])('a sync that %s is caught: missed', async (_, platform, taskCount, claimed) => {
+  const life = { platform, taskCount, tamper: withAbilities(claimed) };
+  expect(await faultsUntil('missed', life)).toBeGreaterThan(0);
 });
 
 /** `broken` is given the real function and then its arguments. */
@@ -103,6 +117,13 @@ const replacing = (path, name, broken) => () => {
 const changingResult = (path, name, change) =>
   replacing(path, name, async (real, ...args) => change(await real(...args)));
 
+function withNoBroadcast() {
+  jest.spyOn(FakePhone.prototype, 'flyTo').mockImplementation(async function (zone) {
+    this.zone = zone;
+  });
+}
+
+const STANDING = '@/domain/reminders/standing';
 const LISTS = '@/services/tasks/lists';
 
 /** The id of the first open occurrence of the same series. */
@@ -129,6 +150,31 @@ test.each([
       real(core, { ...response, alarmId: await firstOpen(core, response.alarmId) }),
     ),
   ],
+  [
+    "takes a standing alarm's ring for that of the day before",
+    'wrongHistory',
+    replacing('@/services/reminders/responses', 'respondToReminder', (real, core, response) =>
+      real(core, { ...response, deliveredAt: response.deliveredAt - DAY }),
+    ),
+  ],
+  [
+    'leaves a standing alarm after an early tick',
+    'stray',
+    replacing(STANDING, 'standingOf', (real, timeline, ...rest) =>
+      real(
+        { ...timeline, stored: timeline.stored.filter(({ status }) => status !== 'done') },
+        ...rest,
+      ),
+    ),
+  ],
+  [
+    'arms single alarms beside a standing one',
+    'doubled',
+    replacing(STANDING, 'standingOf', (real, ...args) =>
+      real(...args).map((standing) => ({ ...standing, lastDay: UNDATED, has: () => true })),
+    ),
+  ],
+  ['is not told of a new zone', 'late', withNoBroadcast],
   [
     'lists one row for each series',
     'wrongList',

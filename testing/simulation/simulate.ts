@@ -4,6 +4,7 @@ import { seededRandom } from '@/testing/seededRandom';
 import type { Undo } from './actions/acting';
 import { deleteOne, deleteSeries, restoreOne, restoreSeries } from './actions/binning';
 import { pressOld, pressShown } from './actions/buttons';
+import { denyExactAlarms, putDeliveryRight, turnAlarmClockOff } from './actions/delivery';
 import { glance, lookAtEverything } from './actions/looking';
 import {
   moveOnce,
@@ -13,9 +14,11 @@ import {
   untick,
   workOnAChain,
 } from './actions/occurrences';
+import { openApp } from './actions/returning';
 import { changeDate, changeMonthDay, changeWeekdays } from './actions/ruleDays';
 import * as rules from './actions/rules';
 import { addTime, changeTime, changeTimeSooner, swapTime, takeTimeOut } from './actions/ruleTimes';
+import { changeSnoozeLength, endSnooze, snoozeToAnyTime } from './actions/snoozing';
 import * as tasks from './actions/tasks';
 import { isRefusal } from './driver/doing';
 import type { Tally } from './judge/tally';
@@ -25,6 +28,7 @@ import type { Life } from './World';
 /** An action that may find nothing to act on counts itself, and so has no name here. */
 type Event = [weight: number, happen: (world: World) => Promise<Undo | void>, name?: string];
 
+export const TASK_COUNTS = [2, 20, 50, 70];
 const UNDO_CHANCE = 0.12;
 
 const minutes = ({ random }: World, least: number, most: number) =>
@@ -56,6 +60,13 @@ const IN_THE_APP: Event[] = [
   [0.5, tasks.reorder],
   [0.3, tasks.changeDefaultStyle],
   [2, tasks.changeReminders],
+  [1, tasks.changeKeepReminding],
+  [1.5, snoozeToAnyTime],
+  [0.8, endSnooze],
+  [0.3, changeSnoozeLength],
+  [0.1, turnAlarmClockOff],
+  [0.03, denyExactAlarms],
+  [0.3, takeOff, 'flight with the app in front'],
   [2.5, changeTime],
   [0.8, changeTimeSooner],
   [2.5, changeDate],
@@ -86,18 +97,32 @@ const IN_THE_APP: Event[] = [
   [1, lookAtEverything, 'look at every screen'],
 ];
 
+/** What the user had yet to do when a kill ended their visit. */
+const leftOver = new WeakMap<World, number>();
+
 async function visitTheApp(world: World) {
   world.count('open');
-  await world.open();
-  for (let left = world.random.between(0, 6); left > 0; left--) await happen(world, IN_THE_APP);
+  await openApp(world);
+  await putDeliveryRight(world);
+  let left = (leftOver.get(world) ?? 0) + world.random.between(0, 6) + Number(world.happens(0.2));
+  for (; left > 0 && world.app.isInFront; left--) await happen(world, IN_THE_APP);
+  leftOver.set(world, left);
   await glance(world);
+}
+
+/** Not before the wake has had its turn. */
+async function bringToFront(world: World) {
+  while (!world.app.isInFront) {
+    if (world.rings.isSyncCut) await world.wait(15 * MINUTE);
+    await openApp(world);
+  }
 }
 
 async function switchOff(world: World) {
   world.app.kill();
   world.phone.switchOff();
   await world.wait(minutes(world, 1, world.random.pick([3, 600])));
-  world.phone.switchOn();
+  await world.switchOn();
 }
 
 async function forceStop(world: World) {
@@ -112,16 +137,22 @@ async function comeBackSoon(world: World) {
   if (world.random.chance(0.7)) await visitTheApp(world);
 }
 
+function takeOff(world: World) {
+  return world.flyTo(world.random.pick(ZONES.filter((zone) => zone !== world.phone.zone)));
+}
+
 async function fly(world: World) {
-  const { phone, rings, random } = world;
-  phone.flyTo(random.pick(ZONES.filter((zone) => zone !== phone.zone)));
-  rings.flew();
+  await takeOff(world);
   await comeBackSoon(world);
 }
 
+async function swipeAway({ phone, rings }: World) {
+  rings.swiping();
+  phone.shown.clear();
+}
+
 async function refreshInBackground(world: World) {
-  const { app, phone } = world;
-  if (!phone.isForceStopped) await world.run(() => app.finish(app.start().reminders.sync()));
+  if (!world.phone.isForceStopped) await world.sync();
 }
 
 const IN_DAILY_LIFE: Event[] = [
@@ -130,7 +161,7 @@ const IN_DAILY_LIFE: Event[] = [
   [6, pressShown('snooze')],
   [2, pressShown(TAP)],
   [3, pressOld],
-  [5, async ({ phone }) => phone.shown.clear(), 'swipe away'],
+  [5, swipeAway, 'swipe away'],
   [8.5, async ({ app }) => app.kill(), 'process ended'],
   [2, refreshInBackground, 'background refresh'],
   [3.2, switchOff, 'reboot'],
@@ -142,9 +173,10 @@ const IN_DAILY_LIFE: Event[] = [
 async function live(world: World, { days, taskCount }: Life) {
   const { phone, app, random, judge } = world;
   const end = phone.epochMs + days * DAY;
-  await world.open();
-  for (let left = taskCount ?? random.pick([2, 20, 50, 70]); left > 0; left--)
+  for (let left = taskCount; left > 0; left--) {
+    await bringToFront(world);
     await tasks.add(world);
+  }
   while (phone.epochMs < end && !judge.hasFoundFault) {
     app.leave();
     await world.wait(minutes(world, 1, random.pick([30, 1440, 2880])));
@@ -152,7 +184,7 @@ async function live(world: World, { days, taskCount }: Life) {
   }
   if (judge.hasFoundFault) return;
   app.leave();
-  await world.open();
+  await bringToFront(world);
   await lookAtEverything(world);
 }
 
@@ -163,8 +195,9 @@ export async function simulate(life: Life, tally: Tally) {
   const ids = seededRandom(life.seed);
   crypto.randomUUID = () => `${ids.between(1e9, 2e9)}-0-0-0-${ids.between(1e9, 2e9)}`;
   const world = new World(life, tally);
+  const { taskCount = world.random.pick(TASK_COUNTS) } = life;
   try {
-    await live(world, life);
+    await live(world, { ...life, taskCount });
   } catch (error) {
     if (!isRefusal(error)) throw error;
     world.judge.fault('wrongRefusal', error.message);
@@ -172,4 +205,5 @@ export async function simulate(life: Life, tally: Tally) {
     crypto.randomUUID = randomUUID;
     await world.app.driver.close();
   }
+  return { taskCount };
 }

@@ -32,7 +32,10 @@ const EVENTS = [
   ],
   ...['to counting from completion', 'from counting from completion', 'untick an earlier link'],
   ...['tick', 'untick', 'skip', 'move'].map((verb) => `${verb} the latest link`),
-  ...['add a reminder', 'take a reminder out'],
+  ...['add a reminder', 'take a reminder out', 'tick all', 'skip all', 'undo all'],
+  ...['on', 'off', 'at another pace'].map((how) => `keep reminding ${how}`),
+  ...['snooze to any time', 'end a snooze', 'snooze length', 'flight with the app in front'],
+  ...['kill in mid-sync, left to the wake', 'sync with no screen', 'kill in a sync with no screen'],
 ];
 
 const FORMS = [
@@ -40,7 +43,8 @@ const FORMS = [
   ...['weekday', 'working day'].flatMap((day) => [`${day} from the start`, `${day} from the end`]),
   ...['times', 'days', 'weeks', 'months'].map((units) => `for N ${units}`),
   ...['several times a day', 'twelve times a day', 'from completion', 'again while overdue'],
-  ...['several reminders', 'five reminders'],
+  ...['several reminders', 'five reminders', 'standing alarm'],
+  ...['snooze', 'follow-up', 'follow-up of a snooze'],
 ];
 
 test('on both platforms every ring and every screen is what the user expects', async () => {
@@ -48,7 +52,11 @@ test('on both platforms every ring and every screen is what the user expects', a
   for (const platform of PLATFORMS)
     for (const life of LIVES) await simulate({ platform, ...life }, tally);
   expect(tally.examples).toEqual([]);
-  expect(tally.onTime).toBeGreaterThan(1000);
+  expect(tally.reminders.onTime).toBeGreaterThan(1000);
+  expect(tally.reminders.afterFlight).toBeGreaterThan(0);
+  expect(tally.beyondAnyApp).toBeLessThanOrEqual(
+    tally.reminders.pastNotice + tally.reminders.placeLent,
+  );
   expect(tally.screensChecked).toBeGreaterThan(2000);
   expect(EVENTS.filter((event) => !tally.events[event])).toEqual([]);
   expect(FORMS.filter((form) => !tally.rings[form])).toEqual([]);

@@ -63,9 +63,10 @@ export function pickTarget(
 
 export const isUnanswered = ({ answer }: Occurrence) => !answer;
 
-/** Finds the occurrence in the Calendar and acts on it. Gives the Undo, if the app offers one. */
+/** Finds the occurrence in the Calendar and acts on it, unless the app has died. Gives any Undo. */
 export async function perform(world: World, action: Action): Promise<Undo | undefined> {
   const { name, details = '', series, occurrence, inApp, expect, isSeriesWide } = action;
+  if (!world.app.isInFront) return undefined;
   const { due, slot } = occurrence;
   const about = `${series.title} ${dueText(due)} ${details}`;
   const alike = (await lookAtDay(world, due.day)).filter(
@@ -91,6 +92,7 @@ export async function perform(world: World, action: Action): Promise<Undo | unde
   await follow(expect);
   if (!change) return undefined;
   return async () => {
+    if (!world.app.isInFront) return;
     world.count('undo', `${name} ${about}`);
     await world.change((core) => undoChange(core, change));
     await follow(putBack);

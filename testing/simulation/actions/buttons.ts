@@ -1,17 +1,18 @@
 import type { Ring } from '@/testing/phone/FakePhone';
 import type { Button } from '@/testing/phone/InstalledApp';
-import { dueWords, dueWordsOn } from '@/testing/phone/ringText';
-import { DAY } from '@/testing/phone/zoneRules';
+import { DAY, MINUTE } from '@/testing/phone/zoneRules';
+import { wordsFor } from '../judge/notifications';
 import type { Notification } from '../judge/notifications';
 import { answer } from '../model/answer';
-import { dueText, isSame } from '../model/days';
-import { remindersOf, SNOOZE } from '../model/reminders';
+import { isSame } from '../model/days';
 import { writeAhead } from '../model/series';
-import type { Occurrence, Series } from '../model/series';
+import type { Occurrence } from '../model/series';
 import type { World } from '../World';
 import { lookAtHistory } from './looking';
+import { dealWithAwayList } from './returning';
 
 const RECENT = 400;
+const AN_HOUR = 60;
 
 /** A second press would be the same response again. */
 const pressed = new WeakSet<Ring>();
@@ -27,23 +28,19 @@ function isPressable({ ring, series: { occurrences }, occurrence, slot }: Notifi
     : !occurrences.some((each) => each.slot.day >= slot.day && isRival(each));
 }
 
-function ageOf({ ring, series, occurrence, slot }: Notification, { now }: World) {
+function ageOf({ ring, series, words, occurrence, slot }: Notification, { now }: World) {
   if (!series.occurrences.includes(occurrence) || !isSame(slot, occurrence.slot))
     return 'from before a change of rule';
   if (series.held || occurrence.answer) return 'that is answered or deleted';
-  if (dueWordsOn(ring) !== dueWords(dueText(occurrence.due))) return 'from before a move';
+  if (words !== wordsFor(occurrence.due)) return 'from before a move';
   return now.epochMs - ring.at > DAY ? 'over a day old' : 'of the last day';
 }
 
-/** A known limit: the next link's reminders that have passed already can be listed as having come due. */
-function allowEarlyReminders({ away, now }: World, series: Series) {
-  for (const reminder of remindersOf(series, series.chain.at(-1), now.zone, now.epochMs))
-    if (reminder.at <= now.epochMs) away.allow(reminder);
-}
-
 /** The system sometimes delivers the press a second time. */
-async function press(world: World, notification: Notification, button: Button) {
-  const { app, phone, random, now } = world;
+async function press(world: World, notification: Notification, wanted: Button) {
+  const { app, phone, judge, random, now } = world;
+  const isForAnHour = wanted === 'snooze' && judge.snoozeMinutes !== AN_HOUR && random.chance(0.3);
+  const button = isForAnHour ? 'snoozeAnHour' : wanted;
   const { ring, series, occurrence } = notification;
   const wasInFront = app.isInFront;
   pressed.add(ring);
@@ -54,9 +51,11 @@ async function press(world: World, notification: Notification, button: Button) {
   await world.change(() => app.press(ring, button));
   if (!series.held && !occurrence.answer) {
     if (button === 'done') answer(series, occurrence, 'done', now);
-    if (button === 'snooze') occurrence.snoozeAt = now.epochMs + SNOOZE;
+    if (wanted === 'snooze') {
+      occurrence.snoozeAt = now.epochMs + (isForAnHour ? AN_HOUR : judge.snoozeMinutes) * MINUTE;
+      world.away.snoozed(occurrence);
+    }
     writeAhead(series, now.today);
-    if (button === 'done' && series.chain.includes(occurrence)) allowEarlyReminders(world, series);
   }
   if (random.chance(0.15)) {
     world.count('response delivered twice');
@@ -64,12 +63,14 @@ async function press(world: World, notification: Notification, button: Button) {
     await world.change(() => app.press(ring, button));
   }
   if (phone.shown.get(ring.id) === ring) phone.shown.delete(ring.id);
-  if (app.isInFront && !wasInFront) await world.readAwayList();
+  if (app.isInFront && !wasInFront) await dealWithAwayList(world);
   await lookAtHistory(world, series);
 }
 
 export const pressShown = (button: Button) => async (world: World) => {
-  const shown = [...world.phone.shown.values()].map((ring) => world.rings.heard.get(ring));
+  const shown = [...world.phone.shown.values()].flatMap(
+    (ring) => world.rings.heard.get(ring) ?? [],
+  );
   const notification = world.random.pick(shown.filter(isPressable));
   if (notification) await press(world, notification, button);
 };

@@ -49,6 +49,8 @@ export const anyTime = ({ random }: World) =>
     random.between(0, 1439),
   ]);
 
+export const anyFollowUpGap = ({ random }: World) => random.pick([1, 5, 10, 10, 15, 30, 60, 240]);
+
 export const anyStyle = ({ random }: World) => random.pick(['default', 'default', ...RING_STYLES]);
 
 export function anyDay({ random, now }: World) {

@@ -65,6 +65,14 @@ const IN_ANY_SERIES: Case[] = [
   // Whether the doses that a stopped repeat had that day count towards the one that starts.
   ({ occurrences }, { edited, rule }) =>
     !edited.rule && rule.times.length > 1 && occurrences.at(-2)?.slot.day === edited.slot.day,
+  // Whether a tick past the end of a series counts towards a course that starts the series again.
+  ({ course, occurrences }, { edited, rule }, now) =>
+    !course &&
+    !!rule.course &&
+    occurrences.some(
+      ({ slot, standing }) =>
+        standing === 'extra' && inOrder(slot, edited.slot) > 0 && !isAhead(slot, now),
+    ),
   // Known limit: from an overdue one of several days, a longer interval can leave the next in place.
   (_, { edited, rule }, now) =>
     isByMonth(edited.rule) &&

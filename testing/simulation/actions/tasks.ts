@@ -1,43 +1,65 @@
 // Adding a task, and the edits that leave its dates alone.
 import { changeSettings, create, reorderSeries, setFields } from '../driver/doing';
-import { NO_DATE, dueText } from '../model/days';
+import { dueText } from '../model/days';
 import { listed } from '../model/listing';
 import { ruleText } from '../model/rule';
 import { COLORS, layOut, newOccurrence } from '../model/series';
 import type { Series } from '../model/series';
 import type { World } from '../World';
 import { isUnanswered, perform, pickTarget } from './acting';
-import {
-  anyDay,
-  anyOffsets,
-  anyRule,
-  anyStyle,
-  anyTime,
-  RING_STYLES,
-  withAnotherOffset,
-} from './choices';
+import { anyFollowUpGap, anyOffsets, anyStyle, RING_STYLES, withAnotherOffset } from './choices';
+import { anySchedule, plainSchedule } from './newTasks';
+import type { Schedule } from './newTasks';
 
-export async function add(world: World) {
+const KEEP_REMINDING_CHANCE = 0.1;
+
+export async function addWith(
+  world: World,
+  { first, rule, offsets }: Schedule,
+  keepReminding: number | null,
+) {
   const { random, judge, now } = world;
-  const first = random.chance(0.03) ? NO_DATE : { day: anyDay(world), time: anyTime(world) };
-  const rule = first !== NO_DATE && random.chance(0.8) ? anyRule(world, first) : null;
-  const offsets = first === NO_DATE ? [] : anyOffsets(world);
   const [title, color, style] = [
     `Task ${judge.series.length}`,
     random.pick(COLORS),
     anyStyle(world),
   ];
-  const fields = { title, color, alertStyle: style, reminders: offsets };
+  const fields = {
+    title,
+    color,
+    alertStyle: style,
+    reminders: offsets,
+    keepRemindingMin: keepReminding,
+  };
   const name = first.day < now.today ? 'add with a past date' : 'add';
-  world.count(name, `${title} ${dueText(first)} ${ruleText(rule)} reminders ${offsets}`);
+  world.count(
+    name,
+    `${title} ${dueText(first)} ${ruleText(rule)} reminders ${offsets} again ${keepReminding}`,
+  );
   const { seriesId: id } = await world.change((core) => create(core, fields, first, rule));
-  const series = { id, title, color, style, offsets, createdAt: now.epochMs, held: null } as Series;
+  const series = {
+    id,
+    title,
+    color,
+    style,
+    offsets,
+    keepReminding,
+    createdAt: now.epochMs,
+    held: null,
+  } as Series;
   layOut(series, newOccurrence(first, rule), now.today);
   judge.series.unshift(series);
+  return series;
 }
 
-const pickDated = (world: World) =>
-  pickTarget(world, (each) => isUnanswered(each) && each.due.day !== Infinity);
+export async function add(world: World) {
+  const schedule = world.life.isPlain ? plainSchedule(world) : anySchedule(world);
+  const insists = world.random.chance(KEEP_REMINDING_CHANCE);
+  await addWith(world, schedule, insists ? anyFollowUpGap(world) : null);
+}
+
+const pickDated = (world: World, among?: Series[]) =>
+  pickTarget(world, (each) => isUnanswered(each) && each.due.day !== Infinity, among);
 
 const edit =
   (
@@ -79,6 +101,27 @@ export async function changeReminders(world: World) {
       series.offsets = offsets;
       if (offsets.length === 0) for (const each of series.occurrences) each.snoozeAt = null;
     },
+  });
+}
+
+/** As often off as on, so that the share of tasks that have it holds. */
+export async function changeKeepReminding(world: World) {
+  const { judge, random } = world;
+  const [name, hasIt, minutes] = random.pick([
+    ['keep reminding on', false, anyFollowUpGap(world)],
+    ['keep reminding off', true, null],
+    ['keep reminding at another pace', true, anyFollowUpGap(world)],
+  ] as const);
+  const among = judge.series.filter(({ keepReminding }) => !!keepReminding === hasIt);
+  const target = pickDated(world, among);
+  if (!target || target.series.keepReminding === minutes) return;
+  world.rings.rescheduling(target.series);
+  await perform(world, {
+    ...target,
+    name,
+    details: String(minutes),
+    inApp: setFields({ keepRemindingMin: minutes }),
+    expect: () => (target.series.keepReminding = minutes),
   });
 }
 

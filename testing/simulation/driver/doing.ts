@@ -13,11 +13,18 @@ import type { Rule } from '../model/rule';
 
 export type { Core, Ports } from '@/services/core';
 export { changeSettings } from '@/services/settings';
-export { undoChange } from '@/services/tasks/acting';
+export { undoChange, undoRevisions } from '@/services/tasks/acting';
 export type { TaskChange } from '@/services/tasks/acting';
 export { deleteSeriesOf, deleteTask, restoreTask } from '@/services/tasks/binning';
-export { completeTask, reopenTask, skipTask } from '@/services/tasks/completion';
+export {
+  completeAll,
+  completeTask,
+  reopenTask,
+  skipAll,
+  skipTask,
+} from '@/services/tasks/completion';
 export { reorderSeries } from '@/services/tasks/ordering';
+export { snoozeTask } from '@/services/tasks/snoozing';
 
 const MONDAY = 1;
 

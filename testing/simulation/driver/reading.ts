@@ -5,12 +5,13 @@ import { nameIn, slotOf } from '@/domain/series/slot';
 import type { Task, TaskFilter, TaskSort } from '@/domain/tasks/task';
 import type { Core } from '@/services/core';
 import { loadOrbit } from '@/services/orbit';
-import { dismissAwayReminders } from '@/services/reminders/overview';
 import { loadAwayReminders, loadHistory, loadTaskList } from '@/services/tasks/lists';
 import { positionIn } from '@/testing/phone/ringText';
 import { EVERYTHING, tasksShownOn } from '@/testing/story/screens';
 import { dateText, dueFrom } from '../model/days';
 import type { Row } from '../model/row';
+
+export { dismissAwayReminders } from '@/services/reminders/overview';
 
 const instant = (text: string | null) => text && Date.parse(text);
 
@@ -49,11 +50,7 @@ export async function readOrbit(core: Core) {
   return { ...Object.fromEntries(totals), done: doneToday };
 }
 
-export async function readAndDismissAwayList(core: Core) {
-  const tasks = await loadAwayReminders(core);
-  await dismissAwayReminders(core);
-  return tasks.map(rowOf);
-}
+export const readAwayList = async (core: Core) => (await loadAwayReminders(core)).map(rowOf);
 
 /** The done occurrences of a series that were deleted one by one. */
 export async function readBinned(core: Core, seriesId: string) {

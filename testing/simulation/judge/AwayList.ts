@@ -1,19 +1,27 @@
-import { dueText, isSame } from '../model/days';
-import { remindersOf } from '../model/reminders';
+import { dueText } from '../model/days';
+import { asItStands } from '../model/reminders';
 import type { Reminder } from '../model/reminders';
 import type { Row } from '../model/row';
 import { stateOf } from '../model/series';
-import type { Occurrence, Series } from '../model/series';
+import type { Occurrence } from '../model/series';
 import type { Judge } from './Judge';
+import { WIDEST_JUMP } from './Travel';
+
+const MISSED_LISTED_DAYS = 30;
+
+const nameOf = ({ series, occurrence }: Reminder) => `${series.id} ${dueText(occurrence.due)}`;
 
 /** Judges the list of what came due while the app was closed. */
 export class AwayList {
   private cameDue: Reminder[] = [];
-  private cameRoundAgain: Reminder[] = [];
+  private allowed: Reminder[] = [];
   private expectedKeys = new Set<string>();
   private hasFlown = false;
+  private readAt: number;
 
-  constructor(private judge: Judge) {}
+  constructor(private judge: Judge) {
+    this.readAt = judge.phone.epochMs;
+  }
 
   /** It is owed once, also if iOS passes it over in one flight and rings it after the next. */
   expect(reminder: Reminder) {
@@ -25,49 +33,43 @@ export class AwayList {
 
   /** It may be listed though it did not ring, as when a flight gave it a second time. */
   allow(reminder: Reminder) {
-    this.cameRoundAgain.push(reminder);
+    this.allowed.push(reminder);
+  }
+
+  /** A snooze answers what has rung so far. */
+  snoozed(occurrence: Occurrence) {
+    this.cameDue = this.cameDue.filter((each) => each.occurrence !== occurrence);
+    this.allowed = this.allowed.filter((each) => each.occurrence !== occurrence);
   }
 
   flew() {
     this.hasFlown = true;
   }
 
-  /** A missed one is in History instead, unless the user snoozed it. */
-  private isUnanswered(series: Series, occurrence: Occurrence) {
-    const state = stateOf(series, occurrence, this.judge.now);
-    return !series.held && (state === 'open' || (state === 'missed' && !!occurrence.snoozeAt));
-  }
-
   check(rows: Row[]) {
     const { judge } = this;
-    const { epochMs, zone } = judge.phone;
-    const isRowOf = (row: Row, { series, occurrence }: Pick<Reminder, 'series' | 'occurrence'>) =>
-      row.seriesId === series.id && isSame(row.due, occurrence.due);
+    const { now, zones } = judge;
+    // A missed one that is older is in History instead, unless the user snoozed it.
+    function isUnanswered({ series, occurrence }: Reminder) {
+      const state = stateOf(series, occurrence, now);
+      const isRecent = occurrence.due.day >= now.today - MISSED_LISTED_DAYS || occurrence.snoozeAt;
+      return !series.held && (state === 'open' || (state === 'missed' && isRecent));
+    }
+    const listed = new Map(rows.map((row) => [`${row.seriesId} ${dueText(row.due)}`, row]));
     const cameDue = this.cameDue.splice(0);
-    for (const { series, occurrence, key, at } of cameDue) {
-      const reminder = remindersOf(series, occurrence, zone, at).find((each) => each.key === key);
-      const isOwed =
-        reminder?.at <= epochMs &&
-        series.occurrences.includes(occurrence) &&
-        this.isUnanswered(series, occurrence);
-      if (isOwed && !rows.some((row) => isRowOf(row, reminder)))
-        judge.fault('wrongAwayList', `lacks ${series.title} ${dueText(occurrence.due)}`);
+    for (const each of cameDue.filter((reminder) => !listed.has(nameOf(reminder)))) {
+      if (asItStands(each, zones)?.at <= now.epochMs && isUnanswered(each))
+        judge.fault('wrongAwayList', `lacks ${each.series.title} ${dueText(each.occurrence.due)}`);
     }
     // The app does not know when the zone changed, so it may list what came due in either.
-    const mayBeListed = this.hasFlown
-      ? judge.series.flatMap((series) =>
-          series.occurrences.map((occurrence) => ({ series, occurrence })),
-        )
-      : [...cameDue, ...this.cameRoundAgain];
-    for (const row of rows) {
-      if (
-        !mayBeListed.some(
-          (each) => isRowOf(row, each) && this.isUnanswered(each.series, each.occurrence),
-        )
-      )
-        judge.fault('wrongAwayList', `shows ${row.title} ${dueText(row.due)}`);
-    }
+    const inAnyZone = this.hasFlown
+      ? judge.remindersBetween(this.readAt - WIDEST_JUMP, now.epochMs + WIDEST_JUMP)
+      : [];
+    for (const each of [...cameDue, ...this.allowed.splice(0), ...inAnyZone])
+      if (listed.has(nameOf(each)) && isUnanswered(each)) listed.delete(nameOf(each));
+    for (const row of listed.values())
+      judge.fault('wrongAwayList', `shows ${row.title} ${dueText(row.due)}`);
     this.hasFlown = false;
-    this.cameRoundAgain = [];
+    this.readAt = now.epochMs;
   }
 }

@@ -11,13 +11,28 @@ export class Judge {
   /** In the manual order. */
   series: Series[] = [];
   defaultStyle = 'both';
+  snoozeMinutes = 10;
+  usesAlarmClock = true;
   hasFoundFault = false;
+  syncedAt: number;
+  private syncedIn: string;
 
   constructor(
     readonly phone: FakePhone,
     readonly tally: Tally,
     private life: string,
-  ) {}
+  ) {
+    this.synced();
+  }
+
+  synced() {
+    this.syncedAt = this.phone.epochMs;
+    this.syncedIn = this.phone.zone;
+  }
+
+  get zones() {
+    return { here: this.phone.zone, home: this.syncedIn };
+  }
 
   get now() {
     return nowOn(this.phone);
@@ -26,6 +41,20 @@ export class Judge {
   get whereAndWhen() {
     const { epochMs, zone } = this.phone;
     return `${this.life} ${new Date(wallOf(epochMs, zone)).toISOString().slice(0, 16)} ${zone}`;
+  }
+
+  titled = (title: string) => this.series.find((series) => series.title === title);
+
+  looksOf = ({ title, style }: Series) => ({
+    title,
+    style: style === 'default' ? this.defaultStyle : style,
+  });
+
+  /** What may hold an alarm back at present. */
+  holdOn(isAlarmClock: boolean) {
+    const { platform, allowsExact, isDozing } = this.phone;
+    if (!allowsExact) return 'inexact';
+    return platform === 'android' && isDozing && !isAlarmClock ? 'doze' : undefined;
   }
 
   fault(kind: Fault, about: string) {
@@ -51,6 +80,9 @@ export class Judge {
     for (const series of this.series) writeAhead(series, today);
   }
 
-  remindersBetween = (from: number, to: number, zone = this.phone.zone) =>
-    this.series.flatMap((series) => remindersBetween(series, from, to, zone));
+  /** Soonest first. */
+  remindersBetween = (from: number, to: number, here = this.phone.zone) =>
+    this.series
+      .flatMap((series) => remindersBetween(series, from, to, { ...this.zones, here }))
+      .sort((a, b) => a.at - b.at);
 }

@@ -1,27 +1,87 @@
+import type { Ring } from '@/testing/phone/FakePhone';
+import { dueWordsOn, isNotice } from '@/testing/phone/ringText';
+import { inOrder } from '../model/days';
+import { remindersOf, ringTime, timeIn } from '../model/reminders';
 import type { Reminder } from '../model/reminders';
-import type { Fate } from './Fates';
+import type { Occurrence } from '../model/series';
+import type { Judge } from './Judge';
+import { couldBeFor, isStanding, minuteOf, namedBy } from './notifications';
+import type { Outcome } from './outcomes';
 
-const PLACES = { ios: 60, android: 200 };
-const PLACES_PER_TASK = 30;
+const IPHONE_PLACES = 60;
+const SINGLES_PER_TASK = 30;
 
-/** What has used up a place among the armed alarms since the app last ran. */
+/** What an iPhone held when the app last ran, by the words and time of each. Android never runs out. */
 export class Places {
-  isNoticeAccountedFor = false;
-  private used = new Map<Fate, Reminder>();
+  private armed: Ring[];
+  private lent: number | undefined;
+  private hasRoomToSpare: boolean | undefined;
 
-  constructor(private platform: keyof typeof PLACES) {}
-
-  /** One that a flight left owed holds its place from then, however late it rings. */
-  use(fate: Fate, reminder: Reminder) {
-    if (!(this.used.get(fate)?.at < reminder.at)) this.used.set(fate, reminder);
+  constructor(private judge: Judge) {
+    const { platform, alarms } = judge.phone;
+    this.armed = (platform === 'ios' ? alarms : [])
+      .filter(({ at }) => at < Infinity)
+      .map(({ content: { title, body }, at }) => ({ title, body, at }) as Ring);
   }
 
-  hasRunOutBy({ series, at }: Reminder) {
-    const soFar = [...this.used.values()].filter((place) => place.at <= at);
-    const ofSeries = soFar.filter((place) => place.series === series);
-    return soFar.length >= PLACES[this.platform] || ofSeries.length > PLACES_PER_TASK;
+  holdsSingly = (reminder: Reminder) =>
+    this.armed.some(
+      (ring) =>
+        ring.title === reminder.series.title &&
+        !isStanding(ring) &&
+        minuteOf(ring.at) === this.armedMinuteOf(reminder) &&
+        couldBeFor(ring, reminder),
+    );
+
+  private armedMinuteOf = (reminder: Reminder) => minuteOf(timeIn(reminder, this.judge.zones.home));
+
+  /** The places that can only be a follow-up's. */
+  private followUps() {
+    const { home } = this.judge.zones;
+    return this.armed.flatMap((ring) => {
+      const series = this.judge.titled(ring.title);
+      if (!series?.keepReminding) return [];
+      const meant = namedBy(dueWordsOn(ring), series)
+        .flatMap((each) => remindersOf(series, each, { here: home, home }, ring.at))
+        .filter(({ at }) => minuteOf(at) === minuteOf(ring.at));
+      return meant.every(({ after }) => after > 0) ? meant.slice(0, 1) : [];
+    });
   }
 
-  /** A notice excuses only what could not have been armed. */
-  isPastNotice = (reminder: Reminder) => this.isNoticeAccountedFor && this.hasRunOutBy(reminder);
+  /** Undefined where two that are due together, or on one day with and without a time, leave it open. */
+  private isOfNextOccurrence({ series, occurrence }: Reminder) {
+    const { zones, syncedAt } = this.judge;
+    const timeOf = ({ due }: Occurrence) => ringTime(due, 0, zones.home);
+    const leads = series.occurrences
+      .filter((each) => each !== occurrence && !each.answer && timeOf(each) > syncedAt)
+      .map((each) => [timeOf(each) - timeOf(occurrence), inOrder(each.due, occurrence.due)]);
+    if (leads.some((pair) => Math.max(...pair) < 0)) return false;
+    return leads.flat().every((lead) => lead > 0) || undefined;
+  }
+
+  /** Some place went to a later occurrence's follow-up, or to a single alarm past a task's share. */
+  private findsRoomToSpare() {
+    const followUps = this.followUps();
+    const singlesOf = (title: string) =>
+      this.armed.filter((ring) => ring.title === title && !isStanding(ring) && !isNotice(ring))
+        .length - followUps.filter(({ series }) => series.title === title).length;
+    return (
+      followUps.some((each) => this.isOfNextOccurrence(each) === false) ||
+      this.armed.some(({ title }) => singlesOf(title) > SINGLES_PER_TASK)
+    );
+  }
+
+  /** Ask in the order that they came due. */
+  whyLeftOut(reminder: Reminder): Outcome | undefined {
+    if (this.armed.length < IPHONE_PLACES) return undefined;
+    if (reminder.after) {
+      const isOwed =
+        (this.hasRoomToSpare ??= this.findsRoomToSpare()) && this.isOfNextOccurrence(reminder);
+      return isOwed ? undefined : 'noPlace';
+    }
+    const notice = this.armed.find(isNotice);
+    if (!notice || this.armedMinuteOf(reminder) < minuteOf(notice.at)) return undefined;
+    this.lent ??= this.followUps().length;
+    return this.lent-- > 0 ? 'placeLent' : 'pastNotice';
+  }
 }

@@ -2,11 +2,13 @@ import type { Reminder } from '../model/reminders';
 import { isByMonth } from '../model/rule';
 
 /** The forms of rule and reminder that a ring is an example of. */
-export function formsOf({ series, occurrence: { rule }, offset }: Reminder) {
+export function formsOf({ series, occurrence: { rule }, offset, after }: Reminder) {
+  if (after) return [offset === null ? 'follow-up of a snooze' : 'follow-up'];
   const { freq, fromCompletion, cycle, course, times = [] } = rule ?? {};
   const days = isByMonth(rule) ? rule.monthDays : [];
   const forms = [
     fromCompletion ? 'from completion' : (freq ?? 'no repeat'),
+    offset === null && 'snooze',
     offset < 0 && 'again while overdue',
     times.length > 1 && 'several times a day',
     times.length === 12 && 'twelve times a day',

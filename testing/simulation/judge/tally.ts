@@ -1,6 +1,11 @@
+import { noOutcomes } from './outcomes';
+
 export const newTally = () => ({
-  onTime: 0,
-  /** How many of those each form of rule and reminder had. */
+  reminders: noOutcomes(),
+  followUps: noOutcomes(),
+  /** How many of the reminders no app could have armed on an iPhone, at the least. */
+  beyondAnyApp: 0,
+  /** How many rings each form of rule and reminder had. */
   rings: {} as Record<string, number>,
   screensChecked: 0,
   faults: {
@@ -24,8 +29,6 @@ export const newTally = () => ({
     /** The app refused what it should allow, or the reverse. */
     wrongRefusal: 0,
   },
-  /** Reminders that the platform made impossible. There are no other excuses. */
-  excused: { phoneOff: 0, forceStopped: 0, zoneChange: 0, pastNotice: 0 },
   /** How often each kind of event happened. */
   events: {} as Record<string, number>,
   examples: [] as string[],
@@ -33,4 +36,3 @@ export const newTally = () => ({
 
 export type Tally = ReturnType<typeof newTally>;
 export type Fault = keyof Tally['faults'];
-export type Excuse = keyof Tally['excused'];

@@ -37,6 +37,8 @@ export interface Series {
   color: string;
   style: string;
   offsets: number[];
+  /** The minutes between follow-ups. */
+  keepReminding: number | null;
   createdAt: number;
   /** In the order of their slots. */
   occurrences: Occurrence[];
