@@ -97,7 +97,6 @@ export class World {
     return this.happens(KILL_CHANCE) ? random.between(0, random.pick([15, 80])) : nextKill;
   }
 
-  /** With no time at all, the user picks the phone up, and it gives what Doze held back. */
   async wait(ms: number) {
     const { phone, app, rings } = this;
     const end = phone.epochMs + ms;
@@ -115,6 +114,11 @@ export class World {
       // In front, the app syncs after each ring.
       if (app.isInFront && heard.length > 0) await this.sync(Infinity);
     } while (phone.epochMs < end);
+  }
+
+  /** That ends Doze, and the phone gives what it held back. */
+  pickUpPhone() {
+    return this.wait(0);
   }
 
   /** Android runs the app with no screen. A wake that only tops the alarms up may be killed too. */
@@ -140,7 +144,7 @@ export class World {
 
   async flyTo(zone: string) {
     const { phone, app } = this;
-    await this.wait(0);
+    await this.pickUpPhone();
     this.rings.flying(zone);
     await phone.flyTo(zone);
     this.noteTask();
@@ -194,8 +198,9 @@ export class World {
     return result;
   }
 
-  open() {
+  async open() {
     const { app } = this;
+    await this.pickUpPhone();
     return this.run(() => {
       app.start();
       app.killAfter(this.stepsToLive());

@@ -181,6 +181,10 @@ async function live(world: World, { days, taskCount }: Life) {
     app.leave();
     await world.wait(minutes(world, 1, random.pick([30, 1440, 2880])));
     await happen(world, IN_DAILY_LIFE);
+    while (!(phone.allowsExact && judge.usesAlarmClock) && !judge.hasFoundFault) {
+      app.leave();
+      await comeBackSoon(world);
+    }
   }
   if (judge.hasFoundFault) return;
   app.leave();

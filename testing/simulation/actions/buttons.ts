@@ -68,6 +68,7 @@ async function press(world: World, notification: Notification, wanted: Button) {
 }
 
 export const pressShown = (button: Button) => async (world: World) => {
+  await world.pickUpPhone();
   const shown = [...world.phone.shown.values()].flatMap(
     (ring) => world.rings.heard.get(ring) ?? [],
   );
@@ -78,6 +79,7 @@ export const pressShown = (button: Button) => async (world: World) => {
 /** The phone may no longer show it, as when a press races the sync or comes from a watch. */
 export async function pressOld(world: World) {
   const { random, rings } = world;
+  await world.pickUpPhone();
   const recent = [...rings.heard.values()].slice(-RECENT).filter(isPressable);
   const ages = recent.map((each) => ageOf(each, world));
   const age = random.pick([...new Set(ages)]);

@@ -1,4 +1,5 @@
 // Android's two switches that make an alarm less punctual.
+import { MINUTE } from '@/testing/phone/zoneRules';
 import { changeSettings } from '../driver/doing';
 import type { World } from '../World';
 import { openApp } from './returning';
@@ -17,7 +18,7 @@ export async function turnAlarmClockOff(world: World) {
 export async function denyExactAlarms(world: World) {
   const { phone, app } = world;
   if (phone.platform !== 'android' || !phone.allowsExact) return;
-  await world.wait(0);
+  await world.wait(MINUTE);
   world.count('exact alarms denied');
   app.kill();
   phone.denyExactAlarms();
@@ -29,7 +30,7 @@ export async function putDeliveryRight(world: World) {
   const { phone, app, judge, random } = world;
   if (app.isInFront && !judge.usesAlarmClock && random.chance(0.8))
     await setAlarmClock(world, true);
-  if (!app.isInFront || app.core.reminders.health().allowsExact || !random.chance(0.8)) return;
+  if (!app.isInFront || phone.allowsExact || !random.chance(0.8)) return;
   world.count('exact alarms allowed');
   app.leave();
   phone.allowsExact = true;

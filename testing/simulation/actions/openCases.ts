@@ -91,6 +91,11 @@ const AROUND_A_CHAIN: Case[] = [
         ? slot.day > now.today
         : slot !== edited.slot && hasComeDue(slot, now),
     ),
+  // Which link is which day of the new rule, if the open one was moved to or before a settled one.
+  ({ chain }, { edited, rule, slot }) =>
+    !rule.fromCompletion &&
+    edited.isMoved &&
+    chain.some((link) => link.answer && link.slot.day >= slot.day),
   // Known limit: given fixed days, the open one goes to its new time even if that has passed.
   ({ chain }, { edited, rule, slot }, now) =>
     chain.length > 0 && !rule.fromCompletion && !isSame(slot, edited.slot) && !isAhead(slot, now),

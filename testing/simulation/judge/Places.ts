@@ -7,6 +7,7 @@ import type { Occurrence } from '../model/series';
 import type { Judge } from './Judge';
 import { couldBeFor, isStanding, minuteOf, namedBy } from './notifications';
 import type { Outcome } from './outcomes';
+import { AT_ONCE } from './Travel';
 
 const IPHONE_PLACES = 60;
 const SINGLES_PER_TASK = 30;
@@ -62,9 +63,14 @@ export class Places {
   /** Some place went to a later occurrence's follow-up, or to a single alarm past a task's share. */
   private findsRoomToSpare() {
     const followUps = this.followUps();
+    const soonest = this.judge.syncedAt + AT_ONCE;
+    const singles = this.armed.filter(
+      (ring) => !isStanding(ring) && !isNotice(ring) && ring.at > soonest,
+    );
+    // A follow-up can have the very words and time of a first ring.
     const singlesOf = (title: string) =>
-      this.armed.filter((ring) => ring.title === title && !isStanding(ring) && !isNotice(ring))
-        .length - followUps.filter(({ series }) => series.title === title).length;
+      new Set(singles.flatMap((ring) => (ring.title === title ? ring.at + ring.body : []))).size -
+      followUps.filter(({ series }) => series.title === title).length;
     return (
       followUps.some((each) => this.isOfNextOccurrence(each) === false) ||
       this.armed.some(({ title }) => singlesOf(title) > SINGLES_PER_TASK)

@@ -110,7 +110,10 @@ async function rewrite(
     if (!slot || doubtful.includes(prospect)) places.delete(occurrence);
     else places.set(occurrence, { slot, due: duesAt(slot, occurrence, change, now)[0] });
   }
-  for (const prospect of doubtful) {
+  // Skips look alike, so one that may be gone is looked for last.
+  const isSpare = ({ mayGo, occurrence }: Prospect) =>
+    Number(!!mayGo && occurrence.answer === 'skipped');
+  for (const prospect of doubtful.sort((a, b) => isSpare(a) - isSpare(b))) {
     const used = [...places.values()];
     const free = rows.filter((row) => !used.some(({ slot }) => isSame(slot, row.slot)));
     const place = findAmong(free, prospect, change, now);

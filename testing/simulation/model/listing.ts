@@ -37,7 +37,11 @@ export function sendToBin(series: Series, now: Now) {
 /** It gave nothing while it was in the Bin, but what was ticked or moved beforehand stays. */
 export function takeFromBin(series: Series, now: Now) {
   const { held, occurrences } = series;
-  const inTheGap = occurrences.filter((each) => !held.includes(each) && !isAhead(each.slot, now));
+  // One that ended in the Bin keeps its first, or it could not be opened.
+  const hasEnded = !occurrences.some(({ slot }) => isAhead(slot, now));
+  const inTheGap = occurrences
+    .slice(Number(hasEnded))
+    .filter((each) => !held.includes(each) && !isAhead(each.slot, now));
   const gone = inTheGap.filter(
     (each) => !isTouched(each) || (each.answer === 'skipped' && each.standing !== 'extra'),
   );

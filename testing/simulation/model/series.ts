@@ -79,7 +79,7 @@ export const isSingle = ({ rule, occurrences }: Series) => !rule && occurrences.
 const bySlot = (a: Occurrence, b: Occurrence) => inOrder(a.slot, b.slot);
 
 const isSpare = (each: Occurrence, day: number) =>
-  each.slot.day > day + DAYS_AHEAD && !isTouched(each);
+  each.slot.day > day + DAYS_AHEAD && !isTouched(each) && !each.snoozeAt;
 
 /** Takes away the untouched ones long after `day`, which a new rule writes afresh. */
 export function rubOutSpare(series: Series, day: number) {
