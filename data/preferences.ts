@@ -11,6 +11,8 @@ export interface DeviceState {
   lastOpen: LastOpen | null;
   /** Android reports a question never asked and one refused once in the same way. */
   hasAskedToNotify: boolean;
+  /** How many background starts in a row have died before their sync ended. */
+  unfinishedStarts: number;
   /** Absent after a reinstall, which is how a PIN left in the iOS Keychain is recognised. */
   installMarker: string | null;
   /** A migration that changes what a task holds has to convert this too. */
@@ -21,6 +23,7 @@ const FRESH_DEVICE: DeviceState = {
   lastTab: null,
   lastOpen: null,
   hasAskedToNotify: false,
+  unfinishedStarts: 0,
   installMarker: null,
   interruptedEdit: null,
 };

@@ -21,7 +21,7 @@ const SERIES_PER_READ = 1000;
 /** `ringFrom` can be a day early, and travel can move a ring by up to two more. */
 const SLACK_DAYS = 3;
 
-/** Every series that can have rung within `reach`, or have one of the next `count` reminders. */
+/** Every series that can ring or have rung within `reach`, but of single tasks only about the next `count`. */
 export async function readRemindedSeries(
   sql: Sql,
   { count, ...reach }: Required<Reach> & { count: number },
@@ -35,7 +35,8 @@ export async function readRemindedSeries(
   const since = earlier(reach.since, addDays(today, -SLACK_DAYS));
   const timelines: Timeline<RemindedSeries>[] = [];
   for (;;) {
-    const clauses = `INDEXED BY series_by_ring WHERE ringFrom <= ? AND coalesce(openUntil >= ?, TRUE)
+    const clauses = `INDEXED BY series_by_ring WHERE ringFrom IS NOT NULL
+      AND (ringFrom <= ? OR isSingle = 0) AND coalesce(openUntil >= ?, TRUE)
       ORDER BY ringFrom LIMIT ${SERIES_PER_READ} OFFSET ?`;
     const page = await selectTimelines(
       sql,

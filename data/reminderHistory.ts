@@ -1,4 +1,5 @@
 import type { Sql } from '@/domain/ports/database';
+import type { Deliveries, ReminderResponse } from '@/domain/ports/reminderScheduler';
 import { isUnanswered } from '@/domain/reminders/whileAway';
 import type { AwayReminder } from '@/domain/reminders/whileAway';
 import type { Task } from '@/domain/tasks/task';
@@ -31,8 +32,23 @@ export async function unansweredReminders(sql: Sql, now: Moment): Promise<(Task 
   return [...tasks.values()].sort((a, b) => b.fireAt - a.fireAt);
 }
 
-/** True the first time a key is seen, and false after that. */
-export async function claimResponse(sql: Sql, key: string, nowMs: number): Promise<boolean> {
+/** Of each alarm's notifications, the one that was answered last. */
+export async function answeredBetween(sql: Sql, fromMs: number, toMs: number): Promise<Deliveries> {
+  const rows = await sql.all<{ key: string }>(
+    'SELECT key FROM handled_responses WHERE handledAt BETWEEN ? AND ? ORDER BY handledAt',
+    [fromMs, toMs],
+  );
+  const keys = rows.map(({ key }) => key.split(' '));
+  return new Map(keys.map(([alarmId = '', , deliveredAt]) => [alarmId, Number(deliveredAt)]));
+}
+
+/** True the first time a response is seen, and false after that. */
+export async function claimResponse(
+  sql: Sql,
+  { alarmId, action, deliveredAt }: ReminderResponse,
+  nowMs: number,
+): Promise<boolean> {
+  const key = `${alarmId} ${action} ${deliveredAt}`;
   await sql.run('DELETE FROM handled_responses WHERE handledAt < ?', [nowMs - RESPONSES_KEPT_MS]);
   const inserted = await sql.all(
     'INSERT INTO handled_responses (key, handledAt) VALUES (?, ?) ON CONFLICT DO NOTHING RETURNING key',

@@ -162,7 +162,7 @@ describe('Android', () => {
     test.each([
       'intent.action == Intent.ACTION_TIMEZONE_CHANGED || intent.action == Intent.ACTION_TIME_CHANGED) {',
       'onSetupScheduledNotifications(context, intent)',
-      'TRIGGER_TYPE -> if (intent.extras?.getString(IDENTIFIER_KEY) == "wake") {',
+      'if (identifier != "wake") { onNotificationTriggered(context, intent) } if (identifier.startsWith("wake")) {',
     ])('through the patch, after %s', (cause) => {
       expect(kotlinOf(RECEIVER)).toContain(`${cause} ${RUN}`);
     });

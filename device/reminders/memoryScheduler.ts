@@ -7,6 +7,7 @@ import type {
   ReminderScheduler,
 } from '@/domain/ports/reminderScheduler';
 import type { RingStyle } from '@/domain/tasks/task';
+import { NO_WAKES } from './wakes';
 
 export interface HeldAlarm extends AlarmDetails {
   id: string;
@@ -51,7 +52,7 @@ export function createMemoryScheduler(permission: ReminderPermission = 'granted'
     pendingIds: () => logged('pendingIds', [...held.keys()]),
     onShow: async () => new Map([...shown].map(([id, { fireAt }]) => [id, fireAt])),
     prepare: async () => {},
-    wakeAt: async () => {},
+    ...NO_WAKES,
     allowsExact: async () => true,
     requestExact: async () => {},
     permission: () => logged('permission', permission),

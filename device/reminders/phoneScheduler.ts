@@ -6,14 +6,13 @@ import { buttonsFor, CATEGORY, toReminderResponse } from './buttons';
 import { createChannels, isAnyChannelMuted, VIBRATION_PATTERN } from './channels';
 import type { NotificationsLibrary } from './channels';
 import { androidTrigger, iosTrigger } from './triggers';
+import { androidWakes, isWake, NO_WAKES } from './wakes';
 
 export interface Phone {
   platform: 'ios' | 'android';
   library: NotificationsLibrary;
 }
 
-/** For an alarm with this id, the patch of expo-notifications runs the background task and shows nothing. */
-const WAKE_ID = 'wake';
 /** iOS cannot be asked to vibrate, but it does so along with any sound, even a silent one. */
 const SILENT_SOUND = 'silence.wav';
 
@@ -54,12 +53,15 @@ export function createPhoneScheduler(phone: Phone): ReminderScheduler {
 
   // For a ring with the app in front. `shouldPlaySound: false` would also stop the vibration.
   library.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      const isRing = !isWake(request.identifier);
+      return {
+        shouldShowBanner: isRing,
+        shouldShowList: isRing,
+        shouldPlaySound: isRing,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {
@@ -79,7 +81,7 @@ export function createPhoneScheduler(phone: Phone): ReminderScheduler {
     dismiss: (id) => library.dismissNotificationAsync(id),
     async pendingIds() {
       const requests = await library.getAllScheduledNotificationsAsync();
-      return requests.map((request) => request.identifier).filter((id) => id !== WAKE_ID);
+      return requests.map((request) => request.identifier).filter((id) => !isWake(id));
     },
     async onShow() {
       const shown = await library.getPresentedNotificationsAsync();
@@ -92,12 +94,7 @@ export function createPhoneScheduler(phone: Phone): ReminderScheduler {
       await library.setNotificationCategoryAsync(CATEGORY, buttonsFor(snoozeMinutes, !isAndroid));
       preparedFor = snoozeMinutes;
     },
-    async wakeAt(date) {
-      if (!isAndroid) return;
-      if (date === null) return library.cancelScheduledNotificationAsync(WAKE_ID);
-      const trigger = { type: library.SchedulableTriggerInputTypes.DATE, date } as const;
-      await library.scheduleNotificationAsync({ identifier: WAKE_ID, content: {}, trigger });
-    },
+    ...(isAndroid ? androidWakes(library) : NO_WAKES),
     allowsExact: async () => (await library.getExactAlarmPermissionsAsync()).granted,
     requestExact: async () => void (await library.requestExactAlarmPermissionsAsync()),
     permission: async () => toPermission(phone, await library.getPermissionsAsync()),
@@ -113,9 +110,10 @@ export function createPhoneScheduler(phone: Phone): ReminderScheduler {
       }
       const subscriptions = [
         library.addNotificationResponseReceivedListener(deliver),
-        library.addNotificationReceivedListener(({ request: { identifier, content } }) =>
-          onRing(identifier, { title: content.title ?? '', body: content.body ?? '' }),
-        ),
+        library.addNotificationReceivedListener(({ request: { identifier, content } }) => {
+          if (isWake(identifier)) return;
+          onRing(identifier, { title: content.title ?? '', body: content.body ?? '' });
+        }),
       ];
       const launchedBy = library.getLastNotificationResponse();
       if (launchedBy) deliver(launchedBy);

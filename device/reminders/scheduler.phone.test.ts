@@ -69,7 +69,7 @@ test.each([
     hour: 21,
     minute: 5,
     ...day,
-    ...(Platform.OS === 'android' && manner),
+    ...(Platform.OS === 'android' ? manner : day.day && { type: 'calendar', repeats: true }),
   });
 });
 

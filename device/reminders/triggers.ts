@@ -6,7 +6,7 @@ import type { LocalDateTime } from '@/domain/time/localDate';
 import { channelId } from './channels';
 import type { NotificationsLibrary } from './channels';
 
-type Trigger = Notifications.SchedulableNotificationTriggerInput;
+export type Trigger = Notifications.SchedulableNotificationTriggerInput;
 type Repeating = Extract<Trigger, { type: `${Period}` }>;
 
 /** Sets the notice apart from the crowd that it rings with. */
@@ -50,8 +50,11 @@ export function iosTrigger(
   fireAt: number,
   { period, wallClock, isNotice, isInCrowd }: AlarmDetails,
 ): Trigger {
-  if (period) return repeating(library, period, wallClock!);
   const { CALENDAR, DATE } = library.SchedulableTriggerInputTypes;
+  const trigger = period && repeating(library, period, wallClock!);
+  // The library's monthly trigger names no calendar, and the phone's may have other months.
+  if (period === 'monthly') return { ...trigger, type: CALENDAR, repeats: true };
+  if (trigger) return trigger;
   // iOS shows the newest on top of the pile, so the notice waits for the crowd.
   const second = isInCrowd && isNotice ? APART_SECONDS : 0;
   if (!wallClock) return { type: DATE, date: fireAt + second * 1000 };

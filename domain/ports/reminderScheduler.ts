@@ -56,8 +56,8 @@ export interface ReminderListener {
   onResponse(response: ReminderResponse): void;
 }
 
-/** When each notification on show was delivered, by its alarm's id. */
-export type OnShow = Map<string, number>;
+/** When each of some notifications was delivered, by its alarm's id. */
+export type Deliveries = Map<string, number>;
 
 export interface ReminderScheduler {
   readonly abilities: Abilities;
@@ -69,11 +69,13 @@ export interface ReminderScheduler {
   dismiss(id: string): Promise<void>;
   /** Alarms not yet delivered. After a force-stop, Android lists ones it no longer holds. */
   pendingIds(): Promise<string[]>;
-  onShow(): Promise<OnShow>;
+  onShow(): Promise<Deliveries>;
   /** Sets up the sounds and buttons, which the phone looks up when an alarm rings. */
   prepare(snoozeMinutes: number): Promise<void>;
   /** Has the phone start a sync, in silence, if it can. Each call replaces the last; null is never. */
   wakeAt(epochMs: number | null): Promise<void>;
+  /** The same each night, with no help from the app, in case a start dies before it sets the next. */
+  wakeNightly(isWanted: boolean): Promise<void>;
   permission(): Promise<ReminderPermission>;
   requestPermission(): Promise<ReminderPermission>;
   allowsExact(): Promise<boolean>;

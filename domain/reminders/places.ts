@@ -1,16 +1,18 @@
 // Shares out the places that the phone has for alarms.
 import { ARMED_AHEAD_PER_TASK, FOLLOW_UPS } from '@/constants/reminders';
-import type { Abilities } from '@/domain/ports/reminderScheduler';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import { DAY_MS } from '@/domain/time/localDate';
+import type { Moment } from '@/domain/time/moment';
 import { firstRingsOf, followUpsAhead } from './candidates';
 import type { Candidate, Situation } from './candidates';
 import { owedRings } from './owed';
 
 /** A first ring within this gives its place to nothing that rings later. */
 const NEAR_MS = 3 * DAY_MS;
-/** Where nothing tops up the places that were lent. */
+/** One beyond this gives its place to anything sooner, unless it is its task's first. */
+const FAR_MS = 366 * DAY_MS;
+/** Of the places between the two. */
 const MOST_BORROWED = 2 * FOLLOW_UPS;
 /** Keeps each sort short. */
 const MOST_SPARE_CANDIDATES = 2000;
@@ -23,10 +25,28 @@ export interface Places {
   runsOutAt: number;
 }
 
+interface Claims {
+  /** Standing alarms and each task's next 30 single ones, in turn. */
+  firsts: Candidate[];
+  /** Single ones that are neither near nor their task's first. */
+  further: Set<Candidate>;
+  /** The follow-ups of each task's next occurrence, and then whatever else there may be room for. */
+  waiting: Candidate[];
+}
+
 type Order = (a: Candidate, b: Candidate) => number;
 
 export const bySoonest: Order = (a, b) =>
   a.fireAt - b.fireAt || (a.reminder.id < b.reminder.id ? -1 : 1);
+
+/** A standing alarm never runs out, so it goes ahead of every single one that is not near. */
+const turnOf = ({ cadence, fireAt }: Candidate, now: Moment): number =>
+  cadence ? Math.min(fireAt, now.epochMs + NEAR_MS) : fireAt;
+
+const inTurn =
+  (now: Moment): Order =>
+  (a, b) =>
+    turnOf(a, now) - turnOf(b, now) || bySoonest(a, b);
 
 /** Keeps the best `size` of however many it is given, and passes on the others. */
 function shortlist(
@@ -45,43 +65,11 @@ function shortlist(
   };
 }
 
-/**
- * The soonest follow-ups go ahead of the furthest first rings of tasks that have sooner ones armed. Two
- * long courses fill an iPhone, and would otherwise leave "keep reminding" silent.
- */
-function withFollowUps(
-  firsts: Candidate[],
-  followUps: Candidate[],
-  canWait: (candidate: Candidate) => boolean,
-  { limit, canWake }: Abilities,
-): Candidate[] {
-  const lenders = firsts
-    .slice(0, limit - 1)
-    .filter(canWait)
-    .reverse()
-    .slice(0, canWake ? limit : MOST_BORROWED)
-    .filter(({ fireAt }, index) => fireAt > (followUps[index]?.fireAt ?? Infinity));
-  return [
-    ...firsts.slice(0, limit - 1).filter((candidate) => !lenders.includes(candidate)),
-    ...followUps.slice(0, lenders.length),
-    ...[...lenders].reverse(),
-    ...firsts.slice(limit - 1),
-    ...followUps.slice(lenders.length),
-  ];
-}
-
-/** In the order that they get places. What cannot get one may go to `leaveOut` instead. */
-function* queueFor(
-  situation: Situation,
-  leaveOut: (candidate: Candidate) => void,
-): Steps<Candidate[]> {
+/** What cannot get a place may go to `leaveOut` instead. */
+function* claimsIn(situation: Situation, leaveOut: (candidate: Candidate) => void): Steps<Claims> {
   const { timelines, now, abilities } = situation;
   const { limit, mostPerTask } = abilities;
-  const near = now.epochMs + NEAR_MS;
-  // A standing alarm never runs out, so it goes ahead of every single one that is not near.
-  const turnOf = ({ cadence, fireAt }: Candidate): number =>
-    cadence && fireAt > near ? near : fireAt;
-  const firsts = shortlist(limit, (a, b) => turnOf(a) - turnOf(b) || bySoonest(a, b), leaveOut);
+  const firsts = shortlist(limit, inTurn(now), leaveOut);
   const nextFollowUps = shortlist(limit, bySoonest, leaveOut);
   const spare = shortlist(limit, bySoonest, leaveOut);
 
@@ -98,14 +86,14 @@ function* queueFor(
 
   // Nothing later than this can be armed, so no series is expanded past it.
   const last = firsts.best()[limit - 1];
-  const horizon = last ? turnOf(last) : Infinity;
+  const horizon = last ? turnOf(last, now) : Infinity;
   const further = new Set<Candidate>();
   yield* forEach(begun, (rings) => {
     let count = 1;
     for (const ring of rings) {
       if (ring.fireAt > horizon || ++count > mostPerTask) return leaveOut(ring);
       (count > ARMED_AHEAD_PER_TASK ? spare : firsts).add(ring);
-      if (ring.fireAt > near) further.add(ring);
+      if (ring.fireAt > now.epochMs + NEAR_MS) further.add(ring);
     }
   });
   yield* forEach(timelines, (timeline) => {
@@ -117,21 +105,51 @@ function* queueFor(
       else spare.add(ring);
     }
   });
-  const canWait = (ring: Candidate): boolean => further.has(ring);
-  return withFollowUps(firsts.best(), nextFollowUps.best(), canWait, abilities).concat(
-    spare.best(),
-  );
+  return { firsts: firsts.best(), further, waiting: [...nextFollowUps.best(), ...spare.best()] };
+}
+
+/** Of `further`, furthest first, those that give their places to the first of `waiting`. */
+function lendersAmong(further: Candidate[], waiting: Candidate[], now: Moment): Candidate[] {
+  const farCount = further.filter(({ fireAt }) => fireAt > now.epochMs + FAR_MS).length;
+  const keepsPlace = ({ fireAt }: Candidate, index: number): boolean => {
+    const borrower = waiting[index];
+    if (!borrower || borrower.fireAt >= fireAt) return true;
+    return index >= farCount + (borrower.followsUp === 'next' ? MOST_BORROWED : 0);
+  };
+  const count = further.findIndex(keepsPlace);
+  return count < 0 ? further : further.slice(0, count);
+}
+
+/** Two courses or two birthdays fill an iPhone, and would otherwise leave "keep reminding" silent. */
+function firstRingsFirst(
+  { firsts, further, waiting }: Claims,
+  { now, abilities }: Situation,
+): Candidate[] {
+  const placed = firsts.slice(0, abilities.limit - 1);
+  const canWait = placed.filter((ring) => further.has(ring)).reverse();
+  const lenders = new Set(lendersAmong(canWait, waiting, now).reverse());
+  return [
+    ...placed.filter((ring) => !lenders.has(ring)),
+    ...waiting.slice(0, lenders.size),
+    ...lenders,
+    ...firsts.slice(placed.length),
+    ...waiting.slice(lenders.size),
+  ];
 }
 
 export function* sharePlaces(situation: Situation): Steps<Places> {
-  const { limit } = situation.abilities;
+  const { limit, canWake } = situation.abilities;
   let notice: Candidate | undefined;
   let runsOutAt = Infinity;
   function leaveOut(candidate: Candidate): void {
     runsOutAt = Math.min(runsOutAt, candidate.fireAt);
     if (!candidate.followsUp && (!notice || bySoonest(candidate, notice) < 0)) notice = candidate;
   }
-  const chosen = yield* queueFor(situation, leaveOut);
+  const claims = yield* claimsIn(situation, leaveOut);
+  // Where the app is woken to arm the rest, only the time matters.
+  const chosen = canWake
+    ? [...claims.firsts, ...claims.waiting].sort(inTurn(situation.now))
+    : firstRingsFirst(claims, situation);
   chosen.splice(limit).forEach(leaveOut);
   if (notice) chosen.splice(limit - 1).forEach(leaveOut);
   return { chosen, notice, runsOutAt };

@@ -1,5 +1,5 @@
 // The one place that decides whether a reminder has rung.
-import type { Abilities, Delivery, OnShow } from '@/domain/ports/reminderScheduler';
+import type { Abilities, Deliveries, Delivery } from '@/domain/ports/reminderScheduler';
 import { dueAt } from '@/domain/series/slot';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/localDate';
 import { epochMsAt } from '@/domain/time/moment';
@@ -23,15 +23,18 @@ const LONGEST_DELAY_MS: Record<Delivery, number> = {
   inexact: 75 * MINUTE_MS,
 };
 
+/** `present` is in front since the last sync, so that nothing was swiped away unnoticed. */
+export type Presence = 'away' | 'returning' | 'present';
+
 /** What is known of the phone. */
 export interface Evidence {
   now: Moment;
   abilities: Abilities;
   /** Null if it was not asked. */
   pendingIds: string[] | null;
-  onShow: OnShow;
-  /** The app has been in front since the last sync, so nothing was swiped away unnoticed. */
-  hasWatched: boolean;
+  onShow: Deliveries;
+  answered: Deliveries;
+  user: Presence;
 }
 
 export const isFromAnotherZone = (record: AlarmRecord, now: Moment): boolean =>
@@ -46,22 +49,26 @@ const isFarAhead = (record: AlarmRecord, now: Moment): boolean =>
 const rangByFastClock = ({ fireAt, noticedAt }: AlarmRecord, now: Moment): boolean =>
   fireAt > now.epochMs && isByFastClock(noticedAt ?? fireAt, now);
 
-/** Each ring of a standing alarm is shown in place of the one before. */
-export function isOnShow(record: AlarmRecord, { onShow, now }: Evidence): boolean {
-  const deliveredAt = onShow.get(record.phoneId);
+/** The rings of a standing alarm share an id, and are told apart by when they came. */
+export function isAmong(deliveries: Deliveries, record: AlarmRecord, now: Moment): boolean {
+  const deliveredAt = deliveries.get(record.phoneId);
   if (deliveredAt === undefined || isByFastClock(deliveredAt, now)) return false;
   const cadence = cadenceIn(record.id);
   return !cadence || ringDeliveredAt(cadence, deliveredAt, now.zone).slot === cadence.slot;
 }
 
+const wasDelivered = (record: AlarmRecord, { onShow, answered, now }: Evidence): boolean =>
+  isAmong(onShow, record, now) || (!!record.period && isAmong(answered, record, now));
+
+/** A phone that is in use is out of Doze, and holds back no exact alarm. */
+export const latestDelivery = ({ fireAt, delivery }: AlarmRecord, { user }: Evidence): number =>
+  fireAt + LONGEST_DELAY_MS[delivery === 'exact' && user !== 'away' ? 'alarmClock' : delivery];
+
 /** It is due, and the phone may be holding it back. */
 export const mayBeOnItsWay = (record: AlarmRecord, evidence: Evidence): boolean =>
   record.state === 'rung' &&
-  evidence.now.epochMs < latestDelivery(record) &&
-  !isOnShow(record, evidence);
-
-export const latestDelivery = ({ fireAt, delivery }: AlarmRecord): number =>
-  fireAt + LONGEST_DELAY_MS[delivery];
+  evidence.now.epochMs < latestDelivery(record, evidence) &&
+  !wasDelivered(record, evidence);
 
 /** A standing alarm's next ring, passing over those too old to need a record. */
 function ringAfter(record: AlarmRecord, now: Moment): AlarmRecord | null {
@@ -85,7 +92,7 @@ function ringAfter(record: AlarmRecord, now: Moment): AlarmRecord | null {
  * and Android does not. What the phone shows and what it still holds then decide.
  */
 function judgeOf(records: AlarmRecord[], evidence: Evidence): (record: AlarmRecord) => boolean {
-  const { now, pendingIds, abilities, hasWatched } = evidence;
+  const { now, pendingIds, abilities, user } = evidence;
   const pending = new Set(pendingIds);
   const isGone = ({ phoneId, state }: AlarmRecord): boolean =>
     pendingIds !== null && state === 'armed' && !pending.has(phoneId);
@@ -99,9 +106,10 @@ function judgeOf(records: AlarmRecord[], evidence: Evidence): (record: AlarmReco
       record.zone !== now.zone && record.wallClock
         ? epochMsAt(record.wallClock, now.zone) <= now.epochMs
         : isDue;
-    if ((record.period || isDue) && isOnShow(record, evidence)) return true;
+    if ((record.period || isDue) && wasDelivered(record, evidence)) return true;
     if (record.state === 'arming' && record.fireAt > now.epochMs - RETRY_MS) return false;
-    if (record.period) return abilities.followsClock ? isDueHere && (isDue || !hasWatched) : isDue;
+    if (record.period)
+      return abilities.followsClock ? isDueHere && (isDue || user !== 'present') : isDue;
     if (pending.has(record.phoneId)) return isDue && isDueHere;
     return isDue || (isGone(record) && (isDueHere || isListWhole));
   };

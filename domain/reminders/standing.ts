@@ -67,6 +67,8 @@ function steadyRuleOf({ phases }: RemindedSeries, today: LocalDate): Steady | nu
   const last = phases.at(-1);
   const rule = last?.repeat;
   if (!rule || rule.interval > 1 || rule.cycle || endOf(last) !== null) return null;
+  // A date can cover a working day in every month, and a search for the rest would never end.
+  if (rule.monthDays.some(({ of }) => of !== 'day')) return null;
   const period = PERIODS.find((each) => each === rule.freq);
   const from = later(dateOf(last.from), rule.startDate);
   return period && daysBetween(today, from) <= MOST_DAYS_TO_STEADY ? { rule, period, from } : null;
@@ -76,8 +78,8 @@ function steadyRuleOf({ phases }: RemindedSeries, today: LocalDate): Steady | nu
 function sampleDates({ rule, period }: Steady, today: LocalDate): (LocalDate | null)[] {
   if (period === 'daily') return [today];
   if (period === 'weekly') return rule.weekdays.map((weekday) => firstOn([weekday], today));
-  return rule.monthDays.map(({ nth, of }) =>
-    of === 'day' && nth <= LAST_SURE_DAY ? firstOnMonthDay(nth, today) : null,
+  return rule.monthDays.map(({ nth }) =>
+    nth <= LAST_SURE_DAY ? firstOnMonthDay(nth, today) : null,
   );
 }
 
@@ -157,8 +159,9 @@ function standingAt(
   const rings = sampleSlots(steady, now.date).flatMap((slot) => {
     const found = slot ? nextRing(slot, steady.period) : [];
     if (found.length > 0) return found;
-    isWhole = false;
-    return slot && steady.period === 'daily' ? byWeekday(slot) : [];
+    const weekly = slot && steady.period === 'daily' ? byWeekday(slot) : [];
+    isWhole &&= weekly.length === 7;
+    return weekly;
   });
   return {
     offsetMin,

@@ -13,17 +13,21 @@ export interface SyncSteps {
   cleared: AlarmRecord[];
   /** Ids of cleared records that are no longer needed. */
   forget: string[];
-  /** Waiting, and not in the plan. */
-  withdraw: AlarmRecord[];
+  /** Waiting single alarms that must not ring, soonest first. */
+  unwanted: AlarmRecord[];
+  /** The other waiting ones that are not in the plan. The first is the one that is least missed. */
+  replaced: AlarmRecord[];
   /** In the plan, and not known to be on the phone as planned. */
   arm: Alarm[];
   /** The rest of the plan. */
   unchanged: Alarm[];
+  /** The phone's ids of all that it may be holding. */
+  waitingIds: string[];
   /** Ids of the planned rings that the phone is holding already, and so may give meanwhile. */
   heldIds: Set<string>;
   /** The phone's ids of standing alarms to leave alone for now: a change would drop a late ring. */
   busyIds: Set<string>;
-  wakeAt: number | null;
+  wakeAt: number;
 }
 
 const isArmedAs = (record: AlarmRecord | undefined, alarm: Alarm, now: Moment): boolean =>
@@ -59,6 +63,9 @@ export function syncSteps(input: SyncInput): SyncSteps {
     return record?.state === 'armed' && record.request === request;
   });
 
+  const waiting = records.filter((record) => !hasRung(record));
+  const unplanned = waiting.filter(({ id }) => !planned.has(id));
+  const singles = unplanned.filter(({ period }) => !period).sort((a, b) => a.fireAt - b.fireAt);
   // Left alone, a standing alarm whose record was lost would ring for ever.
   const known = pendingIds && new Set(records.map(({ phoneId }) => phoneId)).add(TEST_ALARM_ID);
   const strays = pendingIds?.filter((id) => !known!.has(id)) ?? [];
@@ -69,13 +76,21 @@ export function syncSteps(input: SyncInput): SyncSteps {
     forget: records
       .filter((record) => record.state === 'cleared' && isForgettable(record, now))
       .map(({ id }) => id),
-    withdraw: records
-      .filter((record) => !hasRung(record) && !planned.has(record.id))
-      .sort((a, b) => a.fireAt - b.fireAt),
+    unwanted: singles.filter((record) => !log.isWanted(record)),
+    replaced: [
+      ...singles.filter(log.isWanted).reverse(),
+      ...unplanned.filter(({ period }) => period),
+    ],
     arm: [...arm],
     unchanged: plan.alarms.filter((alarm) => !arm.has(alarm)),
+    waitingIds: waiting.map(({ phoneId }) => phoneId),
     heldIds: new Set(held.map(({ id }) => id)),
     busyIds: new Set(busy.map(({ phoneId }) => phoneId)),
-    wakeAt: nextWake({ plan, room, unfinished: busy.map(latestDelivery), now }),
+    wakeAt: nextWake({
+      plan,
+      room,
+      unfinished: busy.map((ring) => latestDelivery(ring, input)),
+      now,
+    }),
   };
 }

@@ -1,21 +1,19 @@
 // Which notifications a sync takes off show.
 import { nameIn } from '@/domain/series/slot';
-import { MINUTE_MS } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { hasRung } from './alarm';
 import type { AlarmRecord } from './alarm';
 import { cadenceIn } from './cadence';
 import type { Plan } from './plan';
 import type { RingLog } from './ringLog';
-import { isByFastClock, isOnShow, REMEMBERED_MS } from './rung';
+import { isAmong, isByFastClock, REMEMBERED_MS } from './rung';
 import type { Evidence } from './rung';
+import { WAKE_AHEAD_MS } from './waking';
 
 /** Past this many, a notification goes once its series has rung again. */
 const MOST_REPEATS_ON_SHOW = 24;
 /** For those that ring before the next sync, where the phone shows only so many. */
 const LEAST_ROOM = 12;
-/** Rings this close together may have no sync between them. */
-const BURST_MS = 30 * MINUTE_MS;
 
 export interface SyncInput extends Evidence {
   plan: Plan;
@@ -47,17 +45,18 @@ function worthShowing(rings: AlarmRecord[], most: number, now: Moment): AlarmRec
   return worstFirst.slice(Math.max(worstFirst.length - most, 0));
 }
 
-function roomFor({ alarms }: Plan): number {
-  const burst = alarms.filter(({ fireAt }) => fireAt <= alarms[0]!.fireAt + BURST_MS);
-  return Math.max(burst.length, LEAST_ROOM);
+/** There may be no other sync before the rings that are this near. */
+function roomFor({ alarms }: Plan, now: Moment): number {
+  const near = alarms.filter(({ fireAt }) => fireAt <= now.epochMs + 2 * WAKE_AHEAD_MS);
+  return Math.max(near.length, LEAST_ROOM);
 }
 
 export function tidying(input: SyncInput): Tidying {
   const { records, log, plan, onShow, now, abilities } = input;
   const rung = records.filter(hasRung).sort((a, b) => a.fireAt - b.fireAt);
-  const shown = rung.filter((ring) => isOnShow(ring, input));
+  const shown = rung.filter((ring) => isAmong(onShow, ring, now));
   const kept = new Set(
-    worthShowing(shown.filter(log.isWanted), abilities.mostOnShow - roomFor(plan), now),
+    worthShowing(shown.filter(log.isWanted), abilities.mostOnShow - roomFor(plan, now), now),
   );
   const takenOff = new Set(shown.filter((ring) => !kept.has(ring)));
   const isOver = (ring: AlarmRecord): boolean =>

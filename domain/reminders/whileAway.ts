@@ -66,8 +66,9 @@ export function* remindersSince(
     const rungAt = log.rungAt(reminder);
     if (rungAt !== null) return rungAt > lastOpen.epochMs ? [rungAt] : [];
     const { fireAt, offsetMin, occurrence } = reminder;
-    // A link of a chain has had no reminders before the button that made it due.
-    const isNewer = Date.parse(updatedAt) > Math.max(fireAt, lastOpen.epochMs);
+    // A link of a chain has had no early reminder before the button that made it due.
+    const isNewer =
+      (offsetMin ?? 0) > 0 && fireAt > lastOpen.epochMs && Date.parse(updatedAt) > fireAt;
     if (isNewer && occurrence.repeat?.fromCompletion) return [];
     return fireAt > (offsetMin === null ? lastOpen.epochMs : since) && fireAt <= now.epochMs
       ? [fireAt]

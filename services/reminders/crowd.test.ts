@@ -26,12 +26,14 @@ test('of 250 on Android, the notice comes first, outranks the rest and stays on 
   expect(new Set(others.map(({ priority }) => priority))).toEqual(new Set(['high']));
 });
 
-test('Android takes old notifications away to make room for 40 at once', async () => {
-  const { app, until } = await openPhone('android');
+test('Android takes old notifications away just in time for 40 at once', async () => {
+  const { phone, app, until } = await openPhone('android');
   const tasks = ['2027-01-05', '2027-01-06'].flatMap((dueDate) =>
     Array(40).fill({ ...DENTIST, dueDate }),
   );
   await app.finish(Promise.all(tasks.map((task) => add(app.core, task))));
   app.kill();
-  expect(await until('2027-01-07T00:00')).toHaveLength(80);
+  await until('2027-01-06T07:00');
+  expect(phone.shown.size).toBe(36);
+  expect(await until('2027-01-07T00:00')).toHaveLength(40);
 });

@@ -4,6 +4,7 @@ import { HANDOVER_MS } from '@/constants/reminders';
 import { deleteAlarms, putAlarms } from '@/data/alarms';
 import type { Alarm, AlarmRecord, AlarmState } from '@/domain/reminders/alarm';
 import type { SyncSteps } from '@/domain/reminders/syncSteps';
+import { nameIn } from '@/domain/series/slot';
 import type { Moment } from '@/domain/time/moment';
 import type { Ports } from '@/services/core';
 
@@ -13,6 +14,9 @@ export interface Handover extends Pick<Ports, 'db' | 'clock' | 'scheduler'> {
   /** Gives false, and keeps the error, if the phone refused the call. */
   succeeds(call: Promise<void>): Promise<boolean>;
 }
+
+/** Between the app's limit and the phone's, with one left for a test reminder. */
+const SPARE_PLACES = 3;
 
 const recordOf = (alarm: Alarm, state: AlarmState, { zone }: Moment): AlarmRecord => ({
   ...alarm,
@@ -40,7 +44,7 @@ export async function clearAndRecord(
       ...newlySettled,
       ...marked(cleared, 'cleared'),
       // Still marked as armed, one that was cancelled would be taken for one that rang.
-      ...marked(steps.withdraw, 'arming'),
+      ...marked([...steps.unwanted, ...steps.replaced], 'arming'),
       ...fresh.map((alarm) => recordOf(alarm, 'arming', now)),
     ]);
   });
@@ -61,36 +65,55 @@ async function arm(handover: Handover, alarm: Alarm): Promise<AlarmRecord> {
   return recordOf(alarm, isTaken ? 'armed' : 'arming', now);
 }
 
+const seriesOf = ({ id }: Alarm): string | undefined => nameIn(id)?.seriesId;
+
 /**
- * Arms and withdraws by turns, soonest first. The phone is never more than one over its limit, and a
- * kill between a standing alarm and the single ones in its place leaves the next ring armed.
+ * Arms soonest first. What that replaces goes last, or when its place is needed, so a kill or a refusal
+ * leaves a ring armed twice sooner than not at all.
  */
 export async function armWhatDiffers(handover: Handover): Promise<void> {
   const { db, scheduler, steps, succeeds } = handover;
-  const turns = Math.max(steps.arm.length, steps.withdraw.length);
-  if (turns === 0) return;
+  const [unwanted, replaced] = [[...steps.unwanted], [...steps.replaced]];
+  if (steps.arm.length + unwanted.length + replaced.length === 0) return;
   const plannedIds = new Set([...steps.arm, ...steps.unchanged].map(({ phoneId }) => phoneId));
-  const withdraws = async ({ phoneId }: AlarmRecord): Promise<boolean> =>
-    plannedIds.has(phoneId) || (!steps.busyIds.has(phoneId) && succeeds(scheduler.cancel(phoneId)));
-
+  const onPhone = new Set(steps.waitingIds);
   const records: AlarmRecord[] = [];
   const withdrawnIds: string[] = [];
-  for (let turn = 0; turn < turns; turn++) {
-    const [alarm, record] = [steps.arm[turn], steps.withdraw[turn]];
-    if (alarm) records.push(await arm(handover, alarm));
-    if (record && (await withdraws(record))) withdrawnIds.push(record.id);
+
+  async function withdraw({ id, phoneId }: AlarmRecord): Promise<void> {
+    if (!plannedIds.has(phoneId)) {
+      if (steps.busyIds.has(phoneId) || !(await succeeds(scheduler.cancel(phoneId)))) return;
+      onPhone.delete(phoneId);
+    }
+    withdrawnIds.push(id);
   }
+
+  for (const alarm of steps.arm) {
+    const isFull = onPhone.add(alarm.phoneId).size > scheduler.abilities.limit + SPARE_PLACES;
+    const leaving = unwanted.shift() ?? (isFull && replaced.shift());
+    if (leaving) await withdraw(leaving);
+    records.push(await arm(handover, alarm));
+  }
+  const unfinished = new Set(records.filter(({ state }) => state !== 'armed').map(seriesOf));
+  const spare = replaced.filter((record) => !unfinished.has(seriesOf(record)));
+  for (const record of [...unwanted, ...spare.reverse()]) await withdraw(record);
   await db.transaction(async (tx) => {
     await deleteAlarms(tx, withdrawnIds);
     await putAlarms(tx, records);
   });
 }
 
-export async function armTheRestAgain(handover: Handover): Promise<void> {
-  const doubtful: AlarmRecord[] = [];
-  for (const alarm of handover.steps.unchanged) {
-    const record = await arm(handover, alarm);
-    if (record.state !== 'armed') doubtful.push(record);
-  }
-  await putAlarms(handover.db, doubtful);
+/** False if it had to pass over a standing alarm whose ring may be on its way. */
+export async function armTheRestAgain(handover: Handover): Promise<boolean> {
+  const { db, clock, steps } = handover;
+  const isRinging = ({ phoneId, period, fireAt }: Alarm): boolean =>
+    steps.busyIds.has(phoneId) || (!!period && fireAt < clock.now().epochMs + HANDOVER_MS);
+  const records: AlarmRecord[] = [];
+  for (const alarm of steps.unchanged)
+    if (!isRinging(alarm)) records.push(await arm(handover, alarm));
+  await putAlarms(
+    db,
+    records.filter(({ state }) => state !== 'armed'),
+  );
+  return records.length === steps.unchanged.length;
 }

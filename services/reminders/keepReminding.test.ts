@@ -2,6 +2,7 @@ import { completeTask, skipTask } from '@/services/tasks/completion';
 import { editTask } from '@/services/tasks/editing';
 import { ALTERNATE_DAYS, DENTIST, openPhone, PLATFORMS, TABLETS } from '@/testing/phone/openPhone';
 import { isNotice } from '@/testing/phone/ringText';
+import { repeating } from '@/testing/sampleTasks';
 
 const INSULIN = { ...TABLETS, title: 'Insulin', keepRemindingMin: 10 };
 const AN_HOUR = ['08:00', '08:10', '08:20', '08:30', '08:40', '08:50', '09:00'];
@@ -87,6 +88,17 @@ describe('on a full iPhone', () => {
     const rings = await until('2027-04-01T00:00');
     expect(rings.filter(({ title }) => title === 'Bill')).toHaveLength(57);
     expect([rings.length, rings.some(isNotice)]).toEqual([60, false]);
+  });
+
+  test('birthdays of later years give way to them', async () => {
+    const { app, add, until } = await openPhone('ios');
+    for (const day of ['2027-05-01', '2027-06-01'])
+      await add({ title: 'Birthday', ...repeating('yearly', day) });
+    for (const dueTime of ['06:00', '08:00', '09:30']) await add({ ...INSULIN, dueTime });
+    app.kill();
+    expect(await until('2027-01-07T00:00')).toHaveLength(2 * 3 * 7);
+    const later = await until('2028-01-01T00:00');
+    expect(later.filter(({ title }) => title === 'Birthday')).toHaveLength(2);
   });
 
   test('rings that are weeks off do not leave the next occurrence without them', async () => {

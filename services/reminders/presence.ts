@@ -2,11 +2,10 @@ import { readDeviceState, writeDeviceState } from '@/data/preferences';
 import { clearAwayReminders, putAwayReminders, unansweredReminders } from '@/data/reminderHistory';
 import type { Database } from '@/domain/ports/database';
 import type { Situation } from '@/domain/reminders/candidates';
+import type { Presence } from '@/domain/reminders/rung';
 import { remindersSince } from '@/domain/reminders/whileAway';
 import { stepThrough } from '@/domain/steps';
 import type { Progress } from '@/domain/steps';
-
-export type Presence = 'away' | 'returning' | 'present';
 
 /** Notes when the user was last here, and on their return lists what came due since. */
 export async function notePresence(

@@ -56,12 +56,12 @@ export function createReminderSync(
     };
     owesArmAll = owesAwayList = false;
     const result = await syncAlarms(ports, options).catch((error: unknown) => {
-      owesArmAll ||= options.armAll;
       owesAwayList ||= options.user === 'returning';
-      return { errors: [error], allowsExact };
+      return { errors: [error], allowsExact, owesArmAll: options.armAll };
     });
     const { errors } = result;
     allowsExact = result.allowsExact;
+    owesArmAll ||= result.owesArmAll;
     // iOS refuses every alarm once the user has said no, which is not a fault.
     const hasFailed = errors.length > 0 && !isDenied();
     failure = hasFailed ? failures.report("Some reminders couldn't be set", errors[0]) : null;

@@ -41,8 +41,8 @@ async function locateRing(
 }
 
 async function answer(tx: Sql, response: ReminderResponse, now: Moment): Promise<ResponseOutcome> {
-  const { alarmId, action, deliveredAt } = response;
-  const isFirst = await claimResponse(tx, `${alarmId} ${action} ${deliveredAt}`, now.epochMs);
+  const { action } = response;
+  const isFirst = await claimResponse(tx, response, now.epochMs);
   const found = isFirst && (await locateRing(tx, response, now));
   if (!found) return NOTHING;
   if (action === 'open') return { kind: 'open', taskId: occurrenceId(found.occurrence) };

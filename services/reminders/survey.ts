@@ -1,16 +1,16 @@
 import { readAlarms } from '@/data/alarms';
 import { readDeviceState, readSettings } from '@/data/preferences';
 import { readRemindedSeries } from '@/data/remindedSeries';
+import { answeredBetween } from '@/data/reminderHistory';
 import type { AlarmRecord } from '@/domain/reminders/alarm';
 import type { PlanInput } from '@/domain/reminders/plan';
 import { ringLogOf } from '@/domain/reminders/ringLog';
-import { isFromAnotherZone, settle } from '@/domain/reminders/rung';
-import type { Evidence } from '@/domain/reminders/rung';
+import { isFromAnotherZone, REMEMBERED_MS, settle } from '@/domain/reminders/rung';
+import type { Evidence, Presence } from '@/domain/reminders/rung';
 import { firstDayAway } from '@/domain/reminders/whileAway';
 import { nameIn } from '@/domain/series/slot';
 import type { Moment } from '@/domain/time/moment';
 import type { Ports } from '@/services/core';
-import type { Presence } from './presence';
 
 export interface SyncOptions {
   /** Trust nothing that is recorded as armed: a force-stop drops Android's alarms silently. */
@@ -29,19 +29,22 @@ export async function survey(
   { db, scheduler }: Pick<Ports, 'db' | 'scheduler'>,
   { armAll, user }: SyncOptions,
   now: Moment,
+  errors: unknown[],
 ): Promise<Survey> {
   const { abilities } = scheduler;
-  const [settings, stored, device, onShow, allowsExact] = await Promise.all([
+  const [settings, stored, answered, device, onShow, allowsExact] = await Promise.all([
     readSettings(db),
     readAlarms(db),
+    answeredBetween(db, now.epochMs - REMEMBERED_MS, now.epochMs),
     user === 'returning' ? readDeviceState(db) : null,
-    scheduler.onShow(),
+    // Alarms can be armed without it.
+    scheduler.onShow().catch((error: unknown) => (errors.push(error), new Map<string, number>())),
     scheduler.allowsExact(),
   ]);
   const asksPhone =
     armAll || user === 'returning' || stored.some((record) => isFromAnotherZone(record, now));
   const pendingIds = asksPhone ? await scheduler.pendingIds() : null;
-  const evidence = { now, abilities, pendingIds, onShow, hasWatched: user === 'present' };
+  const evidence = { now, abilities, pendingIds, onShow, answered, user };
   const records = settle(stored, evidence);
   const unchanged = new Set(stored);
 

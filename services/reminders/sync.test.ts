@@ -9,7 +9,7 @@ import { undoChange } from '@/services/tasks/acting';
 import { deleteSeriesOf, deleteTask } from '@/services/tasks/binning';
 import { completeTask, reopenTask } from '@/services/tasks/completion';
 import { editTask, loadTask } from '@/services/tasks/editing';
-import { WAKE_ID } from '@/testing/phone/FakePhone';
+import { changesAnAlarm } from '@/testing/phone/fakeNotifications';
 import { ALTERNATE_DAYS, DENTIST, openPhone, PLATFORMS, TABLETS } from '@/testing/phone/openPhone';
 import { add, repeating } from '@/testing/sampleTasks';
 
@@ -27,8 +27,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
     await until('2027-01-05T08:05');
     const calls = [];
     app.onLibraryCall = (name, argument) => {
-      if (!name.startsWith('get') && (argument.identifier ?? argument) !== WAKE_ID)
-        calls.push(name);
+      if (changesAnAlarm(name, argument)) calls.push(name);
     };
     await app.finish(completeTask(app.core, id));
     expect(phone.shown.size).toBe(0);
@@ -161,6 +160,13 @@ describe.each(PLATFORMS)('%s', (platform) => {
     await app.core.reminders.sync();
     expect(app.core.reminders.health().failure).toBeNull();
     expect(await ringsUntil('2027-01-06T00:00')).toEqual(['05 09:00']);
+  });
+
+  test('a phone that will not say what it shows is armed all the same', async () => {
+    const { app, add } = await openPhone(platform);
+    app.onLibraryCall = failing('getPresentedNotificationsAsync');
+    await add(DENTIST);
+    expect(app.phone.alarms).toHaveLength(1);
   });
 
   test.each(['scheduleNotificationAsync', 'getAllScheduledNotificationsAsync'])(

@@ -8,6 +8,7 @@ import { armTheRestAgain, armWhatDiffers, clearAndRecord } from './handover';
 import { notePresence } from './presence';
 import { survey } from './survey';
 import type { SyncOptions } from './survey';
+import { noteBackgroundFinish, noteBackgroundStart, wakeAt, wakeIn } from './wakes';
 
 export type SyncPorts = Pick<Ports, 'db' | 'clock' | 'scheduler' | 'nextTurn'>;
 
@@ -15,6 +16,8 @@ export interface SyncResult {
   /** Those of the calls that the phone refused. */
   errors: unknown[];
   allowsExact: boolean;
+  /** It was to arm everything again, and could not yet. */
+  owesArmAll: boolean;
 }
 
 /** Makes the phone match the plan. */
@@ -31,11 +34,12 @@ export async function syncAlarms(ports: SyncPorts, options: SyncOptions): Promis
     );
 
   // If the system ends the app in mid-sync, this starts it again to finish.
-  await succeeds(scheduler.wakeAt(now.epochMs + MINUTE_MS));
-  const retryAt = now.epochMs + HOUR_MS;
-  let wakeAt: number | null = retryAt;
+  await succeeds(wakeIn(ports, MINUTE_MS));
+  const isBackgroundStart = options.armAll && options.user === 'away';
+  let nextSyncAt = now.epochMs + HOUR_MS;
   try {
-    const found = await survey(ports, options, now);
+    if (isBackgroundStart) await noteBackgroundStart(ports);
+    const found = await survey(ports, options, now, errors);
     const plan = await stepThrough(planAlarms(found), progress);
     const steps = syncSteps({ ...found, plan });
     const handover = { db, clock, scheduler, steps, now, succeeds };
@@ -43,11 +47,13 @@ export async function syncAlarms(ports: SyncPorts, options: SyncOptions): Promis
     await armWhatDiffers(handover);
 
     await succeeds(scheduler.prepare(found.settings.snoozeMinutes));
+    await succeeds(scheduler.wakeNightly(plan.alarms.length > 0));
     await notePresence(db, options.user, found, progress);
-    if (options.armAll) await armTheRestAgain(handover);
-    wakeAt = errors.length > 0 ? Math.min(steps.wakeAt ?? retryAt, retryAt) : steps.wakeAt;
-    return { errors, allowsExact: found.allowsExact };
+    const owesArmAll = options.armAll && !(await armTheRestAgain(handover));
+    if (isBackgroundStart) await noteBackgroundFinish(ports);
+    nextSyncAt = Math.min(steps.wakeAt, owesArmAll || errors.length > 0 ? nextSyncAt : Infinity);
+    return { errors, allowsExact: found.allowsExact, owesArmAll };
   } finally {
-    await succeeds(scheduler.wakeAt(wakeAt));
+    await succeeds(wakeAt(ports, nextSyncAt));
   }
 }

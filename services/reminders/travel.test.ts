@@ -174,6 +174,16 @@ test('a flight east owes a ring that had no place on the phone too', async () =>
   expect((await until('2027-01-05T15:01')).filter(isNotice)).toHaveLength(1);
 });
 
+test('on iOS, a ring that is answered in the west does not come round again', async () => {
+  const { phone, app, add, until, ringsUntil } = await openPhone('ios');
+  await add(TABLETS);
+  app.kill();
+  const [ring] = await until('2027-01-05T08:30');
+  await phone.flyTo('America/New_York');
+  await app.press(ring, 'snooze');
+  expect(await ringsUntil('2027-01-06T12:00')).toEqual(['05 03:40', '06 08:00']);
+});
+
 test('on iOS a reminder that rang across the border does not ring again at home', async () => {
   const { phone, app, add, ringsUntil } = await openPhone('ios');
   await add(TABLETS);

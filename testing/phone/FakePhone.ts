@@ -79,7 +79,7 @@ export class FakePhone {
 
   /** What the app has armed for the user to hear. */
   get alarms() {
-    return [...this.pending.values()].filter(({ identifier }) => identifier !== WAKE_ID);
+    return [...this.pending.values()].filter(({ identifier }) => !identifier.startsWith(WAKE_ID));
   }
 
   /** As ExpoSchedulingDelegate.kt: one with no time left is deleted. */
@@ -143,13 +143,16 @@ export class FakePhone {
     }
     this.pending.delete(request.identifier);
     if (request.repeats) this[this.platform === 'ios' ? 'repeatOnIos' : 'armOnAndroid'](request);
-    return this.present(this.ringOf(request));
+    const ring = await this.present(this.ringOf(request));
+    if (request.identifier.startsWith(WAKE_ID)) await this.tellApp();
+    return ring;
   }
 
+  /** As ExpoHandlingDelegate.kt: with no app in front to ask, one with no words is not shown. */
   private async present(ring: Ring) {
     const wish = this.askApp
       ? await this.askApp(ring)
-      : { shouldShowBanner: true, shouldPlaySound: true };
+      : { shouldShowBanner: !!(ring.title || ring.body), shouldPlaySound: true };
     if (!wish?.shouldShowBanner || this.permission !== 'allowed') return null;
     this.shown.delete(ring.id);
     if (this.platform === 'android' && this.shown.size >= ANDROID_SHOWN_LIMIT) return null;

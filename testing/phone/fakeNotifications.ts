@@ -1,4 +1,4 @@
-import { IOS_PENDING_LIMIT } from './FakePhone';
+import { IOS_PENDING_LIMIT, WAKE_ID } from './FakePhone';
 import type { FakePhone, PendingRequest, Ring } from './FakePhone';
 import { askForPermission, permissionStatus } from './fakePermissions';
 import type { RepeatingTrigger } from './fakeTriggers';
@@ -12,7 +12,11 @@ type OneOff =
       'year' | 'month' | 'day' | 'hour' | 'minute' | 'second',
       number
     >);
-type Trigger = (OneOff | RepeatingTrigger) & { channelId?: string; delivery?: string };
+type Trigger = (OneOff | RepeatingTrigger) & {
+  channelId?: string;
+  delivery?: string;
+  repeats?: boolean;
+};
 type Request = Pick<PendingRequest, 'identifier' | 'content'> & { trigger: Trigger };
 type Listener = (event: unknown) => void;
 
@@ -42,7 +46,9 @@ function iosTiming(phone: FakePhone, trigger: OneOff) {
 
 function scheduleOnIos(phone: FakePhone, { identifier, content, trigger }: Request) {
   if (phone.permission !== 'allowed') throw new Error('Notifications are not allowed');
-  if (trigger.type === 'date' || trigger.type === 'calendar')
+  if (trigger.type === 'calendar' && trigger.repeats)
+    phone.repeatOnIos({ identifier, content, repeats: { ...trigger, type: 'monthly' } });
+  else if (trigger.type === 'date' || trigger.type === 'calendar')
     phone.pending.set(identifier, { identifier, content, ...iosTiming(phone, trigger) });
   else phone.repeatOnIos({ identifier, content, repeats: trigger });
   if (phone.pending.size <= IOS_PENDING_LIMIT) return;
@@ -147,3 +153,8 @@ export function fakeNotifications(
     },
   };
 }
+
+/** It arms, cancels or dismisses something that the user can hear or see. */
+export const changesAnAlarm = (name: string, argument: string | Request) =>
+  /^(schedule|cancel|dismiss)/.test(name) &&
+  !(typeof argument === 'string' ? argument : argument.identifier).startsWith(WAKE_ID);
