@@ -7,8 +7,9 @@ import type { SyncInput } from './tidying';
 import { nextWake } from './waking';
 
 export interface SyncSteps {
-  /** The phone's ids of what has rung or has no record: to take off show, and out of its list. */
+  /** The phone's ids of the notifications to take away. */
   dismiss: string[];
+  /** The phone's ids of alarms to cancel that are past their time, or have no record. */
   drop: string[];
   cleared: AlarmRecord[];
   /** Ids of cleared records that are no longer needed. */
@@ -67,8 +68,8 @@ export function syncSteps(input: SyncInput): SyncSteps {
   const unplanned = waiting.filter(({ id }) => !planned.has(id));
   const singles = unplanned.filter(({ period }) => !period).sort((a, b) => a.fireAt - b.fireAt);
   // Left alone, a standing alarm whose record was lost would ring for ever.
-  const known = pendingIds && new Set(records.map(({ phoneId }) => phoneId)).add(TEST_ALARM_ID);
-  const strays = pendingIds?.filter((id) => !known!.has(id)) ?? [];
+  const known = new Set(records.map(({ phoneId }) => phoneId)).add(TEST_ALARM_ID);
+  const strays = pendingIds?.filter((id) => !known.has(id)) ?? [];
   return {
     dismiss,
     drop: [...unseen.filter(({ period }) => !period).map(({ phoneId }) => phoneId), ...strays],
