@@ -6,7 +6,8 @@ import type { Alarm } from './alarm';
 import { dueInWords, noticeInWords, standingInWords } from './alarmWords';
 import { ringId, standingId } from './cadence';
 import type { Candidate, Situation } from './candidates';
-import { bySoonest, sharePlaces } from './places';
+import { bySoonest } from './claims';
+import { sharePlaces } from './places';
 
 /** A phone folds more than this many away. */
 const MOST_IN_SIGHT = 3;
