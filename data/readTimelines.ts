@@ -4,6 +4,7 @@ import type { StoredOccurrence, Timeline, Timing } from '@/domain/series/series'
 import { BEGINNING, dateOf, earlier, nameIn, UNDATED } from '@/domain/series/slot';
 import type { OccurrenceName, Slot } from '@/domain/series/slot';
 import type { LocalDate } from '@/domain/time/localDate';
+import { LIST } from './rows';
 import { selectStored, SERIES } from './series';
 import type { Row, Table } from './table';
 
@@ -12,6 +13,8 @@ export interface Reach {
   today: LocalDate;
   /** Every stored occurrence from this day on. */
   since?: LocalDate;
+  /** The same for particular series, by id. */
+  sinceOf?: Map<string, LocalDate>;
   /** The stored occurrences of these slots' days. */
   names?: OccurrenceName[];
 }
@@ -42,7 +45,7 @@ export async function selectTimelines<Fields extends Timing>(
   sql: Sql,
   table: Table<Fields>,
   [clauses, params]: [string, SqlValue[]],
-  { today, since = UNDATED, names = [] }: Reach,
+  { today, since = UNDATED, sinceOf, names = [] }: Reach,
 ): Promise<Timeline<Fields>[]> {
   const rows = await sql.all<Row>(
     `SELECT ${table.columns}, openFrom FROM series ${clauses}`,
@@ -54,7 +57,7 @@ export async function selectTimelines<Fields extends Timing>(
     const openFrom = (row.openFrom as Slot | null) ?? BEGINNING;
     delete row.openFrom;
     const series = table.fromRow(row);
-    const from = earlier(firstLiveDay(series, openFrom, today), since);
+    const from = earlier(firstLiveDay(series, openFrom, today), sinceOf?.get(series.id) ?? since);
     firstDays[series.id] = from;
     return { series, stored: [], from };
   });
@@ -69,6 +72,17 @@ export const findTimeline = async (
   reach: Reach,
 ): Promise<Timeline | undefined> =>
   (await selectTimelines(sql, SERIES, ['WHERE id = ?', [id]], reach))[0];
+
+export async function timelinesById<Fields extends Timing>(
+  sql: Sql,
+  table: Table<Fields>,
+  ids: Iterable<string>,
+  reach: Reach,
+): Promise<Map<string, Timeline<Fields>>> {
+  const list = JSON.stringify([...new Set(ids)]);
+  const timelines = await selectTimelines(sql, table, [`WHERE id IN ${LIST}`, [list]], reach);
+  return new Map(timelines.map((timeline) => [timeline.series.id, timeline]));
+}
 
 /** The series that a task's or an alarm's id names, with what is stored for that slot. */
 export async function timelineNamedBy(

@@ -24,7 +24,7 @@ const SLACK_DAYS = 3;
 /** Every series that can ring or have rung within `reach`, but of single tasks only about the next `count`. */
 export async function readRemindedSeries(
   sql: Sql,
-  { count, ...reach }: Required<Reach> & { count: number },
+  { count, ...reach }: Reach & { since: LocalDate; count: number },
 ): Promise<Timeline<RemindedSeries>[]> {
   const { today, names } = reach;
   const [last] = await sql.all<{ ringFrom: LocalDate }>(

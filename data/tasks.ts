@@ -10,8 +10,7 @@ import type { Task } from '@/domain/tasks/task';
 import { taskOf } from '@/domain/tasks/taskOf';
 import type { ShownSeries } from '@/domain/tasks/taskOf';
 import type { Moment } from '@/domain/time/moment';
-import { selectTimelines } from './readTimelines';
-import { LIST } from './rows';
+import { timelinesById } from './readTimelines';
 import { selectStored, seriesWithIds, SHOWN } from './series';
 
 export const listedTasks = (timelines: Timeline<ShownSeries>[], now: Moment): Task[] =>
@@ -47,10 +46,8 @@ export async function occurrencesNamed<Name extends OccurrenceName>(
   now: Moment,
 ): Promise<{ name: Name; series: ShownSeries; occurrence: Occurrence }[]> {
   if (names.length === 0) return [];
-  const ids = JSON.stringify([...new Set(names.map(({ seriesId }) => seriesId))]);
-  const reach = { today: now.date, names };
-  const timelines = await selectTimelines(sql, SHOWN, [`WHERE id IN ${LIST}`, [ids]], reach);
-  const byId = new Map(timelines.map((timeline) => [timeline.series.id, timeline]));
+  const ids = names.map(({ seriesId }) => seriesId);
+  const byId = await timelinesById(sql, SHOWN, ids, { today: now.date, names });
   return names.flatMap((name) => {
     const timeline = byId.get(name.seriesId);
     const occurrence = timeline && findOccurrence(timeline, name.slot, now);

@@ -93,16 +93,22 @@ export async function deleteGone(sql: Sql, { before, after }: Revision): Promise
   ]);
 }
 
-export async function putRevision(sql: Sql, revision: Revision): Promise<void> {
-  const { before, after } = revision;
+function changedIn({ before, after }: Revision): StoredIn[] {
   const { series } = after;
   const derivesAlike =
     series.phases === before.series.phases && series.color === before.series.color;
   const unchanged = new Set(derivesAlike ? before.stored : []);
-  await putSeries(sql, [after]);
-  await deleteGone(sql, revision);
-  await putStored(
-    sql,
-    after.stored.flatMap((record) => (unchanged.has(record) ? [] : { series, record })),
-  );
+  return after.stored.flatMap((record) => (unchanged.has(record) ? [] : { series, record }));
 }
+
+export async function putRevisions(sql: Sql, revisions: Revision[]): Promise<void> {
+  await putSeries(
+    sql,
+    revisions.map(({ after }) => after),
+  );
+  for (const revision of revisions) await deleteGone(sql, revision);
+  await putStored(sql, revisions.flatMap(changedIn));
+}
+
+export const putRevision = (sql: Sql, revision: Revision): Promise<void> =>
+  putRevisions(sql, [revision]);

@@ -2,10 +2,11 @@ import { daysBetween } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Task } from './task';
 
-export type DueGroup = 'Overdue' | 'Today' | 'Tomorrow' | 'Later' | 'No date' | 'Done';
+export type DueGroup = 'Overdue' | 'Today' | 'Tomorrow' | 'Later' | 'No date' | 'Skipped' | 'Done';
 
 export function dueGroupOf({ status, dueDate }: Task, today: LocalDate): DueGroup {
   if (status === 'done') return 'Done';
+  if (status === 'skipped') return 'Skipped';
   if (!dueDate) return 'No date';
   const days = daysBetween(today, dueDate);
   if (days < 0) return 'Overdue';

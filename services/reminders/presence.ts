@@ -21,7 +21,8 @@ export async function notePresence(
   const wasAway = lastOpen && (user === 'returning' || lastOpen.zone !== now.zone);
   const cameDue = wasAway ? await stepThrough(remindersSince(lastOpen, found), progress) : [];
   await db.transaction(async (tx) => {
-    if (cameDue.length > 0) {
+    // Answered ones were kept until now, for Undo.
+    if (wasAway) {
       const unanswered = await unansweredReminders(tx, now);
       await clearAwayReminders(tx);
       await putAwayReminders(tx, [...unanswered, ...cameDue]);

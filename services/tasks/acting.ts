@@ -1,5 +1,6 @@
-import { findTimeline, timelineNamedBy } from '@/data/readTimelines';
-import { putRevision } from '@/data/writeTimelines';
+import { timelineNamedBy, timelinesById } from '@/data/readTimelines';
+import { SERIES } from '@/data/series';
+import { putRevision, putRevisions } from '@/data/writeTimelines';
 import { Refusal } from '@/domain/errors';
 import type { Sql } from '@/domain/ports/database';
 import type { Action } from '@/domain/series/actions';
@@ -7,15 +8,17 @@ import { nextOpen } from '@/domain/series/listing';
 import { findOccurrence } from '@/domain/series/occurrences';
 import type { Located } from '@/domain/series/occurrences';
 import { nameIn } from '@/domain/series/slot';
-import type { Due, OccurrenceName } from '@/domain/series/slot';
+import type { Due } from '@/domain/series/slot';
 import { touchedSlots, undo } from '@/domain/series/undo';
 import type { Revision } from '@/domain/series/undo';
+import { forEach, stepThrough } from '@/domain/steps';
 import type { Task } from '@/domain/tasks/task';
 import { taskOf } from '@/domain/tasks/taskOf';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { commit } from '@/services/core';
 import type { Core } from '@/services/core';
+import { paced } from '@/services/progress';
 
 /** What an action did, and what `undoChange` takes. */
 export interface TaskChange {
@@ -67,34 +70,40 @@ export const act = (core: Core, id: string, action: Action): Promise<TaskChange 
 /** One transaction for them all. Gives what `undoRevisions` takes: a revision for each series it changed. */
 export const actOnAll = (core: Core, ids: string[], action: Action): Promise<Revision[]> =>
   commit(core, ['tasks'], async (tx, now) => {
-    const bySeries = new Map<string, OccurrenceName[]>();
-    for (const name of ids.flatMap((id) => nameIn(id) ?? []))
-      bySeries.set(name.seriesId, [...(bySeries.get(name.seriesId) ?? []), name]);
-    const revisions: Revision[] = [];
-    for (const [seriesId, names] of bySeries) {
-      const before = await findTimeline(tx, seriesId, { today: now.date, names });
-      if (!before) continue;
-      const after = names.reduce((timeline, { slot }) => {
-        const occurrence = findOccurrence(timeline, slot, now);
-        return occurrence ? action(timeline, occurrence, now) : timeline;
-      }, before);
-      if (after === before) continue;
-      await putRevision(tx, { before, after });
-      revisions.push({ before, after });
-    }
-    return revisions;
+    const names = ids.flatMap((id) => nameIn(id) ?? []);
+    const seriesIds = names.map(({ seriesId }) => seriesId);
+    const timelines = await timelinesById(tx, SERIES, seriesIds, { today: now.date, names });
+    const revisions = new Map<string, Revision>();
+    const acting = forEach(names, ({ seriesId, slot }) => {
+      const before = timelines.get(seriesId);
+      if (!before) return;
+      const soFar = revisions.get(seriesId)?.after ?? before;
+      const occurrence = findOccurrence(soFar, slot, now);
+      const after = occurrence ? action(soFar, occurrence, now) : soFar;
+      if (after !== soFar) revisions.set(seriesId, { before, after });
+    });
+    await stepThrough(acting, paced(core));
+    await putRevisions(tx, [...revisions.values()]);
+    return [...revisions.values()];
   });
 
 export const undoRevisions = (core: Core, revisions: Revision[]): Promise<void> =>
   commit(core, ['tasks'], async (tx, now) => {
-    for (const revision of revisions) {
-      const seriesId = revision.before.series.id;
-      const names = touchedSlots(revision).map((slot) => ({ seriesId, slot }));
-      const reach = { today: now.date, since: revision.before.from, names };
-      const before = await findTimeline(tx, seriesId, reach);
+    const sinceOf = new Map(revisions.map(({ before }) => [before.series.id, before.from]));
+    const names = revisions.flatMap((revision) =>
+      touchedSlots(revision).map((slot) => ({ seriesId: revision.before.series.id, slot })),
+    );
+    const timelines = await timelinesById(tx, SERIES, sinceOf.keys(), {
+      today: now.date,
+      sinceOf,
+      names,
+    });
+    const undone = revisions.map((revision) => {
+      const before = timelines.get(revision.before.series.id);
       if (!before) throw taskIsGone();
-      await putRevision(tx, { before, after: undo(before, revision, now) });
-    }
+      return { before, after: undo(before, revision, now) };
+    });
+    await putRevisions(tx, undone);
   });
 
 export const undoChange = (core: Core, { revision }: TaskChange): Promise<void> =>
