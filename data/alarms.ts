@@ -22,10 +22,10 @@ const ALARMS = defineTable<AlarmRecord>('alarms', {
   isInCrowd: 'flag',
 });
 
-export async function readAlarms(sql: Sql, id?: string): Promise<AlarmRecord[]> {
+export async function readAlarms(sql: Sql, phoneId?: string): Promise<AlarmRecord[]> {
   const rows = await sql.all<Row>(
-    `SELECT ${ALARMS.columns} FROM alarms ${id ? 'WHERE id = ?' : 'ORDER BY fireAt'}`,
-    id ? [id] : [],
+    `SELECT ${ALARMS.columns} FROM alarms ${phoneId ? 'WHERE phoneId = ?' : 'ORDER BY fireAt'}`,
+    phoneId ? [phoneId] : [],
   );
   return rows.map(ALARMS.fromRow);
 }

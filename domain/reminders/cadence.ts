@@ -11,6 +11,7 @@ import {
   firstOn,
   firstOnMonthDay,
   fromDayNumber,
+  HOUR_MS,
   MINUTE_MS,
   minuteOfDay,
   timeAtMinute,
@@ -32,6 +33,8 @@ export interface Cadence extends OccurrenceName {
 const NAMING_DAY = '2001-01-01';
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const PUNCTUAL_MS = 10_000;
+/** One that seems later than this came in another zone. */
+const LATEST_MS = 12 * HOUR_MS;
 /** In a clock change, a phone can ring this much before the local time. */
 const EARLIEST_MINUTES = 60;
 /** The 24 hours of zones that end here, at the Chatham Islands, start at Hawaii. */
@@ -87,17 +90,14 @@ export function cadenceIn(id: string): Cadence | null {
 
 /** Which of a standing alarm's rings a notification is. The user may have travelled since. */
 export function ringDeliveredAt(cadence: Cadence, deliveredAt: number, zoneNow: string): Cadence {
+  const inAnyZone = lastRingBy(cadence, deliveredAt / MINUTE_MS + EASTMOST_MINUTES);
   const readings = [cadence.zone ?? zoneNow, zoneNow].map((zone) => {
     const localMs = deliveredAt + offsetAt(zone, deliveredAt);
     const ring = lastRingBy(cadence, localMs / MINUTE_MS + EARLIEST_MINUTES);
     return { ring, errorMs: Math.abs(localMs - ringMinute(ring) * MINUTE_MS) };
   });
   const { ring, errorMs } = readings.sort((a, b) => a.errorMs - b.errorMs)[0]!;
-  const wasPunctualElsewhere =
-    !cadence.zone &&
-    errorMs > PUNCTUAL_MS &&
-    (errorMs + PUNCTUAL_MS) % QUARTER_HOUR_MS < 2 * PUNCTUAL_MS;
-  return wasPunctualElsewhere
-    ? lastRingBy(cadence, deliveredAt / MINUTE_MS + EASTMOST_MINUTES)
-    : ring;
+  if (cadence.zone || errorMs < PUNCTUAL_MS) return ring;
+  const wasPunctualElsewhere = (errorMs + PUNCTUAL_MS) % QUARTER_HOUR_MS < 2 * PUNCTUAL_MS;
+  return wasPunctualElsewhere || errorMs > LATEST_MS ? inAnyZone : ring;
 }

@@ -53,12 +53,19 @@ const rangByFastClock = ({ fireAt, noticedAt }: AlarmRecord, now: Moment): boole
 export function isAmong(deliveries: Deliveries, record: AlarmRecord, now: Moment): boolean {
   const deliveredAt = deliveries.get(record.phoneId);
   if (deliveredAt === undefined || isByFastClock(deliveredAt, now)) return false;
+  if (hasRung(record) && record.fireAt === deliveredAt) return true;
   const cadence = cadenceIn(record.id);
   return !cadence || ringDeliveredAt(cadence, deliveredAt, now.zone).slot === cadence.slot;
 }
 
 const wasDelivered = (record: AlarmRecord, { onShow, answered, now }: Evidence): boolean =>
   isAmong(onShow, record, now) || (!!record.period && isAmong(answered, record, now));
+
+/** Kept for a ring that follows the clock, so that its notification is known in any later zone. */
+function shownAt(record: AlarmRecord, { onShow, now, abilities }: Evidence): number | undefined {
+  const isShown = record.period && abilities.followsClock && isAmong(onShow, record, now);
+  return isShown ? onShow.get(record.phoneId) : undefined;
+}
 
 /** A phone that is in use is out of Doze, and holds back no exact alarm. */
 export const latestDelivery = ({ fireAt, delivery }: AlarmRecord, { user }: Evidence): number =>
@@ -128,7 +135,7 @@ export function settle(records: AlarmRecord[], evidence: Evidence): AlarmRecord[
       settled.set(record.id, { ...record, state: 'arming' });
     let ring = hasRung(record) ? null : record;
     while (ring && hasComeDue(ring)) {
-      const fireAt = Math.min(ring.fireAt, now.epochMs);
+      const fireAt = Math.min(shownAt(ring, evidence) ?? ring.fireAt, now.epochMs);
       settled.set(ring.id, { ...ring, state: 'rung', fireAt, noticedAt: now.epochMs });
       ring = ringAfter(ring, now);
       if (ring && !settled.has(ring.id)) settled.set(ring.id, ring);

@@ -4,6 +4,7 @@ import { timelineNamedBy } from '@/data/readTimelines';
 import { claimResponse } from '@/data/reminderHistory';
 import type { Sql } from '@/domain/ports/database';
 import type { ReminderResponse } from '@/domain/ports/reminderScheduler';
+import { hasRung } from '@/domain/reminders/alarm';
 import { cadenceIn, ringDeliveredAt, ringId } from '@/domain/reminders/cadence';
 import { occurrenceOfAlarm } from '@/domain/reminders/ringLog';
 import { snoozeUntil, tick } from '@/domain/series/actions';
@@ -31,11 +32,13 @@ async function locateRing(
   now: Moment,
 ): Promise<Located | null> {
   const cadence = cadenceIn(alarmId);
-  const id = cadence ? ringId(ringDeliveredAt(cadence, deliveredAt, now.zone)) : alarmId;
+  const records = await readAlarms(sql, alarmId);
+  const record = records.find((each) => !cadence || (hasRung(each) && each.fireAt === deliveredAt));
+  const id =
+    record?.id ?? (cadence ? ringId(ringDeliveredAt(cadence, deliveredAt, now.zone)) : alarmId);
   const named = await timelineNamedBy(sql, id, { today: now.date });
   if (!named) return null;
   const { timeline, slot } = named;
-  const [record] = await readAlarms(sql, id);
   const occurrence = occurrenceOfAlarm(timeline, slot, record, now);
   return occurrence && { timeline, occurrence };
 }

@@ -184,6 +184,29 @@ test('on iOS, a ring that is answered in the west does not come round again', as
   expect(await ringsUntil('2027-01-06T12:00')).toEqual(['05 03:40', '06 08:00']);
 });
 
+test.each([
+  ['daily', true, 'Pacific/Honolulu'],
+  ['daily', false, 'Europe/London'],
+  ['weekly', false, 'Pacific/Honolulu'],
+])(
+  'on iOS, a %s ring that came on landing (app opened: %s) is answered for its day in %s',
+  async (freq, isOpened, zone) => {
+    const { phone, app, add, until, datesOf } = await openPhone('ios', {
+      ringsWhenJumpedOver: true,
+    });
+    await add({ ...TABLETS, ...repeating(freq, '2027-01-05') });
+    app.kill();
+    await until('2027-01-04T19:41');
+    await phone.flyTo('Pacific/Auckland');
+    const [ring] = await until('2027-01-05T09:00');
+    if (isOpened) await app.open();
+    app.kill();
+    await phone.flyTo(zone);
+    await app.press(ring, 'done');
+    expect(await datesOf('done')).toEqual(['2027-01-05']);
+  },
+);
+
 test('on iOS a reminder that rang across the border does not ring again at home', async () => {
   const { phone, app, add, ringsUntil } = await openPhone('ios');
   await add(TABLETS);
