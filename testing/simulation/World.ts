@@ -54,6 +54,7 @@ export class World {
   /** How often the app has armed or cancelled an alarm. */
   alarmCalls = 0;
   private hasTaskFinished = false;
+  private wasTaskKilled = false;
 
   constructor(
     readonly life: Life,
@@ -121,16 +122,18 @@ export class World {
     return this.wait(0);
   }
 
-  /** Android runs the app with no screen. A wake that only tops the alarms up may be killed too. */
+  /** Android runs the app with no screen. A routine run may be killed too, but not twice in a row. */
   private async runTask() {
     const { app, judge, rings } = this;
     const isRoutine = !app.isInFront && !rings.isSyncCut && judge.zones.home === judge.zones.here;
     const wasRunning = app.core !== null;
     const { reminders } = app.start();
     // A sync has begun once it has made its first call.
-    if (isRoutine || this.life.scripted) app.killAfter(1 + this.stepsToLive());
+    if ((isRoutine && !this.wasTaskKilled) || this.life.scripted)
+      app.killAfter(1 + this.stepsToLive());
     await app.finish(reminders.sync());
-    this.hasTaskFinished = app.core !== null;
+    this.wasTaskKilled = app.core === null;
+    this.hasTaskFinished ||= !this.wasTaskKilled;
     this.count(app.core ? 'sync with no screen' : 'kill in a sync with no screen');
     if (!app.core && !isRoutine) rings.syncWasCut();
     if (!wasRunning) app.kill();

@@ -50,12 +50,18 @@ async function stayAway(world, ms) {
   await world.wait(ms);
 }
 
+/** With no wake, so that the change is left to the next run. */
 const away =
   (ms, before = undefined) =>
   async (world, series) => {
+    world.phone.runsTasks = false;
     await before?.(world, series);
     await stayAway(world, ms);
+    world.phone.runsTasks = true;
   };
+
+const nextRun = (world) =>
+  world.phone.platform === 'ios' ? openApp(world) : world.phone.runTask();
 
 /** Android is told with the app closed. An iPhone has it in front. */
 const flyTo = (zone) => (world) => {
@@ -92,7 +98,7 @@ const standingOn = (phone) =>
 
 /** Gives whether the sync was killed, and how many alarms it had armed or cancelled. */
 async function live(platform, way, steps) {
-  const { freq = 'daily', before, act = openApp, days = 9 } = way;
+  const { freq = 'daily', before, act = nextRun, days = 9 } = way;
   const tally = newTally();
   let callsAtKill;
   const trace = (line) => line.includes(': kill') && (callsAtKill = world.alarmCalls);

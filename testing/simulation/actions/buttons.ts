@@ -1,7 +1,7 @@
 import type { Ring } from '@/testing/phone/FakePhone';
 import type { Button } from '@/testing/phone/InstalledApp';
 import { DAY, MINUTE } from '@/testing/phone/zoneRules';
-import { wordsFor } from '../judge/notifications';
+import { isStanding, wordsFor } from '../judge/notifications';
 import type { Notification } from '../judge/notifications';
 import { answer } from '../model/answer';
 import { isSame } from '../model/days';
@@ -27,6 +27,13 @@ function isPressable({ ring, series: { occurrences }, occurrence, slot }: Notifi
         !occurrences.some((each) => each.slot.day === slot.day && isRival(each))
     : !occurrences.some((each) => each.slot.day >= slot.day && isRival(each));
 }
+
+/** Known limit: of a standing ring that an iPhone gave on landing, the app cannot tell the day elsewhere. */
+const isOutOfPlace = ({ ring, zone }: Notification, { phone }: World) =>
+  phone.platform === 'ios' && isStanding(ring) && ring.at % MINUTE > 0 && zone !== phone.zone;
+
+const pressableOf = (notifications: Notification[], world: World) =>
+  notifications.filter((each) => isPressable(each) && !isOutOfPlace(each, world));
 
 function ageOf({ ring, series, words, occurrence, slot }: Notification, { now }: World) {
   if (!series.occurrences.includes(occurrence) || !isSame(slot, occurrence.slot))
@@ -72,7 +79,7 @@ export const pressShown = (button: Button) => async (world: World) => {
   const shown = [...world.phone.shown.values()].flatMap(
     (ring) => world.rings.heard.get(ring) ?? [],
   );
-  const notification = world.random.pick(shown.filter(isPressable));
+  const notification = world.random.pick(pressableOf(shown, world));
   if (notification) await press(world, notification, button);
 };
 
@@ -80,7 +87,7 @@ export const pressShown = (button: Button) => async (world: World) => {
 export async function pressOld(world: World) {
   const { random, rings } = world;
   await world.pickUpPhone();
-  const recent = [...rings.heard.values()].slice(-RECENT).filter(isPressable);
+  const recent = pressableOf([...rings.heard.values()].slice(-RECENT), world);
   const ages = recent.map((each) => ageOf(each, world));
   const age = random.pick([...new Set(ages)]);
   const notification = random.pick(recent.filter((_, index) => ages[index] === age));

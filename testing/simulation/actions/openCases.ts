@@ -96,6 +96,12 @@ const AROUND_A_CHAIN: Case[] = [
     !rule.fromCompletion &&
     edited.isMoved &&
     chain.some((link) => link.answer && link.slot.day >= slot.day),
+  // Known limit: given fixed days again, an overdue first link is missed if it was ticked and unticked.
+  ({ chain, occurrences }, { edited, rule }, { today }) =>
+    !rule.fromCompletion &&
+    edited === chain[0] &&
+    edited !== occurrences[0] &&
+    edited.slot.day < today,
   // Known limit: given fixed days, the open one goes to its new time even if that has passed.
   ({ chain }, { edited, rule, slot }, now) =>
     chain.length > 0 && !rule.fromCompletion && !isSame(slot, edited.slot) && !isAhead(slot, now),
@@ -111,6 +117,9 @@ const IN_A_COURSE: Case[] = [
     series.occurrences.some(
       (each, index) => each.isMoved || (index > 0 && hasReachedReminder(series, each, now)),
     ),
+  // When its days begin, if it lost its time and is given one again.
+  ({ rule: old, course }, { rule }) =>
+    course.first.slot.time !== null && old.times[0] === null && rule.times[0] !== null,
   // Where a course of days ends, once they have moved.
   (series, change) => series.course.hasDrifted && !courseAfter(series, change).kept,
   // Whether an added time or day counts if it starts before the course, or uses it up before the edited one.

@@ -92,6 +92,7 @@ export class Hearing {
       ring,
       series,
       words,
+      zone: this.judge.phone.zone,
       slot,
       occurrence: hasTwin ? undefined : occurrence,
     });

@@ -56,7 +56,9 @@ export class Rings {
     awaited.giveUpOnOverdue();
 
     this.expectListed(firstTime);
-    const unseen = judge.phone.askApp ? silent.map(({ reminder }) => reminder) : [...due, ...rang];
+    const unseen = judge.phone.askApp
+      ? due.filter((each) => !rang.includes(each))
+      : [...due, ...rang];
     for (const reminder of unseen) away.allow(reminder);
   }
 
@@ -78,6 +80,7 @@ export class Rings {
 
   /** A sync has run to its end, with a screen or without. */
   synced() {
+    this.awaited.dropUnwanted();
     this.hearing.synced();
     this.travel.land(this.silences.places);
     this.judge.synced();

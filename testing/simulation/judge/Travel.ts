@@ -66,7 +66,6 @@ export class Travel {
     const { epochMs } = judge.phone;
     const { home, here } = judge.zones;
     for (const wait of this.jumpedOver(home, here)) wait.ifSilent = 'passedOver';
-    awaited.dropUnwanted();
     for (const wait of awaited.all.filter(({ flight }) => flight === 'awaitsSync')) {
       const { reminder } = wait;
       const later = this.overtakers(reminder);

@@ -13,6 +13,7 @@ export interface Notification {
   series: Series;
   /** When the user took it to be due: "Due Tue 5 Jan at 08:00". */
   words: string;
+  zone: string;
   /** Undefined if it cannot be told, as when one was moved onto another and both say the same. */
   occurrence: Occurrence | undefined;
   /** The occurrence's, when it rang. */
