@@ -12,11 +12,15 @@ import { followUpsOf, occurrencesToFollow } from './followUps';
 import { remindersAfter } from './taskReminders';
 import type { Reminder } from './taskReminders';
 
-/** An early reminder of a later occurrence does not speak for one that is due. */
+/**
+ * An early reminder of a later occurrence does not speak for one that is due. Nor does a snooze, which
+ * a flight does not move, and so may have rung before it.
+ */
 const overtakes = (other: Reminder, reminder: Reminder): boolean =>
+  other.offsetMin !== null &&
   other.fireAt > reminder.fireAt &&
   byDue(other.occurrence, reminder.occurrence) >= 0 &&
-  (other.offsetMin ?? 0) <= Math.max(reminder.offsetMin ?? 0, 0);
+  other.offsetMin <= Math.max(reminder.offsetMin ?? 0, 0);
 
 /** How far a change of zone has put the clock forward since the alarms were armed. */
 function jumpMs({ log, now }: Situation): number {

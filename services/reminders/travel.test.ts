@@ -1,4 +1,5 @@
 import { editTask } from '@/services/tasks/editing';
+import { snoozeTask } from '@/services/tasks/snoozing';
 import { DENTIST, openPhone, PLATFORMS, TABLETS } from '@/testing/phone/openPhone';
 import { dueWordsOn, isNotice } from '@/testing/phone/ringText';
 import { DAY, HOUR } from '@/testing/phone/zoneRules';
@@ -54,6 +55,15 @@ describe.each(PLATFORMS)('%s', (platform) => {
       'Due Tue 5 Jan at 12:00',
       'Due Wed 6 Jan at 08:00',
     ]);
+  });
+
+  test('a snooze that rang before the flight does not stand in for a ring that it jumps over', async () => {
+    const { phone, app, add, run, until, ringsUntil } = await openPhone(platform);
+    await run(snoozeTask, (await add(TABLETS)).id, Date.UTC(2027, 0, 5, 5));
+    await until('2027-01-05T06:00');
+    await phone.flyTo('Asia/Kolkata');
+    await app.core.reminders.sync();
+    expect(await ringsUntil('2027-01-06T00:00')).toEqual(['05 11:30']);
   });
 
   test('with the app closed, reminders follow a flight west and ring once', async () => {
@@ -186,7 +196,7 @@ test('on iOS, a ring that is answered in the west does not come round again', as
 
 test.each([
   ['daily', true, 'Pacific/Honolulu'],
-  ['daily', false, 'Europe/London'],
+  ['daily', false, 'Asia/Tokyo'],
   ['weekly', false, 'Pacific/Honolulu'],
 ])(
   'on iOS, a %s ring that came on landing (app opened: %s) is answered for its day in %s',
