@@ -1,7 +1,7 @@
 import type { Ring } from '@/testing/phone/FakePhone';
 import type { Button } from '@/testing/phone/InstalledApp';
-import { DAY, MINUTE } from '@/testing/phone/zoneRules';
-import { isStanding, wordsFor } from '../judge/notifications';
+import { DAY, MINUTE, wallOf } from '@/testing/phone/zoneRules';
+import { wordsFor } from '../judge/notifications';
 import type { Notification } from '../judge/notifications';
 import { answer } from '../model/answer';
 import { isSame } from '../model/days';
@@ -28,9 +28,12 @@ function isPressable({ ring, series: { occurrences }, occurrence, slot }: Notifi
     : !occurrences.some((each) => each.slot.day >= slot.day && isRival(each));
 }
 
-/** Known limit: of a standing ring that an iPhone gave on landing, the app cannot tell the day elsewhere. */
-const isOutOfPlace = ({ ring, zone }: Notification, { phone }: World) =>
-  phone.platform === 'ios' && isStanding(ring) && ring.at % MINUTE > 0 && zone !== phone.zone;
+/** Known limit: half a day further west, the app mistakes a daily ring that an iPhone gave on landing. */
+const isOutOfPlace = ({ ring: { at, body }, zone }: Notification, { phone }: World) =>
+  phone.platform === 'ios' &&
+  body.startsWith('Due daily') &&
+  at % MINUTE > 0 &&
+  wallOf(at, zone) - wallOf(at, phone.zone) > DAY / 2;
 
 const pressableOf = (notifications: Notification[], world: World) =>
   notifications.filter((each) => isPressable(each) && !isOutOfPlace(each, world));

@@ -85,6 +85,7 @@ export class Awaited {
         canDoWithout(a) - canDoWithout(b) ||
         lastMinuteOf(a) - lastMinuteOf(b) ||
         a.from - b.from ||
+        b.reminder.at - a.reminder.at ||
         a.reminder.after - b.reminder.after,
     )[0];
   }

@@ -73,7 +73,9 @@ export class Rings {
   flying(to: string) {
     const { fates, silences } = this;
     const jumped = this.travel.takeOff(to).filter(({ reminder }) => !fates.of(reminder).isCounted);
-    for (const wait of jumped) wait.ifSilent = silences.reasonFor(wait.reminder);
+    for (const wait of jumped)
+      if (!silences.places.holdsSingly(wait.reminder))
+        wait.ifSilent = silences.reasonFor(wait.reminder);
     this.expectListed(jumped);
     this.away.flew();
   }

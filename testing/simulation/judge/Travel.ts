@@ -36,8 +36,12 @@ export class Travel {
     const { epochMs, zone, askApp } = judge.phone;
     this.flights.push({ at: epochMs, leftAtWall: wallOf(epochMs, zone) });
     if (!askApp) this.appIsClosed();
-    for (const { reminder, flight } of awaited.all)
-      if (flight && timeIn(reminder, to) > epochMs) awaited.remove(reminder);
+    for (const { reminder, flight, ifSilent } of awaited.all) {
+      if (!flight || timeIn(reminder, to) <= epochMs) continue;
+      // Its time is ahead again, so it has to ring, unless the app has taken it for rung.
+      awaited.remove(reminder);
+      if (flight === 'isSynced' && ifSilent === 'passedOver') this.fates.count(reminder, ifSilent);
+    }
     return this.jumpedOver(zone, to);
   }
 
