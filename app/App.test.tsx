@@ -15,7 +15,7 @@ test('a typed task is armed on the phone, and a tick cancels it', async () => {
   await type('gym tomorrow 7pm');
   const { phone } = jest.requireMock('expo-notifications');
   await waitFor(() =>
-    expect([...phone.pending.values()]).toMatchObject([
+    expect(phone.alarms).toMatchObject([
       {
         at: Date.parse('2027-01-05T19:00Z'),
         content: { title: 'gym', body: 'Due Tue 5 Jan at 19:00' },
@@ -23,7 +23,7 @@ test('a typed task is armed on the phone, and a tick cancels it', async () => {
     ]),
   );
   await press('checkbox', 'gym');
-  await waitFor(() => expect(phone.pending.size).toBe(0));
+  await waitFor(() => expect(phone.alarms).toEqual([]));
 });
 
 test('a failed write is shown and loses no typed text', async () => {

@@ -103,6 +103,7 @@ test('Skip all asks about a task with no repeat, which can be put back', async (
   await expect(phone.text(/^“bank” does not repeat/)).toBeVisible();
   await phone.button('Skip only the repeats').click();
   await expect(phone.text('Skipped · 2 tasks')).toBeVisible();
+  await expect(phone.text('1 due · 2 not due yet')).toBeVisible();
   await expect(phone.button('Skip bank')).toBeVisible();
   await phone.button('Undo').click();
   await expect(phone.text('3 due · 2 not due yet')).toBeVisible();
@@ -119,6 +120,7 @@ test('Skip all asks about a task with no repeat, which can be put back', async (
   await expect(phone.checkbox('bank')).toBeHidden();
   await phone.option('All').click();
   await expect(phone.taskRow('bank')).toContainText('Skipped · Tue 5 Jan 14:30');
+  await expect(phone.page.getByRole('heading', { name: 'Skipped' })).toBeVisible();
   await swipe(phone, 'bank', -150);
   await expect(phone.text('Moved to Bin · bank')).toBeVisible();
   await phone.button('Undo').click();
@@ -161,6 +163,14 @@ test('a double tap acts once, and no row moves', async ({ page, phone }) => {
   await phone.pause();
   await doubleTap(line(phone, 3));
   await expect(phone.text('1 due · 2 not due yet')).toBeVisible();
+
+  // So is the Set of a snooze's time.
+  for (const name of ['Snooze bank', 'Pick a date and time', /^Thursday 7 January/]) {
+    await phone.button(name).click();
+    await page.clock.runFor(500);
+  }
+  await doubleTap(phone.button('Set'));
+  await expect(phone.text('2 not due yet')).toBeVisible();
 });
 
 test('a dose that comes due with the list open joins the others', async ({ phone }) => {

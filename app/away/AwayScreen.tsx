@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -10,9 +11,10 @@ import type { ScreenProps } from '@/components/routes';
 import { GAP, ROW_HEIGHT } from '@/constants/theme';
 import { unansweredOf } from '@/domain/reminders/awayList';
 import type { AwayList, AwayTask } from '@/domain/reminders/awayList';
+import type { Task } from '@/domain/tasks/task';
 import { dismissAway, useAwayList } from '@/stores/away';
-import { tickMany } from '@/stores/taskActions';
-import { askToSkipAll } from './askToSkipAll';
+import { skipMany, tickMany } from '@/stores/taskActions';
+import { askWhichToSkip } from './askWhichToSkip';
 import { AwayRow } from './AwayRow';
 
 const EARLY = 'Not due yet';
@@ -35,10 +37,26 @@ const tallyInWords = (due: number, early: number): string =>
 
 function Answering({ due, early }: AwayList): ReactElement {
   const waiting = unansweredOf(due);
-  const forAll = { actsOnce: true, disabled: waiting.length === 0, style: styles.forAll };
+  const [isSaving, setIsSaving] = useState(false);
+  const tally = tallyInWords(waiting.length, unansweredOf(early).length);
+  const forAll = {
+    actsOnce: true,
+    disabled: isSaving || waiting.length === 0,
+    style: styles.forAll,
+  };
+
+  async function answerAll(answer: typeof tickMany, tasks: Task[] | undefined): Promise<void> {
+    if (!tasks) return;
+    setIsSaving(true);
+    await answer(tasks);
+    setIsSaving(false);
+  }
+  const tickAll = (): Promise<void> => answerAll(tickMany, waiting);
+  const skipAll = async (): Promise<void> => answerAll(skipMany, await askWhichToSkip(waiting));
+
   return (
     <>
-      <PageHeading>{tallyInWords(waiting.length, unansweredOf(early).length)}</PageHeading>
+      <PageHeading>{isSaving ? 'Saving…' : tally}</PageHeading>
       <FlashList<Item>
         data={early.length > 0 ? [...due, EARLY, ...early] : due}
         renderItem={renderItem}
@@ -47,8 +65,8 @@ function Answering({ due, early }: AwayList): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
       />
       <View style={layout.row}>
-        <Button label="Skip all" onPress={() => askToSkipAll(waiting)} {...forAll} />
-        <Button label="Tick all" look="solid" onPress={() => tickMany(waiting)} {...forAll} />
+        <Button label="Skip all" onPress={skipAll} {...forAll} />
+        <Button label="Tick all" look="solid" onPress={tickAll} {...forAll} />
       </View>
     </>
   );

@@ -31,6 +31,8 @@ interface TimeRequest {
   clearLabel?: string;
   /** Why a time will not do. */
   errorOf?: (time: LocalTime) => string | undefined;
+  /** For when a second tap on Set would reach something that cannot be undone. */
+  actsOnce?: boolean;
 }
 
 function TimeSheet({
@@ -38,6 +40,7 @@ function TimeSheet({
   current,
   clearLabel,
   errorOf,
+  actsOnce,
   close,
 }: TimeRequest & { close: (time?: LocalTime | null) => void }): ReactElement {
   const [text, setText] = useState(current ?? ALL_DAY_TIME);
@@ -77,7 +80,7 @@ function TimeSheet({
       title={title}
       onCancel={() => close()}
       footer={footer}
-      actions={<Button label="Set" look="solid" onPress={accept} />}
+      actions={<Button label="Set" look="solid" actsOnce={actsOnce} onPress={accept} />}
     >
       <Segments
         label="Hour"

@@ -29,6 +29,7 @@ async function pickEnd(task: Task): Promise<number | undefined> {
   const time = await pickTime({
     title,
     current: offered.time,
+    actsOnce: true,
     errorOf: (typed) => snoozeError(endAt(typed), core.clock.now().epochMs),
   });
   return time ? endAt(time) : undefined;
