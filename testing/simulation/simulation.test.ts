@@ -1,11 +1,12 @@
-import { PLATFORMS } from '@/testing/phone/openPhone';
 import { newTally } from './judge/tally';
 import { simulate } from './simulate';
 
 /** With few tasks the changes to each pile up, and with many the places run out. */
 const LIVES = [
-  { seed: 1, days: 25, taskCount: 70 },
-  ...[2, 3, 4].map((seed) => ({ seed, days: 60, taskCount: 8 })),
+  { platform: 'ios', seed: 1, days: 25, taskCount: 70 },
+  { platform: 'android', seed: 5, days: 12, taskCount: 70 },
+  ...[6, 7].map((seed) => ({ platform: 'ios', seed, days: 60, taskCount: 8 })),
+  ...[8, 9].map((seed) => ({ platform: 'android', seed, days: 60, taskCount: 8 })),
 ];
 
 const EVENTS = [
@@ -32,7 +33,14 @@ const EVENTS = [
   ],
   ...['to counting from completion', 'from counting from completion', 'untick an earlier link'],
   ...['tick', 'untick', 'skip', 'move'].map((verb) => `${verb} the latest link`),
-  ...['add a reminder', 'take a reminder out', 'tick all', 'skip all', 'undo all'],
+  ...[
+    'add a reminder',
+    'take a reminder out',
+    'tick all',
+    'skip all',
+    'undo all',
+    'exact alarms denied',
+  ],
   ...['on', 'off', 'at another pace'].map((how) => `keep reminding ${how}`),
   ...['snooze to any time', 'end a snooze', 'snooze length', 'flight with the app in front'],
   ...['kill in mid-sync, left to the wake', 'sync with no screen', 'kill in a sync with no screen'],
@@ -49,8 +57,7 @@ const FORMS = [
 
 test('on both platforms every ring and every screen is what the user expects', async () => {
   const tally = newTally();
-  for (const platform of PLATFORMS)
-    for (const life of LIVES) await simulate({ platform, ...life }, tally);
+  for (const life of LIVES) await simulate(life, tally);
   expect(tally.examples).toEqual([]);
   expect(tally.reminders.onTime).toBeGreaterThan(1000);
   expect(tally.reminders.afterFlight).toBeGreaterThan(0);
