@@ -4,6 +4,7 @@ import { FakePhone } from '@/testing/phone/FakePhone';
 import { DAY, HOUR } from '@/testing/phone/zoneRules';
 import { newTally } from './judge/tally';
 import { simulate } from './simulate';
+import { liveThrough, WAYS } from './switching';
 
 const withScheduler = (replace) => (ports) => ({
   ...ports,
@@ -48,7 +49,6 @@ async function faultsUntil(wanted, life = {}) {
 test.each([
   ['never cancels', 'stray', withScheduler(() => ({ cancel: async () => {} }))],
   ['never dismisses', 'stray', withScheduler(() => ({ dismiss: async () => {} }))],
-  ['sets no wake', 'missed', withScheduler(() => ({ wakeAt: async () => {} }))],
   [
     'leaves follow-ups armed after Done',
     'stray',
@@ -66,7 +66,6 @@ test.each([
   ],
   ['arms an hour late', 'late', withAlarms(({ at }) => ({ at: at + HOUR }))],
   ['ignores the style', 'wrongStyle', withAlarms(() => ({ style: 'both' }))],
-  ['forgets what rang', 'doubled', afterEachTransaction(forgetRung)],
   [
     'lists nothing',
     'wrongAwayList',
@@ -158,23 +157,12 @@ test.each([
     ),
   ],
   [
-    'leaves a standing alarm after an early tick',
-    'stray',
-    replacing(STANDING, 'standingOf', (real, timeline, ...rest) =>
-      real(
-        { ...timeline, stored: timeline.stored.filter(({ status }) => status !== 'done') },
-        ...rest,
-      ),
-    ),
-  ],
-  [
     'arms single alarms beside a standing one',
     'doubled',
     replacing(STANDING, 'standingOf', (real, ...args) =>
       real(...args).map((standing) => ({ ...standing, lastDay: UNDATED, has: () => true })),
     ),
   ],
-  ['is not told of a new zone', 'late', withNoBroadcast],
   [
     'lists one row for each series',
     'wrongList',
@@ -218,6 +206,29 @@ test.each([
   breakIt();
   expect(await faultsUntil(fault)).toBeGreaterThan(0);
 });
+
+const ignoringTicks = replacing(STANDING, 'standingOf', (real, timeline, ...rest) =>
+  real({ ...timeline, stored: [] }, ...rest),
+);
+
+test.each([
+  ['leaves a standing alarm', 'ticked early', 'stray', { breakIt: ignoringTicks }],
+  [
+    'sets no wake',
+    'ticked early',
+    'stray',
+    { steps: 25, tamper: withScheduler(() => ({ wakeAt: async () => {} })) },
+  ],
+  ['is not told of the zone', 'a flight east', 'late', { breakIt: withNoBroadcast }],
+  ['forgets what rang', 'a flight west', 'doubled', { tamper: afterEachTransaction(forgetRung) }],
+])(
+  'an app that %s is caught in "%s": %s',
+  async (_, way, fault, { breakIt, steps = Infinity, tamper }) => {
+    breakIt?.();
+    const { tally } = await liveThrough(WAYS[way], 'android', steps, tamper);
+    expect(tally.faults[fault]).toBeGreaterThan(0);
+  },
+);
 
 async function isFaultless(seed) {
   const tally = newTally();
