@@ -1,6 +1,7 @@
 import type { Delivery } from '@/domain/ports/reminderScheduler';
 import type { AlarmSettings } from '@/domain/settings';
 import type { Steps } from '@/domain/steps';
+import { DAY_MINUTES } from '@/domain/time/localDate';
 import { epochMsAt, wallClockAt } from '@/domain/time/moment';
 import type { Alarm } from './alarm';
 import { dueInWords, noticeInWords, standingInWords } from './alarmWords';
@@ -24,10 +25,12 @@ export interface Plan {
   runsOutAt: number;
 }
 
-function deliveryOf({ reminder, followsUp }: Candidate, input: PlanInput): Delivery {
-  if (!input.allowsExact) return 'inexact';
-  const isTimed = reminder.occurrence.dueTime || reminder.offsetMin === null || followsUp;
-  return isTimed && input.settings.usesAlarmClock ? 'alarmClock' : 'exact';
+/** The ordinary ones all ring at one time of day, so in Doze none of them holds another back. */
+function deliveryOf({ reminder }: Candidate, { allowsExact, settings }: PlanInput): Delivery {
+  if (!allowsExact) return 'inexact';
+  const { occurrence, offsetMin } = reminder;
+  const isAllDay = !occurrence.dueTime && offsetMin !== null && offsetMin % DAY_MINUTES === 0;
+  return settings.usesAlarmClock && !isAllDay ? 'alarmClock' : 'exact';
 }
 
 function toAlarm(candidate: Candidate, input: PlanInput): Alarm {

@@ -30,6 +30,12 @@ describe('in Doze', () => {
     expect([...phone.pending.values()].map((each) => each.isAlarmClock)).not.toContain(true);
   });
 
+  test('nor is it held back by an early reminder of another', async () => {
+    const { add, ringsUntil } = await openPhone('android', { isDozing: true });
+    for (const offset of [0, 5]) await add({ ...DENTIST, dueTime: null, reminders: [offset] });
+    expect(await ringsUntil('2027-01-06T00:00')).toEqual(['05 08:55', '05 09:00']);
+  });
+
   test('a button on one leaves the late ring of a standing alarm to come', async () => {
     const { app, until, ringsUntil } = await dozing(false);
     app.kill();
