@@ -204,6 +204,7 @@ export class World {
   async open() {
     const { app } = this;
     await this.pickUpPhone();
+    this.away.opened();
     return this.run(() => {
       app.start();
       app.killAfter(this.stepsToLive());

@@ -1,3 +1,4 @@
+import { TAP } from '@/testing/phone/fakeNotifications';
 import type { Ring } from '@/testing/phone/FakePhone';
 import type { Button } from '@/testing/phone/InstalledApp';
 import { DAY, MINUTE, wallOf } from '@/testing/phone/zoneRules';
@@ -54,6 +55,7 @@ async function press(world: World, notification: Notification, wanted: Button) {
   const { ring, series, occurrence } = notification;
   const wasInFront = app.isInFront;
   pressed.add(ring);
+  if (button === TAP) world.away.opened();
   world.count(
     `press on a notification ${ageOf(notification, world)}`,
     `${ring.title}, ${ring.body}: ${button}`,

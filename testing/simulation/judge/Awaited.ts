@@ -59,12 +59,13 @@ export class Awaited {
       if (!asItStands(reminder, this.judge.zones)) this.remove(reminder);
   }
 
-  /** Android holds back whatever is not an alarm clock. */
+  /** Android holds back whatever is not an alarm clock, as an all-day task's 09:00 ring is not. */
   noteHolds() {
     const { judge } = this;
     for (const wait of this.waits.values()) {
       const { occurrence, offset, after } = wait.reminder;
-      const isTimed = occurrence.due.time !== null || offset === null || after > 0;
+      const isTimed =
+        occurrence.due.time !== null || offset === null || (offset - after) % 1440 !== 0;
       wait.heldBy ??= judge.holdOn(isTimed && judge.usesAlarmClock);
     }
   }
