@@ -140,6 +140,9 @@ const IN_A_COURSE: Case[] = [
   ({ rule: old, occurrences }, { edited, rule }) =>
     rule.fromCompletion !== old.fromCompletion &&
     occurrences.slice(occurrences.indexOf(edited) + 1).some(isTouched),
+  // Which day a tick goes to, if the days change places in a last week or month that is cut short.
+  (series, change) =>
+    movesDays(series.rule, change) && reorders(series.rule, change) && isTouched(lastOf(series)),
   // Known limit: refused if it takes the edited one out of a last day, week or month that is cut short.
   (series, change) =>
     reorders(series.rule, change) &&
