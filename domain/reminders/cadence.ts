@@ -11,15 +11,12 @@ import {
   firstOn,
   firstOnMonthDay,
   fromDayNumber,
-  HOUR_MS,
-  MINUTE_MS,
   minuteOfDay,
   timeAtMinute,
   toDayNumber,
   weekdayOf,
 } from '@/domain/time/localDate';
 import type { LocalDate, LocalDateTime } from '@/domain/time/localDate';
-import { offsetAt } from '@/domain/time/moment';
 
 /** What a standing alarm rings for: the occurrence that it names, and one every period from it. */
 export interface Cadence extends OccurrenceName {
@@ -31,14 +28,6 @@ export interface Cadence extends OccurrenceName {
 
 /** The phone knows a cadence by its first occurrence from this day, whichever is next. */
 const NAMING_DAY = '2001-01-01';
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const PUNCTUAL_MS = 10_000;
-/** One that seems later than this came in another zone. */
-const LATEST_MS = 12 * HOUR_MS;
-/** In a clock change, a phone can ring this much before the local time. */
-const EARLIEST_MINUTES = 60;
-/** The 24 hours of zones that end here, at the Chatham Islands, start at Hawaii. */
-const EASTMOST_MINUTES = 13 * 60 + 45;
 
 /** Minutes since 1970 on the local clock. */
 export const ringMinute = ({ slot, offsetMin }: Cadence): number =>
@@ -70,9 +59,6 @@ export function firstRingFrom(cadence: Cadence, minute: number): Cadence {
   return firstDueFrom(cadence, fromDayNumber(toDayNumber(dateOf(cadence.slot)) + days));
 }
 
-const lastRingBy = (cadence: Cadence, minute: number): Cadence =>
-  periodsOn(firstRingFrom(cadence, Math.floor(minute) + 1), -1);
-
 export function ringId({ seriesId, slot, offsetMin, period, zone }: Cadence): string {
   const id = `${seriesId}_${slot}_${offsetMin}_${period}`;
   return zone ? `${id}_${zone}` : id;
@@ -86,18 +72,4 @@ export function cadenceIn(id: string): Cadence | null {
   const period = PERIODS.find((each) => each === word);
   if (!period) return null;
   return { seriesId, slot, offsetMin: Number(offset), period, zone: zone.join('_') || null };
-}
-
-/** Which of a standing alarm's rings a notification is. The user may have travelled since. */
-export function ringDeliveredAt(cadence: Cadence, deliveredAt: number, zoneNow: string): Cadence {
-  const inAnyZone = lastRingBy(cadence, deliveredAt / MINUTE_MS + EASTMOST_MINUTES);
-  const readings = [cadence.zone ?? zoneNow, zoneNow].map((zone) => {
-    const localMs = deliveredAt + offsetAt(zone, deliveredAt);
-    const ring = lastRingBy(cadence, localMs / MINUTE_MS + EARLIEST_MINUTES);
-    return { ring, errorMs: Math.abs(localMs - ringMinute(ring) * MINUTE_MS) };
-  });
-  const { ring, errorMs } = readings.sort((a, b) => a.errorMs - b.errorMs)[0]!;
-  if (cadence.zone || errorMs < PUNCTUAL_MS) return ring;
-  const wasPunctualElsewhere = (errorMs + PUNCTUAL_MS) % QUARTER_HOUR_MS < 2 * PUNCTUAL_MS;
-  return wasPunctualElsewhere || errorMs > LATEST_MS ? inAnyZone : ring;
 }

@@ -6,7 +6,8 @@ import { epochMsAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { hasRung } from './alarm';
 import type { AlarmRecord } from './alarm';
-import { cadenceIn, firstRingFrom, periodsOn, ringClock, ringDeliveredAt, ringId } from './cadence';
+import { cadenceIn, firstRingFrom, periodsOn, ringClock, ringId } from './cadence';
+import { ringDeliveredAt } from './deliveredRing';
 import { requestOf } from './taskReminders';
 
 /** No two zones' clocks are further apart than this. */
@@ -55,7 +56,8 @@ export function isAmong(deliveries: Deliveries, record: AlarmRecord, now: Moment
   if (deliveredAt === undefined || isByFastClock(deliveredAt, now)) return false;
   if (hasRung(record) && record.fireAt === deliveredAt) return true;
   const cadence = cadenceIn(record.id);
-  return !cadence || ringDeliveredAt(cadence, deliveredAt, now.zone).slot === cadence.slot;
+  const zones = { armedIn: record.zone, here: now.zone };
+  return !cadence || ringDeliveredAt(cadence, deliveredAt, zones).slot === cadence.slot;
 }
 
 const wasDelivered = (record: AlarmRecord, { onShow, answered, now }: Evidence): boolean =>

@@ -5,7 +5,9 @@ import { claimResponse } from '@/data/reminderHistory';
 import type { Sql } from '@/domain/ports/database';
 import type { ReminderResponse } from '@/domain/ports/reminderScheduler';
 import { hasRung } from '@/domain/reminders/alarm';
-import { cadenceIn, ringDeliveredAt, ringId } from '@/domain/reminders/cadence';
+import type { AlarmRecord } from '@/domain/reminders/alarm';
+import { cadenceIn, ringId } from '@/domain/reminders/cadence';
+import { ringDeliveredAt } from '@/domain/reminders/deliveredRing';
 import { occurrenceOfAlarm } from '@/domain/reminders/ringLog';
 import { snoozeUntil, tick } from '@/domain/series/actions';
 import type { Located } from '@/domain/series/occurrences';
@@ -26,20 +28,30 @@ export type ResponseOutcome =
 
 const NOTHING: ResponseOutcome = { kind: 'nothing' };
 
+/** Starts with the name of the occurrence. `records` are those of the alarm that rang. */
+function idOfRing(
+  { alarmId, deliveredAt }: ReminderResponse,
+  records: AlarmRecord[],
+  here: string,
+): string {
+  const cadence = cadenceIn(alarmId);
+  if (!cadence) return alarmId;
+  const known = records.find((record) => hasRung(record) && record.fireAt === deliveredAt);
+  const armedIn = records.find(({ zone }) => zone !== here)?.zone ?? here;
+  return known?.id ?? ringId(ringDeliveredAt(cadence, deliveredAt, { armedIn, here }));
+}
+
 async function locateRing(
   sql: Sql,
-  { alarmId, deliveredAt }: ReminderResponse,
+  response: ReminderResponse,
   now: Moment,
 ): Promise<Located | null> {
-  const cadence = cadenceIn(alarmId);
-  const records = await readAlarms(sql, alarmId);
-  const record = records.find((each) => !cadence || (hasRung(each) && each.fireAt === deliveredAt));
-  const id =
-    record?.id ?? (cadence ? ringId(ringDeliveredAt(cadence, deliveredAt, now.zone)) : alarmId);
+  const records = await readAlarms(sql, response.alarmId);
+  const id = idOfRing(response, records, now.zone);
   const named = await timelineNamedBy(sql, id, { today: now.date });
   if (!named) return null;
   const { timeline, slot } = named;
-  const occurrence = occurrenceOfAlarm(timeline, slot, record, now);
+  const occurrence = occurrenceOfAlarm(timeline, slot, records[0], now);
   return occurrence && { timeline, occurrence };
 }
 

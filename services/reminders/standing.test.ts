@@ -1,12 +1,14 @@
 import { undoChange } from '@/services/tasks/acting';
 import { deleteSeriesOf } from '@/services/tasks/binning';
 import { completeTask, skipTask } from '@/services/tasks/completion';
+import { backupOf, restore } from '@/testing/backups';
 import { changesAnAlarm } from '@/testing/phone/fakeNotifications';
 import { ALTERNATE_DAYS, openPhone, PLATFORMS, TABLETS } from '@/testing/phone/openPhone';
 import { isNotice } from '@/testing/phone/ringText';
 import { DAY } from '@/testing/phone/zoneRules';
-import { repeating } from '@/testing/sampleTasks';
+import { add as addTo, repeating } from '@/testing/sampleTasks';
 import { replayStory } from '@/testing/story/replay';
+import { createTestCore } from '@/testing/testCore';
 
 const daysOf = (first, count) =>
   Array.from({ length: count }, (_, index) =>
@@ -195,6 +197,18 @@ describe.each(PLATFORMS)('%s', (platform) => {
     const [, today] = await until('2027-01-06T08:30');
     await run(completeTask, id);
     expect([...phone.shown.values()]).toEqual([today]);
+  });
+
+  test.each([
+    ['replace', ['06 08:00']],
+    ['merge', ['05 07:00', '06 07:00', '06 08:00']],
+  ])('a restore by %s arms what the backup leaves to ring', async (mode, rings) => {
+    const old = createTestCore();
+    await completeTask(old, (await addTo(old, TABLETS)).id);
+    const { add, run, ringsUntil } = await openPhone(platform);
+    await add({ ...TABLETS, dueTime: '07:00' });
+    await run(restore, await backupOf(old), mode);
+    expect(await ringsUntil('2027-01-07T00:00')).toEqual(rings);
   });
 
   test('it stops with its series, and if its record is lost', async () => {

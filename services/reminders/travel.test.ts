@@ -196,7 +196,8 @@ test('on iOS, a ring that is answered in the west does not come round again', as
 
 test.each([
   ['daily', true, 'Pacific/Honolulu'],
-  ['daily', false, 'Asia/Tokyo'],
+  ['daily', true, 'Europe/London'],
+  ['daily', false, 'America/New_York'],
   ['weekly', false, 'Pacific/Honolulu'],
 ])(
   'on iOS, a %s ring that came on landing (app opened: %s) is answered for its day in %s',

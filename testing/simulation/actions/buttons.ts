@@ -29,12 +29,13 @@ function isPressable({ ring, series: { occurrences }, occurrence, slot }: Notifi
     : !occurrences.some((each) => each.slot.day >= slot.day && isRival(each));
 }
 
-/** Known limit: half a day further west, the app mistakes a daily ring that an iPhone gave on landing. */
-const isOutOfPlace = ({ ring: { at, body }, zone }: Notification, { phone }: World) =>
+/** Known limit: once its record is gone, a daily ring given on landing is mistaken half a day further west. */
+const isOutOfPlace = ({ ring, zone }: Notification, { phone }: World) =>
   phone.platform === 'ios' &&
-  body.startsWith('Due daily') &&
-  at % MINUTE > 0 &&
-  wallOf(at, zone) - wallOf(at, phone.zone) > DAY / 2;
+  phone.shown.get(ring.id) !== ring &&
+  ring.body.startsWith('Due daily') &&
+  ring.at % MINUTE > 0 &&
+  wallOf(ring.at, zone) - wallOf(ring.at, phone.zone) > DAY / 2;
 
 const pressableOf = (notifications: Notification[], world: World) =>
   notifications.filter((each) => isPressable(each) && !isOutOfPlace(each, world));
