@@ -69,7 +69,7 @@ const seriesOf = ({ id }: Alarm): string | undefined => nameIn(id)?.seriesId;
 
 /**
  * Arms soonest first. What that replaces goes last, or when its place is needed, so a kill or a refusal
- * leaves a ring armed twice sooner than not at all.
+ * leaves a ring armed twice rather than not at all.
  */
 export async function armWhatDiffers(handover: Handover): Promise<void> {
   const { db, scheduler, steps, succeeds } = handover;
