@@ -26,10 +26,12 @@ export function spendSecondTap(event?: GestureResponderEvent): void {
   spent = tapOf(event);
 }
 
+/** A tap anywhere else ends the double tap. */
 export function isSpentTap(event?: GestureResponderEvent): boolean {
   if (!spent) return false;
   const { x, y, at } = tapOf(event);
-  return (
-    Math.abs(at - spent.at) < LONGEST_GAP_MS && Math.hypot(x - spent.x, y - spent.y) < WIDEST_GAP
-  );
+  const isSecond =
+    Math.abs(at - spent.at) < LONGEST_GAP_MS && Math.hypot(x - spent.x, y - spent.y) < WIDEST_GAP;
+  if (!isSecond) spent = undefined;
+  return isSecond;
 }
