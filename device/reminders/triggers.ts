@@ -1,5 +1,6 @@
 import type * as Notifications from 'expo-notifications';
 import type { AlarmDetails, Period } from '@/domain/ports/reminderScheduler';
+import { dateOf } from '@/domain/series/slot';
 import type { RingStyle } from '@/domain/tasks/task';
 import { weekdayOf } from '@/domain/time/localDate';
 import type { LocalDateTime } from '@/domain/time/localDate';
@@ -25,7 +26,7 @@ function repeating(library: NotificationsLibrary, period: Period, next: LocalDat
   if (period === 'daily') return { type: DAILY, hour, minute };
   if (period === 'monthly') return { type: MONTHLY, day, hour, minute };
   // The library's Sunday is 1.
-  return { type: WEEKLY, weekday: weekdayOf(next.slice(0, 10)) + 1, hour, minute };
+  return { type: WEEKLY, weekday: weekdayOf(dateOf(next)) + 1, hour, minute };
 }
 
 export function androidTrigger(

@@ -5,6 +5,7 @@ import { FREQUENCY_UNITS } from '@/domain/repeats/rule';
 import { dateOf, slotAt, timeOf } from '@/domain/series/slot';
 import type { OccurrenceName } from '@/domain/series/slot';
 import {
+  addDays,
   addUnits,
   DAY_MINUTES,
   dayOfMonth,
@@ -56,7 +57,7 @@ export const periodsOn = (cadence: Cadence, count: number): Cadence =>
 /** The first that rings at or after a minute of the local clock. */
 export function firstRingFrom(cadence: Cadence, minute: number): Cadence {
   const days = Math.ceil((minute - ringMinute(cadence)) / DAY_MINUTES);
-  return firstDueFrom(cadence, fromDayNumber(toDayNumber(dateOf(cadence.slot)) + days));
+  return firstDueFrom(cadence, addDays(dateOf(cadence.slot), days));
 }
 
 export function ringId({ seriesId, slot, offsetMin, period, zone }: Cadence): string {

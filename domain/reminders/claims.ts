@@ -6,6 +6,7 @@ import { DAY_MS } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { firstRingsOf, followUpsAhead } from './candidates';
 import type { Candidate, Situation } from './candidates';
+import { insists } from './followUps';
 import { owedRings } from './owed';
 
 /** A first ring within this gives its place to nothing that rings later. */
@@ -88,7 +89,7 @@ export function* claimsIn(
     }
   });
   yield* forEach(timelines, (timeline) => {
-    if (timeline.series.keepRemindingMin === null) return;
+    if (!insists(timeline.series)) return;
     let count = 0;
     for (const ring of followUpsAhead(timeline, situation)) {
       if (ring.followsUp === 'next') nextFollowUps.add(ring);

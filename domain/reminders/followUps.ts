@@ -11,7 +11,7 @@ import type { RemindedSeries } from './alarm';
 import { reminderBefore, remindersOf, snoozeOf } from './taskReminders';
 import type { Reminder } from './taskReminders';
 
-const insists = ({ keepRemindingMin, reminders }: RemindedSeries): boolean =>
+export const insists = ({ keepRemindingMin, reminders }: RemindedSeries): boolean =>
   keepRemindingMin !== null && reminders.length > 0;
 
 /** A snooze that rings after the due time holds them back, and they count from its ring. */

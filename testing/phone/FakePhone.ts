@@ -35,10 +35,10 @@ export interface Ring {
 }
 
 export const IOS_PENDING_LIMIT = 64;
-export const ANDROID_ALARM_LIMIT = 500;
-export const ANDROID_SHOWN_LIMIT = 50;
+const ANDROID_ALARM_LIMIT = 500;
+const ANDROID_SHOWN_LIMIT = 50;
 /** In Doze, Android wakes for an app's ordinary exact alarms only this often. */
-export const DOZE_SPACING = 9 * MINUTE;
+const DOZE_SPACING = 9 * MINUTE;
 /** As in the patch of NotificationsService.kt. */
 export const WAKE_ID = 'wake';
 
