@@ -1,7 +1,9 @@
 import type { Database, SqlDriver } from '@/domain/ports/database';
+import type { Settings } from '@/domain/settings';
 import { migrate } from './migrations/migrate';
 import type { Migration } from './migrations/migrate';
 import { MIGRATIONS } from './migrations/versions';
+import { writeSettings } from './preferences';
 import { inTransaction } from './transaction';
 
 // expo-sqlite sets none of these. FULL makes a commit survive a flat battery.
@@ -14,10 +16,19 @@ const PRAGMAS = `
   PRAGMA temp_store = MEMORY;
 `;
 
-async function prepare(driver: SqlDriver, migrations: Migration[]): Promise<SqlDriver> {
+interface DatabaseOptions {
+  /** What a new install starts with. One that is upgraded never asks. */
+  firstSettings?: () => Partial<Settings>;
+  migrations?: Migration[];
+}
+
+async function prepare(
+  driver: SqlDriver,
+  { firstSettings, migrations = MIGRATIONS }: DatabaseOptions,
+): Promise<SqlDriver> {
   try {
     await driver.script(PRAGMAS);
-    await migrate(driver, migrations);
+    await migrate(driver, migrations, (tx) => writeSettings(tx, firstSettings?.() ?? {}));
     return driver;
   } catch (error) {
     await driver.close();
@@ -31,14 +42,14 @@ async function prepare(driver: SqlDriver, migrations: Migration[]): Promise<SqlD
  */
 export function createDatabase(
   open: () => Promise<SqlDriver>,
-  migrations: Migration[] = MIGRATIONS,
+  options: DatabaseOptions = {},
 ): Database {
   let connection: SqlDriver | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
   function enqueue<Result>(work: (driver: SqlDriver) => Promise<Result>): Promise<Result> {
     const result = queue.then(async () =>
-      work((connection ??= await prepare(await open(), migrations))),
+      work((connection ??= await prepare(await open(), options))),
     );
     queue = result.catch(() => undefined);
     return result;

@@ -1,4 +1,5 @@
 import type { RingStyle, TaskSort } from '@/domain/tasks/task';
+import type { DateOrder } from '@/domain/time/dateOrder';
 import type { Weekday } from '@/domain/time/localDate';
 import type { Instant } from '@/domain/time/moment';
 
@@ -12,7 +13,10 @@ export interface Settings {
   snoozeMinutes: number;
   /** Android only. An alarm clock is never held back, and shows its icon in the status bar. */
   usesAlarmClock: boolean;
+  /** A new install takes the phone's. */
   weekStart: Weekday;
+  /** How quick entry reads 3/4. */
+  dateOrder: DateOrder;
   holidaysEnabled: boolean;
   /** Null stands for the phone's region. */
   country: string | null;
@@ -26,6 +30,7 @@ export const DEFAULT_SETTINGS: Settings = {
   snoozeMinutes: 10,
   usesAlarmClock: true,
   weekStart: 1,
+  dateOrder: 'dayFirst',
   holidaysEnabled: false,
   country: null,
   holidaysFetchedAt: null,

@@ -177,7 +177,7 @@ test('times are added, changed and removed, up to twelve', async ({ phone }) => 
   await phone.expectAccessible();
   await rule.choose('Times', 'Twice a day');
   await rule.typeTime('Add a time', '20:00');
-  await rule.expectRefusal('It already repeats at 20:00.');
+  await rule.expectRefusal('Two of the times are the same.');
   await phone.button('Time: 20:00').last().click();
   await phone.button('Remove').click();
   await rule.typeTime('Add a time', '13:15');
@@ -195,7 +195,7 @@ test('times are added, changed and removed, up to twelve', async ({ phone }) => 
 test('several times are never lost without a word', async ({ phone }) => {
   const rule = await editorOf(phone, threeADay());
   await new Series(phone, 'task').setTime('14:00', 'From now on');
-  await expect(phone.text('It already repeats at 14:00.')).toBeVisible();
+  await expect(phone.text('Two of the times are the same.')).toBeVisible();
   await phone.button('Back').click();
   await phone.button('Discard').click();
 

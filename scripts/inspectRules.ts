@@ -75,7 +75,13 @@ export async function inspectReminders(input: Input): Promise<unknown> {
   const log = ringLogOf([], timelines, now);
   const phone = { abilities: { ...ABILITIES.web, limit }, allowsExact: true };
   const { alarms } = await stepThrough(
-    planAlarms({ timelines, log, now, settings: DEFAULT_SETTINGS, ...phone }),
+    planAlarms({
+      timelines,
+      log,
+      now: { ...now, timeStyle: '24-hour' },
+      settings: DEFAULT_SETTINGS,
+      ...phone,
+    }),
   );
   return alarms.map(({ id, isNotice, fireAt }) => ({
     taskId: isNotice ? null : tasks[Number(nameIn(id)?.seriesId)]?.id,

@@ -11,7 +11,7 @@ import { createPinLock } from './lock/pinLock';
 
 /** The real parts, shared by the screens and by the tasks that run with no screen. */
 export const core = createCore({
-  db: createDatabase(openExpoDriver),
+  db: createDatabase(openExpoDriver, { firstSettings: () => ({ weekStart: clock.weekStart() }) }),
   clock,
   scheduler,
   files,

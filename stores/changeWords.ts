@@ -7,25 +7,26 @@ import { touchedSlots } from '@/domain/series/undo';
 import type { Revision } from '@/domain/series/undo';
 import { dueInWords, isOneOfSeveral } from '@/domain/tasks/taskWords';
 import { shortDate } from '@/domain/time/dateWords';
-import type { LocalDate } from '@/domain/time/localDate';
-import type { Moment } from '@/domain/time/moment';
+import type { Now } from '@/domain/time/moment';
+import { timeInWords } from '@/domain/time/timeWords';
 import { counted } from '@/domain/words';
 import type { TaskChange } from '@/services/tasks/acting';
 import { isSilenced, useReminderHealth } from './reminderHealth';
 
-export type ChangeWords = (change: TaskChange, now: Moment) => string;
+export type ChangeWords = (change: TaskChange, now: Now) => string;
 
 /** "next on Wed 6 Jan", and with several a day "next at 14:00" or "next on Wed 6 Jan 08:00". */
-function sequelInWords({ task, next }: TaskChange, today: LocalDate): string | undefined {
+function sequelInWords({ task, next }: TaskChange, now: Now): string | undefined {
   if (!next?.dueDate) return task.position?.isLast ? 'the last one' : undefined;
-  if (!isOneOfSeveral({ ...task, ...next })) return `next on ${shortDate(next.dueDate, today)}`;
-  return next.dueDate === today ? `next at ${next.dueTime}` : `next on ${dueInWords(next, today)}`;
+  if (!isOneOfSeveral({ ...task, ...next })) return `next on ${shortDate(next.dueDate, now.date)}`;
+  if (next.dueDate !== now.date) return `next on ${dueInWords(next, now)}`;
+  return `next at ${timeInWords(next.dueTime!, now.timeStyle)}`;
 }
 
 const settled =
   (verb: string): ChangeWords =>
   (change, now) =>
-    [verb, sequelInWords(change, now.date), change.task.title].filter(Boolean).join(' · ');
+    [verb, sequelInWords(change, now), change.task.title].filter(Boolean).join(' · ');
 
 export const tickInWords = settled('Done');
 
@@ -42,7 +43,7 @@ export function manyInWords(verb: string, revisions: Revision[]): string {
   return `${verb} · ${counted(count, 'task')}`;
 }
 
-export function snoozingInWords(untilMs: number | null, now: Moment): string {
+export function snoozingInWords(untilMs: number | null, now: Now): string {
   if (untilMs === null) return 'Snooze ended';
   const warning = isSilenced(useReminderHealth.getState()) ? ', but will not ring' : '';
   return `Snoozed ${untilInWords(untilMs, now)}${warning}`;
@@ -60,7 +61,7 @@ export const deletionInWords: ChangeWords = (change, now) => {
     return `Moved to Bin · ${series.title || task.title}`;
   }
   if (task.status !== 'done') return skipInWords(change, now);
-  return `Moved to Bin · ${task.title}${task.repeat ? ` · ${dueInWords(task, now.date)}` : ''}`;
+  return `Moved to Bin · ${task.title}${task.repeat ? ` · ${dueInWords(task, now)}` : ''}`;
 };
 
 export const reschedulingInWords: ChangeWords = ({ task, revision: { before, after } }, now) => {
@@ -70,5 +71,5 @@ export const reschedulingInWords: ChangeWords = ({ task, revision: { before, aft
   if (!result || !isEqual(before.series.phases, after.series.phases)) {
     return `Repeat ${task.repeat ? 'changed' : 'set'} · ${title}`;
   }
-  return `${result.dueDate ? `Moved to ${dueInWords(result, now.date)}` : 'Date removed'} · ${title}`;
+  return `${result.dueDate ? `Moved to ${dueInWords(result, now)}` : 'Date removed'} · ${title}`;
 };

@@ -1,9 +1,10 @@
 import { create } from 'zustand';
-import type { DateOrder, ImportContents } from '@/domain/import/contents';
+import type { ImportContents } from '@/domain/import/contents';
 import type { ImportFormat } from '@/domain/import/formats';
 import { readContents } from '@/domain/import/readContents';
 import type { ImportSource } from '@/domain/import/readContents';
 import type { Progress } from '@/domain/steps';
+import type { DateOrder } from '@/domain/time/dateOrder';
 import { loadSource } from '@/services/import/loadSource';
 import { saveImport } from '@/services/import/saveImport';
 import { paced } from '@/services/progress';

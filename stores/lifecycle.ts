@@ -5,6 +5,7 @@ import { sweepStrayFiles } from '@/services/attachments/staging';
 import { resumeEdit } from '@/services/tasks/interruptedEdit';
 import { core, outbox, picker } from '@/services/wiring';
 import { watchAwayCount } from './away';
+import { refreshPhoneDateOrder } from './dateOrder';
 import { watchHolidays } from './holidays';
 import { refreshNow, useNow } from './now';
 import { watchReminders } from './reminders';
@@ -30,6 +31,7 @@ function wasClockSet(): boolean {
 function cameToFront(): void {
   knownLead = clockLead();
   refreshNow();
+  refreshPhoneDateOrder();
   void core.reminders.cameToFront();
 }
 
@@ -38,7 +40,8 @@ function minutePassed(): void {
   refreshNow();
   const now = useNow.getState();
   const hasClockMoved = wasClockSet() || now.zone !== before.zone || now.date !== before.date;
-  if (hasClockMoved || core.reminders.health().failure) void core.reminders.sync();
+  const isReworded = now.timeStyle !== before.timeStyle;
+  if (hasClockMoved || isReworded || core.reminders.health().failure) void core.reminders.sync();
 }
 
 function everyMinute(action: () => void): () => void {

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { createDatabase } from '@/data/database';
 import { createMemoryScheduler } from '@/device/reminders/memoryScheduler';
 import { epochMsAt, momentAt } from '@/domain/time/moment';
+import type { TimeStyle } from '@/domain/time/timeWords';
 import { createCore } from '@/services/core';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryLogFile } from './memoryLogFile';
@@ -11,7 +12,10 @@ export function createTestClock(wallClock = '2027-01-04T10:00', zone = 'Europe/L
   const clock = {
     zone,
     epochMs: epochMsAt(wallClock, zone),
-    now: () => momentAt(clock.epochMs, clock.zone),
+    timeStyle: '24-hour' as TimeStyle,
+    now: () => ({ ...momentAt(clock.epochMs, clock.zone), timeStyle: clock.timeStyle }),
+    weekStart: () => 1,
+    dateOrder: () => 'dayFirst' as const,
     set(next: string) {
       clock.epochMs = epochMsAt(next, clock.zone);
     },

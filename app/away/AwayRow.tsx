@@ -14,22 +14,22 @@ import { isUnsettled } from '@/domain/tasks/task';
 import type { Task } from '@/domain/tasks/task';
 import { dueInWords, taskName } from '@/domain/tasks/taskWords';
 import { capitalised } from '@/domain/words';
-import { useNow, useToday } from '@/stores/now';
+import { useNow, useWording } from '@/stores/now';
 import { putBack, toggleTask } from '@/stores/taskActions';
 
 /** Its state has a line of its own, so that a tick or a skip does not change its height. */
 export const AwayRow = memo(function AwayRow({ task }: { task: Task }): ReactElement {
-  const today = useToday();
+  const wording = useWording();
   const isLate = useNow((now) => isUnsettled(task) && isOverdue(task, now));
   const snoozed = useNow((now) => snoozedInWords(task, now));
   const state = isLate && task.status === 'open' ? 'overdue' : task.status;
-  const due = dueInWords(task, today);
+  const due = dueInWords(task, wording);
   const end = (
     <>
       <IconButton
         icon="snooze"
         look="bare"
-        label={`Snooze ${taskName(task, today)}`}
+        label={`Snooze ${taskName(task, wording)}`}
         disabled={!canSnooze(task)}
         actsOnce
         onPress={() => askToSnooze(task)}

@@ -46,7 +46,7 @@ const askHowToRestore = (backup: Backup): Promise<RestoreMode | undefined> =>
   ask<RestoreMode>({
     title: 'Restore',
     message: [
-      `Backup of ${backupDate(backup, core.clock.now().zone)}\n${backupCounts(backup)}`,
+      `Backup of ${backupDate(backup, core.clock.now())}\n${backupCounts(backup)}`,
       'Merge adds it to what is here. It keeps the ticks and files of both, and the newer text.',
       "Replace all deletes the tasks, notes and Bin that are here, and takes the backup's settings.",
     ].join('\n\n'),

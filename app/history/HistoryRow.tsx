@@ -9,7 +9,7 @@ import { GAP } from '@/constants/theme';
 import type { Task } from '@/domain/tasks/task';
 import { dueInWords, placeInSeries, statusInWords } from '@/domain/tasks/taskWords';
 import { capitalised } from '@/domain/words';
-import { useNow, useToday } from '@/stores/now';
+import { useNow, useWording } from '@/stores/now';
 import { toggleTask } from '@/stores/taskActions';
 
 interface HistoryRowProps {
@@ -24,10 +24,10 @@ export const HistoryRow = memo(function HistoryRow({
   seriesTitle,
   onReopen,
 }: HistoryRowProps): ReactElement {
-  const today = useToday();
+  const wording = useWording();
   const state = useNow((now) => statusInWords(task, now));
-  const due = dueInWords(task, today);
-  const place = placeInSeries(task, today);
+  const due = dueInWords(task, wording);
+  const place = placeInSeries(task, wording.date);
   const isDone = task.status === 'done';
   const end = canSkipOrPutBack(task) && <SkipCell task={task} onPutBack={onReopen} />;
   return (

@@ -20,7 +20,9 @@ import type { Ring } from '@/domain/orbit/rings';
 import type { Task } from '@/domain/tasks/task';
 import { isOneOfSeveral } from '@/domain/tasks/taskWords';
 import { dayOfMonth } from '@/domain/time/localDate';
+import { timeInWords } from '@/domain/time/timeWords';
 import { counted } from '@/domain/words';
+import { useTimeStyle } from '@/stores/now';
 import { useTheme } from '@/stores/settings';
 import { moreLabel, TaskButton } from './SeatButtons';
 import type { SeatActions } from './SeatButtons';
@@ -36,13 +38,14 @@ const TIME_STRETCH = 1.95;
 /** A seat has no room for a whole date, so one of a repeat carries its day, or its time of several. */
 function SeatHexagon({ task }: { task: Task }): ReactElement {
   const { color, repeat, dueDate, dueTime } = task;
+  const timeStyle = useTimeStyle();
   const showsTime = isOneOfSeveral(task);
   return (
     <View style={styles.hexagon}>
       <Hexagon size={TASK_HEXAGON} fill={SWATCHES[color]} stretch={showsTime ? TIME_STRETCH : 1} />
       {repeat && dueDate ? (
         <Words size="tiny" bold maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.day}>
-          {showsTime ? dueTime : dayOfMonth(dueDate)}
+          {showsTime ? timeInWords(dueTime!, timeStyle) : dayOfMonth(dueDate)}
         </Words>
       ) : null}
     </View>

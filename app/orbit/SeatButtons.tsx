@@ -12,7 +12,7 @@ import { canSnooze, snoozedInWords } from '@/domain/reminders/snoozing';
 import { isOverdue } from '@/domain/series/slot';
 import type { Task } from '@/domain/tasks/task';
 import { scheduleInBrief } from '@/domain/tasks/taskWords';
-import { useNow, useToday } from '@/stores/now';
+import { useNow, useWording } from '@/stores/now';
 
 /** What the rings and the tray can ask of the screen. */
 export interface SeatActions {
@@ -42,7 +42,7 @@ export function TaskButton({
   const navigation = useNavigation();
   const start = useRef<ViewInstance>(null);
   const isLate = useNow((now) => isOverdue(task, now));
-  const schedule = scheduleInBrief(task, useToday(), true) || 'no date';
+  const schedule = scheduleInBrief(task, useWording(), true) || 'no date';
   const snoozed = useNow((now) => snoozedInWords(task, now));
   const edit = (): void => navigation.navigate('TaskEditor', { taskId: task.id });
   return (

@@ -41,7 +41,7 @@ function Armed({
   notice,
 }: ReminderOverview): ReactElement {
   const now = useNow();
-  const when = ({ fireAt }: AlarmRecord): string => onDayAt(momentAt(fireAt, now.zone), now.date);
+  const when = ({ fireAt }: AlarmRecord): string => onDayAt(momentAt(fireAt, now.zone), now);
   const topUp = (last: AlarmRecord): string =>
     core.scheduler.abilities.canWake
       ? `The app sets the next ones by itself, even when closed. If the phone prevents that, the reminder ${when(last)} will ask you to open it.`

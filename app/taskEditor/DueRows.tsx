@@ -8,6 +8,7 @@ import { slotOf } from '@/domain/series/slot';
 import { withDate, withTime, withTimeAlone } from '@/domain/tasks/scheduleEdits';
 import type { Scope } from '@/domain/tasks/scheduleEdits';
 import { placementInWords } from '@/domain/tasks/previewWords';
+import { dueTimeInWords } from '@/domain/tasks/taskWords';
 import { shortDate } from '@/domain/time/dateWords';
 import { addDays } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
@@ -49,7 +50,7 @@ export function DueRows(props: ScheduleRowProps & { needsDate: boolean }): React
     const scope = await chooseScope();
     const times = draft.repeat?.times ?? [];
     const losesTimes = !time && scope !== 'once' && times.length > 1;
-    if (!scope || (losesTimes && !(await confirmAllDay(times)))) return;
+    if (!scope || (losesTimes && !(await confirmAllDay(times, now.timeStyle)))) return;
     const isAlone = scope === 'onward' && slotOf(draft) === saved?.task.slot;
     setDraft((current) =>
       isAlone ? withTimeAlone(current, time) : withTime(current, time, scope),
@@ -74,7 +75,7 @@ export function DueRows(props: ScheduleRowProps & { needsDate: boolean }): React
           <ValueButton
             label="Due time"
             icon={null}
-            value={draft.dueTime ?? 'All day'}
+            value={dueTimeInWords(draft.dueTime, now.timeStyle)}
             onPress={editTime}
           />
         )}

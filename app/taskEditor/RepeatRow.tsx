@@ -40,7 +40,7 @@ export function RepeatRow({
       <FormRow label="Repeat">
         <ValueButton
           label="Repeat"
-          value={draft.repeat ? repeatInWords(draft.repeat, now.date) : 'Never'}
+          value={draft.repeat ? repeatInWords(draft.repeat, now) : 'Never'}
           onPress={edit}
         />
       </FormRow>

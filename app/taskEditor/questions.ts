@@ -3,6 +3,8 @@ import { repeatInBrief } from '@/domain/repeats/repeatWords';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import type { Scope } from '@/domain/tasks/scheduleEdits';
 import type { LocalTime } from '@/domain/time/localDate';
+import { timesInWords } from '@/domain/time/timeWords';
+import type { TimeStyle } from '@/domain/time/timeWords';
 import { listed } from '@/domain/words';
 
 export const askForScope = (): Promise<Scope | undefined> =>
@@ -15,10 +17,10 @@ export const askForScope = (): Promise<Scope | undefined> =>
     ],
   });
 
-export const confirmAllDay = (times: LocalTime[]): Promise<boolean> =>
+export const confirmAllDay = (times: LocalTime[], style: TimeStyle): Promise<boolean> =>
   confirmLoss(
     'Remove the times?',
-    `This task repeats at ${listed(times)}. All day, it comes due only once a day. To take out one time, use Repeat.`,
+    `This task repeats at ${listed(timesInWords(times, style))}. All day, it comes due only once a day. To take out one time, use Repeat.`,
     'Make it once a day',
   );
 

@@ -7,7 +7,7 @@ import { ask } from '@/components/common/dialogs';
 import { TARGET } from '@/constants/theme';
 import type { Task } from '@/domain/tasks/task';
 import { taskName } from '@/domain/tasks/taskWords';
-import { useToday } from '@/stores/now';
+import { useWording } from '@/stores/now';
 import { SwipeableTask } from './SwipeableTask';
 
 const STEPS = [
@@ -32,7 +32,7 @@ export const MovableTask = memo(function MovableTask({
     <IconButton
       icon="grip"
       look="bare"
-      label={`Move ${taskName(task, useToday())}`}
+      label={`Move ${taskName(task, useWording())}`}
       onPressIn={onLift}
       accessibilityActions={STEPS.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) =>

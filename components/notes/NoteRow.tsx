@@ -10,7 +10,8 @@ import { noteHeading, notePreview } from '@/domain/notes/note';
 import type { NoteSummary } from '@/domain/notes/note';
 import { dayAndMonth } from '@/domain/time/dateWords';
 import { momentAt } from '@/domain/time/moment';
-import { useNow, useToday } from '@/stores/now';
+import { timeInWords } from '@/domain/time/timeWords';
+import { useNow, useWording } from '@/stores/now';
 import { TypefaceSample } from './TypefaceSample';
 
 interface NoteRowProps {
@@ -24,10 +25,13 @@ interface NoteRowProps {
 /** A note as every list shows it. Tapping it opens the editor. */
 export function NoteRow({ note, title, excerpt }: NoteRowProps): ReactElement {
   const navigation = useNavigation();
-  const today = useToday();
+  const { date: today, timeStyle } = useWording();
   const zone = useNow((now) => now.zone);
   const updated = momentAt(Date.parse(note.updatedAt), zone);
-  const when = updated.date === today ? updated.time : dayAndMonth(updated.date, today);
+  const when =
+    updated.date === today
+      ? timeInWords(updated.time, timeStyle)
+      : dayAndMonth(updated.date, today);
   const heading = noteHeading(note);
   const preview = notePreview(note);
   const spoken = [`Open ${heading}`, note.pinned && 'pinned', `updated ${when}`, preview];

@@ -41,7 +41,7 @@ export async function askToSnooze(task: Task): Promise<void> {
   const snoozed = snoozedInWords(task, now);
   const lengths = snoozeLengths(useSettings.getState().snoozeMinutes);
   const sentences = [
-    `“${task.title}” stays due on ${dueInWords(task, now.date)}.`,
+    `“${task.title}” stays due on ${dueInWords(task, now)}.`,
     snoozed && `${snoozed}.`,
     isSilenced(useReminderHealth.getState()) && SILENCED_IN_WORDS,
   ];

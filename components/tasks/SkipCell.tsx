@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Words } from '@/components/common/Words';
 import type { Task } from '@/domain/tasks/task';
 import { taskName } from '@/domain/tasks/taskWords';
-import { useToday } from '@/stores/now';
+import { useWording } from '@/stores/now';
 import { skipOne } from '@/stores/taskActions';
 import { EndCell, MAX_END_SCALE } from './TaskFrame';
 
@@ -19,7 +19,7 @@ export function SkipCell({ task, onPutBack, actsOnce }: SkipCellProps): ReactEle
   const [label, act] = isSkipped ? ['Put back', onPutBack] : ['Skip', skipOne];
   return (
     <EndCell
-      aria-label={`${label} ${taskName(task, useToday())}`}
+      aria-label={`${label} ${taskName(task, useWording())}`}
       disabled={!canSkipOrPutBack(task)}
       actsOnce={actsOnce}
       onPress={() => act(task)}

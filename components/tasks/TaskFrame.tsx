@@ -9,7 +9,7 @@ import { GAP, PADDING, RADIUS, TARGET } from '@/constants/theme';
 import { canSnooze, snoozedInWords } from '@/domain/reminders/snoozing';
 import type { Task } from '@/domain/tasks/task';
 import { taskName } from '@/domain/tasks/taskWords';
-import { useNow, useToday } from '@/stores/now';
+import { useNow, useWording } from '@/stores/now';
 import { useTheme } from '@/stores/settings';
 import { askToDelete } from './askToDelete';
 
@@ -31,7 +31,7 @@ function Tick({ task, onToggle, actsOnce }: TickProps): ReactElement {
     <Tappable
       role="checkbox"
       aria-checked={isDone}
-      aria-label={taskName(task, useToday())}
+      aria-label={taskName(task, useWording())}
       look="bare"
       actsOnce={actsOnce}
       onPress={() => onToggle(task)}

@@ -12,7 +12,7 @@ import { isOverdue } from '@/domain/series/slot';
 import type { Task } from '@/domain/tasks/task';
 import { scheduleInBrief, seriesInBrief, whenInBrief } from '@/domain/tasks/taskWords';
 import { capitalised } from '@/domain/words';
-import { useNow, useToday } from '@/stores/now';
+import { useNow, useWording } from '@/stores/now';
 import { useTheme } from '@/stores/settings';
 import { toggleTask } from '@/stores/taskActions';
 import { SnoozedLine } from './SnoozedLine';
@@ -68,14 +68,14 @@ export const TaskRow = memo(function TaskRow({
   const theme = useTheme();
   const isLate = useNow((now) => status === 'open' && isOverdue(task, now));
   const tone = isLate || status === 'missed' ? 'error' : 'secondText';
-  const today = useToday();
+  const wording = useWording();
   const isDated = withDate || !!task.repeat;
-  const when = whenInBrief(task, today, isDated);
-  const series = seriesInBrief(task, today);
+  const when = whenInBrief(task, wording, isDated);
+  const series = seriesInBrief(task, wording.date);
   const marks = marksOf(task);
   const spoken = [
     status === 'open' ? isLate && 'overdue' : status,
-    scheduleInBrief(task, today, isDated),
+    scheduleInBrief(task, wording, isDated),
     ...marks.map((mark) => mark.words),
     task.color,
   ];

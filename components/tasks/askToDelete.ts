@@ -15,7 +15,7 @@ export async function askToDelete(task: Task): Promise<boolean> {
   const deletion = await ask({
     title: 'Delete',
     message:
-      `“${task.title}” repeats. This one, ${dueInWords(task, useNow.getState().date)}, ` +
+      `“${task.title}” repeats. This one, ${dueInWords(task, useNow.getState())}, ` +
       `${isSkipped ? 'is already skipped' : fate}. ` +
       'If the whole series goes to the Bin, its done ones stay in Done.',
     answers: isSkipped ? [SERIES] : [ONE, SERIES],

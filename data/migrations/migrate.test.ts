@@ -42,7 +42,7 @@ beforeEach(() => {
 afterEach(() => rmSync(folder, { recursive: true }));
 
 const open = (migrations, driver = sqliteDriver(path)) =>
-  createDatabase(async () => driver, migrations);
+  createDatabase(async () => driver, { migrations });
 
 function expectUpgraded(file) {
   const after = contentsOf(file);

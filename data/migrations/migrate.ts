@@ -10,8 +10,15 @@ async function requireWholeReferences(sql: Sql): Promise<void> {
   if (broken) throw new Error(`The upgrade would leave ${broken.table} without ${broken.parent}.`);
 }
 
-/** All the way in one transaction, so that a failure or a kill leaves the old version whole. */
-export async function migrate(driver: SqlDriver, migrations: Migration[]): Promise<void> {
+/**
+ * All the way in one transaction, so that a failure or a kill leaves the old version whole.
+ * `furnish` runs last in it, and only if the database is new.
+ */
+export async function migrate(
+  driver: SqlDriver,
+  migrations: Migration[],
+  furnish: (tx: Sql) => Promise<void>,
+): Promise<void> {
   const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version === migrations.length) return;
@@ -25,6 +32,7 @@ export async function migrate(driver: SqlDriver, migrations: Migration[]): Promi
     for (const step of migrations.slice(version).flat()) {
       await (typeof step === 'string' ? driver.script(step) : step(tx));
     }
+    if (version === 0) await furnish(tx);
     await requireWholeReferences(tx);
     await driver.script(`PRAGMA user_version = ${migrations.length}`);
   });

@@ -2,13 +2,15 @@ import { isSingle } from '@/domain/series/series';
 import { dayAndMonth } from '@/domain/time/dateWords';
 import { yearOf } from '@/domain/time/localDate';
 import { momentAt } from '@/domain/time/moment';
+import type { Now } from '@/domain/time/moment';
+import { timeInWords } from '@/domain/time/timeWords';
 import { counted, listed } from '@/domain/words';
 import type { Backup } from './format';
 
 /** "4 Jan 2027 at 10:00" */
-export function backupDate({ createdAt }: Backup, zone: string): string {
+export function backupDate({ createdAt }: Backup, { zone, timeStyle }: Now): string {
   const { date, time } = momentAt(Date.parse(createdAt), zone);
-  return `${dayAndMonth(date)} ${yearOf(date)} at ${time}`;
+  return `${dayAndMonth(date)} ${yearOf(date)} at ${timeInWords(time, timeStyle)}`;
 }
 
 /** "3 tasks, 2 notes and 1 file, with 4 more items in the Bin" */

@@ -1,6 +1,7 @@
 import { NOTE_MAX_BYTES } from '@/constants/limits';
 import type { NoteWithText } from '@/domain/notes/note';
 import type { Task } from '@/domain/tasks/task';
+import type { DateOrder } from '@/domain/time/dateOrder';
 import type { Instant } from '@/domain/time/moment';
 
 export type ImportedTask = Pick<
@@ -17,8 +18,6 @@ export interface ImportedNote extends Pick<
   createdAt: Instant | null;
   updatedAt: Instant | null;
 }
-
-export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** What a file would add to the app. */
 export interface ImportContents {

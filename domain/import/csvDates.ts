@@ -1,12 +1,13 @@
 import { IANAZone } from 'luxon';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
+import type { DateOrder } from '@/domain/time/dateOrder';
 import { isLocalDate, MINUTE_MS, twoDigits, yearOf } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import { momentAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { quoted } from './contents';
-import type { DateOrder, ImportContents } from './contents';
+import type { ImportContents } from './contents';
 import { readDate, readTime } from './writtenDate';
 import type { WrittenDate, WrittenTime } from './writtenDate';
 

@@ -1,10 +1,11 @@
 import { TITLE_MAX_LENGTH } from '@/constants/limits';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
+import type { DateOrder } from '@/domain/time/dateOrder';
 import { epochMsAt, toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { onOneLine, quoted } from './contents';
-import type { DateOrder, ImportContents, ImportedTask } from './contents';
+import type { ImportContents, ImportedTask } from './contents';
 import { usedColumns } from './csvColumns';
 import { readFileDates } from './csvDates';
 import type { FileDates } from './csvDates';

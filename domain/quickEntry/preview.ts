@@ -6,7 +6,8 @@ import type { TaskDraft } from '@/domain/tasks/draft';
 import { shortDate, shortWeekdayName } from '@/domain/time/dateWords';
 import { daysBetween, weekdayOf } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
-import type { Moment } from '@/domain/time/moment';
+import type { Now } from '@/domain/time/moment';
+import { timeInWords } from '@/domain/time/timeWords';
 
 function dayInBrief(date: LocalDate, today: LocalDate): string {
   const days = daysBetween(today, date);
@@ -14,21 +15,22 @@ function dayInBrief(date: LocalDate, today: LocalDate): string {
   return days > 0 && days < 7 ? shortWeekdayName(weekdayOf(date)) : shortDate(date, today);
 }
 
-export const willRing = (task: TaskDraft, now: Moment): boolean =>
+export const willRing = (task: TaskDraft, now: Now): boolean =>
   nextReminder(previewEdit(null, task, now).timeline, now) !== undefined;
 
-function warning(task: TaskDraft, now: Moment): string | null {
+function warning(task: TaskDraft, now: Now): string | null {
   if (isOverdue(task, now)) return 'already passed';
   return task.dueDate && !willRing(task, now) ? 'add a time to be reminded' : null;
 }
 
 /** "gym · Tue 19:00" */
-export function previewOf(task: TaskDraft, now: Moment): string {
+export function previewOf(task: TaskDraft, now: Now): string {
   const { title, dueDate, dueTime, repeat } = task;
   return [
     title,
-    dueDate && `${dayInBrief(dueDate, now.date)} ${dueTime ?? ''}`.trim(),
-    repeat && repeatInWords(repeat, now.date),
+    dueDate &&
+      `${dayInBrief(dueDate, now.date)} ${dueTime ? timeInWords(dueTime, now.timeStyle) : ''}`.trim(),
+    repeat && repeatInWords(repeat, now),
     warning(task, now),
   ]
     .filter(Boolean)

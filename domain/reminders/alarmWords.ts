@@ -7,6 +7,8 @@ import { positionInWords } from '@/domain/series/positionWords';
 import { shortDate, weekdayName } from '@/domain/time/dateWords';
 import { dayOfMonth, weekdayOf } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
+import { timeInWords } from '@/domain/time/timeWords';
+import type { TimeStyle } from '@/domain/time/timeWords';
 import type { RemindedSeries } from './alarm';
 import type { Cadence } from './cadence';
 import { offsetInWords } from './reminderWords';
@@ -17,13 +19,17 @@ const EACH_TIME: Record<Period, (date: LocalDate) => string> = {
   monthly: (date) => `on the ${ordinal(dayOfMonth(date))}`,
 };
 
-const dueOn = (day: string, { dueTime }: Occurrence, details: string[]): string =>
-  [`Due ${day}${dueTime ? ` at ${dueTime}` : ''}`, ...details].join(' · ');
+const dueOn = (day: string, { dueTime }: Occurrence, details: string[], style: TimeStyle): string =>
+  [`Due ${day}${dueTime ? ` at ${timeInWords(dueTime, style)}` : ''}`, ...details].join(' · ');
 
 /** "Due Fri 8 Jan at 14:00 · dose 2 of 3 · day 4 of 7" */
-export function dueInWords({ phases }: RemindedSeries, occurrence: Occurrence): string {
+export function dueInWords(
+  { phases }: RemindedSeries,
+  occurrence: Occurrence,
+  style: TimeStyle,
+): string {
   const position = positionInWords(positionOf(phases, occurrence), false);
-  return dueOn(shortDate(occurrence.dueDate!), occurrence, position);
+  return dueOn(shortDate(occurrence.dueDate!), occurrence, position, style);
 }
 
 /** "Due daily at 14:00 · dose 2 of 3". It says only what is true of every ring. */
@@ -31,6 +37,7 @@ export function standingInWords(
   { phases }: RemindedSeries,
   next: Occurrence,
   { period, offsetMin }: Cadence,
+  style: TimeStyle,
 ): string {
   const { from, repeat } = phases.at(-1)!;
   const position = positionOf(phases, next);
@@ -39,10 +46,11 @@ export function standingInWords(
     next.slot >= from &&
     dose?.total === repeat!.times.length &&
     repeat!.times[dose.nth - 1] === next.dueTime;
-  return dueOn(EACH_TIME[period](next.dueDate!), next, [
+  const details = [
     ...(isUsualDose ? positionInWords(position, false) : []),
     ...(offsetMin > 0 ? [offsetInWords(offsetMin)] : []),
-  ]);
+  ];
+  return dueOn(EACH_TIME[period](next.dueDate!), next, details, style);
 }
 
 export const noticeInWords = (due: string): string =>

@@ -3,6 +3,7 @@ import type { AlarmSettings } from '@/domain/settings';
 import type { Steps } from '@/domain/steps';
 import { DAY_MINUTES } from '@/domain/time/localDate';
 import { epochMsAt, wallClockAt } from '@/domain/time/moment';
+import type { Now } from '@/domain/time/moment';
 import type { Alarm } from './alarm';
 import { dueInWords, noticeInWords, standingInWords } from './alarmWords';
 import { ringId, standingId } from './cadence';
@@ -14,6 +15,7 @@ import { sharePlaces } from './places';
 const MOST_IN_SIGHT = 3;
 
 export interface PlanInput extends Situation {
+  now: Now;
   settings: AlarmSettings;
   allowsExact: boolean;
 }
@@ -36,7 +38,7 @@ function deliveryOf({ reminder }: Candidate, { allowsExact, settings }: PlanInpu
 function toAlarm(candidate: Candidate, input: PlanInput): Alarm {
   const { series, reminder, fireAt, cadence } = candidate;
   const { occurrence, request } = reminder;
-  const { zone } = input.now;
+  const { zone, timeStyle } = input.now;
   const wallClock = wallClockAt(fireAt, zone);
   const isFixed = reminder.offsetMin === null || fireAt !== reminder.fireAt;
   // The second pass through a repeated hour has no wall-clock time of its own.
@@ -51,7 +53,9 @@ function toAlarm(candidate: Candidate, input: PlanInput): Alarm {
     delivery: deliveryOf(candidate, input),
     style: series.alertStyle === 'default' ? input.settings.defaultAlert : series.alertStyle,
     title: (occurrence.stored?.own ?? series).title,
-    body: cadence ? standingInWords(series, occurrence, cadence) : dueInWords(series, occurrence),
+    body: cadence
+      ? standingInWords(series, occurrence, cadence, timeStyle)
+      : dueInWords(series, occurrence, timeStyle),
     isNotice: false,
     isInCrowd: false,
   };

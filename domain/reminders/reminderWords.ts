@@ -2,7 +2,8 @@ import type { RingStyle } from '@/domain/tasks/task';
 import { shortDate } from '@/domain/time/dateWords';
 import { DAY_MINUTES } from '@/domain/time/localDate';
 import { momentAt } from '@/domain/time/moment';
-import type { Moment } from '@/domain/time/moment';
+import type { Now } from '@/domain/time/moment';
+import { timeInWords } from '@/domain/time/timeWords';
 import { counted } from '@/domain/words';
 
 export const RING_STYLE_NAMES: Record<RingStyle, string> = {
@@ -35,7 +36,8 @@ export function intervalInWords(minutes: number | null): string {
 }
 
 /** "until 14:30", or if that is not on the day of `from`, "until Tue 5 Jan 14:30". */
-export function untilInWords(epochMs: number, from: Moment): string {
+export function untilInWords(epochMs: number, from: Now): string {
   const { date, time } = momentAt(epochMs, from.zone);
-  return date === from.date ? `until ${time}` : `until ${shortDate(date, from.date)} ${time}`;
+  const day = date === from.date ? '' : `${shortDate(date, from.date)} `;
+  return `until ${day}${timeInWords(time, from.timeStyle)}`;
 }

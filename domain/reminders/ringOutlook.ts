@@ -2,7 +2,7 @@
 import type { Located } from '@/domain/series/occurrences';
 import { onDayAt } from '@/domain/time/dateWords';
 import { momentAt } from '@/domain/time/moment';
-import type { Moment } from '@/domain/time/moment';
+import type { Now } from '@/domain/time/moment';
 import { followUpsOf } from './followUps';
 import { untilInWords } from './reminderWords';
 import { nextReminder, remindersOf } from './taskReminders';
@@ -17,7 +17,7 @@ export interface RingOutlook {
 const silent = (words: string): RingOutlook => ({ words, promisesRing: false });
 const ringing = (words: string): RingOutlook => ({ words, promisesRing: true });
 
-export function ringOutlook({ timeline, occurrence }: Located, now: Moment): RingOutlook {
+export function ringOutlook({ timeline, occurrence }: Located, now: Now): RingOutlook {
   const { series } = timeline;
   if (occurrence.status === 'done') return silent('Done, so it will not ring');
   if (occurrence.status === 'skipped') return silent('Skipped, so it will not ring');
@@ -26,13 +26,13 @@ export function ringOutlook({ timeline, occurrence }: Located, now: Moment): Rin
   const followUps = ahead(followUpsOf(occurrence, series, now.zone));
   const rings = ahead(remindersOf(occurrence, series.reminders, now)).concat(followUps);
   if (rings.length > 0) {
-    const first = momentAt(Math.min(...rings), now.zone);
+    const first = { ...now, ...momentAt(Math.min(...rings), now.zone) };
     const last = Math.max(first.epochMs, ...followUps);
     const more = last > first.epochMs ? `, and keeps reminding ${untilInWords(last, first)}` : '';
-    return ringing(`Rings ${onDayAt(first, now.date)}${more}`);
+    return ringing(`Rings ${onDayAt(first, now)}${more}`);
   }
   if (!occurrence.dueDate || series.reminders.length === 0) return silent('No reminder');
   const next = nextReminder(timeline, now);
   if (!next) return silent('The time for this reminder has passed');
-  return ringing(`The next one rings ${onDayAt(momentAt(next.fireAt, now.zone), now.date)}`);
+  return ringing(`The next one rings ${onDayAt(momentAt(next.fireAt, now.zone), now)}`);
 }

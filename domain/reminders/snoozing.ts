@@ -3,7 +3,7 @@ import { LONG_SNOOZE_MINUTES } from '@/constants/reminders';
 import { isUnsettled } from '@/domain/tasks/task';
 import type { Task } from '@/domain/tasks/task';
 import { DAY_MS } from '@/domain/time/localDate';
-import type { Moment } from '@/domain/time/moment';
+import type { Moment, Now } from '@/domain/time/moment';
 import { minutesInWords, untilInWords } from './reminderWords';
 
 /** Those that a notification has a button for. */
@@ -31,7 +31,7 @@ export function snoozeAhead({ snoozedUntil }: Snoozable, now: Moment): number | 
 }
 
 /** "Snoozed until 14:30", or nothing once that has passed. */
-export function snoozedInWords(task: Snoozable, now: Moment): string {
+export function snoozedInWords(task: Snoozable, now: Now): string {
   const untilMs = snoozeAhead(task, now);
   return untilMs === null ? '' : `Snoozed ${untilInWords(untilMs, now)}`;
 }

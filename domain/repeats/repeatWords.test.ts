@@ -5,6 +5,7 @@ const on = (of, ...nths) => nths.map((nth) => ({ nth, of }));
 const monthly = (...days) => ({ freq: 'monthly', monthDays: days.flat() });
 const yearly = (month, monthDays) => ({ freq: 'yearly', month, monthDays });
 const at = (times) => ({ times: times.split(' ') });
+const WORDING = { date: '2027-01-04', timeStyle: '24-hour' };
 const ruleOf = (pattern, start = '2027-01-05') =>
   anchorRule({ freq: 'daily', ...pattern }, start, 1);
 
@@ -19,7 +20,7 @@ test.each([
   ['2027-12-31', { freq: 'yearly' }, 'Every year on 31 December'],
   ['2027-01-05', { freq: 'daily', until: '2028-06-01' }, 'Every day until 1 Jun 2028'],
 ])('from %s, %j reads "%s"', (start, pattern, words) => {
-  expect(repeatInWords(ruleOf(pattern, start), '2027-01-04')).toBe(words);
+  expect(repeatInWords(ruleOf(pattern, start), WORDING)).toBe(words);
 });
 
 test.each([
@@ -58,7 +59,7 @@ test.each([
     { freq: 'monthly', fromCompletion: true, until: '2027-06-01' },
   ],
 ])('%s', (words, pattern) => {
-  expect(repeatInWords(ruleOf(pattern), '2027-01-04')).toBe(words);
+  expect(repeatInWords(ruleOf(pattern), WORDING)).toBe(words);
 });
 
 test.each([

@@ -1,6 +1,9 @@
 import { dayAndMonth, MONTH_NAMES, shortWeekdayName, weekdayName } from '@/domain/time/dateWords';
 import { dayOfMonth, dayInMonth, weekdaysFrom } from '@/domain/time/localDate';
-import type { LocalDate, LocalTime } from '@/domain/time/localDate';
+import type { LocalTime } from '@/domain/time/localDate';
+import type { Wording } from '@/domain/time/moment';
+import { timesInWords } from '@/domain/time/timeWords';
+import type { TimeStyle } from '@/domain/time/timeWords';
 import { capitalised, counted, listed } from '@/domain/words';
 import { LAST_DAY_OF_MONTH, WORKDAYS } from './monthDays';
 import type { MonthDay } from './monthDays';
@@ -55,9 +58,10 @@ function daysInWords({ weekdays, weekStart, monthDays, month }: RepeatRule): str
 }
 
 /** "at 08:00 and 20:00", "every 2 hours from 00:30" */
-function timesInWords(times: LocalTime[]): string {
+function timesOfDayInWords(times: LocalTime[], style: TimeStyle): string {
+  const words = timesInWords(times, style);
   const hours = times.length > MOST_TIMES_LISTED && hourStepOf(times);
-  return hours ? `every ${hours} hours from ${times[0]}` : `at ${listed(times)}`;
+  return hours ? `every ${hours} hours from ${words[0]}` : `at ${listed(words)}`;
 }
 
 /** "for 7 days", "10 times", and beside the times of a day "10 times in all" */
@@ -86,13 +90,13 @@ export function repeatInBrief(rule: RepeatRule): string {
 }
 
 /** "Every 2 weeks on Tue until 1 Jun". A single time is left to the due time beside it. */
-export function repeatInWords(rule: RepeatRule, today: LocalDate): string {
+export function repeatInWords(rule: RepeatRule, wording: Wording): string {
   const { cycle, fromCompletion, times, until, course } = rule;
   const days = daysInWords(rule);
   const parts = [
     days && `on ${days}`,
-    times.length > 1 && timesInWords(times),
-    until && `until ${dayAndMonth(until, today)}`,
+    times.length > 1 && timesOfDayInWords(times, wording.timeStyle),
+    until && `until ${dayAndMonth(until, wording.date)}`,
     course && courseInWords(course, times),
   ].filter((part): part is string => !!part);
   // Without a comma, "7 off for 3 months" would read as one phrase.

@@ -26,8 +26,7 @@ function daysError(rule: RepeatRule): string | undefined {
 
 function timesError({ times, fromCompletion }: RepeatRule): string | undefined {
   if (!times.every(isLocalTime)) return 'That time does not exist.';
-  const twice = times.find((time, index) => times.indexOf(time) !== index);
-  if (twice) return `It already repeats at ${twice}.`;
+  if (new Set(times).size < times.length) return 'Two of the times are the same.';
   if (times.length > TIMES_PER_DAY) return `Pick up to ${TIMES_PER_DAY} times a day.`;
   if (fromCompletion && times.length > 1) return 'Counted from completion, it has one time a day.';
   return undefined;

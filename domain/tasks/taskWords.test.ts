@@ -29,5 +29,7 @@ test.each([
   ],
 ])('on 7 January a row reads "%s"', async (words, due, pattern) => {
   const user = await userWith('task 08:00', repeating('daily', '2027-01-04', pattern));
-  expect(scheduleInBrief(await user.find(due), '2027-01-07', true)).toBe(words);
+  expect(
+    scheduleInBrief(await user.find(due), { date: '2027-01-07', timeStyle: '24-hour' }, true),
+  ).toBe(words);
 });

@@ -2,35 +2,44 @@ import { repeatInBrief } from '@/domain/repeats/repeatWords';
 import { positionInWords } from '@/domain/series/positionWords';
 import type { Due } from '@/domain/series/slot';
 import { onDayAt, shortDate } from '@/domain/time/dateWords';
-import type { LocalDate } from '@/domain/time/localDate';
+import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import { momentAt } from '@/domain/time/moment';
-import type { Moment } from '@/domain/time/moment';
+import type { Now, Wording } from '@/domain/time/moment';
+import { timeInWords } from '@/domain/time/timeWords';
+import type { TimeStyle } from '@/domain/time/timeWords';
 import { capitalised } from '@/domain/words';
 import type { Task } from './task';
 
 /** "Tue 5 Jan 07:00" */
-export const dueInWords = ({ dueDate, dueTime }: Due, today: LocalDate): string =>
-  dueDate ? `${shortDate(dueDate, today)} ${dueTime ?? ''}`.trim() : 'No date';
+export function dueInWords({ dueDate, dueTime }: Due, { date, timeStyle }: Wording): string {
+  if (!dueDate) return 'No date';
+  return `${shortDate(dueDate, date)}${dueTime ? ` ${timeInWords(dueTime, timeStyle)}` : ''}`;
+}
+
+/** "07:00" or "All day" */
+export const dueTimeInWords = (time: LocalTime | null, style: TimeStyle): string =>
+  time ? timeInWords(time, style) : 'All day';
 
 /** Its rule has several times a day, so its date alone would not say which it is. */
 export const isOneOfSeveral = ({ repeat, dueTime }: Pick<Task, 'repeat' | 'dueTime'>): boolean =>
   !!dueTime && !!repeat && repeat.times.length > 1;
 
 /** The title, and for a repeat which one it is: "tablets, Tue 5 Jan 08:00". */
-export const taskName = (task: Task, today: LocalDate): string =>
-  task.repeat ? `${task.title}, ${dueInWords(task, today)}` : task.title;
+export const taskName = (task: Task, wording: Wording): string =>
+  task.repeat ? `${task.title}, ${dueInWords(task, wording)}` : task.title;
 
 /** "Missed", "Done at 08:05", or if that was not on its own day, "Done yesterday at 08:05". */
-export function statusInWords({ status, completedAt, dueDate }: Task, now: Moment): string {
+export function statusInWords({ status, completedAt, dueDate }: Task, now: Now): string {
   if (status !== 'done' || !completedAt) return capitalised(status);
   const ticked = momentAt(Date.parse(completedAt), now.zone);
-  return `Done ${ticked.date === dueDate ? `at ${ticked.time}` : onDayAt(ticked, now.date)}`;
+  if (ticked.date !== dueDate) return `Done ${onDayAt(ticked, now)}`;
+  return `Done at ${timeInWords(ticked.time, now.timeStyle)}`;
 }
 
 /** The date is left out where a heading already gives it. */
-export function whenInBrief(due: Due, today: LocalDate, withDate: boolean): string {
+export function whenInBrief(due: Due, wording: Wording, withDate: boolean): string {
   if (!due.dueDate) return '';
-  return withDate ? dueInWords(due, today) : (due.dueTime ?? 'All day');
+  return withDate ? dueInWords(due, wording) : dueTimeInWords(due.dueTime, wording.timeStyle);
 }
 
 /** "dose 2 of 3 today", "day 4 of 7" */
@@ -47,7 +56,7 @@ export function seriesInBrief(task: Task, today: LocalDate): string[] {
 }
 
 /** "Tue 5 Jan 07:00 · every 2 weeks" */
-export function scheduleInBrief(task: Task, today: LocalDate, withDate: boolean): string {
-  const when = whenInBrief(task, today, withDate);
-  return when && [when, ...seriesInBrief(task, today)].join(' · ');
+export function scheduleInBrief(task: Task, wording: Wording, withDate: boolean): string {
+  const when = whenInBrief(task, wording, withDate);
+  return when && [when, ...seriesInBrief(task, wording.date)].join(' · ');
 }

@@ -1,5 +1,7 @@
 import { dayOfMonth, daysBetween, toMonthNumber, weekdayOf, yearOf } from './localDate';
 import type { LocalDate, LocalTime, Weekday } from './localDate';
+import type { Wording } from './moment';
+import { timeInWords } from './timeWords';
 
 const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 export const MONTH_NAMES =
@@ -37,5 +39,5 @@ export const onDay = (date: LocalDate, today: LocalDate): string =>
   NEAR_DAYS[daysBetween(today, date)] ?? `on ${shortDate(date, today)}`;
 
 /** "tomorrow at 06:50" or "on Tue 12 Jan at 06:50". */
-export const onDayAt = (when: { date: LocalDate; time: LocalTime }, today: LocalDate): string =>
-  `${onDay(when.date, today)} at ${when.time}`;
+export const onDayAt = (when: { date: LocalDate; time: LocalTime }, wording: Wording): string =>
+  `${onDay(when.date, wording.date)} at ${timeInWords(when.time, wording.timeStyle)}`;

@@ -2,6 +2,7 @@ import { IANAZone, SystemZone } from 'luxon';
 import { remembered } from '@/domain/remembered';
 import { DAY_MS, fromDayNumber, MINUTE_MS, twoDigits } from './localDate';
 import type { LocalDate, LocalDateTime, LocalTime } from './localDate';
+import type { TimeStyle } from './timeWords';
 
 /** An instant as stored: ISO 8601 in UTC with milliseconds, so instants sort as text. */
 export type Instant = string;
@@ -13,6 +14,14 @@ export interface Moment {
   date: LocalDate;
   time: LocalTime;
 }
+
+/** The present, as the phone's clock gives it. */
+export interface Now extends Moment {
+  timeStyle: TimeStyle;
+}
+
+/** What it takes to put a date and time in words: today's date, and the phone's style. */
+export type Wording = Pick<Now, 'date' | 'timeStyle'>;
 
 const WEEK_MS = 7 * DAY_MS;
 

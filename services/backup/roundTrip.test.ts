@@ -145,9 +145,13 @@ test('a file that the phone has lost or cut short does not stop the rest being k
 test('a new phone keeps reminding, and snoozes, as the old one did', async () => {
   const [old, core] = [createTestCore(), createTestCore()];
   await add(old, { title: 'Insulin', dueDate: '2027-01-05', keepRemindingMin: 15 });
-  await changeSettings(old, { snoozeMinutes: 25, usesAlarmClock: false });
+  await changeSettings(old, { snoozeMinutes: 25, usesAlarmClock: false, dateOrder: 'monthFirst' });
   await restore(core, await backupOf(old), 'replace');
   await core.reminders.sync();
   expect(core.scheduler.pending().at(-1).fireAt).toBe(Date.UTC(2027, 0, 5, 10, 30));
-  expect(await readSettings(core.db)).toMatchObject({ snoozeMinutes: 25, usesAlarmClock: false });
+  expect(await readSettings(core.db)).toMatchObject({
+    snoozeMinutes: 25,
+    usesAlarmClock: false,
+    dateOrder: 'monthFirst',
+  });
 });

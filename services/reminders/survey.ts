@@ -9,7 +9,7 @@ import { isFromAnotherZone, REMEMBERED_MS, settle } from '@/domain/reminders/run
 import type { Evidence, Presence } from '@/domain/reminders/rung';
 import { firstDayAway } from '@/domain/reminders/whileAway';
 import { nameIn } from '@/domain/series/slot';
-import type { Moment } from '@/domain/time/moment';
+import type { Now } from '@/domain/time/moment';
 import type { Ports } from '@/services/core';
 
 export interface SyncOptions {
@@ -19,6 +19,7 @@ export interface SyncOptions {
 }
 
 export interface Survey extends PlanInput, Evidence {
+  now: Now;
   records: AlarmRecord[];
   /** Those of `records` that differ from what is stored. */
   newlySettled: AlarmRecord[];
@@ -28,7 +29,7 @@ export interface Survey extends PlanInput, Evidence {
 export async function survey(
   { db, scheduler }: Pick<Ports, 'db' | 'scheduler'>,
   { armAll, user }: SyncOptions,
-  now: Moment,
+  now: Now,
   errors: unknown[],
 ): Promise<Survey> {
   const { abilities } = scheduler;

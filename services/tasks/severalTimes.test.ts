@@ -79,7 +79,7 @@ describe('with the 08:00 dose taken, at 08:30', () => {
   test('"From now on" onto another of its times is refused', async () => {
     const { edit } = await afterFirstDose(THRICE);
     await expect(edit('01-06 14:00', (draft) => withTime(draft, '20:00'))).rejects.toThrow(
-      'It already repeats at 20:00.',
+      'Two of the times are the same.',
     );
   });
 });

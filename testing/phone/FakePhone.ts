@@ -57,6 +57,7 @@ export class FakePhone {
   allowsSound = true;
   allowsExact = true;
   isDozing = false;
+  timeStyle: '12-hour' | '24-hour' = '24-hour';
   /** Apple does not say what becomes of a calendar trigger that a zone change jumps over. */
   ringsWhenJumpedOver = false;
   /** Some makers' battery savers stop an app that starts with no screen. */

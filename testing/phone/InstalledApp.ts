@@ -77,7 +77,11 @@ export class InstalledApp {
     const core: Core = createCore(
       this.tamper({
         db: createDatabase(async () => connection),
-        clock: { now: () => momentAt(phone.epochMs, phone.zone) },
+        clock: {
+          now: () => ({ ...momentAt(phone.epochMs, phone.zone), timeStyle: phone.timeStyle }),
+          weekStart: () => 1,
+          dateOrder: () => 'dayFirst',
+        },
         scheduler: createPhoneScheduler({
           platform: phone.platform,
           library: this.notifications.library,

@@ -24,7 +24,7 @@ export function RuleSummary({ rule, preview }: RuleSummaryProps): ReactElement {
   const { height } = useWindowDimensions();
   const lines = preview
     ? [
-        `Due ${dueInWords(preview.occurrence, now.date)}`,
+        `Due ${dueInWords(preview.occurrence, now)}`,
         nextDatesInWords(preview, now),
         lastInWords(preview, now),
       ]
@@ -37,7 +37,7 @@ export function RuleSummary({ rule, preview }: RuleSummaryProps): ReactElement {
       style={[styles.summary, { maxHeight: height * MOST_OF_SCREEN }]}
     >
       <Card>
-        {rule && <Words aria-live="polite">{repeatInWords(rule, now.date)}</Words>}
+        {rule && <Words aria-live="polite">{repeatInWords(rule, now)}</Words>}
         <Words size="small" tone="secondText">
           {lines.filter(Boolean).join('\n')}
         </Words>

@@ -13,8 +13,10 @@ import { timesADayInWords } from '@/domain/repeats/repeatWords';
 import { nextFullHour } from '@/domain/repeats/times';
 import { timesOf } from '@/domain/tasks/scheduleEdits';
 import type { Schedule } from '@/domain/tasks/draft';
+import { dueTimeInWords } from '@/domain/tasks/taskWords';
 import type { LocalTime } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
+import { timesInWords } from '@/domain/time/timeWords';
 import { capitalised } from '@/domain/words';
 import { useNow } from '@/stores/now';
 import type { RuleRowProps } from './ruleForm';
@@ -28,15 +30,17 @@ export const timesOptions = (given: LocalTime | null, now: Moment): TimesOption[
   severalTimesChoices(given ?? nextFullHour(now.time));
 
 /** Each option shows its times, since they take the place of any that were set. */
-export const chooseTimes = (
+export function chooseTimes(
   options: TimesOption[],
   current?: LocalTime[],
-): Promise<LocalTime[] | undefined> =>
-  choose(
-    'Times',
-    options.map((option) => ({ ...option, detail: option.value.join(', ') })),
-    current,
-  );
+): Promise<LocalTime[] | undefined> {
+  const { timeStyle } = useNow.getState();
+  const detailed = options.map((option) => ({
+    ...option,
+    detail: timesInWords(option.value, timeStyle).join(', '),
+  }));
+  return choose('Times', detailed, current);
+}
 
 /** The times of each day that a rule falls on. */
 export function TimesRows({
@@ -74,11 +78,16 @@ export function TimesRows({
   }
 
   const onlyTime = (
-    <ValueButton label="Time" value={own ?? 'All day'} icon={null} onPress={() => editOne(0)} />
+    <ValueButton
+      label="Time"
+      value={dueTimeInWords(own, now.timeStyle)}
+      icon={null}
+      onPress={() => editOne(0)}
+    />
   );
   if (!isSeveral && mostTimes === 1) return <FormRow label="Time">{onlyTime}</FormRow>;
 
-  const cells = times.map((time, index) => (
+  const cells = timesInWords(times, now.timeStyle).map((time, index) => (
     <Button
       key={index}
       aria-label={`Time: ${time}`}
