@@ -21,10 +21,7 @@ jest.mock('expo-notifications', () => {
   );
   return { ...fakeNotifications(phone).library, phone };
 });
-jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ timeZone: 'Europe/London' }],
-  getLocales: () => [{ regionCode: 'GB' }],
-}));
+jest.mock('expo-localization', () => require('@/testing/phone/fakeLocalization'));
 jest.mock('expo-file-system', () => require('@/testing/fakeExpoFiles'));
 jest.mock('expo-file-system/legacy', () => require('@/testing/fakeExpoFiles'));
 jest.mock('expo-intent-launcher', () => ({}));

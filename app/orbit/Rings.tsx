@@ -33,18 +33,24 @@ const CENTRE = 44;
 /** A seat cannot grow without covering its neighbour. */
 const MAX_TEXT_SCALE = 1.2;
 /** Makes a hexagon wide enough for a time. */
-const TIME_STRETCH = 1.95;
+const TIME_STRETCH = { '24-hour': 1.95, '12-hour': 2.55 };
 
 /** A seat has no room for a whole date, so one of a repeat carries its day, or its time of several. */
 function SeatHexagon({ task }: { task: Task }): ReactElement {
   const { color, repeat, dueDate, dueTime } = task;
   const timeStyle = useTimeStyle();
   const showsTime = isOneOfSeveral(task);
+  // "12:30 pm" fills the seat of a narrow phone as it is.
+  const maxScale = showsTime && timeStyle === '12-hour' ? 1 : MAX_TEXT_SCALE;
   return (
     <View style={styles.hexagon}>
-      <Hexagon size={TASK_HEXAGON} fill={SWATCHES[color]} stretch={showsTime ? TIME_STRETCH : 1} />
+      <Hexagon
+        size={TASK_HEXAGON}
+        fill={SWATCHES[color]}
+        stretch={showsTime ? TIME_STRETCH[timeStyle] : 1}
+      />
       {repeat && dueDate ? (
-        <Words size="tiny" bold maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.day}>
+        <Words size="tiny" bold maxFontSizeMultiplier={maxScale} style={styles.day}>
           {showsTime ? timeInWords(dueTime!, timeStyle) : dayOfMonth(dueDate)}
         </Words>
       ) : null}

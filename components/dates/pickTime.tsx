@@ -10,19 +10,35 @@ import { Sheet } from '@/components/common/Sheet';
 import { openSheet } from '@/components/common/sheets';
 import { TextField } from '@/components/common/TextField';
 import { ALL_DAY_TIME } from '@/constants/reminders';
-import { FONT_SIZES, GAP } from '@/constants/theme';
+import { FONT_SIZES, GAP, TARGET } from '@/constants/theme';
 import { twoDigits } from '@/domain/time/localDate';
 import type { LocalTime } from '@/domain/time/localDate';
-import { readTypedTime } from '@/domain/time/typedTime';
+import {
+  entryError,
+  entryOf,
+  timeOf,
+  withHalf,
+  withHour,
+  withMinute,
+  withText,
+} from '@/domain/time/timeEntry';
+import type { TimeEntry } from '@/domain/time/timeEntry';
+import { DAY_HALVES, halfOf, timeInWords } from '@/domain/time/timeWords';
+import type { TimeStyle } from '@/domain/time/timeWords';
+import { useNow } from '@/stores/now';
 
-const steps = (count: number, step: number, prefix: string): Option<string>[] =>
+const steps = (count: number, step: number, labelOf: (value: string) => string): Option<string>[] =>
   Array.from({ length: count }, (_, index) => twoDigits(index * step)).map((value) => ({
     value,
-    label: prefix + value,
+    label: labelOf(value),
   }));
 
-const HOURS = steps(24, 1, '');
-const MINUTES = steps(12, 5, ':');
+/** "19" or "7 pm", so one tap gives the half of the day too. */
+const hoursIn = (style: TimeStyle): Option<string>[] =>
+  steps(24, 1, (hour) => timeInWords(`${hour}:00`, style).replace(':00', ''));
+
+const MINUTES = steps(12, 5, (minute) => `:${minute}`);
+const HALVES = DAY_HALVES.map((value) => ({ value, label: value }));
 
 interface TimeRequest {
   title: string;
@@ -35,25 +51,32 @@ interface TimeRequest {
   actsOnce?: boolean;
 }
 
+interface TimeSheetProps extends TimeRequest {
+  /** Stays as it was when the sheet opened: what is typed was typed in it. */
+  style: TimeStyle;
+  close: (time?: LocalTime | null) => void;
+}
+
 function TimeSheet({
   title,
   current,
   clearLabel,
   errorOf,
   actsOnce,
+  style,
   close,
-}: TimeRequest & { close: (time?: LocalTime | null) => void }): ReactElement {
-  const [text, setText] = useState(current ?? ALL_DAY_TIME);
+}: TimeSheetProps): ReactElement {
+  const [entry, setEntry] = useState(() => entryOf(current ?? ALL_DAY_TIME, style));
   const [error, setError] = useState<string>();
-  const time = readTypedTime(text);
+  const time = timeOf(entry, style);
   const [hour, minute] = time?.split(':') ?? [];
   function accept(): void {
-    const problem = time ? errorOf?.(time) : 'Enter a time from 00:00 to 23:59.';
+    const problem = time ? errorOf?.(time) : entryError(entry, style);
     if (problem) setError(problem);
     else close(time);
   }
-  function change(next: string): void {
-    setText(next);
+  function change(next: TimeEntry): void {
+    setEntry(next);
     setError(undefined);
   }
   const footer = (
@@ -62,15 +85,24 @@ function TimeSheet({
       <View style={layout.row}>
         <TextField
           label="Time"
-          value={text}
+          value={entry.text}
           invalid={!!error}
           inputMode="numeric"
-          maxLength={5}
+          maxLength={'12:00 am'.length}
           selectTextOnFocus
-          onChangeText={change}
+          onChangeText={(text) => change(withText(entry, text))}
           onSubmitEditing={accept}
           style={styles.field}
         />
+        {style === '12-hour' && (
+          <Segments
+            label="Half of the day"
+            options={HALVES}
+            value={time ? halfOf(time) : entry.half}
+            onChange={(half) => change(withHalf(entry, half))}
+            segmentStyle={styles.half}
+          />
+        )}
         {clearLabel ? <Button label={clearLabel} onPress={() => close(null)} /> : null}
       </View>
     </>
@@ -84,16 +116,16 @@ function TimeSheet({
     >
       <Segments
         label="Hour"
-        options={HOURS}
+        options={hoursIn(style)}
         value={hour}
-        onChange={(next) => change(`${next}:${minute ?? '00'}`)}
+        onChange={(next) => change(withHour(entry, next, style))}
         segmentStyle={styles.cell}
       />
       <Segments
         label="Minute"
         options={MINUTES}
         value={minute}
-        onChange={(next) => change(`${hour ?? '09'}:${next}`)}
+        onChange={(next) => change(withMinute(entry, next, style))}
         segmentStyle={styles.cell}
         style={styles.minutes}
       />
@@ -102,11 +134,16 @@ function TimeSheet({
 }
 
 /** Null if cleared, undefined if dismissed. */
-export const pickTime = (request: TimeRequest): Promise<LocalTime | null | undefined> =>
-  openSheet<LocalTime | null>((close) => <TimeSheet {...request} close={close} />);
+export function pickTime(request: TimeRequest): Promise<LocalTime | null | undefined> {
+  const { timeStyle } = useNow.getState();
+  return openSheet<LocalTime | null>((close) => (
+    <TimeSheet {...request} style={timeStyle} close={close} />
+  ));
+}
 
 const styles = StyleSheet.create({
   field: { flex: 1, fontSize: FONT_SIZES.large, textAlign: 'center' },
   cell: { flexBasis: '15%', paddingHorizontal: 0 },
   minutes: { marginVertical: GAP },
+  half: { minWidth: TARGET },
 });

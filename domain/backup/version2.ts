@@ -98,6 +98,6 @@ export const Envelope = v.object({
     ...version1.Envelope.entries.settings.entries,
     snoozeMinutes: ringAgainMinutes,
     usesAlarmClock: v.boolean(),
-    dateOrder: v.optional(v.picklist(['dayFirst', 'monthFirst']), 'dayFirst'),
+    dateOrder: v.picklist(['dayFirst', 'monthFirst']),
   }),
 });

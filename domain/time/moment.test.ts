@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { isLocalDate, weeksOfMonth } from './localDate';
 import { epochMsAt, toInstant, wallClockAt } from './moment';
-import { readTypedTime } from './typedTime';
 
 test.each([
   ['2027-03-28T01:30', 'Europe/London', '2027-03-28T01:30'],
@@ -51,19 +50,4 @@ test('a month takes as many weeks as it needs', () => {
     '2027-02-22',
   ]);
   expect(weeksOfMonth('2027-01-10', 0)).toHaveLength(6);
-});
-
-test('a time can be typed without a colon', () => {
-  const typed = ['7', '730', '0730', '7.30', '19:05', '24', '760', '', '7:3'];
-  expect(typed.map(readTypedTime)).toEqual([
-    '07:00',
-    '07:30',
-    '07:30',
-    '07:30',
-    '19:05',
-    null,
-    null,
-    null,
-    null,
-  ]);
 });

@@ -205,6 +205,12 @@ export class FakePhone {
     await this.tellApp();
   }
 
+  /** Android's settings broadcast TIME_SET for this too. */
+  async setTimeStyle(style: FakePhone['timeStyle']) {
+    this.timeStyle = style;
+    await this.tellApp();
+  }
+
   /** Android drops the alarms and leaves the library's list of them. iOS keeps both. */
   forceStop() {
     if (this.platform === 'ios') return;
