@@ -12,6 +12,7 @@ async function main() {
     baseURL: site.url,
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/London',
+    locale: 'en-GB',
     permissions: ['notifications'],
   });
   const phone = new Phone(page);

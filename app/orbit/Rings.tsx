@@ -40,8 +40,8 @@ function SeatHexagon({ task }: { task: Task }): ReactElement {
   const { color, repeat, dueDate, dueTime } = task;
   const timeStyle = useTimeStyle();
   const showsTime = isOneOfSeveral(task);
-  // "12:30 pm" fills the seat of a narrow phone as it is.
-  const maxScale = showsTime && timeStyle === '12-hour' ? 1 : MAX_TEXT_SCALE;
+  // "10:00 pm" only just fits the seat of a narrow phone.
+  const isTight = showsTime && timeStyle === '12-hour';
   return (
     <View style={styles.hexagon}>
       <Hexagon
@@ -50,7 +50,12 @@ function SeatHexagon({ task }: { task: Task }): ReactElement {
         stretch={showsTime ? TIME_STRETCH[timeStyle] : 1}
       />
       {repeat && dueDate ? (
-        <Words size="tiny" bold maxFontSizeMultiplier={maxScale} style={styles.day}>
+        <Words
+          size="tiny"
+          bold
+          maxFontSizeMultiplier={isTight ? 1 : MAX_TEXT_SCALE}
+          style={[styles.day, isTight && styles.tight]}
+        >
           {showsTime ? timeInWords(dueTime!, timeStyle) : dayOfMonth(dueDate)}
         </Words>
       ) : null}
@@ -191,6 +196,7 @@ const styles = StyleSheet.create({
   },
   hexagon: { alignItems: 'center', justifyContent: 'center' },
   day: { position: 'absolute', color: ON_SWATCH },
+  tight: { letterSpacing: -0.5 },
   label: { maxWidth: '100%', paddingHorizontal: 2, borderRadius: 3 },
   more: {
     height: TASK_HEXAGON,

@@ -77,6 +77,7 @@ export function DueRows(props: ScheduleRowProps & { needsDate: boolean }): React
             icon={null}
             value={dueTimeInWords(draft.dueTime, now.timeStyle)}
             onPress={editTime}
+            style={layout.unshrunk}
           />
         )}
       </FormRow>

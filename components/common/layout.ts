@@ -4,6 +4,7 @@ import { GAP, PADDING, RADIUS } from '@/constants/theme';
 /** The few arrangements that every screen is made of. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  unshrunk: { flexShrink: 0 },
   row: { flexDirection: 'row', gap: GAP },
   centredRow: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },

@@ -9,8 +9,9 @@ import type { Option } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
 import { openSheet } from '@/components/common/sheets';
 import { TextField } from '@/components/common/TextField';
+import { useCellsAcross } from '@/components/common/useCellsAcross';
 import { ALL_DAY_TIME } from '@/constants/reminders';
-import { FONT_SIZES, GAP, TARGET } from '@/constants/theme';
+import { FONT_SIZES, GAP, ROW_HEIGHT } from '@/constants/theme';
 import { twoDigits } from '@/domain/time/localDate';
 import type { LocalTime } from '@/domain/time/localDate';
 import {
@@ -37,6 +38,7 @@ const steps = (count: number, step: number, labelOf: (value: string) => string):
 const hoursIn = (style: TimeStyle): Option<string>[] =>
   steps(24, 1, (hour) => timeInWords(`${hour}:00`, style).replace(':00', ''));
 
+const CELL_WIDTHS = { '24-hour': 32, '12-hour': 52 };
 const MINUTES = steps(12, 5, (minute) => `:${minute}`);
 const HALVES = DAY_HALVES.map((value) => ({ value, label: value }));
 
@@ -68,6 +70,9 @@ function TimeSheet({
 }: TimeSheetProps): ReactElement {
   const [entry, setEntry] = useState(() => entryOf(current ?? ALL_DAY_TIME, style));
   const [error, setError] = useState<string>();
+  const across = useCellsAcross(CELL_WIDTHS[style], [6, 4, 3, 2]);
+  // Short of its share, to leave room for the gaps.
+  const cell = { flexBasis: `${90 / across}%`, paddingHorizontal: 0 } as const;
   const time = timeOf(entry, style);
   const [hour, minute] = time?.split(':') ?? [];
   function accept(): void {
@@ -82,7 +87,7 @@ function TimeSheet({
   const footer = (
     <>
       <FieldNote error={error} />
-      <View style={layout.row}>
+      <View style={layout.wrappingRow}>
         <TextField
           label="Time"
           value={entry.text}
@@ -119,14 +124,14 @@ function TimeSheet({
         options={hoursIn(style)}
         value={hour}
         onChange={(next) => change(withHour(entry, next, style))}
-        segmentStyle={styles.cell}
+        segmentStyle={cell}
       />
       <Segments
         label="Minute"
         options={MINUTES}
         value={minute}
         onChange={(next) => change(withMinute(entry, next, style))}
-        segmentStyle={styles.cell}
+        segmentStyle={cell}
         style={styles.minutes}
       />
     </Sheet>
@@ -142,8 +147,7 @@ export function pickTime(request: TimeRequest): Promise<LocalTime | null | undef
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, fontSize: FONT_SIZES.large, textAlign: 'center' },
-  cell: { flexBasis: '15%', paddingHorizontal: 0 },
+  field: { flex: 1, minWidth: '35%', fontSize: FONT_SIZES.large, textAlign: 'center' },
   minutes: { marginVertical: GAP },
-  half: { minWidth: TARGET },
+  half: { minHeight: ROW_HEIGHT },
 });

@@ -1,11 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/components/common/Button';
 import { choose } from '@/components/common/dialogs';
 import { FieldNote, FormRow, ValueButton } from '@/components/common/FormRow';
 import { Grid } from '@/components/common/Grid';
+import { layout } from '@/components/common/layout';
 import type { Option } from '@/components/common/Segments';
+import { useCellsAcross } from '@/components/common/useCellsAcross';
 import { pickTime } from '@/components/dates/pickTime';
 import { TIMES_PER_DAY } from '@/constants/limits';
 import { severalTimesChoices } from '@/domain/repeats/choices';
@@ -21,7 +23,7 @@ import { capitalised } from '@/domain/words';
 import { useNow } from '@/stores/now';
 import type { RuleRowProps } from './ruleForm';
 
-const LARGE_TEXT_SCALE = 1.5;
+const CELL_WIDTHS = { '24-hour': 58, '12-hour': 86 };
 
 type TimesOption = Option<LocalTime[]>;
 
@@ -50,7 +52,7 @@ export function TimesRows({
   draft,
 }: RuleRowProps & { draft: Schedule }): ReactElement {
   const now = useNow();
-  const { fontScale } = useWindowDimensions();
+  const across = useCellsAcross(CELL_WIDTHS[now.timeStyle], [4, 3, 2, 1]);
   const isSeveral = times.length > 1;
   const mostTimes = basis === 'completion' ? 1 : TIMES_PER_DAY;
   const own = times.find((time) => time === draft.dueTime) ?? times[0] ?? null;
@@ -83,6 +85,7 @@ export function TimesRows({
       value={dueTimeInWords(own, now.timeStyle)}
       icon={null}
       onPress={() => editOne(0)}
+      style={layout.unshrunk}
     />
   );
   if (!isSeveral && mostTimes === 1) return <FormRow label="Time">{onlyTime}</FormRow>;
@@ -116,9 +119,7 @@ export function TimesRows({
         {!isSeveral && onlyTime}
       </FormRow>
       {isSeveral && (
-        <Grid across={fontScale > LARGE_TEXT_SCALE ? 2 : 4}>
-          {times.length < mostTimes ? [...cells, add] : cells}
-        </Grid>
+        <Grid across={across}>{times.length < mostTimes ? [...cells, add] : cells}</Grid>
       )}
       <FieldNote error={error} />
     </>
