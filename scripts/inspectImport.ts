@@ -19,6 +19,5 @@ export async function inspectImport(path: string): Promise<unknown> {
   const now = momentAt(Date.now(), Intl.DateTimeFormat().resolvedOptions().timeZone);
   const contents = await readContents(source, now);
   const notes = contents.notes.map(({ contentJson: _, ...note }) => note);
-  const tasks = contents.tasks.map((task) => ({ repeat: null, ...task }));
-  return { ...contents, tasks, notes };
+  return { ...contents, notes };
 }

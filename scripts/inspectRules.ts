@@ -15,6 +15,7 @@ import { stepThrough } from '@/domain/steps';
 import { newTimeline } from '@/domain/tasks/applyEdit';
 import { newDraft } from '@/domain/tasks/draft';
 import type { TaskDraft } from '@/domain/tasks/draft';
+import type { DateOrder } from '@/domain/time/dateOrder';
 import { momentOf, toInstant } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 
@@ -25,6 +26,7 @@ interface Input {
   now: string;
   zone?: string;
   weekStart?: number;
+  dateOrder?: DateOrder;
   dueDate: string;
   repeat: RepeatPattern;
   count: number;
@@ -43,16 +45,16 @@ const saved = (fields: Partial<TaskDraft>, now: Moment, place = 0): Timeline =>
   newTimeline(newDraft(fields), { id: String(place), attachmentIds: [], manualOrder: 0 }, now);
 
 export function inspectPhrase(input: Input): unknown {
-  const { text, zone = 'UTC', weekStart = DEFAULT_SETTINGS.weekStart } = input;
+  const { text, dateOrder, zone = 'UTC', weekStart = DEFAULT_SETTINGS.weekStart } = input;
   const now = momentOf(input.now, zone);
-  const phrase = parsePhrase(text, { now, weekStart });
+  const { task: phrase, unread } = parsePhrase(text, { now, weekStart, dateOrder });
   const { phases, reminders: remind } = saved(phrase, now).series;
   const next: Slot[] = [];
   let slot = phrase.dueDate && slotAfter(phases, BEGINNING);
   for (; slot && next.length < OCCURRENCES_SHOWN; slot = slotAfter(phases, slot)) next.push(slot);
   // Where a chain ends depends on when it is ticked.
   const end = phrase.dueDate && !headOf(phases) ? endOf(phases.at(-1)!) : null;
-  return { ...phrase, next, last: end && slotBefore(phases, endOfDay(end)), remind };
+  return { ...phrase, next, last: end && slotBefore(phases, endOfDay(end)), remind, unread };
 }
 
 export function inspectRepeat({ dueDate, repeat, weekStart, count }: Input): unknown {

@@ -9,6 +9,7 @@ import { loadSource } from '@/services/import/loadSource';
 import { saveImport } from '@/services/import/saveImport';
 import { paced } from '@/services/progress';
 import { core, picker } from '@/services/wiring';
+import { useSettings } from './settings';
 
 export type ImportStage =
   | { name: 'choosing'; error?: string }
@@ -50,7 +51,11 @@ async function preview(
 
   try {
     const source = await load(progress);
-    const contents = await readContents(source, core.clock.now(), progress, dateOrder);
+    const { weekStart } = useSettings.getState();
+    const contents = await readContents(source, core.clock.now(), progress, {
+      dateOrder,
+      weekStart,
+    });
     if (currentReading === reading) show({ name: 'preview', source, contents });
   } catch (error) {
     if (currentReading !== reading) return;

@@ -22,7 +22,7 @@ function dateAndTime(due: string) {
 export async function userWith(phrase: string, fields = {}, files = {}, core = createTestCore()) {
   /** So that the clock does not jump under a sync. */
   const synced = (work) => work.finally(core.reminders.sync);
-  const parsed = parsePhrase(phrase, { now: core.clock.now(), weekStart: 1 });
+  const { task: parsed } = parsePhrase(phrase, { now: core.clock.now(), weekStart: 1 });
   const { seriesId } = await synced(addTaskWithFiles(core, { ...parsed, ...fields }, files));
 
   const day = async (due: string) =>

@@ -33,7 +33,9 @@ export function QuickEntry({ onAdded }: { onAdded: () => void }): ReactElement {
 
   const draftAt = (moment: Moment): TaskDraft =>
     newDraft(
-      isPlain || isEmpty ? { title: text.trim() } : parsePhrase(text, { now: moment, weekStart }),
+      isPlain || isEmpty
+        ? { title: text.trim() }
+        : parsePhrase(text, { now: moment, weekStart }).task,
     );
   const draft = draftAt(now);
   const hasRingAhead = !!draft.dueDate && willRing(draft, now);

@@ -6,7 +6,7 @@ import type { Instant } from '@/domain/time/moment';
 
 export type ImportedTask = Pick<
   Task,
-  'title' | 'body' | 'dueDate' | 'dueTime' | 'status' | 'completedAt' | 'completedOn'
+  'title' | 'body' | 'dueDate' | 'dueTime' | 'repeat' | 'status' | 'completedAt' | 'completedOn'
 >;
 
 export interface ImportedNote extends Pick<

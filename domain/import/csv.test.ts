@@ -4,12 +4,9 @@ import { readContents } from './readContents';
 
 const now = momentOf('2027-01-04T10:00', 'Europe/London');
 const read = (content, dateOrder?) =>
-  readContents(
-    { format: 'csv', fileName: 'a.csv', bytes: Buffer.from(content) },
-    now,
-    undefined,
+  readContents({ format: 'csv', fileName: 'a.csv', bytes: Buffer.from(content) }, now, undefined, {
     dateOrder,
-  );
+  });
 const dues = ({ tasks }) =>
   tasks.map((task) => [task.dueDate, task.dueTime].filter(Boolean).join(' '));
 const column = (...dates) => ['title,due', ...dates.map((date) => `Task,"${date}"`)].join('\n');
@@ -202,7 +199,7 @@ describe('dates', () => {
   );
 
   test.each([
-    ['2027-09-21 Monthly', '2027-09-21', 'Monthly'],
+    ['2027-09-21 Urgent', '2027-09-21', 'Urgent'],
     ['2027-09-21 25:00', '2027-09-21', '25:00'],
     ['2027-09-21 1200 euros', '2027-09-21', '1200 euros'],
     ['2027-09-21 10:00-11:00', '2027-09-21 10:00', '-11:00'],
@@ -213,6 +210,36 @@ describe('dates', () => {
     const contents = await read(column(cell));
     expect(dues(contents)).toEqual([due]);
     expect(contents.problems).toEqual([`Row 2 (“Task”): “${rest}” after the date was left out.`]);
+  });
+
+  test.each([
+    ['tomorrow', '2027-01-05', null],
+    ['next friday at 3', '2027-01-15 15:00', null],
+    ['every mon 8am', '2027-01-11 08:00', { freq: 'weekly', weekdays: [1], times: ['08:00'] }],
+    ['2027-09-21 Monthly', '2027-09-21', { freq: 'monthly', monthDays: [{ nth: 21, of: 'day' }] }],
+    ['every! 3 days', '2027-01-04', { freq: 'daily', interval: 3, fromCompletion: true }],
+  ])('"%s" is read as quick entry reads it', async (cell, due, repeat) => {
+    const contents = await read(column(cell));
+    expect(dues(contents)).toEqual([due]);
+    expect(contents).toMatchObject({ tasks: [{ repeat }], problems: [] });
+  });
+
+  test('a date in words is read whole or not at all', async () => {
+    expect(await read(column('every monday in term time'))).toMatchObject({
+      tasks: [{ dueDate: null, repeat: null }],
+      problems: [expect.stringContaining('“every monday in term time” is not a valid date')],
+    });
+  });
+
+  test('a date in words takes the time column, and a done row does not repeat', async () => {
+    const text = 'Title,Date,Time,Done\nA,every day,5:30,no\nB,every friday,,yes';
+    expect(await read(text)).toMatchObject({
+      tasks: [
+        { dueDate: '2027-01-05', dueTime: '05:30', repeat: { times: ['05:30'] } },
+        { dueDate: '2027-01-08', status: 'done', repeat: null },
+      ],
+      problems: ['Row 3 (“B”): it is done, so it does not repeat.'],
+    });
   });
 
   test('a time column', async () => {

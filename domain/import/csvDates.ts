@@ -1,4 +1,7 @@
 import { IANAZone } from 'luxon';
+import type { PhraseContext } from '@/domain/phrases/facts';
+import { wholeSchedule } from '@/domain/phrases/wholeSchedule';
+import type { RepeatRule } from '@/domain/repeats/rule';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
 import type { DateOrder } from '@/domain/time/dateOrder';
@@ -8,8 +11,8 @@ import { momentAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { quoted } from './contents';
 import type { ImportContents } from './contents';
-import { readDate, readTime } from './writtenDate';
-import type { WrittenDate, WrittenTime } from './writtenDate';
+import { readDate, readTime } from './dateCell';
+import type { CellDate, WrittenTime } from './dateCell';
 
 /** The longest wait for a 29 February. */
 const YEARS_AHEAD = 8;
@@ -25,6 +28,7 @@ interface DueCells {
 export interface Due {
   dueDate: LocalDate | null;
   dueTime: LocalTime | null;
+  repeat?: RepeatRule | null;
   problem?: string;
 }
 
@@ -46,7 +50,7 @@ function remembering<Result>(work: (key: string) => Result): (key: string) => Re
 
 /** With no year it is the nearest such date from `today`, in the direction of `step`. */
 function toLocalDate(
-  { year, month, day, isNumeric }: WrittenDate,
+  { year, month, day, isNumeric }: CellDate,
   order: DateOrder,
   today: LocalDate,
   step: 1 | -1 = 1,
@@ -63,7 +67,7 @@ function toLocalDate(
 
 /** The order that the dates settle; or, if they allow both or need both, one that is in doubt. */
 function* settleOrder(
-  dates: [cell: string, date: WrittenDate][],
+  dates: [cell: string, date: CellDate][],
   today: LocalDate,
 ): Steps<{ order: DateOrder } | { example: string | undefined }> {
   const needed = new Set<DateOrder>();
@@ -96,15 +100,15 @@ function inZone(
 
 export function* readFileDates(
   cells: { due: string[]; other: string[] },
-  now: Moment,
-  chosenOrder: DateOrder = 'dayFirst',
+  context: PhraseContext,
 ): Steps<FileDates> {
+  const { now, dateOrder: chosenOrder = 'dayFirst' } = context;
   const written = remembering(readDate);
   const writtenTime = remembering(readTime);
   const isZone = remembering((name) => name !== '' && IANAZone.isValidZone(name));
 
-  function* datesIn(column: string[]): Steps<[string, WrittenDate][]> {
-    const dates = new Map<string, WrittenDate>();
+  function* datesIn(column: string[]): Steps<[string, CellDate][]> {
+    const dates = new Map<string, CellDate>();
     yield* forEach(column, (cell) => {
       const date = written(cell);
       if (date) dates.set(cell, date);
@@ -119,8 +123,15 @@ export function* readFileDates(
   // Spreadsheets and databases write a column of plain dates with a midnight after each.
   const areAllMidnight = dueDates.every(([, { clock }]) => !clock || clock.time === '00:00');
 
+  const inWords = remembering((text) => wholeSchedule(text, { ...context, dateOrder: order }));
+
   function due({ date: dateCell, time: timeCell, zone, isAllDay }: DueCells): Due {
     const date = written(dateCell);
+    const ownTime = writtenTime(timeCell);
+    const phrase =
+      !date || date.rest ? inWords(`${dateCell} ${ownTime?.time ?? timeCell}`) : undefined;
+    if (dateCell && phrase && (!date || phrase.repeat)) return phrase;
+
     const dueDate = date && toLocalDate(date, order, now.date);
     if (!date || !dueDate) {
       const cause = dateCell
@@ -129,7 +140,6 @@ export function* readFileDates(
       return { dueDate: null, dueTime: null, problem: cause && `${cause}, so the task is undated` };
     }
 
-    const ownTime = writtenTime(timeCell);
     const clock = ownTime ?? date.clock;
     const unread = [date.rest, ownTime ? ownTime.rest : timeCell].filter(Boolean).join(' ');
     const problem = unread && `${quoted(unread)} after the date was left out`;

@@ -1,9 +1,8 @@
 import { TITLE_MAX_LENGTH } from '@/constants/limits';
+import type { PhraseContext } from '@/domain/phrases/facts';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
-import type { DateOrder } from '@/domain/time/dateOrder';
 import { epochMsAt, toInstant } from '@/domain/time/moment';
-import type { Moment } from '@/domain/time/moment';
 import { onOneLine, quoted } from './contents';
 import type { ImportContents, ImportedTask } from './contents';
 import { usedColumns } from './csvColumns';
@@ -79,11 +78,7 @@ function* unusedHeadings({ headings, columns, rows }: CsvTable): Steps<string[]>
   return headings.filter((heading, index) => heading && filled.has(index) && !used.includes(index));
 }
 
-export function* tasksFromTable(
-  table: CsvTable,
-  now: Moment,
-  dateOrder?: DateOrder,
-): Steps<ImportContents> {
+export function* tasksFromTable(table: CsvTable, context: PhraseContext): Steps<ImportContents> {
   const { headings, columns, rows } = table;
   const doneColumns = [...columns.done, ...columns.completedAt];
   const dateCells: Record<'due' | 'other', string[]> = { due: [], other: [] };
@@ -91,7 +86,7 @@ export function* tasksFromTable(
     dateCells.due.push(valueIn(row, columns.date));
     dateCells.other.push(...valuesIn(row, doneColumns));
   });
-  const dates = yield* readFileDates(dateCells, now, dateOrder);
+  const dates = yield* readFileDates(dateCells, context);
   const tasks: ImportedTask[] = [];
   const problems: string[] = [];
   let taskAbove: ImportedTask | undefined;
@@ -113,7 +108,12 @@ export function* tasksFromTable(
     if (!text) return report('skipped, because it has no title');
 
     const allDay = valueIn(row, columns.allDay).toLowerCase();
-    const { dueDate, dueTime, problem } = dates.due({
+    const {
+      dueDate,
+      dueTime,
+      repeat = null,
+      problem,
+    } = dates.due({
       date: valueIn(row, columns.date),
       time: valueIn(row, columns.time),
       zone: valueIn(row, columns.zone),
@@ -123,12 +123,16 @@ export function* tasksFromTable(
     const surplus = row.cells.slice(headings.length).filter(Boolean).join(', ');
     if (surplus) report('it has more cells than the header, and the rest went into its notes');
     const [title, restOfTitle] = splitTitle(text);
+    const completion = completionOf(valuesIn(row, doneColumns), dates, context.now.zone, report);
+    const isDone = completion.status === 'done';
+    if (repeat && isDone) report('it is done, so it does not repeat');
     taskAbove = {
       title,
       body: paragraphs([restOfTitle, ...valuesIn(row, columns.body), surplus]),
       dueDate,
       dueTime,
-      ...completionOf(valuesIn(row, doneColumns), dates, now.zone, report),
+      repeat: isDone ? null : repeat,
+      ...completion,
     };
     tasks.push(taskAbove);
   }

@@ -1,8 +1,9 @@
 import { Refusal } from '@/domain/errors';
 import { contentOf } from '@/domain/notes/longDocument';
+import type { PhraseContext } from '@/domain/phrases/facts';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { stepThrough } from '@/domain/steps';
 import type { Progress, Steps } from '@/domain/steps';
-import type { DateOrder } from '@/domain/time/dateOrder';
 import type { Moment } from '@/domain/time/moment';
 import { decodeText } from './bytes';
 import type { ImportContents } from './contents';
@@ -30,13 +31,9 @@ function* textIn({ format, bytes }: ImportSource): Steps<string> {
   return text;
 }
 
-function* readTextFile(
-  source: ImportSource,
-  now: Moment,
-  dateOrder?: DateOrder,
-): Steps<ImportContents> {
+function* readTextFile(source: ImportSource, context: PhraseContext): Steps<ImportContents> {
   const text = yield* textIn(source);
-  if (source.format === 'csv') return yield* tasksFromTable(yield* readTable(text), now, dateOrder);
+  if (source.format === 'csv') return yield* tasksFromTable(yield* readTable(text), context);
 
   const toDocument = source.format === 'markdown' ? documentFromMarkdown : documentFromPlainText;
   const note = {
@@ -55,8 +52,8 @@ export const readContents = (
   source: ImportSource,
   now: Moment,
   progress: Progress = () => undefined,
-  dateOrder?: DateOrder,
+  { dateOrder, weekStart = DEFAULT_SETTINGS.weekStart }: Partial<Omit<PhraseContext, 'now'>> = {},
 ): Promise<ImportContents> =>
   source.format === 'keep'
     ? readKeepArchive(source.bytes, progress)
-    : stepThrough(readTextFile(source, now, dateOrder), progress);
+    : stepThrough(readTextFile(source, { now, weekStart, dateOrder }), progress);

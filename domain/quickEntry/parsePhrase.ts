@@ -1,71 +1,143 @@
-import { firstDateFrom } from '@/domain/repeats/dates';
-import { anchorRule } from '@/domain/repeats/rule';
-import type { RepeatRule } from '@/domain/repeats/rule';
-import { everyHours, nextFullHour } from '@/domain/repeats/times';
-import { addDays, firstOn } from '@/domain/time/localDate';
-import type { LocalDate, LocalTime } from '@/domain/time/localDate';
-import type { Meaning, PhraseContext } from './grammar';
-import { findParts } from './parts';
-import type { Span } from './parts';
+import { combine } from '@/domain/phrases/combine';
+import { Cursor } from '@/domain/phrases/cursor';
+import { Misfit, saysRepeat } from '@/domain/phrases/facts';
+import type { DayPart, Facts, PhraseContext } from '@/domain/phrases/facts';
+import { DAY_PART } from '@/domain/phrases/grammar/names';
+import { scheduleOf } from '@/domain/phrases/schedule';
+import type { PhraseSchedule } from '@/domain/phrases/schedule';
+import { LONGEST_PHRASE } from '@/domain/phrases/wholeSchedule';
+import { chooseParts, JOINERS } from './chooseParts';
+import type { Verdicts } from './chooseParts';
+import { itemsOf } from './items';
+import type { Item, Span } from './items';
+import { unreadIn } from './leftovers';
+import { settleRivals } from './rivals';
+import { requestIn, titleWithout } from './title';
 
 export interface ParsedPhrase {
-  title: string;
-  dueDate: LocalDate | null;
-  dueTime: LocalTime | null;
-  repeat: RepeatRule | null;
+  task: PhraseSchedule & { title: string };
+  /** Where the words are that gave the schedule. */
+  marks: Span[];
+  /** The words because of which nothing is set. */
+  unread: string[];
+  /** A word of the title that could have been a repeat: "weekly". */
+  offer?: string;
+  /** A date such as 3/4 was read, whose day and month could be the other way round. */
+  hasTwoOrders?: boolean;
 }
 
-/** No title is this long, so a longer paste is not searched. */
-const LONGEST_PHRASE = 1000;
+export const asText = (text: string, unread: string[] = []): ParsedPhrase => ({
+  task: { title: text.trim(), dueDate: null, dueTime: null, repeat: null },
+  marks: [],
+  unread,
+});
 
-function dueDateOf(
-  { date, weekday, repeat }: Meaning,
-  times: LocalTime[],
-  { now, weekStart }: PhraseContext,
-): LocalDate | null {
-  if (date) return date;
-  const todayCounts = times.length > 0 ? times.at(-1)! > now.time : repeat !== undefined;
-  const from = todayCounts ? now.date : addDays(now.date, 1);
-  if (weekday !== undefined) return firstOn([weekday], from);
-  if (repeat) return firstDateFrom(anchorRule(repeat, from, weekStart), from);
-  return times.length > 0 ? from : null;
+const MEAL_TIMES = new Map<string, DayPart>([
+  ['breakfast', 'morning'],
+  ['dinner', 'evening'],
+  ['supper', 'evening'],
+]);
+
+/** "Evening class 7:30" and "dinner at 7" are not in the morning. */
+function dayPartIn(title: Item[]): DayPart | undefined {
+  const named = title.map(({ text }) => DAY_PART.get(text)?.[0]?.value).find(Boolean);
+  return named ?? MEAL_TIMES.get(title[0]?.text ?? '');
 }
 
-const untilOf = ({ until }: Meaning, startDate: LocalDate): LocalDate | null =>
-  until?.date ?? (until?.weekday === undefined ? null : firstOn([until.weekday], startDate));
+/** An "and" or "then" between two parts goes with them, unless it starts a second schedule. */
+function joinsParts(items: Item[], index: number, isRead: (item?: Item) => boolean): boolean {
+  const [before, { text }, after] = [items[index - 1], items[index]!, items[index + 1]];
+  if (!JOINERS.has(text) || !isRead(before) || !isRead(after)) return false;
+  const [first, second] = [before!.part!.facts, after!.part!.facts];
+  if (text === 'but') return !!second.without;
+  if (text === 'then')
+    return (
+      !!second.until ||
+      (saysRepeat(second) &&
+        !items.slice(0, index).some((item) => isRead(item) && saysRepeat(item.part!.facts)))
+    );
+  return !second.days && (!second.eachDays || !!first.eachDays);
+}
 
-/** The phrase without its parts, nor the commas and brackets that set them apart. */
-function titleWithout(phrase: string, spans: Span[]): string {
-  let title = phrase.slice(0, spans[0]?.start);
-  for (const [index, { end }] of spans.entries()) {
-    let rest = phrase.slice(end, spans[index + 1]?.start).replace(/^[,.;:!?]+/, '');
-    if (rest.startsWith(')') && /\(\s*$/.test(title))
-      [title, rest] = [title.trimEnd().slice(0, -1), rest.slice(1)];
-    title = `${title.replace(/[,;]?\s*$|\s[-–]\s*$/, '')} ${title.trim() ? rest.trimStart() : rest.replace(/^\s*[-–]\s/, '')}`;
+/** A range sets its start and stays in the title, which is the only place for its end. */
+function isRange(facts: Facts, all: Facts, { repeat }: PhraseSchedule): boolean {
+  if (facts.lastClock) return !all.everyMinutes;
+  return !repeat && !!(facts.isRun ?? (all.until && (facts.until ?? facts.days ?? facts.start)));
+}
+
+function read(
+  phrase: string,
+  items: Item[],
+  verdicts: Verdicts,
+  context: PhraseContext,
+  dropped: Item[],
+  offered?: Item,
+): ParsedPhrase {
+  const isRead = (item?: Item): boolean => !!item && verdicts.get(item) === 'read';
+  const typed = ({ start, end }: Span): string => phrase.slice(start, end);
+  const parts = items.filter(isRead);
+  const marks = items.filter((item, index) => isRead(item) || joinsParts(items, index, isRead));
+  try {
+    const facts = combine(parts.map(({ part }) => part!.facts));
+    const marked = new Set(marks);
+    const unread = unreadIn(
+      items,
+      new Set(marks.filter((item) => item !== offered)),
+      verdicts,
+      facts,
+    );
+    if (unread.length > 0) return asText(phrase, unread.map(typed));
+    const schedule = scheduleOf(
+      facts,
+      context,
+      dayPartIn(items.filter((item) => !marked.has(item))),
+    );
+    const taken = marks.filter(
+      (item) => item !== offered && !(item.part && isRange(item.part.facts, facts, schedule)),
+    );
+    const title = titleWithout(
+      phrase,
+      [...taken, ...dropped].sort((a, b) => a.start - b.start),
+    );
+    const task = { title: title || phrase.trim(), ...schedule };
+    return {
+      task,
+      marks: marks.map(({ start, end }) => ({ start, end })),
+      unread: [],
+      hasTwoOrders: facts.hasTwoOrders,
+    };
+  } catch (cause) {
+    if (!(cause instanceof Misfit)) throw cause;
+    const misfits = parts.filter(({ part }) =>
+      cause.facts.some((key) => part!.facts[key] !== undefined),
+    );
+    return asText(phrase, (misfits.length > 0 ? misfits : parts).map(typed));
   }
-  return title.trim();
 }
 
-export function parsePhrase(phrase: string, context: PhraseContext): ParsedPhrase {
-  const parts = phrase.length <= LONGEST_PHRASE ? findParts(phrase, context) : [];
-  const meaning: Meaning = Object.assign({}, ...parts);
-  const { now, weekStart } = context;
-  const { hourStep, time = hourStep && nextFullHour(now.time), otherTimes = [], repeat } = meaning;
-  const starts = time ? [...new Set([time, ...otherTimes])].sort() : [];
-  const times = hourStep && starts.length === 1 ? everyHours(hourStep, starts[0]!) : starts;
-  const dueDate = dueDateOf(meaning, starts, context);
-  return {
-    title:
-      titleWithout(
-        phrase,
-        parts.filter((part) => !part.staysInTitle),
-      ) || phrase.trim(),
-    dueDate,
-    dueTime:
-      starts.find((each) => dueDate !== now.date || each > now.time) ?? starts.at(-1) ?? null,
-    repeat:
-      repeat && dueDate
-        ? anchorRule({ ...repeat, times, until: untilOf(meaning, dueDate) }, dueDate, weekStart)
-        : null,
+/** With `takesOffer`, the word that is offered as a repeat is one, and stays in the title too. */
+export function parsePhrase(
+  phrase: string,
+  context: PhraseContext,
+  takesOffer = false,
+): ParsedPhrase {
+  if (phrase.length > LONGEST_PHRASE) return asText(phrase);
+  const all = itemsOf(new Cursor(phrase, context));
+  const request = requestIn(all);
+  const items = all.filter((item) => !request.includes(item));
+  const readWith = (offered?: Item): [ParsedPhrase, Verdicts] => {
+    const verdicts = chooseParts(items, offered);
+    settleRivals(items, verdicts);
+    if ([...verdicts.values()].includes('read'))
+      return [read(phrase, items, verdicts, context, request, offered), verdicts];
+    const isRequest = request.at(-1)?.text === 'to' && request.at(-1)!.previous?.text === 'me';
+    return [asText((isRequest && titleWithout(phrase, request)) || phrase), verdicts];
   };
+  const [parsed, verdicts] = readWith();
+  const offered = items.find(
+    (item) => item.part?.standing === 'adverb' && verdicts.get(item) !== 'read',
+  );
+  const [repeating] = offered && !parsed.task.repeat ? readWith(offered) : [];
+  if (!repeating?.task.repeat) return parsed;
+  return takesOffer ? repeating : { ...parsed, offer: offered!.text };
 }

@@ -29,7 +29,7 @@ export async function saveInEditor(
 }
 
 export async function typePhrase(core: Core, { type, remind, insist }: Step<'type'>) {
-  const phrase = parsePhrase(type, { now: core.clock.now(), weekStart });
+  const { task: phrase } = parsePhrase(type, { now: core.clock.now(), weekStart });
   const task = await addTask(core, newDraft(phrase));
   if (!remind && insist === undefined) return task;
   if (!task.dueDate && (remind?.length || insist))

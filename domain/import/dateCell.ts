@@ -1,3 +1,6 @@
+// Dates and times as spreadsheets and other programs write them.
+import { writtenDateAt } from '@/domain/phrases/writtenDate';
+import type { WrittenDate } from '@/domain/phrases/writtenDate';
 import { DAY_MINUTES, isLocalTime, MINUTE_MS, twoDigits } from '@/domain/time/localDate';
 import type { LocalTime } from '@/domain/time/localDate';
 import { toInstant } from '@/domain/time/moment';
@@ -10,41 +13,10 @@ export interface WrittenTime {
   rest: string;
 }
 
-/** A date as a cell has it. It may not exist. */
-export interface WrittenDate {
-  year: number | null;
-  month: number;
-  day: number;
-  /** True for 05/01/2027, whose day and month may be the other way round. */
-  isNumeric: boolean;
+export interface CellDate extends WrittenDate {
   clock: WrittenTime | null;
   rest: string;
 }
-
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH =
-  '(jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\\.?';
-const DAY = '(\\d{1,2})(?!\\d)(?:st|nd|rd|th)?';
-/** Two digits are no year in "14 Sep 10:00", "14 Sep 10 guests" or "Sep 14-16". */
-const YEAR = '(\\d{4}(?!\\d)|(?<! \\d\\d?-)\\d\\d(?=$|[ ,]+(?:at )?\\d))';
-const GAP = '[ ,./-]';
-
-type Part = 'year' | 'month' | 'day';
-const form = (source: string, parts: Part[], isNumeric = false) => ({
-  pattern: new RegExp(`^${source}`, 'i'),
-  parts,
-  isNumeric,
-});
-
-const FORMS = [
-  form('(\\d{4})[-/.](\\d{1,2})[-/.](\\d{1,2})(?!\\d)', ['year', 'month', 'day']),
-  form('((?:19|20)\\d\\d)(\\d\\d)(\\d\\d)(?!\\d)', ['year', 'month', 'day']),
-  form('(\\d\\d?)[-/.] ?(\\d\\d?)[-/.] ?(\\d{4}|\\d\\d)(?![\\d:])', ['day', 'month', 'year'], true),
-  form('(\\d\\d?)/(\\d\\d?)(?![\\d/])', ['day', 'month'], true),
-  form(`(\\d{4})${GAP}+${MONTH}${GAP}*${DAY}`, ['year', 'month', 'day']),
-  form(`${DAY}${GAP}*(?:of )?${MONTH}(?:${GAP}*${YEAR})?`, ['day', 'month', 'year']),
-  form(`${MONTH}${GAP}*${DAY}(?:${GAP}+${YEAR})?`, ['month', 'day', 'year']),
-];
 
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+/i;
 const TIME =
@@ -94,31 +66,12 @@ export function readTime(cell: string): WrittenTime | null {
   return { time, offsetMin: zone.offsetMin, rest: after.slice(zone.length).trim() };
 }
 
-function fullYear(written: string | undefined): number | null {
-  if (!written) return null;
-  const year = Number(written);
-  return written.length > 2 ? year : year + (year < 70 ? 2000 : 1900);
-}
-
 /** Reads the date that a cell starts with, taking a numeric one as day first. */
-export function readDate(cell: string): WrittenDate | null {
+export function readDate(cell: string): CellDate | null {
   const text = tidied(cell).replace(WEEKDAY, '');
-  for (const { pattern, parts, isNumeric } of FORMS) {
-    const match = pattern.exec(text);
-    if (!match) continue;
-    const part = (name: Part): string | undefined =>
-      parts.includes(name) ? match[parts.indexOf(name) + 1] : undefined;
-    const month = part('month')!;
-    const after = text.slice(match[0].length);
-    const clock = readTime(after);
-    return {
-      year: fullYear(part('year')),
-      month: Number(month) || MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1,
-      day: Number(part('day')),
-      isNumeric,
-      clock,
-      rest: (clock?.rest ?? after).replace(/^[ ,.]+/, ''),
-    };
-  }
-  return null;
+  const date = writtenDateAt(text, 0);
+  if (!date) return null;
+  const after = text.slice(date.written.length);
+  const clock = readTime(after);
+  return { ...date, clock, rest: (clock?.rest ?? after).replace(/^[ ,.]+/, '') };
 }

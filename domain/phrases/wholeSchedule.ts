@@ -1,0 +1,28 @@
+import { combine } from './combine';
+import { Cursor } from './cursor';
+import { Misfit } from './facts';
+import type { PhraseContext } from './facts';
+import { findParts } from './parts';
+import { scheduleOf } from './schedule';
+import type { PhraseSchedule } from './schedule';
+
+/** No title is this long, so a longer text is not searched. */
+export const LONGEST_PHRASE = 1000;
+
+/** For a text that holds a schedule and nothing else, such as a cell of dates. */
+export function wholeSchedule(text: string, context: PhraseContext): PhraseSchedule | undefined {
+  if (text.length > LONGEST_PHRASE) return undefined;
+  const cursor = new Cursor(text, context);
+  const parts = findParts(cursor);
+  const isLeftOver = cursor.tokens.some(
+    ({ kind }, index) =>
+      kind !== 'break' && !parts.some(({ from, to }) => index >= from && index < to),
+  );
+  if (isLeftOver || parts.length === 0) return undefined;
+  try {
+    return scheduleOf(combine(parts.map(({ facts }) => facts)), context);
+  } catch (cause) {
+    if (cause instanceof Misfit) return undefined;
+    throw cause;
+  }
+}

@@ -1,0 +1,67 @@
+// A phrase as a row of items, each an ordinary word or the words of a part.
+import type { Cursor } from '@/domain/phrases/cursor';
+import type { Reading } from '@/domain/phrases/facts';
+import { findParts } from '@/domain/phrases/parts';
+import { isBetweenWords } from '@/domain/phrases/tokens';
+import { FUNCTION_WORDS } from '@/domain/phrases/wordClasses';
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export interface Item extends Span {
+  /** In lower case. */
+  text: string;
+  typed: string;
+  /** A link or a quotation. */
+  isLiteral: boolean;
+  part?: Reading;
+  /** Its neighbours, unless punctuation comes between. */
+  previous?: Item;
+  next?: Item;
+}
+
+const SIGN_WORDS = new Map([
+  ['&', 'and'],
+  ['+', 'and'],
+  ['@', 'at'],
+]);
+
+export function itemsOf(cursor: Cursor): Item[] {
+  const { tokens, text, phrase } = cursor;
+  const parts = new Map(findParts(cursor).map((part) => [part.from, part]));
+  const items: Item[] = [];
+  let previous: Item | undefined;
+  for (let from = 0, to; from < tokens.length; from = to) {
+    const { start, kind, text: first } = tokens[from]!;
+    const part = parts.get(from);
+    to = part?.to ?? from + 1;
+    if (!part && kind === 'break' && !SIGN_WORDS.has(first)) {
+      previous = undefined;
+      continue;
+    }
+    while (!isBetweenWords(tokens, to)) to++;
+    const { end } = tokens[to - 1]!;
+    const words = text.slice(start, end);
+    const typed = phrase.slice(start, end);
+    const item = {
+      start,
+      end,
+      text: SIGN_WORDS.get(words) ?? words,
+      typed,
+      isLiteral: kind === 'literal',
+      part,
+      previous,
+    };
+    if (previous) previous.next = item;
+    items.push((previous = item));
+  }
+  return items;
+}
+
+export const firstWordOf = ({ text }: Item): string => text.split(' ', 1)[0]!;
+
+/** A noun, verb or adjective, as far as can be told. */
+export const isContentWord = (item: Item | undefined): boolean =>
+  !!item && /^\p{L}/u.test(item.text) && !FUNCTION_WORDS.has(firstWordOf(item));
