@@ -4,7 +4,7 @@ import type { TextInputInstance, TextInputProps, TextStyle } from 'react-native'
 import { FONT_SIZES, FONTS, PADDING, RADIUS, ROW_HEIGHT } from '@/constants/theme';
 import { useTheme } from '@/stores/settings';
 
-interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends TextInputProps {
   /** For screen readers, and the placeholder unless another is given. */
   label: string;
   invalid?: boolean;

@@ -89,13 +89,17 @@ export function repeatInBrief(rule: RepeatRule): string {
   return freq === 'daily' && times.length > 1 ? timesADayInWords(times.length) : freq;
 }
 
-/** "Every 2 weeks on Tue until 1 Jun". A single time is left to the due time beside it. */
-export function repeatInWords(rule: RepeatRule, wording: Wording): string {
+/** "Every 2 weeks on Tue until 1 Jun". A single time is left to the due time beside it, unless asked for. */
+export function repeatInWords(
+  rule: RepeatRule,
+  wording: Wording,
+  { withSingleTime = false } = {},
+): string {
   const { cycle, fromCompletion, times, until, course } = rule;
   const days = daysInWords(rule);
   const parts = [
     days && `on ${days}`,
-    times.length > 1 && timesOfDayInWords(times, wording.timeStyle),
+    times.length > (withSingleTime ? 0 : 1) && timesOfDayInWords(times, wording.timeStyle),
     until && `until ${dayAndMonth(until, wording.date)}`,
     course && courseInWords(course, times),
   ].filter((part): part is string => !!part);
