@@ -46,6 +46,8 @@ test('lists, Calendar, Orbit, Notes, Search and Settings show no 24-hour time', 
   await expectOnly12Hour(phone, '7:00 pm');
   await phone.field('Add a task').fill('gym tomorrow 19:30');
   await expectOnly12Hour(phone, /7:30\spm/);
+  await phone.field('Add a task').fill('drops 14:30 and 22:00 for 3 days remind me 1 hour before');
+  await expectOnly12Hour(phone, /last on Thu 7 Jan 10:00\spm.*first rings today at 9:00\spm/);
   await phone.field('Add a task').clear();
 
   await phone.button(/while you were away$/).click();

@@ -105,7 +105,7 @@ function keepRemindingInWords({ timeline, occurrence }: Located, now: Now): Part
   const { series } = timeline;
   if (!insists(series)) return null;
   const isAhead =
-    occurrence.repeat ||
+    (occurrence.repeat && nextReminder(timeline, now)) ||
     followUpsOf(occurrence, series, now.zone).some(({ fireAt }) => fireAt > now.epochMs);
   return isAhead && `keeps reminding ${uncapitalised(intervalInWords(series.keepRemindingMin))}`;
 }
