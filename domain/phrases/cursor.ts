@@ -50,12 +50,16 @@ export class Cursor {
   }
 
   pick<Value>(table: Table<Value>): Value | undefined {
-    const entries = table.get(this.tokens[this.at]?.text ?? '');
-    const found = entries?.find(({ rest }) =>
-      rest.every((text, index) => this.peek(index + 1).text === text),
-    );
-    if (found) this.at += found.rest.length + 1;
-    return found?.value;
+    const entries = table.get((this.tokens[this.at] ?? NOTHING).text);
+    if (!entries) return undefined;
+    for (const { rest, value } of entries) {
+      let matched = 0;
+      while (matched < rest.length && this.peek(matched + 1).text === rest[matched]) matched++;
+      if (matched < rest.length) continue;
+      this.at += matched + 1;
+      return value;
+    }
+    return undefined;
   }
 
   take(wordings: string): boolean {

@@ -1,6 +1,8 @@
 // The times that a schedule has on each of its days, in minutes after midnight.
+import { TIMES_PER_DAY } from '@/constants/limits';
 import { HOUR_STEPS, nextFullHour } from '@/domain/repeats/times';
-import { DAY_MINUTES, minuteOfDay } from '@/domain/time/localDate';
+import { addDays, DAY_MINUTES, minuteOfDay, timeAtMinute } from '@/domain/time/localDate';
+import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
 import { Misfit } from './facts';
 import type { DayPart, Facts } from './facts';
@@ -20,7 +22,7 @@ const USUAL_HOURS: Record<number, number[]> = {
   4: [8, 12, 16, 20],
 };
 
-const inOrder = (minutes: number[]): number[] => [...new Set(minutes)].sort((a, b) => a - b);
+const inOrder = (minutes: number[]): number[] => [...minutes].sort((a, b) => a - b);
 
 const steps = (from: number, step: number, count: number): number[] =>
   Array.from({ length: count }, (_, index) => from + index * step);
@@ -31,7 +33,7 @@ function stepped(facts: Facts, step: number, given: number[], now: Moment): Dail
   const first = anchor ?? minuteOfDay(facts.isFromNow ? now.time : nextFullHour(now.time));
   if (step % DAY_MINUTES === 0) return { minutes: [first] };
   if (!HOUR_STEPS.includes(step / 60)) throw new Misfit('everyMinutes');
-  return { minutes: steps(first % step, step, DAY_MINUTES / step), first: first % DAY_MINUTES };
+  return { minutes: steps(first % step, step, DAY_MINUTES / step), first };
 }
 
 function everyStep(facts: Facts, step: number, given: number[], now: Moment): DailyTimes {
@@ -43,7 +45,7 @@ function everyStep(facts: Facts, step: number, given: number[], now: Moment): Da
 
 function inRange(facts: Facts, step: number, hint?: DayPart): DailyTimes {
   const [from, to] = settleRange(facts, hint);
-  if (step < 1) throw new Misfit('everyMinutes');
+  if (step < 1 || (to - from) / step >= TIMES_PER_DAY) throw new Misfit('everyMinutes');
   return { minutes: steps(from, step, Math.floor((to - from) / step) + 1) };
 }
 
@@ -71,4 +73,15 @@ export function dailyTimesOf(facts: Facts, now: Moment, hint?: DayPart): DailyTi
   if (timesADay !== undefined && timesADay !== (times.minutes.length || 1))
     throw new Misfit('timesADay');
   return times;
+}
+
+export function dueAtMinute(
+  day: LocalDate,
+  minute?: number,
+): { dueDate: LocalDate; dueTime: LocalTime | null } {
+  if (minute === undefined) return { dueDate: day, dueTime: null };
+  return {
+    dueDate: addDays(day, Math.floor(minute / DAY_MINUTES)),
+    dueTime: timeAtMinute(minute % DAY_MINUTES),
+  };
 }

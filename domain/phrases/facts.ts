@@ -1,6 +1,7 @@
 // What the words of a phrase say, before they are put together as a schedule.
 import type { MonthDay } from '@/domain/repeats/monthDays';
 import type { Course, Cycle, Frequency } from '@/domain/repeats/rule';
+import type { TaskDraft } from '@/domain/tasks/draft';
 import type { DateOrder } from '@/domain/time/dateOrder';
 import type { LocalDate, Weekday } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
@@ -11,6 +12,9 @@ export interface PhraseContext {
   /** Day first unless it is given. */
   dateOrder?: DateOrder;
 }
+
+export type PhraseSchedule = Pick<TaskDraft, 'dueDate' | 'dueTime' | 'repeat'> &
+  Partial<Pick<TaskDraft, 'reminders' | 'keepRemindingMin'>>;
 
 export interface Period {
   first: LocalDate;
@@ -48,13 +52,19 @@ export interface TimesOfDay {
   dayParts?: DayPart[];
 }
 
+export interface Until {
+  days: Days;
+  /** "Through March" does, and "until March" does not. */
+  includesPeriod: boolean;
+}
+
 export interface Facts extends TimesOfDay {
   /** A date; or beside a pace, the days of the rule. */
   days?: Days;
   /** Days that repeat by themselves: "on Mondays", "every 4 July". */
   eachDays?: Days;
-  /** "Mon to Wed", which is a range or a repeat. */
-  isRun?: true;
+  /** What joins "Mon to Wed" or "Mon-Wed", which is a range or a repeat. */
+  run?: 'to' | 'through';
   /** 3/4 */
   hasTwoOrders?: true;
   without?: Weekday[];
@@ -74,8 +84,10 @@ export interface Facts extends TimesOfDay {
   start?: Days;
   startTime?: TimesOfDay;
   isFromNow?: true;
-  until?: { days: Days; includesPeriod: boolean };
+  until?: Until;
   course?: Course;
+  /** The course's "3 times" may be meant of each day or week. */
+  mayBeEach?: true;
 
   reminders?: number[];
   keepRemindingMin?: number;
@@ -105,6 +117,10 @@ export interface Reading {
   facts: Facts;
   standing: Standing;
 }
+
+export const firm = (facts: Facts): Reading => ({ facts, standing: 'firm' });
+
+export const bound = (facts: Facts): Reading => ({ facts, standing: 'bound' });
 
 export const unclear = (standing: Standing): Reading => ({ facts: { isUnclear: true }, standing });
 

@@ -71,7 +71,7 @@ export function patternOf(facts: Facts): { pattern: RepeatPattern; rest?: Days }
 
   const isDaily = freq === 'daily' && interval === 1 && !fromCompletion;
   if (cycle && (!isDaily || without)) throw new Misfit('cycle');
-  if (fromCompletion && !facts.pace) throw new Misfit('fromCompletion');
+  if (fromCompletion && !facts.pace && !facts.timesADay) throw new Misfit('fromCompletion');
   if (without && !isDaily && !own.weekdays) throw new Misfit('without');
   const named = (own.weekdays ?? own.monthDays)?.length ?? 1;
   if (daysARound !== undefined && daysARound !== named) throw new Misfit('daysARound');

@@ -43,6 +43,28 @@ function byHabit(clock: Clock, hint: DayPart | undefined): number {
   return written(clock) + (isLate || (hour < FIRST_MORNING_HOUR && !isEarly) ? HALF_DAY : 0);
 }
 
+/** A list runs through the day, which settles what habit would put out of order: "at 6, 2 and 10". */
+function throughTheDay(clocks: Clock[], dayPart?: DayPart, hint?: DayPart): number[] {
+  const is24Hour = clocks.some(({ style }) => style === '24-hour');
+  const isOpen = (clock: Clock): boolean => !(clock.style ?? clock.dayPart ?? dayPart) && !is24Hour;
+  const minutes: number[] = [];
+  for (const clock of clocks) {
+    const own = clock.dayPart ?? dayPart;
+    const usual = own ? within(own, clock) : isOpen(clock) ? byHabit(clock, hint) : written(clock);
+    const [first, second] = clocks;
+    // "6, 12 and 6" starts in the morning, and "6 and 9" in the evening.
+    const isEarly =
+      clock === second &&
+      isOpen(first!) &&
+      minutes[0]! >= usual &&
+      (usual >= HALF_DAY || !isOpen(clock));
+    if (isEarly) minutes[0] = written(first!);
+    const isBehind = isOpen(clock) && usual === written(clock) && usual <= (minutes.at(-1) ?? -1);
+    minutes.push(isBehind ? usual + HALF_DAY : usual);
+  }
+  return minutes;
+}
+
 /** In the order of the words. */
 export function settleTimes({ clocks, dayParts = [] }: TimesOfDay, hint?: DayPart): number[] {
   const usual = dayParts.map((dayPart) => DAY_PARTS[dayPart].usual * 60);
@@ -58,16 +80,7 @@ export function settleTimes({ clocks, dayParts = [] }: TimesOfDay, hint?: DayPar
     if (clocks.length > 1 && clocks.length !== dayParts.length) throw new Misfit('clocks');
     return dayParts.map((dayPart, index) => within(dayPart, clocks[index] ?? clocks[0]!));
   }
-  const is24Hour = clocks.some(({ style }) => style === '24-hour');
-  let previous = -1;
-  return clocks.map((clock) => {
-    const dayPart = clock.dayPart ?? dayParts[0];
-    if (dayPart) return (previous = within(dayPart, clock));
-    if (clock.style || is24Hour) return (previous = written(clock));
-    // A list runs through the day: "at 8, 2 and 8".
-    const minutes = byHabit(clock, hint);
-    return (previous = minutes <= previous && minutes < HALF_DAY ? minutes + HALF_DAY : minutes);
-  });
+  return throughTheDay(clocks, dayParts[0], hint);
 }
 
 /** The start and end of a range, whose one "pm" can serve both: "7-9pm". */

@@ -1,10 +1,9 @@
 import { combine } from './combine';
 import { Cursor } from './cursor';
 import { Misfit } from './facts';
-import type { PhraseContext } from './facts';
+import type { PhraseContext, PhraseSchedule } from './facts';
 import { findParts } from './parts';
 import { scheduleOf } from './schedule';
-import type { PhraseSchedule } from './schedule';
 
 /** No title is this long, so a longer text is not searched. */
 export const LONGEST_PHRASE = 1000;

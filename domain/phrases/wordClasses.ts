@@ -3,7 +3,7 @@ export const wordSet = (words: string): Set<string> => new Set(words.trim().spli
 
 /** Prepositions, conjunctions, determiners and pronouns. A word before one does not describe it. */
 export const FUNCTION_WORDS = wordSet(`
-  a about after again all an and around as at before between but by during each every except for
+  a about after again all an and apart around as at before between but by during each every except for
   from her his i if in inside into is it its me my near next no not of off on only onto or our out
   outside over per please pls re regarding since so than that the their then this through till to
   under unless until up using via w we when while with within without you your`);

@@ -1,9 +1,10 @@
 // Which parts of a phrase are its schedule, by where each stands.
 import { saysRepeat } from '@/domain/phrases/facts';
 import { FUNCTION_WORDS, TASK_VERBS, wordSet } from '@/domain/phrases/wordClasses';
-import { firstWordOf, isContentWord } from './items';
+import { isContentWord, isFollowedBy, isPrecededBy } from './items';
 import type { Item } from './items';
 import { namesIn } from './properNames';
+import { JOINERS, TOPICS } from './qualifierWords';
 
 /**
  * - `read`: it is in the schedule.
@@ -14,9 +15,10 @@ import { namesIn } from './properNames';
 export type Verdict = 'read' | 'title' | 'loose' | 'unsure';
 export type Verdicts = Map<Item, Verdict>;
 
-export const JOINERS = wordSet('and then but');
 const DETERMINERS = wordSet('the my our your their his');
-const TOPICS = wordSet('about of re regarding');
+/** They take a thing, which a time can describe: "cancel 3pm appointment". */
+const TAKES_A_THING = 'cancel catch confirm if miss move reschedule';
+const NIGHT_THINGS = 'bus class cream duty feed nurse school shift shifts';
 const OBJECTS = wordSet('a an the my our your their his her some up out off');
 
 /** The part on that side, if only punctuation or an "and" comes between. */
@@ -34,16 +36,17 @@ const opensClause = ({ text, next }: Item): boolean =>
   (OBJECTS.has(next.text) || !FUNCTION_WORDS.has(next.text));
 
 /** "The Friday", "Sam's 21st", "about Friday" */
-function isSpokenOf({ previous, part, text }: Item, isClosed: boolean): boolean {
-  const { standing, facts } = part!;
-  const lead = previous?.text ?? '';
-  if (DETERMINERS.has(lead) || text.startsWith('the ')) {
-    const isOwnThe = !DETERMINERS.has(lead);
-    return standing === 'firm' || isOwnThe ? !isClosed && !saysRepeat(facts) : true;
-  }
-  if (FUNCTION_WORDS.has(firstWordOf({ text } as Item))) return false;
-  if (TOPICS.has(lead)) return !saysRepeat(facts) || standing !== 'firm';
-  return lead.endsWith("'s") && !!facts.days?.monthDays && !facts.days.month;
+function isSpokenOf(item: Item, isClosed: boolean): boolean {
+  const { standing, facts } = item.part!;
+  const lead = item.previous?.text ?? '';
+  const isFirmRepeat = standing === 'firm' && saysRepeat(facts);
+  if (DETERMINERS.has(lead) && standing !== 'firm') return true;
+  if (DETERMINERS.has(lead) || item.text.startsWith('the ')) return !isClosed && !saysRepeat(facts);
+  if (isFirmRepeat || FUNCTION_WORDS.has(item.firstWord)) return false;
+  if (facts.clocks && isPrecededBy(item, TAKES_A_THING)) return !isClosed;
+  if (/^\d\/\d$/.test(item.text) && isPrecededBy(item, 'take give')) return true;
+  const isOrdinal = !!facts.days?.monthDays && !facts.days.month;
+  return TOPICS.has(lead) || lead === 'of' || (isOrdinal && lead.endsWith("'s"));
 }
 
 interface Place {
@@ -56,7 +59,8 @@ interface Place {
   isBeforePart: boolean;
 }
 
-function verdictAt({ part, next }: Item, place: Place): Verdict {
+function verdictAt(item: Item, place: Place): Verdict {
+  const { part, text, next } = item;
   const { isClosed, opensPhrase, isLast, isAfterPart, isBeforePart } = place;
   const { standing, facts } = part!;
   if (standing === 'firm' || standing === 'bound') return 'read';
@@ -64,8 +68,14 @@ function verdictAt({ part, next }: Item, place: Place): Verdict {
   if (isAfterPart) {
     if (isClosed || (isWeekday && standing === 'noun')) return 'read';
     // "Tomorrow 3rd floor"
-    if (facts.days?.monthDays && !facts.days.month) return 'loose';
-    return opensPhrase && standing !== 'adverb' ? 'read' : 'unsure';
+    const isOrdinal = facts.days?.monthDays && !facts.days.month;
+    if (isOrdinal && !(opensPhrase && standing === 'noun')) return 'loose';
+    // "Friday weekly review", "tomorrow night shift"
+    return opensPhrase &&
+      standing !== 'adverb' &&
+      !(text === 'night' && isFollowedBy(item, NIGHT_THINGS))
+      ? 'read'
+      : 'unsure';
   }
   switch (standing) {
     case 'noun':
@@ -93,7 +103,9 @@ export function chooseParts(items: Item[], offered?: Item): Verdicts {
     if (!part) continue;
     // "The first day of school"
     const isOfSomething = next?.text === 'of' && !!part.facts.days?.monthDays;
-    const describes = !!next && isContentWord(next) && !possible.has(next) && !opensClause(next);
+    // "Friday the 13th Part 2"
+    const isWord = isContentWord(next) || (!!next?.part && next.firstWord === 'the');
+    const describes = !!next && isWord && !possible.has(next) && !opensClause(next);
     if (!describes && !isOfSomething) closed.add(item);
     const canCount = closed.has(item) || part.standing === 'firm' || part.standing === 'bound';
     if (canCount && !names.has(item) && !isSpokenOf(item, closed.has(item))) possible.add(item);

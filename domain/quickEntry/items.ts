@@ -3,7 +3,8 @@ import type { Cursor } from '@/domain/phrases/cursor';
 import type { Reading } from '@/domain/phrases/facts';
 import { findParts } from '@/domain/phrases/parts';
 import { isBetweenWords } from '@/domain/phrases/tokens';
-import { FUNCTION_WORDS } from '@/domain/phrases/wordClasses';
+import { FUNCTION_WORDS, wordSet } from '@/domain/phrases/wordClasses';
+import { remembered } from '@/domain/remembered';
 
 export interface Span {
   start: number;
@@ -14,6 +15,7 @@ export interface Item extends Span {
   /** In lower case. */
   text: string;
   typed: string;
+  firstWord: string;
   /** A link or a quotation. */
   isLiteral: boolean;
   part?: Reading;
@@ -22,7 +24,8 @@ export interface Item extends Span {
   next?: Item;
 }
 
-const SIGN_WORDS = new Map([
+const SAME_WORDS = new Map([
+  ['and then', 'then'],
   ['&', 'and'],
   ['+', 'and'],
   ['@', 'at'],
@@ -37,19 +40,22 @@ export function itemsOf(cursor: Cursor): Item[] {
     const { start, kind, text: first } = tokens[from]!;
     const part = parts.get(from);
     to = part?.to ?? from + 1;
-    if (!part && kind === 'break' && !SIGN_WORDS.has(first)) {
+    if (!part && kind === 'break' && !SAME_WORDS.has(first)) {
       previous = undefined;
       continue;
     }
+    if (first === 'and' && tokens[to]?.text === 'then' && !part) to++;
     while (!isBetweenWords(tokens, to)) to++;
     const { end } = tokens[to - 1]!;
-    const words = text.slice(start, end);
+    const written = text.slice(start, end);
+    const words = SAME_WORDS.get(written) ?? written;
     const typed = phrase.slice(start, end);
     const item = {
       start,
       end,
-      text: SIGN_WORDS.get(words) ?? words,
+      text: words,
       typed,
+      firstWord: words.split(' ', 1)[0]!,
       isLiteral: kind === 'literal',
       part,
       previous,
@@ -60,8 +66,15 @@ export function itemsOf(cursor: Cursor): Item[] {
   return items;
 }
 
-export const firstWordOf = ({ text }: Item): string => text.split(' ', 1)[0]!;
-
 /** A noun, verb or adjective, as far as can be told. */
 export const isContentWord = (item: Item | undefined): boolean =>
-  !!item && /^\p{L}/u.test(item.text) && !FUNCTION_WORDS.has(firstWordOf(item));
+  !!item && /^\p{L}/u.test(item.text) && !FUNCTION_WORDS.has(item.firstWord);
+
+const wordsIn = remembered(wordSet);
+
+/** `words` are between spaces. */
+export const isPrecededBy = ({ previous }: Item, words: string): boolean =>
+  !!previous && wordsIn(words).has(previous.text);
+
+export const isFollowedBy = ({ next }: Item, words: string): boolean =>
+  !!next && wordsIn(words).has(next.text);

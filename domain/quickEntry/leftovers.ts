@@ -1,85 +1,100 @@
 // All of the schedule or none: finds the words left in a title that could change what was read.
+import { isNumber, LARGEST_DOSE } from '@/domain/phrases/grammar/amounts';
 import { isPeriodAlone } from '@/domain/phrases/dateNamed';
 import { saysDay, saysRepeat, saysTime } from '@/domain/phrases/facts';
 import type { Facts } from '@/domain/phrases/facts';
-import { LABELS, wordSet } from '@/domain/phrases/wordClasses';
+import { FUNCTION_WORDS, LABELS } from '@/domain/phrases/wordClasses';
+import { LAST_DAY_OF_MONTH } from '@/domain/repeats/monthDays';
+import { isCalendarWord } from './calendarWords';
+import type { Doubt } from './calendarWords';
 import type { Verdicts } from './chooseParts';
-import { isContentWord } from './items';
+import { isContentWord, isPrecededBy } from './items';
 import type { Item, Span } from './items';
-import { isCalendarWord, partDoubts, wordDoubts } from './looseWords';
-import type { Doubt } from './looseWords';
-import { LEADING_QUALIFIERS, PERIOD_QUALIFIERS } from './qualifierWords';
-import { isQualifyingTail, opensWithQualifier } from './tails';
-
-const TAKES_A_NUMBER = wordSet('for take of x');
-/** Up to this, "2 tonight" is a dose. */
-const LARGEST_DOSE = 4;
+import { partDoubts } from './partDoubts';
+import { LEADING_QUALIFIERS, PERIOD_QUALIFIERS, REPEAT_QUALIFIERS } from './qualifierWords';
+import { isQualifyingTail, opensWithPreposition, opensWithQualifier } from './tails';
+import { wordDoubts } from './wordDoubts';
 
 /** The stretches of the title, which the schedule's parts divide. */
-function runsOf(items: Item[], isRead: (item: Item) => boolean): Item[][] {
+function runsOf(items: Item[], read: Set<Item>): Item[][] {
   const runs: Item[][] = [[]];
   for (const item of items) {
-    if (isRead(item)) runs.push([]);
+    if (read.has(item)) runs.push([]);
     else runs.at(-1)!.push(item);
   }
   return runs;
 }
 
-function doubtsThatMatter(facts: Facts): Set<Doubt> {
-  const repeats = saysRepeat(facts);
-  const isDaily = repeats && (facts.pace?.freq ?? 'daily') === 'daily';
-  const doubts = {
-    any: true,
-    repeat: repeats,
-    day: !saysDay(facts) && !isDaily,
-    time: !saysTime(facts),
-  };
-  return new Set((Object.keys(doubts) as Doubt[]).filter((doubt) => doubts[doubt]));
+function doubtsThatMatter(facts: Facts): Record<Doubt, boolean> {
+  const repeat = saysRepeat(facts);
+  const isDaily = repeat && (facts.pace?.freq ?? 'daily') === 'daily';
+  const hasDay = repeat ? isDaily || !!(facts.days ?? facts.eachDays) : saysDay(facts);
+  return { any: true, repeat, day: !hasDay, time: !saysTime(facts) };
 }
 
-/** "Not Friday", "most Mondays", "mid March", "dinner 7 tonight" */
-function qualifiesNext({ text, previous, next }: Item): boolean {
+/** "Dinner 7 tonight", "3 nights", "rent 15 each month" */
+function numberQualifies(item: Item, part: Item, all: Facts): boolean {
+  const { facts } = part.part!;
+  const number = Number(item.text);
+  if (LABELS.has(item.previous?.text ?? '')) return false;
+  if (isContentWord(part) && (facts.eachDays ?? facts.recurs)) return true;
+  if (isPrecededBy(item, 'for take of x')) return false;
+  if (facts.dayParts) return number > LARGEST_DOSE && number <= 12;
+  return facts.pace?.freq === 'monthly' && !saysDay(all) && number <= LAST_DAY_OF_MONTH;
+}
+
+/** "Not Friday", "most Mondays", "mid March", "up to twice a day" */
+function qualifiesNext(item: Item, all: Facts): boolean {
+  const { text, previous, next } = item;
   const facts = next?.part?.facts;
   if (!facts) return false;
-  if (LEADING_QUALIFIERS.has(text)) return !(text === 'after' && previous?.text === 'look');
+  if (LEADING_QUALIFIERS.has(text)) return !(text === 'after' && isPrecededBy(item, 'look'));
+  if (REPEAT_QUALIFIERS.has(text) && saysRepeat(facts)) return true;
   if (PERIOD_QUALIFIERS.has(text)) return !!facts.days && isPeriodAlone(facts.days);
+  // "Quarter to midnight"
+  if (text === 'to')
+    return !!facts.clocks && (isPrecededBy(item, 'quarter') || isNumber(previous?.text ?? ''));
   if (text === 'of') return !!previous && isCalendarWord(previous.text);
-  if (LABELS.has(previous?.text ?? '') || TAKES_A_NUMBER.has(previous?.text ?? '')) return false;
-  const mayBeHour = /^\d\d?$/.test(text) && Number(text) > LARGEST_DOSE && Number(text) <= 12;
-  return mayBeHour && !!facts.dayParts;
+  return isNumber(text) && numberQualifies(item, next, all);
 }
 
-const spanOf = (items: Item[]): Span => ({ start: items[0]!.start, end: items.at(-1)!.end });
+/** A small word at the end takes in what it leads: "except in August". */
+function spanOf(items: Item[]): Span {
+  const last = items.at(-1)!;
+  const led = FUNCTION_WORDS.has(last.text) ? last.next : undefined;
+  return { start: items[0]!.start, end: (led ?? last).end };
+}
 
 /** `facts` is what was read, and `read` the items that say it. */
 export function unreadIn(items: Item[], read: Set<Item>, verdicts: Verdicts, facts: Facts): Span[] {
-  const matter = doubtsThatMatter(facts);
+  const matters = doubtsThatMatter(facts);
   const raisesDoubt = (item: Item): boolean => {
+    const { part, next } = item;
     const verdict = verdicts.get(item);
     if (verdict === 'title' || verdict === 'unsure') return verdict === 'unsure';
     const describes =
-      !!item.next &&
-      isContentWord(item.next) &&
-      !read.has(item.next) &&
-      !isCalendarWord(item.next.text);
-    return (item.part ? partDoubts(item) : wordDoubts(item, describes)).some((doubt) =>
-      matter.has(doubt),
+      !!next && isContentWord(next) && !read.has(next) && !isCalendarWord(next.text);
+    return (part ? partDoubts(item, describes) : wordDoubts(item, describes)).some(
+      (doubt) => matters[doubt],
     );
   };
 
-  const runs = runsOf(items, (item) => read.has(item));
-  let hasTitleBegun = false;
+  const runs = runsOf(items, read);
+  const head = runs.find((run) => run.length > 0);
   return runs.flatMap((run, index) => {
     const last = run.at(-1);
     if (!last) return [];
     const isEnclosed = index < runs.length - 1;
-    const isQualifier = hasTitleBegun
-      ? isQualifyingTail(run, saysRepeat(facts), isEnclosed)
-      : index > 0 && opensWithQualifier(run);
-    hasTitleBegun = true;
-    if (isQualifier) return spanOf(run);
+    // No title starts with "in" or "over".
+    const isTail = run !== head || (matters.repeat && opensWithPreposition(run));
+    if (
+      isTail
+        ? isQualifyingTail(run, matters.repeat, isEnclosed)
+        : index > 0 && opensWithQualifier(run)
+    )
+      return spanOf(run);
     const from = run.findIndex(raisesDoubt);
     if (from >= 0) return spanOf(run.slice(from));
-    return isEnclosed && qualifiesNext(last) ? spanOf([last]) : [];
+    return isEnclosed && qualifiesNext(last, facts) ? spanOf([last]) : [];
   });
 }

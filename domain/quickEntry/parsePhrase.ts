@@ -1,16 +1,16 @@
 import { combine } from '@/domain/phrases/combine';
 import { Cursor } from '@/domain/phrases/cursor';
 import { Misfit, saysRepeat } from '@/domain/phrases/facts';
-import type { DayPart, Facts, PhraseContext } from '@/domain/phrases/facts';
-import { DAY_PART } from '@/domain/phrases/grammar/names';
+import type { Facts, PhraseContext, PhraseSchedule } from '@/domain/phrases/facts';
 import { scheduleOf } from '@/domain/phrases/schedule';
-import type { PhraseSchedule } from '@/domain/phrases/schedule';
 import { LONGEST_PHRASE } from '@/domain/phrases/wholeSchedule';
-import { chooseParts, JOINERS } from './chooseParts';
+import { chooseParts } from './chooseParts';
 import type { Verdicts } from './chooseParts';
+import { dayPartIn } from './dayPartHint';
 import { itemsOf } from './items';
 import type { Item, Span } from './items';
 import { unreadIn } from './leftovers';
+import { JOINERS } from './qualifierWords';
 import { settleRivals } from './rivals';
 import { requestIn, titleWithout } from './title';
 
@@ -32,18 +32,6 @@ export const asText = (text: string, unread: string[] = []): ParsedPhrase => ({
   unread,
 });
 
-const MEAL_TIMES = new Map<string, DayPart>([
-  ['breakfast', 'morning'],
-  ['dinner', 'evening'],
-  ['supper', 'evening'],
-]);
-
-/** "Evening class 7:30" and "dinner at 7" are not in the morning. */
-function dayPartIn(title: Item[]): DayPart | undefined {
-  const named = title.map(({ text }) => DAY_PART.get(text)?.[0]?.value).find(Boolean);
-  return named ?? MEAL_TIMES.get(title[0]?.text ?? '');
-}
-
 /** An "and" or "then" between two parts goes with them, unless it starts a second schedule. */
 function joinsParts(items: Item[], index: number, isRead: (item?: Item) => boolean): boolean {
   const [before, { text }, after] = [items[index - 1], items[index]!, items[index + 1]];
@@ -62,7 +50,7 @@ function joinsParts(items: Item[], index: number, isRead: (item?: Item) => boole
 /** A range sets its start and stays in the title, which is the only place for its end. */
 function isRange(facts: Facts, all: Facts, { repeat }: PhraseSchedule): boolean {
   if (facts.lastClock) return !all.everyMinutes;
-  return !repeat && !!(facts.isRun ?? (all.until && (facts.until ?? facts.days ?? facts.start)));
+  return !repeat && !!(facts.run ?? (all.until && (facts.until ?? facts.days ?? facts.start)));
 }
 
 function read(
@@ -127,7 +115,7 @@ export function parsePhrase(
   const items = all.filter((item) => !request.includes(item));
   const readWith = (offered?: Item): [ParsedPhrase, Verdicts] => {
     const verdicts = chooseParts(items, offered);
-    settleRivals(items, verdicts);
+    settleRivals(items, verdicts, request);
     if ([...verdicts.values()].includes('read'))
       return [read(phrase, items, verdicts, context, request, offered), verdicts];
     const isRequest = request.at(-1)?.text === 'to' && request.at(-1)!.previous?.text === 'me';

@@ -1,63 +1,75 @@
 // Schedule words that are part of a name: "Friday Night Lights", "USA Today", "Black Friday".
 import { MONTH, WEEKDAY, WEEKDAYS } from '@/domain/phrases/grammar/names';
-import { TASK_VERBS, wordSet } from '@/domain/phrases/wordClasses';
-import { firstWordOf, isContentWord } from './items';
+import { TASK_VERBS } from '@/domain/phrases/wordClasses';
+import { isContentWord, isPrecededBy } from './items';
 import type { Item } from './items';
 
-const CAPITALISED = /^\p{Lu}\p{Ll}\D*$/u;
-const NAMES_A_DAY = wordSet(
-  'ash black cyber easter good holy maundy palm pancake ruby shrove super taco whit',
-);
-const TAKES_A_NAME = wordSet(
-  'buy cancel listen play read record renew rent rewatch see stream the to watch',
-);
+/** A name is `sure` if it cannot also be a date beside a person's name: "dentist Friday Dr Patel". */
+export type Names = Map<Item, 'sure' | 'likely'>;
+
+const NAMES_A_DAY =
+  'ash black cyber easter good holy maundy mr mrs ms palm pancake ruby shrove super taco whit';
+const TAKES_A_NAME =
+  'buy cancel listen play read record renew rent rewatch see stream the to watch';
+const OPENS_WITH_A_WORK = /^(?:read|watch|rewatch|stream|cancel|renew)$/;
+
+const isCapitalised = (item: Item | undefined): boolean =>
+  !!item && /^\p{Lu}\p{Ll}\D*$/u.test(item.typed);
+
+const followsCapital = ({ previous }: Item): boolean =>
+  !!previous?.previous && !previous.part && /^\p{Lu}/u.test(previous.typed);
 
 const isAlwaysCapital = (word: string): boolean =>
   WEEKDAY.has(word) || WEEKDAYS.has(word) || MONTH.has(word);
 
-/** `isInName` says whether the next item is. */
-function opensName(item: Item, isFirst: boolean, isInName: (item: Item) => boolean): boolean {
+/** "Sunday Times", but not "Tomorrow Sam arrives" */
+function opensName(item: Item, isFirst: boolean, names: Names): boolean {
   const { next, part } = item;
-  // "Tomorrow Sam arrives"
-  if (!next || !CAPITALISED.test(next.typed) || (isFirst && part!.standing === 'firm'))
-    return false;
-  return next.part ? isInName(next) : isContentWord(next) && !TASK_VERBS.has(next.text);
+  if (!next || !isCapitalised(next) || (isFirst && part!.standing === 'firm')) return false;
+  return next.part ? names.has(next) : isContentWord(next) && !TASK_VERBS.has(next.text);
 }
 
-/** The parts that are in names. One is `sure` if it cannot also be a date before a person's name. */
-export function namesIn(items: Item[]): Map<Item, 'sure' | 'likely'> {
-  const names = new Map<Item, 'sure' | 'likely'>();
+/** "Midnight in Paris", "Tuesdays with Morrie" */
+const linksToName = ({ previous, next }: Item): boolean =>
+  !previous?.part && !!next && !next.part && !isContentWord(next) && isCapitalised(next.next);
+
+/** "Around the World in 80 Days", "Guardian Weekly" */
+function endsName(item: Item): boolean {
+  const { typed, part } = item;
+  const hasCapitalUnit = /^in \S+ (?:Minute|Hour|Day|Week)s$/.test(typed);
+  return (
+    followsCapital(item) && (hasCapitalUnit || (part!.standing === 'adverb' && isCapitalised(item)))
+  );
+}
+
+function nameOf(
+  item: Item,
+  items: Item[],
+  hasSmallWords: boolean,
+  names: Names,
+): 'sure' | 'likely' | undefined {
+  const isFirst = item === items[0];
+  const word = item.firstWord;
+  if (WEEKDAY.has(word) && isPrecededBy(item, NAMES_A_DAY)) return 'likely';
+  if (OPENS_WITH_A_WORK.test(items[0]!.text) && endsName(item)) return 'sure';
+  if (!isCapitalised(item)) return undefined;
+  const isTitled = isPrecededBy(item, TAKES_A_NAME);
+  if (opensName(item, isFirst, names)) return isTitled || item.previous?.part ? 'sure' : 'likely';
+  // A capital means something only where the user has not given one to every word.
+  const standsOut = hasSmallWords && !isFirst && !isAlwaysCapital(word);
+  if (standsOut && (isTitled || followsCapital(item)))
+    return isTitled || /^\p{Lu}+$/u.test(item.previous!.typed) ? 'sure' : 'likely';
+  return (standsOut || (!isFirst && WEEKDAYS.has(item.text))) && linksToName(item)
+    ? 'likely'
+    : undefined;
+}
+
+export function namesIn(items: Item[]): Names {
+  const names: Names = new Map();
   const hasSmallWords = items.some(({ typed }) => /^\p{Ll}/u.test(typed));
-  for (let index = items.length - 1; index >= 0; index--) {
-    const item = items[index]!;
-    const { part, previous, typed } = item;
-    if (!part) continue;
-    if (previous && NAMES_A_DAY.has(previous.text) && WEEKDAY.has(firstWordOf(item)))
-      names.set(item, 'likely');
-    if (!CAPITALISED.test(typed)) continue;
-    const followsCapital =
-      index > 1 && !!previous && !previous.part && /^\p{Lu}/u.test(previous.typed);
-    const standsOut = hasSmallWords && index > 0 && !isAlwaysCapital(firstWordOf(item));
-    // "Midnight in Paris", "Tuesdays with Morrie"
-    const linksToName =
-      !isContentWord(item.next) &&
-      !item.next?.part &&
-      CAPITALISED.test(item.next?.next?.typed ?? '');
-    if (linksToName && !previous?.part && (standsOut || (index > 0 && WEEKDAYS.has(item.text))))
-      names.set(item, 'likely');
-    const isTitled = !!previous && TAKES_A_NAME.has(previous.text);
-    if (
-      opensName(item, index === 0, (next) => names.has(next)) ||
-      (standsOut && (followsCapital || isTitled))
-    )
-      names.set(
-        item,
-        isTitled ||
-          previous?.part ||
-          (standsOut && followsCapital && /^\p{Lu}+$/u.test(previous.typed))
-          ? 'sure'
-          : 'likely',
-      );
+  for (const item of [...items].reverse()) {
+    const name = item.part && nameOf(item, items, hasSmallWords, names);
+    if (name) names.set(item, name);
   }
   return names;
 }

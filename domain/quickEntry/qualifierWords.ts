@@ -6,24 +6,22 @@ export const QUALIFIERS = wordSet(`
   ago alternate alternating approx approximately barring depending during except excepted excepting
   excl excluded excluding every ish maybe occasionally only onward onwards otherwise perhaps
   permitting possibly provided providing regularly roughly sometimes tapering tbc tbd thereafter
-  thrice throughout til till twice unless until usually whenever while whilst yesterday
-  bd tds tid qds qid qd qhs prn nocte mane`);
-
-/** They qualify it too, except in a question: "ask if it came". */
-export const CONDITIONS = wordSet('if when once');
-export const ASKING = wordSet('ask check confirm decide know out see tell');
+  thrice throughout til twice unless until usually whenever while whilst yesterday
+  earlier advance same pcm bd tds tid qds qid qd qod qhs prn nocte mane b.i.d t.i.d q.i.d`);
 
 /** They qualify the part that follows them. */
 export const LEADING_QUALIFIERS = wordSet(`
-  after all almost any around before between beyond bi but either ev even few following last most
-  nearly neither never next no nor not odd or other past previous quarter half second semi several
-  since some than third within`);
+  after all almost and any around before between beyond bi but either ev even few following last most
+  nearly neither never next no nor not odd or other past previous second semi several
+  since some than then third within`);
+/** They qualify a repeat that follows them: "up to twice a day". */
+export const REPEAT_QUALIFIERS = wordSet('about least max maximum minimum of to');
 /** They qualify a period that follows them: "mid March". */
 export const PERIOD_QUALIFIERS = wordSet('early late later mid sometime');
 
 /** They qualify a part from any later place. */
 export const TRAILING_QUALIFIERS = wordSet(`
-  again apart before begin beginning between but earlier early either else end ending ends even
+  after again apart before begin beginning between but earlier early either else end ending ends even
   finish following gap gaps increase increasing last late later least less max maximum min minimum
   minus more most neither never next no nor not odd or other pause plus previous random reduce
   reducing remind reminder repeat since skip skipping so start starting starts stop then through
@@ -34,14 +32,14 @@ export const GOVERNORS = wordSet(`
   after around at before by early following from in last late mid next on outside over per since this through
   thru within`);
 
-export const UNITS = wordSet('day night week wk weekday weekend fortnight month quarter year yr');
+export const UNITS = wordSet('day week wk weekday weekend fortnight month quarter year yr');
 export const HOLIDAYS = wordSet(`
   christmas xmas easter thanksgiving halloween diwali eid hanukkah passover nye valentine's
-  valentines payday`);
+  valentines year's payday`);
 /** Stretches of the calendar, and events that stand for a date. */
 export const SEASONS = wordSet(`
   spring summer autumn fall winter season term semester half-term term-time termtime lent advent
-  ramadan holiday hols vacation break moon solstice equinox birthday anniversary eve time period
+  ramadan holiday hols vacation break moon solstice equinox birthday anniversary eve night time period
   cycle shift`);
 /** Moments of a day that no clock gives. */
 export const MOMENTS = wordSet(`
@@ -60,3 +58,11 @@ export const PLACES = wordSet(`
   studio room kitchen garden garage fridge zoom teams skype online phone app account card
   eye eyes ear ears nostril nostrils nose mouth face skin hand hands arm arms leg legs foot feet knee
   knees thigh side stomach water rash`);
+
+export const ARTICLES = wordSet('a an the my our your his her their any');
+export const JOINERS = wordSet('and then but');
+/** What follows one is spoken of, and is not when the task is. */
+export const TOPICS = wordSet('about re regarding');
+export const TAKES_A_PERSON = wordSet(
+  'and ask call email for from meet message pay phone ring see tell text to up visit with',
+);

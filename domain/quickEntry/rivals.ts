@@ -1,15 +1,22 @@
-// Parts that stand apart in a phrase and speak of the same thing.
+// Parts that count each by itself, and may not beside the others.
 import { isPeriodAlone } from '@/domain/phrases/dateNamed';
 import { saysDay, saysRepeat, saysTime } from '@/domain/phrases/facts';
 import type { Facts } from '@/domain/phrases/facts';
+import { wordSet } from '@/domain/phrases/wordClasses';
 import { partBeside } from './chooseParts';
 import type { Verdict, Verdicts } from './chooseParts';
+import { isContentWord } from './items';
 import type { Item } from './items';
 
 /** Parts in a row, with no word of the title between them. */
 type Chain = Item[];
+type Test = (facts: Facts) => unknown;
 
-const FRACTION = /^(?:1\/[234]|2\/3|3\/4)$/;
+const FRACTION = /^(?:1\/[1-4]|2\/3|3\/4)$/;
+/** Beside a repeat, "2 weeks from Monday" and "this weekend" may be how long it lasts. */
+const MAY_BE_SPAN = /^(?!on |in ).*(?:days?|weeks?|months?) from |weekend$/;
+const PURPOSE = wordSet('for');
+const OTHER_CLAUSE = wordSet('about re regarding that is are was expires');
 
 function chainsOf(items: Item[], verdicts: Verdicts): Chain[] {
   const chains: Chain[] = [];
@@ -22,58 +29,84 @@ function chainsOf(items: Item[], verdicts: Verdicts): Chain[] {
   return chains;
 }
 
-const those = (chain: Chain, says: (facts: Facts) => unknown): Item[] =>
-  chain.filter(({ part }) => says(part!.facts));
+const those = (chain: Chain, says: Test): Item[] => chain.filter(({ part }) => says(part!.facts));
 
-const has = (chain: Chain, says: (facts: Facts) => unknown): boolean =>
-  those(chain, says).length > 0;
+const has = (chain: Chain, says: Test): boolean => chain.some(({ part }) => says(part!.facts));
+
+const namesDate: Test = ({ days }) => days && !isPeriodAlone(days);
+
+/** Whether one of `words` is in the clause that leads up to the item. */
+const follows = ({ previous }: Item, words: Set<string>): boolean =>
+  !!previous && !previous.part && (words.has(previous.text) || follows(previous, words));
 
 /** "A cake for Saturday", "notes from Friday" */
 const isTopic = ([first]: Chain): boolean =>
   (first!.previous?.text === 'for' || first!.text.startsWith('from ')) &&
   !saysRepeat(first!.part!.facts);
 
-/** The date in "every day revise for the exam on 5 March" is the exam's. */
-const isOfPurpose = ({ previous }: Item): boolean =>
-  !!previous && !previous.part && (previous.text === 'for' || isOfPurpose(previous));
-
-const namesDate = ({ days }: Facts): boolean => !!days && !isPeriodAlone(days);
-
-/** Gives rivals that lose to the title, and marks those that nothing decides. */
-export function settleRivals(items: Item[], verdicts: Verdicts): void {
-  const set = (chain: Item[], verdict: Verdict): void =>
-    chain.forEach((item) => verdicts.set(item, verdict));
-  let chains = chainsOf(items, verdicts);
+/** What a task is for gives way to when it is to be done. */
+function outdoneTopics(chains: Chain[]): Item[] {
   const repeats = chains.some((chain) => has(chain, saysRepeat));
-  const main = chains.filter((chain) => !isTopic(chain));
-  const [hasDay, hasTime] = [saysDay, saysTime].map((says) =>
-    main.some((chain) => has(chain, says)),
-  );
-  for (const chain of chains.filter(isTopic)) {
-    const isOutdone = repeats ? false : has(chain, saysDay) ? hasDay : hasTime;
-    if (isOutdone) set(chain, 'loose');
-    else if (repeats && chain[0]!.part!.facts.days) set(chain.slice(0, 1), 'loose');
-  }
+  const main = chains.filter((chain) => !isTopic(chain)).flat();
+  return chains.filter(isTopic).flatMap((chain) => {
+    const [first, ...rest] = chain;
+    if (first!.part!.facts.days && (repeats || has(rest, ({ days }) => days?.date))) return first!;
+    return !repeats && has(main, has(chain, saysDay) ? saysDay : saysTime) ? chain : [];
+  });
+}
 
-  chains = chainsOf(items, verdicts);
-  const timed = chains.filter((chain) => has(chain, ({ clocks }) => clocks));
-  if (timed.length > 1) set(those(timed.at(-1)!, saysTime), 'unsure');
+/** What would set a repeat's start or time, and as likely means something else. */
+function unsureBesideRepeat(chains: Chain[]): Item[] {
+  const all = chains.flat();
+  const freq = those(all, ({ pace }) => pace)[0]?.part!.facts.pace!.freq;
+  const isDaily = (freq ?? 'daily') === 'daily' && !has(all, ({ eachDays }) => eachDays);
+  const timed = those(all, saysTime);
+  const isUnsure = (item: Item, chain: Chain): boolean => {
+    const { text, previous, part } = item;
+    const { days, clocks, dayParts } = part!.facts;
+    // "Netflix 10.45 monthly"
+    if (clocks && /^[\d.]+$/.test(text) && (freq === 'monthly' || freq === 'yearly')) return true;
+    // "Every morning until Friday night"
+    if ((clocks ?? dayParts) && previous?.part?.facts.until)
+      return timed.length > 1 || (!clocks && isContentWord(item));
+    if (!days || freq === 'yearly') return false;
+    // "Warfarin 1/2 daily", "buy Sun daily"
+    if (
+      FRACTION.test(text) ||
+      (isDaily && /^(?:\d+\/\d+|sun)$/.test(text)) ||
+      MAY_BE_SPAN.test(text)
+    )
+      return true;
+    // "Every day revise for the exam on 5 March"
+    const isOwn = !isDaily && !days.month && !days.date && !days.period;
+    return !isOwn && !has(chain, saysRepeat) && follows(chain[0]!, PURPOSE);
+  };
+  return chains.flatMap((chain) => chain.filter((item) => isUnsure(item, chain)));
+}
+
+/** Of two dates the later in the phrase counts, unless the earlier is plainly the task's. */
+function settleDates(dated: Chain[], isAskedFor: (item: Item) => boolean): [Item[], Verdict] {
+  const [first, last] = [dated[0]!, dated.at(-1)!];
+  if (isAskedFor(first[0]!)) return [dated.slice(1).flat(), 'title'];
+  const earlier = dated.slice(0, -1).flat();
+  return [earlier, has(earlier, saysTime) || follows(last[0]!, OTHER_CLAUSE) ? 'unsure' : 'title'];
+}
+
+/** Gives rivals that lose to the title, and marks those that nothing decides. `request` is "remind me". */
+export function settleRivals(items: Item[], verdicts: Verdicts, request: Item[]): void {
+  const set = (some: Item[], verdict: Verdict): void =>
+    some.forEach((item) => verdicts.set(item, verdict));
+  set(outdoneTopics(chainsOf(items, verdicts)), 'loose');
+  let chains = chainsOf(items, verdicts);
   const dated = chains.filter((chain) => has(chain, namesDate));
-  if (repeats) {
-    // "Warfarin 1/2 daily"
-    const isYearly = chains.some((chain) => has(chain, ({ pace }) => pace?.freq === 'yearly'));
-    if (!isYearly)
-      set(
-        dated.flat().filter(({ text }) => FRACTION.test(text)),
-        'unsure',
-      );
-    for (const chain of dated.filter((each) => !has(each, saysRepeat) && isOfPurpose(each[0]!)))
-      set(
-        those(chain, ({ days }) => days?.month ?? days?.date),
-        'unsure',
-      );
-    return;
-  }
-  // Of two dates the later in the phrase counts, unless the earlier has the time.
-  for (const chain of dated.slice(0, -1)) set(chain, has(chain, saysTime) ? 'unsure' : 'title');
+  if (has(chains.flat(), saysRepeat)) set(unsureBesideRepeat(chains), 'unsure');
+  else if (dated.length > 1)
+    set(
+      ...settleDates(
+        dated,
+        ({ previous }) => previous?.text === 'me' && request.includes(previous),
+      ),
+    );
+  chains = chainsOf(items, verdicts).filter((chain) => has(chain, ({ clocks }) => clocks));
+  if (chains.length > 1) set(those(chains.at(-1)!, saysTime), 'unsure');
 }

@@ -1,18 +1,30 @@
 // Words that follow a part. They are taken for a qualifier unless they are shown to be the title's.
 import { LABELS, MEASURES, TASK_VERBS, wordSet } from '@/domain/phrases/wordClasses';
-import { JOINERS } from './chooseParts';
+import { isCalendarWord } from './calendarWords';
 import { isContentWord } from './items';
 import type { Item } from './items';
-import { isCalendarWord } from './looseWords';
-import { GOVERNORS, MOMENTS, PLACES, TRAILING_QUALIFIERS, ZONES } from './qualifierWords';
+import {
+  GOVERNORS,
+  JOINERS,
+  MOMENTS,
+  PLACES,
+  TOPICS,
+  TRAILING_QUALIFIERS,
+  ZONES,
+} from './qualifierWords';
 
-const TOPICS = wordSet('about re regarding');
 /** What follows one of these is a person or a thing. */
 const LINKS = wordSet('with w via using into at to');
 /** What follows one of these can be a place or a time. */
 const EITHER_WAY = wordSet('in on from for by under');
+/** Qualifiers that can also open a title: "every Monday start the boiler". */
+const VERBS = wordSet('start stop finish begin end remind repeat skip pause');
+/** Up to this length, a word alone may be a slip for a day. */
+const SHORT_WORD = 4;
 
 const isFigure = (item: Item | undefined): boolean => !!item && /^\d/.test(item.text);
+
+const isTime = ({ text, isLiteral }: Item): boolean => !isLiteral && isCalendarWord(text);
 
 /** "£850", "500mg", "2 tablets", "one puff" */
 function isQuantity({ text, next }: Item): boolean {
@@ -25,35 +37,58 @@ const isDailyMoment = ({ text, next }: Item): boolean =>
   (text === 'before' || text === 'after') && MOMENTS.has(next?.text ?? '');
 
 const qualifies = (item: Item): boolean =>
-  !item.isLiteral &&
-  (TRAILING_QUALIFIERS.has(item.text) || item.text === 'after') &&
-  !isDailyMoment(item) &&
-  !(item.text === 'min' && isFigure(item.previous));
+  TRAILING_QUALIFIERS.has(item.text) && !isDailyMoment(item) && !isQuantity(item.previous ?? item);
 
-function continuesTitle(run: Item[]): boolean {
-  const first = run[0]!;
+/** "Blood pressure", "(green)". A qualifier needs a small word, a number, an adverb or a participle. */
+const isNounPhrase = (words: Item[]): boolean =>
+  words.every((item) => isContentWord(item) && !/(?:ing|[^e]ed|ly|al|ble|ive)$/.test(item.text)) &&
+  (words.length > 1 || words[0]!.text.length > SHORT_WORD);
+
+/** With `isEnclosed`, a part follows, which a new clause would claim: "daily, review in 2 weeks". */
+function continuesTitle(words: Item[], isEnclosed: boolean): boolean {
+  const first = words[0]!;
   const { text, next } = first;
   if (first.isLiteral || isQuantity(first) || isDailyMoment(first)) return true;
-  if (TASK_VERBS.has(text) || PLACES.has(text) || LABELS.has(text)) return true;
-  if (text === 'and') return run.length > 1 && continuesTitle(run.slice(1));
-  if (!next || next !== run[1]) return false;
-  if (isQuantity(next) || text.startsWith('w/')) return true;
+  if (PLACES.has(text) || LABELS.has(text)) return true;
+  if (TASK_VERBS.has(text) || isNounPhrase(words)) return !isEnclosed;
+  if (!next || next !== words[1]) return text.startsWith('w/');
+  if (text === 'and') return continuesTitle(words.slice(1), isEnclosed);
+  if (isQuantity(next)) return true;
   if (isFigure(next)) return text === 'with' || (text === 'at' && isContentWord(next.next));
-  if (LINKS.has(text) || (text === 'for' && isContentWord(next))) return true;
-  return EITHER_WAY.has(text) && run.some((item) => PLACES.has(item.text));
+  if (LINKS.has(text) || (text === 'for' && isContentWord(next) && !isEnclosed)) return true;
+  return EITHER_WAY.has(text) && words.some((item) => PLACES.has(item.text));
 }
 
-/** Whether the words that open a title after a part are more of the schedule: "not in August, swim". */
-export function opensWithQualifier(run: Item[]): boolean {
-  const first = run[0]!;
-  const isBareFigure = /^[\d:.]+$/.test(first.text) && !(run[1] && isContentWord(first.next));
-  const isVerb =
-    /^(?:start|stop|finish|begin|end|remind|repeat|skip|pause)$/.test(first.text) && run.length > 1;
+export const opensWithPreposition = ([first]: Item[]): boolean =>
+  [GOVERNORS, EITHER_WAY, LINKS].some((words) => words.has(first!.text)) ||
+  (qualifies(first!) && !isContentWord(first));
+
+/** Whether the first word after a part is more of the schedule, wherever the title is. */
+export function opensWithQualifier(words: Item[]): boolean {
+  const first = words[0]!;
+  const isAlone = words.length === 1;
+  const isBareFigure = /^[\d:.]+$/.test(first.text) && (isAlone || !isContentWord(first.next));
+  const isVerb = VERBS.has(first.text) && !isAlone;
   return (
     (qualifies(first) && !isVerb) ||
     ZONES.has(first.text) ||
     isBareFigure ||
-    (JOINERS.has(first.text) && run.length === 1)
+    (isAlone && JOINERS.has(first.text))
+  );
+}
+
+/** Few words can move one date, so here it is they that must show themselves. */
+function movesDate(words: Item[], isEnclosed: boolean): boolean {
+  const first = words[0]!;
+  const saysWhen = GOVERNORS.has(first.text) || first.text === 'of';
+  if (saysWhen)
+    return words.some((item, index) => isTime(item) && !isContentWord(words[index + 1]));
+  if (isTime(first)) return true;
+  if (continuesTitle(words, false)) return false;
+  // "Mon wef fri", "tomorrow 3pn"
+  return (
+    (isEnclosed && words.length === 1) ||
+    (isFigure(first) && !/^\d+(?:st|nd|rd|th)?$/.test(first.text))
   );
 }
 
@@ -61,23 +96,9 @@ export function opensWithQualifier(run: Item[]): boolean {
 export function isQualifyingTail(run: Item[], repeats: boolean, isEnclosed: boolean): boolean {
   const topic = run.findIndex(({ text }) => TOPICS.has(text));
   const words = topic < 0 ? run : run.slice(0, topic);
-  const first = words[0];
-  if (!first) return false;
+  if (words.length === 0) return false;
   if (opensWithQualifier(words) || words.some(qualifies)) return true;
-  const isTime = ({ text, isLiteral }: Item): boolean => !isLiteral && isCalendarWord(text);
-  if (repeats) return words.some(isTime) || !continuesTitle(words);
-  if (continuesTitle(words) && !GOVERNORS.has(first.text)) return false;
-  const isLoneWord = isEnclosed && run.length === 1;
-  const saysWhen =
-    (isTime(first) || GOVERNORS.has(first.text) || first.text === 'of') &&
-    words
-      .slice(0, 4)
-      .some((item) => isTime(item) && !isContentWord(words[words.indexOf(item) + 1]));
-  return (
-    isLoneWord ||
-    isTime(first) ||
-    saysWhen ||
-    (isFigure(first) && !/^\d+(?:st|nd|rd|th)?$/.test(first.text)) ||
-    words.some(({ text }) => text === 'time' || ZONES.has(text))
-  );
+  return repeats
+    ? words.some(isTime) || !continuesTitle(words, isEnclosed)
+    : movesDate(words, isEnclosed);
 }

@@ -9,8 +9,9 @@ export function requestIn(items: Item[]): Item[] {
   if (at < 0) return [];
   const words = items.slice(items[at - 1]?.text === 'please' ? at - 1 : at, at + 2);
   const after = items.findIndex((item, index) => index > at + 1 && !item.part);
-  const to = items[after]?.text === 'to' ? [items[after]!] : [];
-  if (after === at + 2) return to.length > 0 ? [...words, ...to] : [];
+  const link = items[after]?.text;
+  if (after === at + 2) return link === 'to' ? [...words, items[after]!] : [];
+  const to = /^(?:to|about|that|of)$/.test(link ?? '') ? [items[after]!] : [];
   const isFirstPart = items.slice(0, at).every(({ part }) => !part) && at + 2 < items.length;
   return isFirstPart ? [...words, ...to] : [];
 }
@@ -27,7 +28,7 @@ export function titleWithout(phrase: string, spans: Span[]): string {
       [title, rest] = [title.slice(0, -1).trimEnd(), rest.slice(1).replace(/^[,.;:!?]*\s*/, '')];
     title = title.replace(/[,;:]$|\s[-–—]$/, '');
     if (!title) rest = rest.replace(/^[-–—]\s*/, '');
-    title = `${title} ${rest}`.trim();
+    title = `${title}${/^[)\]]/.test(rest) ? '' : ' '}${rest}`.trim();
   }
   return title;
 }

@@ -1,6 +1,7 @@
 // Numbers and lengths of time, in digits or words.
 import { tableOf } from '@/domain/phrases/cursor';
 import type { Cursor, Table } from '@/domain/phrases/cursor';
+import { DIGITS, opening } from '@/domain/phrases/opening';
 import { FUNCTION_WORDS, MEASURES } from '@/domain/phrases/wordClasses';
 import { DAY_MINUTES } from '@/domain/time/localDate';
 import { DAY_PART, MONTH, UNIT, WEEKDAY, WEEKDAYS } from './names';
@@ -17,6 +18,8 @@ const ORDINALS = countingUp(
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth',
 );
 const TENTHS = countingUp('tenth twentieth thirtieth', 10);
+/** Up to this, a number beside a time may be a dose: "2 at night". */
+export const LARGEST_DOSE = 4;
 const SUFFIX = 'st|nd|rd|th';
 
 const LETTER_UNITS = tableOf<Length>({
@@ -38,6 +41,9 @@ const MINUTES: Partial<Record<Unit, number>> = {
   week: 7 * DAY_MINUTES,
 };
 
+export const isNumber = (word: string): boolean =>
+  /^\d+$/.test(word) || ONES.has(word) || TENS.has(word);
+
 export function readDigits(cursor: Cursor): number | undefined {
   const { kind, text } = cursor.peek();
   if (kind !== 'digits') return undefined;
@@ -49,24 +55,27 @@ export function readDigits(cursor: Cursor): number | undefined {
 const readOnes = (cursor: Cursor, table: Table<number>): number | undefined =>
   cursor.past('-', () => [cursor.pick(table)].find((ones) => ones && ones < 10));
 
-export function readCount(cursor: Cursor): number | undefined {
+export const readCount = opening([DIGITS, ONES, TENS], (cursor): number | undefined => {
   const digits = readDigits(cursor);
   if (digits !== undefined) return cursor.takeGlued(SUFFIX) ? undefined : digits;
   const ones = cursor.pick(ONES);
   if (ones) return ones;
   const tens = cursor.pick(TENS);
   return tens && tens + (readOnes(cursor, ONES) ?? 0);
-}
+});
 
-export function readOrdinal(cursor: Cursor): number | undefined {
-  const digits = readDigits(cursor);
-  if (digits !== undefined) return cursor.takeGlued(SUFFIX) ? digits : undefined;
-  const word = cursor.pick(ORDINALS) ?? cursor.pick(TENTHS);
-  if (word) return word;
-  const tens = cursor.pick(TENS);
-  const ones = tens && readOnes(cursor, ORDINALS);
-  return ones && tens + ones;
-}
+export const readOrdinal = opening(
+  [DIGITS, ORDINALS, TENTHS, TENS],
+  (cursor): number | undefined => {
+    const digits = readDigits(cursor);
+    if (digits !== undefined) return cursor.takeGlued(SUFFIX) ? digits : undefined;
+    const word = cursor.pick(ORDINALS) ?? cursor.pick(TENTHS);
+    if (word) return word;
+    const tens = cursor.pick(TENS);
+    const ones = tens && readOnes(cursor, ORDINALS);
+    return ones && tens + ones;
+  },
+);
 
 /** Undefined for months and years, which have no fixed length. */
 export function minutesIn({ count, unit }: Length): number | undefined {
@@ -87,7 +96,7 @@ function readDecimals(cursor: Cursor): number | undefined {
 }
 
 /** "a week", "90 mins", "1.5 hours", "an hour and a half", "30m" */
-export function readOneUnit(cursor: Cursor): Length | undefined {
+export const readOneUnit = opening([FRACTIONS, 'a|an', readCount], (cursor): Length | undefined => {
   const fraction = cursor.pick(FRACTIONS);
   if (fraction) return fraction;
   const count = cursor.take('a|an') ? 1 : readCount(cursor);
@@ -97,9 +106,9 @@ export function readOneUnit(cursor: Cursor): Length | undefined {
   if (!each) return undefined;
   const half = cursor.take('and a half') ? 0.5 : 0;
   return whole({ count: (count + extra + half) * each.count, unit: each.unit });
-}
+});
 
-const SMALLER: Partial<Record<Unit, Unit>> = { hour: 'minute', week: 'day' };
+const SMALLER: Partial<Record<Unit, Unit>> = { hour: 'minute', day: 'hour', week: 'day' };
 
 /** As `readOneUnit`, and also "1 hour 30 minutes", "1h30" and "2 weeks and 3 days". */
 export function readLength(cursor: Cursor, joiner = 'and'): Length | undefined {
@@ -124,4 +133,10 @@ export function seesOtherWord(cursor: Cursor): boolean {
   const { kind, text } = cursor.peek();
   const isCalendarWord = [WEEKDAY, WEEKDAYS, MONTH, DAY_PART].some((names) => names.has(text));
   return kind === 'letters' && !isCalendarWord && !FUNCTION_WORDS.has(text);
+}
+
+/** Whether an amount comes before the cursor, which "a week" would make a rate: "15mg a week". */
+export function followsAmount(cursor: Cursor): boolean {
+  const { kind, text } = cursor.peek(-1);
+  return kind === 'digits' || isNumber(text) || MEASURES.has(text);
 }

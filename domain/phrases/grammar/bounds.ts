@@ -1,41 +1,40 @@
-// Where a repeat starts and ends: "starting in april", "until 20 Jan", "for six weeks", "10 times"
+// Where a repeat starts and ends: "starting in april", "until 20 Jan", "from 5 to 20 Feb"
 import type { Cursor } from '@/domain/phrases/cursor';
+import { bound } from '@/domain/phrases/facts';
 import type { Days, Facts, Reading, TimesOfDay } from '@/domain/phrases/facts';
+import { opening } from '@/domain/phrases/opening';
 import { onDates } from '@/domain/repeats/monthDays';
-import type { Course } from '@/domain/repeats/rule';
-import { DAY_MINUTES } from '@/domain/time/localDate';
-import { minutesIn, readCount, readDigits, readLength } from './amounts';
+import { readDigits, seesOtherWord } from './amounts';
 import { readDays } from './days';
-import { DAY_PARTS, THROUGH, UNIT } from './names';
+import { THROUGH } from './names';
 import { readMonth, readPeriod, readYear } from './periods';
 import { readClocks, readDayPartList, readPartOfToday } from './timesOfDay';
 import { readNamedDays } from './weekdays';
 
 const FROM = 'from|as of|as from|with effect from';
 const STARTING =
-  'starting|starts|start|beginning|begins|begin|commencing|effective|first on|first one|first dose|first due';
+  'starting|starts|start|started|since|beginning|begins|begin|commencing|effective|first on|first one|first dose|first due';
 const UNTIL = "until|till|til|untill|' til|up to|up until|up till";
+const ENDLESS = 'forever|for ever|indefinitely|ongoing|until further notice';
 const ENDING = 'ending|ends|end|finishing|finishes|finish|stopping|stop|last one|last dose|last on';
-const ROUNDS =
-  'times|time|x|×|occurrences|repeats|sessions|doses|lessons|classes|payments|instalments|installments|visits|appointments';
-/** Up to this, "2 doses" may be what is taken each time. */
-const LARGEST_DOSE = 4;
-/** Up to this, "for 3 hours" is how long the task takes. */
-const LONGEST_TASK_MINUTES = 12 * 60;
-
-const bound = (facts: Facts): Reading => ({ facts, standing: 'bound' });
+const JOINERS = new Set(THROUGH.split('|'));
+/** In tokens: "Friday the 24th of October 2028" */
+const LONGEST_DATE = 7;
 
 /** One day or period, with what else its words say. */
 function readDayOrPeriod(cursor: Cursor): Facts | undefined {
   const facts = readDays(cursor)?.facts;
-  if (facts) return facts.eachDays || facts.isRun ? undefined : facts;
+  if (facts) return facts.eachDays || facts.run ? undefined : facts;
   const year = cursor.attempt(readYear);
   const days = year ? { year } : readMonth(cursor);
   return days && { days };
 }
 
 function readStartTime(cursor: Cursor, isLed: boolean): Facts | undefined {
-  const dayParts = cursor.past('in the|at', readDayPartList);
+  // "From 15 March night shift"
+  const dayParts =
+    cursor.after('in the|at', readDayPartList) ??
+    cursor.attempt(() => [readDayPartList(cursor)].find(() => !seesOtherWord(cursor)));
   const clocks = cursor.attempt(() => readClocks(cursor, isLed))?.facts;
   return (dayParts ?? clocks) && { ...dayParts, ...clocks };
 }
@@ -61,14 +60,14 @@ function readBeginning(cursor: Cursor): Reading | undefined {
   return facts && bound(asStart(facts));
 }
 
-export const readStart = (cursor: Cursor): Reading | undefined => cursor.after(FROM, readBeginning);
+export const readStart = opening([FROM], (cursor) => cursor.after(FROM, readBeginning));
 
 /** "from monday to friday" names the days of each week. */
-export function readFromRun(cursor: Cursor): Reading | undefined {
+export const readFromRun = opening(['from'], (cursor): Reading | undefined => {
   const named = cursor.after('from', readNamedDays);
   if (named?.form !== 'run') return undefined;
-  return { facts: { days: { weekdays: named.weekdays }, isRun: true }, standing: 'firm' };
-}
+  return { facts: { days: { weekdays: named.weekdays }, run: named.joiner }, standing: 'firm' };
+});
 
 function readLastDay(cursor: Cursor, includesPeriod: boolean): Facts | undefined {
   const isIncluded = cursor.take('and including');
@@ -78,38 +77,48 @@ function readLastDay(cursor: Cursor, includesPeriod: boolean): Facts | undefined
   return { ...rest, until: { days, includesPeriod: isInclusive } };
 }
 
-export function readUntil(cursor: Cursor): Reading | undefined {
-  const rest = cursor.after('for the rest of|for the remainder of', readPeriod);
-  if (rest) return bound({ until: { days: rest, includesPeriod: true } });
-  if (cursor.take('forever|for ever|indefinitely|ongoing|until further notice'))
-    return { facts: { recurs: true }, standing: 'follower' };
-  const isThrough = cursor.take('through|thru|through to');
-  const facts = (isThrough || cursor.take(UNTIL) || undefined) && readLastDay(cursor, isThrough);
-  return facts && bound(facts);
-}
+export const readUntil = opening(
+  ['for|through|thru', ENDLESS, UNTIL],
+  (cursor): Reading | undefined => {
+    const rest = cursor.after('for the rest of|for the remainder of', readPeriod);
+    if (rest) return bound({ until: { days: rest, includesPeriod: true } });
+    if (cursor.take(ENDLESS)) return { facts: { recurs: true }, standing: 'follower' };
+    const isThrough = cursor.take('through|thru|through to');
+    const facts = (isThrough || cursor.take(UNTIL) || undefined) && readLastDay(cursor, isThrough);
+    return facts && bound(facts);
+  },
+);
 
 /** Only beside a repeat. In "term starts 5 Jan" and "trial ends Friday" the verb is the title's. */
-export function readVerbBound(cursor: Cursor): Reading | undefined {
+export const readVerbBound = opening([ENDING, STARTING], (cursor): Reading | undefined => {
   const end = cursor.after(ENDING, () => readLastDay(cursor, true));
   return end ? bound(end) : cursor.after(STARTING, readBeginning);
-}
+});
 
 /** The "3" of "3-10 Aug", or the "10" of "Aug 3-10". */
-function readDayNumber(cursor: Cursor): Days | undefined {
+function readBareDay(cursor: Cursor): Days | undefined {
   const day = readDigits(cursor);
   return day && day <= 31 ? { monthDays: onDates(day) } : undefined;
 }
 
+/** Saves reading every date twice. */
+function seesJoiner(cursor: Cursor): boolean {
+  for (let offset = 1; offset <= LONGEST_DATE; offset++)
+    if (JOINERS.has(cursor.peek(offset).text)) return true;
+  return false;
+}
+
 /** "from 5 to 20 Feb", "3 aug - 10 aug", "between April and June" */
-export function readDayRange(cursor: Cursor): Reading | undefined {
+export const readDayRange = opening(['between|from', readDays], (cursor): Reading | undefined => {
   const isBetween = cursor.take('between');
   const isLed = isBetween || cursor.take('from');
-  const from = cursor.attempt(readDayOrPeriod) ?? { days: readDayNumber(cursor) };
+  if (!isLed && !seesJoiner(cursor)) return undefined;
+  const from = cursor.attempt(readDayOrPeriod) ?? { days: readBareDay(cursor) };
   const first = from.days;
   const includesPeriod = cursor.take(isBetween ? 'and|&' : THROUGH);
   if (!first || from.clocks || !(includesPeriod || (isLed && cursor.take(UNTIL)))) return undefined;
   const to = cursor.attempt(readDayOrPeriod) ?? {
-    days: first.month && first.monthDays ? readDayNumber(cursor) : undefined,
+    days: first.month && first.monthDays ? readBareDay(cursor) : undefined,
   };
   const last = to.days;
   const isDayAlone = (days: Days): boolean => Object.keys(days).join() === 'monthDays';
@@ -122,41 +131,4 @@ export function readDayRange(cursor: Cursor): Reading | undefined {
   const hasTwoOrders = from.hasTwoOrders ?? to.hasTwoOrders;
   const facts = { start, until, ...(hasTwoOrders && { hasTwoOrders }) };
   return { facts, standing: first.monthDays || first.date ? 'noun' : 'bound' };
-}
-
-function readSpan(cursor: Cursor, isNext: boolean): Course | 'unclear' | undefined {
-  const days = cursor.attempt(() => [readCount(cursor)].find(() => cursor.pick(DAY_PARTS)));
-  if (days) return { count: days, unit: 'day' };
-  const length = cursor.attempt(readLength) ?? (isNext ? cursor.pick(UNIT) : undefined);
-  if (!length) return undefined;
-  const { count, unit } = length;
-  if (unit !== 'hour' && unit !== 'minute') return { count, unit };
-  const minutes = minutesIn(length)!;
-  if (minutes <= LONGEST_TASK_MINUTES) return undefined;
-  return minutes % DAY_MINUTES === 0 ? { count: minutes / DAY_MINUTES, unit: 'day' } : 'unclear';
-}
-
-/** "for 7 days", "x 7 days", "for the next six weeks", "10 times", "x10", "stop after 6 sessions" */
-export function readCourse(cursor: Cursor): Reading | undefined {
-  const isTimes = cursor.take('x|×');
-  const isNext = cursor.take('for the next|for next|over the next');
-  const isLed =
-    isTimes ||
-    isNext ||
-    cursor.take('for|for a total of|stop after|ends after|end after|ending after|repeat');
-  const span = isLed ? cursor.attempt(() => readSpan(cursor, isNext)) : undefined;
-  if (span) {
-    cursor.take('only|straight|in a row|in total|total');
-    return bound(span === 'unclear' ? { isUnclear: true } : { course: span });
-  }
-  const count = readCount(cursor);
-  const mayBeDose = !isLed && cursor.sees('doses') && (count ?? 0) <= LARGEST_DOSE;
-  if (count === undefined || (!cursor.take(ROUNDS) && !isTimes)) return undefined;
-  const isTotal = cursor.take('in all|in total|total|altogether|only');
-  if (mayBeDose && !isTotal) return undefined;
-  // "Squat 20 times every morning" is no course.
-  return {
-    facts: { course: { count, unit: 'time' } },
-    standing: isTotal || (isLed && !isTimes) ? 'bound' : 'follower',
-  };
-}
+});

@@ -2,6 +2,7 @@
 import type { Cursor } from '@/domain/phrases/cursor';
 import { unclear } from '@/domain/phrases/facts';
 import type { Reading, Standing } from '@/domain/phrases/facts';
+import { DIGITS, opening } from '@/domain/phrases/opening';
 import { writtenDateAt } from '@/domain/phrases/writtenDate';
 import type { WrittenDate } from '@/domain/phrases/writtenDate';
 import { LAST_DAY_OF_MONTH, onDates } from '@/domain/repeats/monthDays';
@@ -33,7 +34,7 @@ function readingsOf(date: WrittenDate, isMonthFirst: boolean): WrittenDate[] {
   return (isMonthFirst ? [swapped, date] : [date, swapped]).filter(exists);
 }
 
-export function readCalendarDate(cursor: Cursor): Reading | undefined {
+export const readCalendarDate = opening(['the', DIGITS, MONTH], (cursor): Reading | undefined => {
   const hasThe = cursor.take('the');
   const { kind, text, start } = cursor.peek();
   const date = (kind === 'digits' || MONTH.has(text)) && writtenDateAt(cursor.text, start);
@@ -53,4 +54,4 @@ export function readCalendarDate(cursor: Cursor): Reading | undefined {
   if (!found || isOddYear) return unclear(standing);
   const days = { monthDays: onDates(found.day), month: found.month, ...(year && { year }) };
   return { facts: { days, ...(other && { hasTwoOrders: true }) }, standing };
-}
+});

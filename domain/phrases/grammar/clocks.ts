@@ -3,7 +3,7 @@ import { tableOf } from '@/domain/phrases/cursor';
 import type { Cursor } from '@/domain/phrases/cursor';
 import type { Clock, DayPart } from '@/domain/phrases/facts';
 import { STREETS } from '@/domain/phrases/wordClasses';
-import { isAmount, readCount, readDigits } from './amounts';
+import { isAmount, LARGEST_DOSE, readCount, readDigits } from './amounts';
 import { MONTH } from './names';
 
 /** How plainly the words are a time. A `figure` such as 9.30 could be a price; `bare` is "3". */
@@ -34,10 +34,11 @@ const PAST = tableOf({
   'five to': -5,
   'ten to': -10,
   'twenty to': -20,
+  'twenty five to|twenty - five to': -25,
 });
 const O_CLOCK = "o'clock|oclock|o clock|o ' clock";
-/** Up to this, "2 at night" is a dose. */
-const LARGEST_DOSE = 4;
+
+export const CLOCK_OPENERS = [NAMED, PAST, readCount];
 
 export const exists = ({ hour, minute }: Clock): boolean =>
   minute < 60 && (hour < 24 || (hour === 24 && minute === 0));
@@ -50,17 +51,19 @@ function readInDigits(cursor: Cursor): ReadClock | undefined {
   const { text } = cursor.peek();
   const number = readDigits(cursor);
   if (number === undefined || text.length > 4) return undefined;
-  const isRunTogether = text.length > 2;
-  const hour = isRunTogether ? Math.floor(number / 100) : number;
+  const runTogether = text.length > 2;
+  const hour = runTogether ? Math.floor(number / 100) : number;
   const style = text.startsWith('0') || hour > 12 ? '24-hour' : undefined;
   const read = (minute: number, form: ClockForm): ReadClock => ({
     clock: { hour, minute, style },
     form,
   });
-  if (isRunTogether) return read(number % 100, cursor.take('hrs|hours|h') ? 'sure' : 'figure');
+  if (runTogether) return read(number % 100, cursor.take('hrs|hours|h') ? 'sure' : 'figure');
   const mark = cursor.peek();
   const minute = mark.isGlued ? cursor.after(':|.|h', readTwoDigits) : undefined;
   if (minute !== undefined) {
+    // "Ozempic 0.25"
+    if (text === '0' && mark.text === '.') return undefined;
     if (style) cursor.take('hrs|h');
     return read(minute, mark.text === ':' || (mark.text === 'h' && style) ? 'sure' : 'figure');
   }
@@ -78,6 +81,8 @@ function readAroundHour(cursor: Cursor): ReadClock | undefined {
   const offset = cursor.pick(PAST) ?? [readCount(cursor)].find(() => cursor.take('past'));
   const hour = offset && readCount(cursor);
   if (!offset || !hour || hour > 12 || offset > 30) return undefined;
+  // "Quarter to 12 pm" is in the other half of the day.
+  if (offset < 0 && hour === 12 && HALF.has(cursor.peek().text)) return undefined;
   const clock =
     offset > 0 ? { hour, minute: offset } : { hour: hour - 1 || 12, minute: 60 + offset };
   return { clock, form: isIdiom || (offset < 0 && offset !== -15) ? 'figure' : 'word' };

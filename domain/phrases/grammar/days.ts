@@ -1,11 +1,12 @@
 // Any way to name a day or days.
 import type { Cursor } from '@/domain/phrases/cursor';
 import type { Reading } from '@/domain/phrases/facts';
+import { longestOf, opening } from '@/domain/phrases/opening';
 import { TASK_VERBS } from '@/domain/phrases/wordClasses';
 import { seesOtherWord } from './amounts';
 import { readCalendarDate } from './calendarDates';
-import { readEdge, readMonthDays, readMonthThenDays } from './monthDays';
-import { EVERY, TODAY, TOMORROW, TONIGHT } from './names';
+import { readDayNumber, readEdge, readMonthDays, readMonthThenDays } from './monthDays';
+import { EVERY, TODAY, TOMORROW, TONIGHT, WEEKDAY } from './names';
 import { readMonth, readYear } from './periods';
 import {
   readComingDay,
@@ -17,56 +18,60 @@ import {
 } from './relativeDays';
 import { readWeekday, readWeekdays } from './weekdays';
 
-const DATES = [readCalendarDate, readMonthDays, readMonthThenDays];
+const readDate = longestOf([readCalendarDate, readMonthDays, readMonthThenDays]);
 
 /** "Tue 12 Jan", "friday the 15th", "thursday next week" */
-function readWeekdayAndDate(cursor: Cursor): Reading | undefined {
+const readWeekdayAndDate = opening(['this|next', WEEKDAY], (cursor): Reading | undefined => {
   const weekday = cursor.past('this|next', readWeekday);
   if (weekday === undefined) return undefined;
-  const rest = cursor.past(',', () => cursor.longest(DATES)) ?? cursor.past('of', readComingPeriod);
+  const rest = cursor.past(',', readDate) ?? cursor.past('of', readComingPeriod);
   const days = rest?.facts.days;
   // "Monday 3rd floor"
   const describes = !days?.month && seesOtherWord(cursor) && !TASK_VERBS.has(cursor.peek().text);
   if (!days || (days.monthDays && (describes || days.monthDays[0]!.of !== 'day'))) return undefined;
   return { facts: { ...rest.facts, days: { ...days, weekdays: [weekday] } }, standing: 'firm' };
-}
+});
 
 /** "next week thursday" */
-function readWeekAndWeekday(cursor: Cursor): Reading | undefined {
+const readWeekAndWeekday = opening([readComingPeriod], (cursor): Reading | undefined => {
   const days = readComingPeriod(cursor)?.facts.days;
   const weekday = days && readWeekday(cursor);
   if (weekday === undefined) return undefined;
   return { facts: { days: { ...days, weekdays: [weekday] } }, standing: 'firm' };
-}
+});
 
-const READERS = [
+const readOneWay = longestOf([
   readNearDay,
   readComingDay,
   readComingPeriod,
   readWeekdays,
-  ...DATES,
+  readDate,
   readEdge,
   readDelay,
   readWorkingDays,
-  readWeekAfter,
   readWeekdayAndDate,
   readWeekAndWeekday,
-];
+]);
 
-export const readDays = (cursor: Cursor): Reading | undefined => cursor.longest(READERS);
+export const readDays = opening([readOneWay], (cursor): Reading | undefined => {
+  const reading = readOneWay(cursor);
+  const days = reading?.facts.days;
+  return (days && !days.monthDays && cursor.attempt(() => readWeekAfter(cursor, days))) || reading;
+});
 
 /** "in March", "during 2028" */
-export function readWithin(cursor: Cursor): Reading | undefined {
+export const readWithin = opening(['in|during|throughout'], (cursor): Reading | undefined => {
   if (!cursor.take('in|during|throughout')) return undefined;
   const year = cursor.attempt(readYear);
   const days = year ? { year } : readMonth(cursor);
   return days && { facts: { days }, standing: 'bound' };
-}
+});
 
 const NEEDS_NO_LEAD = `${TODAY}|${TOMORROW}|${TONIGHT}|${EVERY}`;
 const VERBS_WITH: Record<string, RegExp> = {
   on: /\b(?:turn|switch|put|try|log|sign|pass|carry|check)\b/,
   by: /\b(?:stop|drop|swing|pop|come) $/,
+  repeat: /\b(?:order|request|collect|get|up) $/,
 };
 const VERB_REACH = 30;
 
@@ -76,20 +81,21 @@ export function takeLead(cursor: Cursor, leads: string): boolean {
   const { text, start } = cursor.peek();
   if (!cursor.take(leads)) return false;
   const before = cursor.text.slice(Math.max(start - VERB_REACH, 0), start);
-  const isOwn = (text === 'by' || cursor.sees(NEEDS_NO_LEAD)) && VERBS_WITH[text]?.test(before);
+  const isOwn = (text !== 'on' || cursor.sees(NEEDS_NO_LEAD)) && VERBS_WITH[text]?.test(before);
   if (isOwn) cursor.at = at;
   return !isOwn;
 }
 
-export const DAY_LEADS = 'on|by|due|due :|due on|due by|only on';
+const DAY_LEADS = 'on|by|due|due :|due on|due by|only on|on a';
 
-export function readLedDays(cursor: Cursor): Reading | undefined {
+export const readLedDays = opening([DAY_LEADS, 'at|@', readDays], (cursor): Reading | undefined => {
   const isLed = takeLead(cursor, DAY_LEADS);
   if (!isLed) cursor.take('at|@');
   const reading = readDays(cursor);
+  if (!reading && isLed) return readDayNumber(cursor);
   if (!reading || !isLed || reading.standing === 'bound') return reading;
   const { days } = reading.facts;
   // "On the 3rd floor"
   const isOrdinal = !!days?.monthDays && Object.keys(days).length === 1;
   return { ...reading, standing: isOrdinal && reading.standing !== 'firm' ? 'noun' : 'firm' };
-}
+});

@@ -2,10 +2,12 @@
 import { tableOf } from '@/domain/phrases/cursor';
 import type { Cursor } from '@/domain/phrases/cursor';
 import type { Days, Facts, Reading, Standing } from '@/domain/phrases/facts';
+import { opening } from '@/domain/phrases/opening';
+import { TASK_VERBS } from '@/domain/phrases/wordClasses';
 import { LAST_DAY_OF_MONTH } from '@/domain/repeats/monthDays';
 import type { MonthDay } from '@/domain/repeats/monthDays';
 import { isAmount, readDigits, readOrdinal, seesOtherWord } from './amounts';
-import { AND, EVERY, WEEKDAYS, WORKING_DAY, WORKING_DAYS } from './names';
+import { AND, EVERY, EVERYDAY_MONTHS, MONTH, WEEKDAYS, WORKING_DAY, WORKING_DAYS } from './names';
 import { periodOf, readMonth, readPeriod, readYear } from './periods';
 import { readWeekday } from './weekdays';
 
@@ -36,7 +38,7 @@ function readItem(cursor: Cursor): Item | undefined {
   return { nth, of: weekday ?? cursor.pick(KIND) };
 }
 
-/** The "15" of "on the 15", "day 15" or "the 1st and 15". */
+/** The "15" of "on the 15" or "the 1st and 15". */
 function readBareItem(cursor: Cursor): Item | undefined {
   const nth = readDigits(cursor);
   const isAlone = cursor.isBetweenWords && !isAmount(cursor) && !cursor.sees('am|pm');
@@ -45,9 +47,10 @@ function readBareItem(cursor: Cursor): Item | undefined {
 
 const readFirstItem = (cursor: Cursor): Item | undefined =>
   cursor.attempt(readItem) ??
-  (cursor.sees('day') && cursor.peek(-1).text !== 'on'
-    ? undefined
-    : cursor.after('the|day', readBareItem));
+  cursor.after('the', readBareItem) ??
+  cursor.attempt(() =>
+    [readBareItem(cursor)].find(() => cursor.sees('of every|of each|of the month')),
+  );
 
 const readLaterItem = (cursor: Cursor): Item | undefined =>
   cursor.after(AND, readItem) ??
@@ -81,31 +84,52 @@ function standingAlone(items: Item[], written: string): Standing {
   return isDate && isFigure ? 'doubtful' : 'dependent';
 }
 
-export function readMonthDays(cursor: Cursor): Reading | undefined {
-  const { start } = cursor.peek();
-  const items = cursor.list(readFirstItem, readLaterItem);
-  if (!items) return undefined;
-  const written = cursor.text.slice(start, cursor.peek(-1).end);
-  const days = { monthDays: withKinds(items) };
-  const facts = cursor.attempt(() => readWhole(cursor, days));
-  if (facts) return { facts, standing: 'firm' };
-  // "First" and "last" by themselves are ordinary words.
-  if (/^[a-z]+$/.test(written) || /^the (?:last|final)$/.test(written)) return undefined;
-  return { facts: { days }, standing: standingAlone(items, written) };
+export const readMonthDays = opening(
+  ['the|last|final|penultimate|next', readOrdinal],
+  (cursor): Reading | undefined => {
+    const { start } = cursor.peek();
+    const items = cursor.list(readFirstItem, readLaterItem);
+    if (!items) return undefined;
+    const written = cursor.text.slice(start, cursor.peek(-1).end);
+    const days = { monthDays: withKinds(items) };
+    const facts = cursor.attempt(() => readWhole(cursor, days));
+    if (facts) return { facts, standing: 'firm' };
+    // "1st and 3rd Tuesday"
+    if (items.length > 1 && typeof items.at(-1)!.of === 'number' && !cursor.sees('of'))
+      return { facts: { eachDays: days }, standing: 'noun' };
+    // "First" and "last" by themselves are ordinary words.
+    if (/^[a-z]+$/.test(written) || /^the (?:last|final)$/.test(written)) return undefined;
+    return { facts: { days }, standing: standingAlone(items, written) };
+  },
+);
+
+/** After "on" or "due": the "5" of "every month on 5", or "day 15". */
+export function readDayNumber(cursor: Cursor): Reading | undefined {
+  const followsMonth = /^month(?:s|ly)?$/.test(cursor.peek(-2).text);
+  const item = cursor.past('day', readBareItem);
+  const isMonthly = followsMonth || cursor.sees('every month|each month|monthly');
+  return item && isMonthly
+    ? { facts: { days: { monthDays: withKinds([item]) } }, standing: 'dependent' }
+    : undefined;
 }
 
 /** "March the 5th", "July fourth" */
-export function readMonthThenDays(cursor: Cursor): Reading | undefined {
+export const readMonthThenDays = opening([MONTH], (cursor): Reading | undefined => {
+  // "Call Jan first"
+  const mayBeName = EVERYDAY_MONTHS.test(cursor.peek().text) && cursor.peek(1).text === 'first';
   const month = readMonth(cursor);
   const items = month && cursor.list(readItem, readLaterItem);
   if (!items?.every(({ nth, of }) => nth > 0 && of === undefined)) return undefined;
   const year = cursor.past(',', readYear);
   const days = { ...month, monthDays: withKinds(items), ...(year && { year }) };
-  return { facts: { days }, standing: 'noun' };
-}
+  return {
+    facts: { days },
+    standing: mayBeName && TASK_VERBS.has(cursor.peek(-3).text) ? 'follower' : 'noun',
+  };
+});
 
 /** "the start of next month", "end of each month", "month end" */
-export function readEdge(cursor: Cursor): Reading | undefined {
+export const readEdge = opening(['the|month|eom', EDGE], (cursor): Reading | undefined => {
   if (cursor.take('month end|month - end|eom')) {
     const period = periodOf('month', 0, cursor.context);
     return { facts: { days: { edge: 'last', period } }, standing: 'doubtful' };
@@ -114,4 +138,4 @@ export function readEdge(cursor: Cursor): Reading | undefined {
   const edge = cursor.pick(EDGE);
   const facts = edge && (cursor.sees('of') || undefined) && readWhole(cursor, { edge });
   return facts && { facts, standing: 'noun' };
-}
+});

@@ -50,13 +50,16 @@ export const EVERYDAY_MONTHS = /\b(?:jan|mar|march|april|may|june|august)\b/;
 
 export const UNIT = tableOf<Length>({
   'minute|minutes|min|mins': { count: 1, unit: 'minute' },
-  'hour|hours|hr|hrs': { count: 1, unit: 'hour' },
+  "hour|hours|hr|hrs|hour's time": { count: 1, unit: 'hour' },
   'day|days': { count: 1, unit: 'day' },
-  'week|weeks|wk|wks': { count: 1, unit: 'week' },
+  "week|weeks|wk|wks|week's time": { count: 1, unit: 'week' },
   'fortnight|fortnights': { count: 2, unit: 'week' },
-  'month|months|mth|mths|mo|mos|mnth|mnths': { count: 1, unit: 'month' },
+  "month|months|mth|mths|mo|mos|mnth|mnths|month's time|calendar month": {
+    count: 1,
+    unit: 'month',
+  },
   'quarter|quarters|qtr': { count: 3, unit: 'month' },
-  'year|years|yr|yrs': { count: 1, unit: 'year' },
+  "year|years|yr|yrs|year's time": { count: 1, unit: 'year' },
 });
 
 export const DAY_PART = tableOf<DayPart>({

@@ -1,12 +1,20 @@
 // How often: "every other week", "each monday", "twice a day", "21 days on 7 off", "monthly"
 import { tableOf } from '@/domain/phrases/cursor';
 import type { Cursor } from '@/domain/phrases/cursor';
-import { unclear } from '@/domain/phrases/facts';
+import { firm, unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading } from '@/domain/phrases/facts';
+import { longestOf, opening } from '@/domain/phrases/opening';
 import { MEASURES } from '@/domain/phrases/wordClasses';
 import { WORKDAYS } from '@/domain/repeats/monthDays';
 import { FREQUENCIES, FREQUENCY_UNITS } from '@/domain/repeats/rule';
-import { minutesIn, readCount, readDigits, readLength, readOrdinal } from './amounts';
+import {
+  followsAmount,
+  minutesIn,
+  readCount,
+  readDigits,
+  readLength,
+  readOrdinal,
+} from './amounts';
 import { readDays, takeLead } from './days';
 import { EVERY, UNIT } from './names';
 import type { Length } from './names';
@@ -15,7 +23,7 @@ import { readDayPartList } from './timesOfDay';
 import { readNamedDays } from './weekdays';
 
 const ADVERB = tableOf<Length>({
-  hourly: { count: 1, unit: 'hour' },
+  'hourly|hrly': { count: 1, unit: 'hour' },
   'daily|everyday|nightly': { count: 1, unit: 'day' },
   'weekly|wkly': { count: 1, unit: 'week' },
   fortnightly: { count: 2, unit: 'week' },
@@ -36,9 +44,6 @@ const TIMES = tableOf({ once: 1, twice: 2, thrice: 3 });
 const DOSES_A_DAY = tableOf({ 'od|qd': 1, 'bd|bid': 2, 'tds|tid': 3, 'qds|qid': 4 });
 const OTHER = 'other|alternate|alternating|alt';
 const MONTHS_IN_YEAR = 12;
-
-const firm = (facts: Facts | undefined): Reading | undefined =>
-  facts && { facts, standing: 'firm' };
 
 export function paceOf(length: Length): Facts {
   const freq = FREQUENCIES.find((each) => FREQUENCY_UNITS[each] === length.unit);
@@ -106,33 +111,42 @@ function readDayParts(cursor: Cursor): Facts | undefined {
 
 const AFTER_EVERY = [readUnits, readWeeks, readCalendarDays, readDayParts];
 
-function readEvery(cursor: Cursor): Facts | undefined {
+const readEvery = opening([EVERY, OTHER], (cursor): Facts | undefined => {
   // As Todoist writes a repeat that counts from completion.
   const length = cursor.after('every !', readUnits);
   if (length) return { ...length, fromCompletion: true };
   const isLed = cursor.take(EVERY) || cursor.sees('alternate|alternating|alt');
   return isLed ? cursor.longest(AFTER_EVERY) : undefined;
-}
+});
 
 /** "daily", "6-monthly", "8 hourly" */
-function readAdverb(cursor: Cursor): Reading | undefined {
-  if (cursor.take(TWO_WAYS)) return unclear('adverb');
-  if (cursor.take(FORTNIGHTLY))
-    return { facts: { pace: { freq: 'weekly', interval: 2 }, daysARound: 1 }, standing: 'adverb' };
-  if (cursor.take('weeknights|week nights'))
-    return { facts: { eachDays: { weekdays: WORKDAYS }, dayParts: ['night'] }, standing: 'adverb' };
-  const count = cursor.attempt(readCount);
-  const isJoined = count !== undefined && cursor.takeGlued('-');
-  const dayParts = cursor.sees('nightly') && { dayParts: ['night' as const] };
-  const length = cursor.pick(ADVERB);
-  if (!length) return undefined;
-  if (count === undefined || isJoined || length.unit === 'hour')
-    return { facts: { ...paceOf(times(length, count ?? 1)), ...dayParts }, standing: 'adverb' };
-  // "Take 2 daily" and "pay 50 monthly" give an amount. "6 monthly" may give an interval.
-  return length.unit !== 'day' && count > 1 && count <= MONTHS_IN_YEAR
-    ? unclear('adverb')
-    : undefined;
-}
+const readAdverb = opening(
+  [TWO_WAYS, FORTNIGHTLY, 'weeknights|week', ADVERB, readCount],
+  (cursor): Reading | undefined => {
+    if (cursor.take(TWO_WAYS)) return unclear('adverb');
+    if (cursor.take(FORTNIGHTLY))
+      return {
+        facts: { pace: { freq: 'weekly', interval: 2 }, daysARound: 1 },
+        standing: 'adverb',
+      };
+    if (cursor.take('weeknights|week nights'))
+      return {
+        facts: { eachDays: { weekdays: WORKDAYS }, dayParts: ['night'] },
+        standing: 'adverb',
+      };
+    const count = cursor.attempt(readCount);
+    const isJoined = count !== undefined && cursor.takeGlued('-');
+    const dayParts = cursor.sees('nightly') && { dayParts: ['night' as const] };
+    const length = cursor.pick(ADVERB);
+    if (!length) return undefined;
+    if (count === undefined || isJoined || length.unit === 'hour')
+      return { facts: { ...paceOf(times(length, count ?? 1)), ...dayParts }, standing: 'adverb' };
+    // "Take 2 daily" and "pay 50 monthly" give an amount. "6 monthly" may give an interval.
+    return length.unit !== 'day' && count > 1 && count <= MONTHS_IN_YEAR
+      ? unclear('adverb')
+      : undefined;
+  },
+);
 
 function readHowManyTimes(cursor: Cursor): number | undefined {
   const count = cursor.pick(TIMES) ?? cursor.after('x|×', readDigits);
@@ -140,40 +154,56 @@ function readHowManyTimes(cursor: Cursor): number | undefined {
 }
 
 /** "twice a day", "3x weekly", "once every 2 weeks" */
-function readTimesARound(cursor: Cursor): Facts | undefined {
+const readTimesARound = opening([TIMES, 'x|×', readCount], (cursor): Facts | undefined => {
   const count = readHowManyTimes(cursor);
   if (!count) return undefined;
   const adverb = cursor.past('-', () => cursor.pick(ADVERB));
-  const round = adverb ? paceOf(adverb) : cursor.after(`a|an|per|/|in|in a|${EVERY}`, readUnits);
+  const round = adverb
+    ? paceOf(adverb)
+    : (cursor.after(`a|an|per|/|in|in a|${EVERY}`, readUnits) ??
+      (cursor.sees('day|week') ? readUnits(cursor) : undefined));
   const { pace } = round ?? {};
   if (!pace) return round && (count === 1 ? round : { isUnclear: true });
   if (pace.freq !== 'daily') return { pace, daysARound: count };
   return pace.interval === 1 ? { timesADay: count } : { pace, timesADay: count };
-}
+});
 
 /** "500mg tds", "q8h" */
-function readShorthand(cursor: Cursor): Facts | undefined {
+const readShorthand = opening(['q', DOSES_A_DAY], (cursor): Facts | undefined => {
   const step = cursor.after('q', readLength);
   if (step) return paceOf(step);
   const followsDose = MEASURES.has(cursor.peek(-1).text);
   const timesADay = cursor.pick(DOSES_A_DAY);
   const leadsCourse = cursor.sees('for|x') && cursor.peek(1).kind === 'digits';
   return timesADay && (followsDose || leadsCourse) ? { timesADay } : undefined;
-}
+});
 
-const READERS = [
-  (cursor: Cursor) => firm(readEvery(cursor)),
-  (cursor: Cursor) => firm(readTimesARound(cursor)),
-  (cursor: Cursor) => firm(readShorthand(cursor)),
-  readAdverb,
-];
+/** "£950 a month", "one a day". "2 tablets a day" does not say whether they are taken together. */
+const readRate = opening(['a|per'], (cursor): Reading | undefined => {
+  const before = [cursor.peek(-1).text, cursor.peek(-2).text];
+  const length = followsAmount(cursor) ? cursor.after('a|per', () => cursor.pick(UNIT)) : undefined;
+  if (!length || length.unit === 'hour' || length.unit === 'minute') return undefined;
+  const isOne = before.some((word) => word === '1' || word === 'one');
+  const isDose = /^(?:tablets|pills|capsules|doses|puffs|drops|[2-9]|two|three|four)$/.test(
+    before[0]!,
+  );
+  return isDose && !isOne ? unclear('adverb') : { facts: paceOf(length), standing: 'adverb' };
+});
 
-export function readPace(cursor: Cursor): Reading | undefined {
-  const isLed = cursor.take('due|repeat|repeats|repeating|repeated|recurring|recurs');
+const readFacts = longestOf([readEvery, readTimesARound, readShorthand]);
+
+const readFirm = opening([readFacts], (cursor): Reading | undefined => {
+  const facts = readFacts(cursor);
+  return facts && firm(facts);
+});
+
+const readUnled = longestOf([readFirm, readAdverb, readRate]);
+const LEADS = 'due|repeat|repeats|repeating|repeated|recurring|recurs';
+
+export const readPace = opening([LEADS, 'on', readUnled], (cursor): Reading | undefined => {
+  const isLed = takeLead(cursor, LEADS);
   if (!isLed && cursor.sees('on every|on each|on alternate|on alternating|on weeknights'))
     takeLead(cursor, 'on');
-  const reading = cursor.longest(READERS);
-  return reading && isLed && reading.standing !== 'firm'
-    ? { ...reading, standing: 'noun' }
-    : reading;
-}
+  const reading = readUnled(cursor);
+  return reading && isLed ? { ...reading, standing: 'firm' } : reading;
+});

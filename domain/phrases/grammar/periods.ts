@@ -14,7 +14,7 @@ const PERIOD_UNIT = tableOf<PeriodUnit>({
   'month|mth': 'month',
   'year|yr': 'year',
 });
-const MOST_YEARS_AHEAD = 50;
+export const MOST_YEARS_AHEAD = 50;
 
 export function periodOf(
   unit: PeriodUnit,

@@ -2,10 +2,12 @@
 import { tableOf } from '@/domain/phrases/cursor';
 import type { Cursor } from '@/domain/phrases/cursor';
 import { unclear } from '@/domain/phrases/facts';
-import type { Facts, Reading } from '@/domain/phrases/facts';
+import type { Facts, Reading, Standing } from '@/domain/phrases/facts';
+import { opening } from '@/domain/phrases/opening';
 import { DAY_MINUTES } from '@/domain/time/localDate';
-import { minutesIn, readLength } from './amounts';
+import { minutesIn, readDigits, readLength, readOneUnit } from './amounts';
 import { AND, EVERY } from './names';
+import type { Length } from './names';
 
 const REMINDER = 'reminder|reminders|alert|alerts|alarm|notification|warning';
 const REMIND = `remind me|remind|alert me|notify me|notify|warn me|ping me|set a reminder|set reminder|${REMINDER}`;
@@ -16,36 +18,34 @@ const NAMED = tableOf({
   'the week before|week before': 7 * DAY_MINUTES,
 });
 
-interface Offset {
-  /** Undefined for months, which a reminder cannot count in. */
-  minutes: number | undefined;
-  saysBefore: boolean;
+/** Undefined stands for months, which a reminder cannot count in. */
+type Offsets = (number | undefined)[];
+
+/** "1 day and 1 hour". Here "and" lists reminders, and does not add up a length. */
+function readLengths(cursor: Cursor): Offsets | undefined {
+  const readOne = (): Length | undefined => readLength(cursor, '+');
+  // "5, 15 and 60 min"
+  const readBare = (): number | undefined => [readDigits(cursor)].find(() => cursor.take(AND));
+  const bare = cursor.list(readBare, readBare) ?? [];
+  const lengths = cursor.list(readOne, () => cursor.after(AND, readOne));
+  const offsets =
+    lengths && [...bare.map((count) => ({ ...lengths[0]!, count })), ...lengths].map(minutesIn);
+  // "1 hour and 30 minutes" is one reminder to some people, and two to others.
+  const [hours = 0, minutes] = offsets?.length === 2 ? offsets : [];
+  return minutes === 30 && hours % 60 === 0 && hours < DAY_MINUTES ? [undefined] : offsets;
 }
 
-function readOffset(cursor: Cursor): Offset | undefined {
+function readBefore(cursor: Cursor): Offsets | undefined {
   const named = cursor.pick(NAMED);
-  if (named !== undefined) return { minutes: named, saysBefore: true };
-  // Here "and" lists reminders, and does not add up a length.
-  const length = readLength(cursor, '+');
-  return length && { minutes: minutesIn(length), saysBefore: cursor.take(BEFORE) };
+  return named === undefined ? [readLengths(cursor)].find(() => cursor.take(BEFORE)) : [named];
 }
 
-/** "1 hour and 30 minutes before" is one reminder to some people, and two to others. */
-const mayBeOneLength = ([first, second, third]: Offset[]): boolean =>
-  !third &&
-  !first!.saysBefore &&
-  first!.minutes! < DAY_MINUTES &&
-  first!.minutes! % 60 === 0 &&
-  second?.minutes === 30;
+const readAllBefore = (cursor: Cursor): Offsets | undefined =>
+  cursor.list(readBefore, () => cursor.after(AND, () => cursor.past('again', readBefore)))?.flat();
 
-function readOffsets(cursor: Cursor, needsBefore: boolean): Reading | undefined {
-  const offsets = cursor.list(readOffset, () =>
-    cursor.after(AND, () => cursor.past('again', readOffset)),
-  );
-  if (!offsets || (needsBefore && !offsets.at(-1)!.saysBefore)) return undefined;
-  const reminders = offsets.flatMap(({ minutes }) => minutes ?? []);
-  if (reminders.length < offsets.length || mayBeOneLength(offsets)) return unclear('bound');
-  return { facts: { reminders }, standing: 'bound' };
+function readingOf(offsets: Offsets, standing: Standing): Reading {
+  const reminders = offsets.filter((minutes) => minutes !== undefined);
+  return reminders.length < offsets.length ? unclear(standing) : { facts: { reminders }, standing };
 }
 
 function readKeepReminding(cursor: Cursor): Facts | undefined {
@@ -56,22 +56,26 @@ function readKeepReminding(cursor: Cursor): Facts | undefined {
   return keepRemindingMin ? { keepRemindingMin } : undefined;
 }
 
-export function readReminders(cursor: Cursor): Reading | undefined {
-  const insists = cursor.attempt(readKeepReminding);
-  if (insists) return { facts: insists, standing: 'bound' };
-  const isNone = cursor.after(
-    'no|without|without a|with no',
-    () => cursor.take(REMINDER) || undefined,
-  );
-  if (isNone || cursor.take("don't remind me"))
-    return { facts: { reminders: [] }, standing: 'bound' };
-  const isWith = cursor.take('with');
-  const led = cursor.past('a|an', () =>
-    cursor.after(REMIND, () => cursor.past(':', () => readOffsets(cursor, true))),
-  );
-  if (led) return led;
-  const reading =
-    (isWith ? cursor.after('a|an', () => readOffsets(cursor, false)) : undefined) ??
-    readOffsets(cursor, false);
-  return reading && cursor.take(REMINDER) ? reading : undefined;
-}
+export const readReminders = opening(
+  ["keep|nag|no|without|with|don't", REMIND, readOneUnit],
+  (cursor): Reading | undefined => {
+    const insists = cursor.attempt(readKeepReminding);
+    if (insists) return { facts: insists, standing: 'bound' };
+    const isNone = cursor.after(
+      'no|without|without a|with no',
+      () => cursor.take(REMINDER) || undefined,
+    );
+    if (isNone || cursor.take("don't remind me"))
+      return { facts: { reminders: [] }, standing: 'bound' };
+    const isWith = cursor.take('with');
+    const led = cursor.past('a|an', () =>
+      cursor.after(REMIND, () => cursor.past(':', readAllBefore)),
+    );
+    if (led) return readingOf(led, 'bound');
+    const trailed = cursor.past('a|an', () =>
+      [readLength(cursor)].find(() => cursor.take(REMINDER)),
+    );
+    // "Set 10 minute alarm"
+    return trailed && readingOf([minutesIn(trailed)], isWith ? 'bound' : 'follower');
+  },
+);

@@ -1,11 +1,14 @@
 // Repeats that the calendar does not set: "21 days on 7 off", "5 days after completion"
 import type { Cursor } from '@/domain/phrases/cursor';
 import type { Reading } from '@/domain/phrases/facts';
+import { opening } from '@/domain/phrases/opening';
 import { DAY_MINUTES } from '@/domain/time/localDate';
 import { minutesIn, readCount, readLength, readOneUnit } from './amounts';
 import { paceOf } from './paces';
 
 const THEN = ',|and|then|, then|and then|/|-|followed by';
+const AGAIN = 'repeat|repeats|repeating|again';
+const SINCE = 'after|from|since|counted from|counting from';
 const BREAK = 'off|break|rest';
 
 interface Stretch {
@@ -29,7 +32,7 @@ function readStretchOf(cursor: Cursor, before: string, after: string): Stretch |
   return stretch && (cursor.take(after) || isLed) ? stretch : undefined;
 }
 
-export function readCycle(cursor: Cursor): Reading | undefined {
+export const readCycle = opening(['on|for', readOneUnit], (cursor): Reading | undefined => {
   const on = readStretchOf(cursor, 'on for|for', 'on');
   const off =
     on && cursor.past(THEN, () => readStretchOf(cursor, 'off for|stop for|break for', BREAK));
@@ -38,11 +41,11 @@ export function readCycle(cursor: Cursor): Reading | undefined {
     count * (days ?? other.days ?? 1);
   cursor.take('and repeat|, repeat|repeat|repeating|then repeat|cycle');
   return { facts: { cycle: { on: daysIn(on, off), off: daysIn(off, on) } }, standing: 'firm' };
-}
+});
 
 /** "after completion", "from when I last did it", "after each tick" */
 function takeSinceDone(cursor: Cursor): boolean {
-  if (!cursor.take('after|from|since|counted from|counting from')) return false;
+  if (!cursor.take(SINCE)) return false;
   cursor.take('when|the day|the date of|date of');
   cursor.take("i|i've|i have|it's|its|it is|it was|being|the|each|every");
   const isLast = cursor.take('last|previous');
@@ -55,10 +58,13 @@ function takeSinceDone(cursor: Cursor): boolean {
   return true;
 }
 
-export function readFromCompletion(cursor: Cursor): Reading | undefined {
-  cursor.take('repeat|repeats|repeating|again');
-  const length = cursor.attempt(readLength);
-  if (!takeSinceDone(cursor)) return undefined;
-  if (!length) return { facts: { fromCompletion: true }, standing: 'bound' };
-  return { facts: { ...paceOf(length), fromCompletion: true }, standing: 'firm' };
-}
+export const readFromCompletion = opening(
+  [AGAIN, SINCE, readOneUnit],
+  (cursor): Reading | undefined => {
+    cursor.take(AGAIN);
+    const length = cursor.attempt(readLength);
+    if (!takeSinceDone(cursor)) return undefined;
+    if (!length) return { facts: { fromCompletion: true }, standing: 'bound' };
+    return { facts: { ...paceOf(length), fromCompletion: true }, standing: 'firm' };
+  },
+);

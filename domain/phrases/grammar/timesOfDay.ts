@@ -3,11 +3,12 @@ import { tableOf } from '@/domain/phrases/cursor';
 import type { Cursor } from '@/domain/phrases/cursor';
 import { unclear } from '@/domain/phrases/facts';
 import type { Clock, DayPart, Facts, Reading, Standing } from '@/domain/phrases/facts';
-import { seesOtherWord } from './amounts';
-import { exists, readClock } from './clocks';
+import { opening } from '@/domain/phrases/opening';
+import { LARGEST_DOSE, seesOtherWord } from './amounts';
+import { CLOCK_OPENERS, exists, readClock } from './clocks';
 import type { ClockForm, ReadClock } from './clocks';
 import { takeLead } from './days';
-import { AND, DAY_PART, DAY_PARTS, THROUGH, TONIGHT } from './names';
+import { AND, DAY_PART, DAY_PARTS, MONTH, THROUGH, TONIGHT } from './names';
 
 const CLOCK_LEADS = 'at|@|by|due|due at|due by|around|at around|at about';
 const RANGE = `${THROUGH}|until|till|til`;
@@ -39,12 +40,19 @@ function readWholeClock(cursor: Cursor, isLed: boolean): ReadClock | undefined {
   return cursor.isBetweenWords || isJoined ? read : undefined;
 }
 
-function readLaterClock(cursor: Cursor): ReadClock | undefined {
+function readLaterClock(cursor: Cursor, first: ReadClock): ReadClock | undefined {
   const isListed = cursor.take(AND);
   const isLed = isListed && cursor.take('at|@|again at');
   const read = readWholeClock(cursor, isLed);
   const isPlain = read?.form === 'sure' || read?.form === 'word';
-  return isPlain || (isListed && cursor.isBetweenWords) ? read : undefined;
+  // "At 8am and 1 at bedtime"
+  const mayBeDose =
+    read?.form === 'bare' &&
+    read.clock.hour <= LARGEST_DOSE &&
+    !isLed &&
+    first.form !== 'bare' &&
+    !cursor.sees(AND);
+  return isPlain || (isListed && cursor.isBetweenWords && !mayBeDose) ? read : undefined;
 }
 
 /** With no "at" before it, 7a may be a flat, 12.50 a price and 3:16 a verse. */
@@ -72,13 +80,22 @@ export function readClocks(cursor: Cursor, isStart = false): Reading | undefined
   const isBetween = cursor.take('between');
   const isFrom = isBetween || isStart || cursor.take('from');
   const isLed = takeLead(cursor, CLOCK_LEADS) || isFrom;
+  const lead = cursor.peek(-1).text;
   const { start } = cursor.peek();
   const first = readWholeClock(cursor, isLed);
-  if (!first) return undefined;
+  // "Rent due 15"
+  if (!first || (first.form === 'bare' && lead === 'due')) return undefined;
   const written = cursor.text.slice(start, cursor.peek(-1).end);
-  const last = cursor.after(isBetween ? 'and|&' : RANGE, () => readWholeClock(cursor, true));
+  const last = cursor.after(isBetween ? 'and|&' : RANGE, () =>
+    [readClock(cursor, true)].find(() => cursor.isBetweenWords),
+  );
   if (isFrom && !last && !isStart) return undefined;
-  const all = last ? [first, last] : cursor.list(() => first, readLaterClock)!;
+  const all = last
+    ? [first, last]
+    : cursor.list(
+        () => first,
+        () => readLaterClock(cursor, first),
+      )!;
   const form = FORMS.find((each) => all.some((read) => read.form === each))!;
 
   let standing: Standing | undefined = (isLed ? LED : UNLED)[form];
@@ -95,7 +112,9 @@ export function readClocks(cursor: Cursor, isStart = false): Reading | undefined
   if (!isLed && !last && all.length > 1 && first.form === 'bare') standing = 'follower';
   if (isFrom && standing === 'doubtful') standing = 'dependent';
   if (!standing) return undefined;
-  if (!all.every(({ clock }) => exists(clock))) return unclear(standing);
+  // "At 5 to 9" may be five minutes before.
+  const mayBeBefore = !!last && lead === 'at' && form === 'bare';
+  if (mayBeBefore || !all.every(({ clock }) => exists(clock))) return unclear(standing);
   cursor.take('sharp');
   const facts = last
     ? { clocks: [first.clock], lastClock: last.clock }
@@ -103,14 +122,25 @@ export function readClocks(cursor: Cursor, isStart = false): Reading | undefined
   return { facts, standing };
 }
 
+export const readTimes = opening(['between|from', CLOCK_LEADS, ...CLOCK_OPENERS], (cursor) =>
+  readClocks(cursor),
+);
+
 const NOON = tableOf<DayPart>({ 'noon|midday': 'noon' });
+const HALF_DAY = tableOf<DayPart>({ am: 'morning', pm: 'afternoon' });
 const LED_DAY_PART = 'in the|at|on the';
 
 /** The "8" of "tonight 8". */
 function readBareHour(cursor: Cursor): Clock | undefined {
   const read = readWholeClock(cursor, false);
-  const isAlone = cursor.isBetweenWords && !seesOtherWord(cursor) && !cursor.sees(AND);
-  return read?.form === 'bare' && isAlone ? read.clock : undefined;
+  const isAlone =
+    cursor.isBetweenWords &&
+    !seesOtherWord(cursor) &&
+    !cursor.sees(AND) &&
+    !MONTH.has(cursor.peek().text);
+  return read?.form === 'bare' && read.clock.hour > LARGEST_DOSE && isAlone
+    ? read.clock
+    : undefined;
 }
 
 export function readDayPartList(cursor: Cursor): Facts | undefined {
@@ -130,28 +160,38 @@ export function readDayPartList(cursor: Cursor): Facts | undefined {
 }
 
 /** "tonight", "this morning" */
-export function readPartOfToday(cursor: Cursor): Reading | undefined {
-  const days = { date: cursor.context.now.date };
-  takeLead(cursor, 'on|by|due|later');
-  if (cursor.take(TONIGHT)) {
-    const hour = cursor.attempt(readBareHour);
-    return {
-      facts: { days, dayParts: ['night'], ...(hour && { clocks: [hour] }) },
-      standing: 'firm',
-    };
-  }
-  const facts = cursor.after('this', readDayPartList);
-  return facts && { facts: { ...facts, days }, standing: 'noun' };
-}
+export const readPartOfToday = opening(
+  ['on|by|due|later|this', TONIGHT],
+  (cursor): Reading | undefined => {
+    const days = { date: cursor.context.now.date };
+    takeLead(cursor, 'on|by|due|later');
+    if (cursor.take(TONIGHT)) {
+      const hour = cursor.attempt(readBareHour);
+      return {
+        facts: { days, dayParts: ['night'], ...(hour && { clocks: [hour] }) },
+        standing: 'firm',
+      };
+    }
+    const facts = cursor.after('this', readDayPartList);
+    return facts && { facts: { ...facts, days }, standing: 'noun' };
+  },
+);
 
-export function readDayParts(cursor: Cursor): Reading | undefined {
-  if (cursor.take('am')) return { facts: { dayParts: ['morning'] }, standing: 'follower' };
-  const lead = cursor.peek().text;
-  const isLed = cursor.take(LED_DAY_PART);
-  const facts = readDayPartList(cursor);
-  if (!facts) return undefined;
-  // "Learn to drive at night" has no date.
-  if (lead === 'at') return { facts, standing: 'bound' };
-  if (isLed) return { facts, standing: cursor.take('of') ? 'dependent' : 'noun' };
-  return { facts, standing: facts.recurs || facts.dayParts!.length > 1 ? 'dependent' : 'follower' };
-}
+export const readDayParts = opening(
+  [HALF_DAY, LED_DAY_PART, DAY_PART, DAY_PARTS],
+  (cursor): Reading | undefined => {
+    const half = cursor.pick(HALF_DAY);
+    if (half) return { facts: { dayParts: [half] }, standing: 'follower' };
+    const lead = cursor.peek().text;
+    const isLed = cursor.take(LED_DAY_PART);
+    const facts = readDayPartList(cursor);
+    if (!facts) return undefined;
+    // "Learn to drive at night" has no date.
+    if (lead === 'at') return { facts, standing: 'bound' };
+    if (isLed) return { facts, standing: cursor.take('of') ? 'dependent' : 'noun' };
+    return {
+      facts,
+      standing: facts.recurs || facts.dayParts!.length > 1 ? 'dependent' : 'follower',
+    };
+  },
+);

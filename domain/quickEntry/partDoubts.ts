@@ -1,0 +1,37 @@
+import { saysDay, saysRepeat, saysTime } from '@/domain/phrases/facts';
+import { FUNCTION_WORDS } from '@/domain/phrases/wordClasses';
+import { isGoverned } from './calendarWords';
+import type { Doubt } from './calendarWords';
+import { isPrecededBy } from './items';
+import type { Item } from './items';
+
+/** Up to this, an ordinal more often counts a thing than a day: "2nd dose". */
+const USUAL_NTH = 3;
+
+/** What a part that stays in the title says about the schedule that was read without it. */
+export function partDoubts(item: Item, describes: boolean): Doubt[] {
+  const { facts, standing } = item.part!;
+  const isLed = FUNCTION_WORDS.has(item.firstWord) && !item.text.startsWith('the ');
+  const isAdjective = !isLed && describes;
+  // The preview offers it instead.
+  if (standing === 'adverb') return [];
+  // "2 x 500mg"
+  if (facts.course && standing === 'follower')
+    return isAdjective && !item.text.endsWith('times') ? [] : ['repeat'];
+  if (facts.isUnclear ?? facts.course ?? saysRepeat(facts))
+    return isAdjective && !facts.eachDays ? [] : ['any'];
+  const [day] = facts.days?.monthDays ?? [];
+  const isOrdinal = !!day && !facts.days!.month;
+  if (isOrdinal && day.nth <= USUAL_NTH && isAdjective && facts.days!.monthDays!.length === 1)
+    return [];
+  if (saysDay(facts))
+    return facts.start ||
+      (isOrdinal && (isLed || !isAdjective || facts.days!.monthDays!.length > 1))
+      ? ['repeat', 'day']
+      : ['day'];
+  if (!saysTime(facts)) return ['any'];
+  if (/^[ap]m$/.test(item.text)) return isAdjective || isPrecededBy(item, 'i') ? [] : ['time'];
+  if (facts.dayParts) return isLed || (isGoverned(item) && !describes) ? ['time'] : [];
+  if (standing === 'noun' || isAdjective) return [];
+  return standing === 'firm' ? ['time'] : ['any'];
+}
