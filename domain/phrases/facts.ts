@@ -134,6 +134,10 @@ export const saysRepeat = (facts: Facts): boolean =>
     facts.cycle
   );
 
+/** "The 3rd", "the last Friday" */
+export const isOrdinal = ({ days }: Facts): boolean =>
+  !!days?.monthDays && Object.keys(days).length === 1;
+
 export const saysDay = (facts: Facts): boolean => !!(facts.days ?? facts.eachDays ?? facts.start);
 
 export const saysTime = (facts: Facts): boolean =>

@@ -2,12 +2,10 @@
 import { isNumber } from '@/domain/phrases/grammar/amounts';
 import { EVERYDAY_MONTHS, MONTH, WEEKDAY, WEEKDAYS } from '@/domain/phrases/grammar/names';
 import { FUNCTION_WORDS, wordSet } from '@/domain/phrases/wordClasses';
+import type { Doubt } from './doubt';
 import { isFollowedBy, isPrecededBy } from './items';
 import type { Item } from './items';
 import { ARTICLES, GOVERNORS, HOLIDAYS, SEASONS, TAKES_A_PERSON, UNITS } from './qualifierWords';
-
-/** Words could change any schedule, one that repeats, one that names no day, or one that names no time. */
-export type Doubt = 'any' | 'repeat' | 'day' | 'time';
 
 const NEAR_DAYS = wordSet('today tonight tomorrow tmrw');
 const GOVERNOR_REACH = 3;

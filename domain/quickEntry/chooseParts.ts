@@ -1,9 +1,10 @@
 // Which parts of a phrase are its schedule, by where each stands.
-import { saysRepeat } from '@/domain/phrases/facts';
+import { isOrdinal, saysRepeat } from '@/domain/phrases/facts';
 import { FUNCTION_WORDS, TASK_VERBS, wordSet } from '@/domain/phrases/wordClasses';
 import { isContentWord, isFollowedBy, isPrecededBy } from './items';
 import type { Item } from './items';
 import { namesIn } from './properNames';
+import type { Names } from './properNames';
 import { JOINERS, TOPICS } from './qualifierWords';
 
 /**
@@ -45,8 +46,7 @@ function isSpokenOf(item: Item, isClosed: boolean): boolean {
   if (isFirmRepeat || FUNCTION_WORDS.has(item.firstWord)) return false;
   if (facts.clocks && isPrecededBy(item, TAKES_A_THING)) return !isClosed;
   if (/^\d\/\d$/.test(item.text) && isPrecededBy(item, 'take give')) return true;
-  const isOrdinal = !!facts.days?.monthDays && !facts.days.month;
-  return TOPICS.has(lead) || lead === 'of' || (isOrdinal && lead.endsWith("'s"));
+  return TOPICS.has(lead) || lead === 'of' || (isOrdinal(facts) && lead.endsWith("'s"));
 }
 
 interface Place {
@@ -59,43 +59,50 @@ interface Place {
   isBeforePart: boolean;
 }
 
-function verdictAt(item: Item, place: Place): Verdict {
-  const { part, text, next } = item;
-  const { isClosed, opensPhrase, isLast, isAfterPart, isBeforePart } = place;
+function verdictAfterPart(item: Item, { isClosed, opensPhrase }: Place): Verdict {
+  const { standing, facts } = item.part!;
+  if (isClosed || (facts.days?.weekdays && standing === 'noun')) return 'read';
+  // "Tomorrow 3rd floor"
+  if (isOrdinal(facts) && !(opensPhrase && standing === 'noun')) return 'loose';
+  // "Friday weekly review", "tomorrow night shift"
+  const mayDescribe =
+    standing === 'adverb' || (item.text === 'night' && isFollowedBy(item, NIGHT_THINGS));
+  return opensPhrase && !mayDescribe ? 'read' : 'unsure';
+}
+
+function countsAlone(
+  { part, next }: Item,
+  { isClosed, opensPhrase, isLast, isBeforePart }: Place,
+): boolean {
   const { standing, facts } = part!;
-  if (standing === 'firm' || standing === 'bound') return 'read';
-  const isWeekday = !!facts.days?.weekdays;
-  if (isAfterPart) {
-    if (isClosed || (isWeekday && standing === 'noun')) return 'read';
-    // "Tomorrow 3rd floor"
-    const isOrdinal = facts.days?.monthDays && !facts.days.month;
-    if (isOrdinal && !(opensPhrase && standing === 'noun')) return 'loose';
-    // "Friday weekly review", "tomorrow night shift"
-    return opensPhrase &&
-      standing !== 'adverb' &&
-      !(text === 'night' && isFollowedBy(item, NIGHT_THINGS))
-      ? 'read'
-      : 'unsure';
-  }
   switch (standing) {
     case 'noun':
-      return isClosed || (opensPhrase && (!facts.clocks || facts.days)) ? 'read' : 'loose';
+      // "Midnight snack"
+      return isClosed || (opensPhrase && (!facts.clocks || !!facts.days));
     case 'adverb':
-      return isLast || isBeforePart || (isClosed && !opensPhrase && !isContentWord(next))
-        ? 'read'
-        : 'loose';
+      return isLast || isBeforePart || (isClosed && !opensPhrase && !isContentWord(next));
     case 'doubtful':
-      return isLast || isBeforePart ? 'read' : 'loose';
+      return isLast || isBeforePart;
     case 'dependent':
-      return isBeforePart ? 'read' : 'loose';
-    case 'follower':
-      return 'loose';
+      return isBeforePart;
+    default:
+      return false;
   }
 }
 
-/** `offered` is a word such as "weekly" that the user has said is a repeat. */
-export function chooseParts(items: Item[], offered?: Item): Verdicts {
-  const names = namesIn(items);
+const countsAnywhere = ({ part }: Item): boolean =>
+  part!.standing === 'firm' || part!.standing === 'bound';
+
+function verdictAt(item: Item, place: Place, names: Names): Verdict {
+  if (names.get(item) === 'sure') return 'title';
+  if (names.has(item) || isSpokenOf(item, place.isClosed)) return 'loose';
+  if (countsAnywhere(item)) return 'read';
+  if (place.isAfterPart) return verdictAfterPart(item, place);
+  return countsAlone(item, place) ? 'read' : 'loose';
+}
+
+/** From the right, since a part that describes a word is itself a word to describe: "friday night dinner". */
+function lookAhead(items: Item[], names: Names): Record<'closed' | 'possible', Set<Item>> {
   const closed = new Set<Item>();
   const possible = new Set<Item>();
   for (const item of [...items].reverse()) {
@@ -106,41 +113,39 @@ export function chooseParts(items: Item[], offered?: Item): Verdicts {
     // "Friday the 13th Part 2"
     const isWord = isContentWord(next) || (!!next?.part && next.firstWord === 'the');
     const describes = !!next && isWord && !possible.has(next) && !opensClause(next);
-    if (!describes && !isOfSomething) closed.add(item);
-    const canCount = closed.has(item) || part.standing === 'firm' || part.standing === 'bound';
-    if (canCount && !names.has(item) && !isSpokenOf(item, closed.has(item))) possible.add(item);
+    const isClosed = !describes && !isOfSomething;
+    if (isClosed) closed.add(item);
+    if ((isClosed || countsAnywhere(item)) && !names.has(item) && !isSpokenOf(item, isClosed))
+      possible.add(item);
   }
+  return { closed, possible };
+}
 
+/** `offered` is a word such as "weekly" that the user has said is a repeat. */
+export function chooseParts(items: Item[], offered?: Item): Verdicts {
+  const names = namesIn(items);
+  const { closed, possible } = lookAhead(items, names);
   const verdicts: Verdicts = new Map();
   let opensPhrase = true;
-  items.forEach((item, index) => {
-    if (!item.part) return void (opensPhrase &&= JOINERS.has(item.text));
-    const isClosed = closed.has(item);
-    const [before, after] = [partBeside(items, index, -1), partBeside(items, index, 1)];
-    const isAfterPart = !!before && verdicts.get(before) === 'read';
-    const isBeforePart = !!after && possible.has(after);
-    const place = {
-      isClosed,
-      opensPhrase,
-      isLast: index === items.length - 1,
-      isAfterPart,
-      isBeforePart,
-    };
-    const isOrdinary = names.has(item) || isSpokenOf(item, isClosed);
-    const verdict = isOrdinary
-      ? names.get(item) === 'sure'
-        ? 'title'
-        : 'loose'
-      : verdictAt(item, place);
-    verdicts.set(item, verdict);
-    opensPhrase &&= verdict === 'read';
-  });
+  for (const [index, item] of items.entries()) {
+    if (item.part) {
+      const [before, after] = [partBeside(items, index, -1), partBeside(items, index, 1)];
+      const place = {
+        isClosed: closed.has(item),
+        opensPhrase,
+        isLast: index === items.length - 1,
+        isAfterPart: !!before && verdicts.get(before) === 'read',
+        isBeforePart: !!after && possible.has(after),
+      };
+      verdicts.set(item, verdictAt(item, place, names));
+    }
+    opensPhrase &&= verdicts.get(item) === 'read' || JOINERS.has(item.text);
+  }
   if (offered) verdicts.set(offered, 'read');
 
-  const read = [...verdicts].filter(([, verdict]) => verdict === 'read').map(([item]) => item);
-  const standsAlone = read.some(
-    ({ part }) => part!.standing !== 'bound' && part!.standing !== 'follower',
-  );
-  if (!standsAlone) read.forEach((item) => verdicts.set(item, 'loose'));
+  const read = items.filter((item) => verdicts.get(item) === 'read');
+  const needsOthers = ({ part }: Item): boolean =>
+    part!.standing === 'bound' || part!.standing === 'follower';
+  if (read.every(needsOthers)) read.forEach((item) => verdicts.set(item, 'loose'));
   return verdicts;
 }

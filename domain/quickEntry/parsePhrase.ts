@@ -1,7 +1,7 @@
 import { combine } from '@/domain/phrases/combine';
 import { Cursor } from '@/domain/phrases/cursor';
-import { Misfit, saysRepeat } from '@/domain/phrases/facts';
-import type { Facts, PhraseContext, PhraseSchedule } from '@/domain/phrases/facts';
+import { Misfit } from '@/domain/phrases/facts';
+import type { PhraseContext, PhraseSchedule } from '@/domain/phrases/facts';
 import { scheduleOf } from '@/domain/phrases/schedule';
 import { LONGEST_PHRASE } from '@/domain/phrases/wholeSchedule';
 import { chooseParts } from './chooseParts';
@@ -10,7 +10,7 @@ import { dayPartIn } from './dayPartHint';
 import { itemsOf } from './items';
 import type { Item, Span } from './items';
 import { unreadIn } from './leftovers';
-import { JOINERS } from './qualifierWords';
+import { isRange, markedIn } from './marks';
 import { settleRivals } from './rivals';
 import { requestIn, titleWithout } from './title';
 
@@ -32,100 +32,87 @@ export const asText = (text: string, unread: string[] = []): ParsedPhrase => ({
   unread,
 });
 
-/** An "and" or "then" between two parts goes with them, unless it starts a second schedule. */
-function joinsParts(items: Item[], index: number, isRead: (item?: Item) => boolean): boolean {
-  const [before, { text }, after] = [items[index - 1], items[index]!, items[index + 1]];
-  if (!JOINERS.has(text) || !isRead(before) || !isRead(after)) return false;
-  const [first, second] = [before!.part!.facts, after!.part!.facts];
-  if (text === 'but') return !!second.without;
-  if (text === 'then')
-    return (
-      !!second.until ||
-      (saysRepeat(second) &&
-        !items.slice(0, index).some((item) => isRead(item) && saysRepeat(item.part!.facts)))
-    );
-  return !second.days && (!second.eachDays || !!first.eachDays);
+interface Phrase {
+  text: string;
+  /** Without the `request`. */
+  items: Item[];
+  /** "remind me to" */
+  request: Item[];
+  context: PhraseContext;
 }
 
-/** A range sets its start and stays in the title, which is the only place for its end. */
-function isRange(facts: Facts, all: Facts, { repeat }: PhraseSchedule): boolean {
-  if (facts.lastClock) return !all.everyMinutes;
-  return !repeat && !!(facts.run ?? (all.until && (facts.until ?? facts.days ?? facts.start)));
-}
-
-function read(
-  phrase: string,
-  items: Item[],
+/** Throws a `Misfit` if the parts make no schedule. An `offered` word is read, and stays in the title. */
+function withSchedule(
+  phrase: Phrase,
+  parts: Item[],
   verdicts: Verdicts,
-  context: PhraseContext,
-  dropped: Item[],
   offered?: Item,
 ): ParsedPhrase {
-  const isRead = (item?: Item): boolean => !!item && verdicts.get(item) === 'read';
-  const typed = ({ start, end }: Span): string => phrase.slice(start, end);
-  const parts = items.filter(isRead);
-  const marks = items.filter((item, index) => isRead(item) || joinsParts(items, index, isRead));
+  const { text, items, request, context } = phrase;
+  const facts = combine(parts.map(({ part }) => part!.facts));
+  const marks = markedIn(items, new Set(parts));
+  const taken = new Set(marks.filter((item) => item !== offered));
+  const unread = unreadIn(items, taken, verdicts, facts);
+  if (unread.length > 0)
+    return asText(
+      text,
+      unread.map(({ start, end }) => text.slice(start, end)),
+    );
+
+  const schedule = scheduleOf(facts, context, dayPartIn(items.filter((item) => !taken.has(item))));
+  const removed = [...taken].filter((item) => !isRange(item, facts, schedule));
+  return {
+    task: { title: titleWithout(text, [...removed, ...request]) || text.trim(), ...schedule },
+    marks: marks.map(({ start, end }) => ({ start, end })),
+    unread: [],
+    hasTwoOrders: facts.hasTwoOrders,
+  };
+}
+
+function withoutSchedule({ text, request }: Phrase): ParsedPhrase {
+  const isWhole = request.at(-1)?.previous?.text === 'me';
+  return asText((isWhole && titleWithout(text, request)) || text);
+}
+
+function read(phrase: Phrase, verdicts: Verdicts, offered?: Item): ParsedPhrase {
+  const parts = phrase.items.filter((item) => verdicts.get(item) === 'read');
+  if (parts.length === 0) return withoutSchedule(phrase);
   try {
-    const facts = combine(parts.map(({ part }) => part!.facts));
-    const marked = new Set(marks);
-    const unread = unreadIn(
-      items,
-      new Set(marks.filter((item) => item !== offered)),
-      verdicts,
-      facts,
-    );
-    if (unread.length > 0) return asText(phrase, unread.map(typed));
-    const schedule = scheduleOf(
-      facts,
-      context,
-      dayPartIn(items.filter((item) => !marked.has(item))),
-    );
-    const taken = marks.filter(
-      (item) => item !== offered && !(item.part && isRange(item.part.facts, facts, schedule)),
-    );
-    const title = titleWithout(
-      phrase,
-      [...taken, ...dropped].sort((a, b) => a.start - b.start),
-    );
-    const task = { title: title || phrase.trim(), ...schedule };
-    return {
-      task,
-      marks: marks.map(({ start, end }) => ({ start, end })),
-      unread: [],
-      hasTwoOrders: facts.hasTwoOrders,
-    };
+    return withSchedule(phrase, parts, verdicts, offered);
   } catch (cause) {
     if (!(cause instanceof Misfit)) throw cause;
-    const misfits = parts.filter(({ part }) =>
-      cause.facts.some((key) => part!.facts[key] !== undefined),
+    const misfits = parts.filter(({ part }) => cause.facts.some((key) => key in part!.facts));
+    return asText(
+      phrase.text,
+      (misfits.length > 0 ? misfits : parts).map(({ typed }) => typed),
     );
-    return asText(phrase, (misfits.length > 0 ? misfits : parts).map(typed));
   }
 }
 
-/** With `takesOffer`, the word that is offered as a repeat is one, and stays in the title too. */
+function verdictsOf({ items, request }: Phrase, offered?: Item): Verdicts {
+  const verdicts = chooseParts(items, offered);
+  settleRivals(items, verdicts, request);
+  return verdicts;
+}
+
+/** With `takesOffer`, the word that is offered as a repeat is one. */
 export function parsePhrase(
-  phrase: string,
+  text: string,
   context: PhraseContext,
   takesOffer = false,
 ): ParsedPhrase {
-  if (phrase.length > LONGEST_PHRASE) return asText(phrase);
-  const all = itemsOf(new Cursor(phrase, context));
+  if (text.length > LONGEST_PHRASE) return asText(text);
+  const all = itemsOf(new Cursor(text, context));
   const request = requestIn(all);
-  const items = all.filter((item) => !request.includes(item));
-  const readWith = (offered?: Item): [ParsedPhrase, Verdicts] => {
-    const verdicts = chooseParts(items, offered);
-    settleRivals(items, verdicts, request);
-    if ([...verdicts.values()].includes('read'))
-      return [read(phrase, items, verdicts, context, request, offered), verdicts];
-    const isRequest = request.at(-1)?.text === 'to' && request.at(-1)!.previous?.text === 'me';
-    return [asText((isRequest && titleWithout(phrase, request)) || phrase), verdicts];
-  };
-  const [parsed, verdicts] = readWith();
-  const offered = items.find(
+  const phrase = { text, items: all.filter((item) => !request.includes(item)), request, context };
+  const verdicts = verdictsOf(phrase);
+  const parsed = read(phrase, verdicts);
+
+  const offered = all.find(
     (item) => item.part?.standing === 'adverb' && verdicts.get(item) !== 'read',
   );
-  const [repeating] = offered && !parsed.task.repeat ? readWith(offered) : [];
-  if (!repeating?.task.repeat) return parsed;
-  return takesOffer ? repeating : { ...parsed, offer: offered!.text };
+  if (!offered || parsed.task.repeat) return parsed;
+  const repeating = read(phrase, verdictsOf(phrase, offered), offered);
+  if (!repeating.task.repeat) return parsed;
+  return takesOffer ? repeating : { ...parsed, offer: offered.text };
 }

@@ -1,7 +1,7 @@
-import { saysDay, saysRepeat, saysTime } from '@/domain/phrases/facts';
+import { isOrdinal, saysDay, saysRepeat, saysTime } from '@/domain/phrases/facts';
 import { FUNCTION_WORDS } from '@/domain/phrases/wordClasses';
 import { isGoverned } from './calendarWords';
-import type { Doubt } from './calendarWords';
+import type { Doubt } from './doubt';
 import { isPrecededBy } from './items';
 import type { Item } from './items';
 
@@ -20,15 +20,11 @@ export function partDoubts(item: Item, describes: boolean): Doubt[] {
     return isAdjective && !item.text.endsWith('times') ? [] : ['repeat'];
   if (facts.isUnclear ?? facts.course ?? saysRepeat(facts))
     return isAdjective && !facts.eachDays ? [] : ['any'];
-  const [day] = facts.days?.monthDays ?? [];
-  const isOrdinal = !!day && !facts.days!.month;
-  if (isOrdinal && day.nth <= USUAL_NTH && isAdjective && facts.days!.monthDays!.length === 1)
-    return [];
-  if (saysDay(facts))
-    return facts.start ||
-      (isOrdinal && (isLed || !isAdjective || facts.days!.monthDays!.length > 1))
-      ? ['repeat', 'day']
-      : ['day'];
+  if (isOrdinal(facts)) {
+    const [day, other] = facts.days!.monthDays!;
+    if (isAdjective && !other) return day!.nth <= USUAL_NTH ? [] : ['day'];
+  }
+  if (saysDay(facts)) return facts.start || isOrdinal(facts) ? ['repeat', 'day'] : ['day'];
   if (!saysTime(facts)) return ['any'];
   if (/^[ap]m$/.test(item.text)) return isAdjective || isPrecededBy(item, 'i') ? [] : ['time'];
   if (facts.dayParts) return isLed || (isGoverned(item) && !describes) ? ['time'] : [];

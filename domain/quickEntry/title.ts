@@ -17,7 +17,8 @@ export function requestIn(items: Item[]): Item[] {
 }
 
 /** The phrase without `spans`, nor the commas and brackets that set them apart. */
-export function titleWithout(phrase: string, spans: Span[]): string {
+export function titleWithout(phrase: string, removed: Span[]): string {
+  const spans = [...removed].sort((a, b) => a.start - b.start);
   let title = phrase.slice(0, spans[0]?.start).trimEnd();
   for (const [index, { end }] of spans.entries()) {
     let rest = phrase

@@ -1,5 +1,4 @@
 // "24 Oct", "Oct 24, 2028", "15/1", "2028-10-24"
-import type { Cursor } from '@/domain/phrases/cursor';
 import { unclear } from '@/domain/phrases/facts';
 import type { Reading, Standing } from '@/domain/phrases/facts';
 import { DIGITS, opening } from '@/domain/phrases/opening';

@@ -5,7 +5,7 @@ import type { Facts, Reading } from '@/domain/phrases/facts';
 import { DIGITS, opening } from '@/domain/phrases/opening';
 import { DAY_MINUTES } from '@/domain/time/localDate';
 import { LARGEST_DOSE, minutesIn, readCount, readLength } from './amounts';
-import { DAY_PARTS, UNIT } from './names';
+import { DAY_PARTS, MONTH, UNIT } from './names';
 import type { Length } from './names';
 
 const LEADS = 'for|for a total of|stop after|ends after|end after|ending after|repeat';
@@ -61,7 +61,8 @@ export const readRounds = opening([LEADS, 'x|×', readCount], (cursor): Reading 
   const isTimes = !isLed && cursor.take('x|×');
   const count = readCount(cursor);
   const isAmount = isTimes || cursor.sees('times|time|x|×|doses');
-  if (count === undefined || (!cursor.take(ROUNDS) && !isTimes)) return undefined;
+  if (count === undefined || !(cursor.take(ROUNDS) || (isTimes && !MONTH.has(cursor.peek().text))))
+    return undefined;
   const course = { count, unit: 'time' } as const;
   if (cursor.take(TOTAL) || isLed) return bound({ course });
   // "Squat 20 times every morning" is no course, and "daily 3 times" may not be.

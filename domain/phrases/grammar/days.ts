@@ -1,5 +1,6 @@
 // Any way to name a day or days.
 import type { Cursor } from '@/domain/phrases/cursor';
+import { isOrdinal } from '@/domain/phrases/facts';
 import type { Reading } from '@/domain/phrases/facts';
 import { longestOf, opening } from '@/domain/phrases/opening';
 import { TASK_VERBS } from '@/domain/phrases/wordClasses';
@@ -94,8 +95,7 @@ export const readLedDays = opening([DAY_LEADS, 'at|@', readDays], (cursor): Read
   const reading = readDays(cursor);
   if (!reading && isLed) return readDayNumber(cursor);
   if (!reading || !isLed || reading.standing === 'bound') return reading;
-  const { days } = reading.facts;
   // "On the 3rd floor"
-  const isOrdinal = !!days?.monthDays && Object.keys(days).length === 1;
-  return { ...reading, standing: isOrdinal && reading.standing !== 'firm' ? 'noun' : 'firm' };
+  const mayDescribe = isOrdinal(reading.facts) && reading.standing !== 'firm';
+  return { ...reading, standing: mayDescribe ? 'noun' : 'firm' };
 });
