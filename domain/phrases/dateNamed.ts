@@ -73,8 +73,9 @@ function candidate(days: Days, from: LocalDate): LocalDate | undefined {
 export function dateNamed(days: Days, from: LocalDate): LocalDate | undefined {
   const date = candidate(days, from);
   if (!date) return undefined;
-  const { weekdays, monthDays, month, year, period } = days;
+  const { weekdays, monthDays, edge, month, year, period } = days;
   const agrees =
+    (!edge || periodNamed(days, date)?.[edge] === date) &&
     (!weekdays || weekdays.includes(weekdayOf(date))) &&
     (!monthDays || monthDays.every((day) => dayOfMonthNumber(toMonthNumber(date), day) === date)) &&
     (!month || month === monthOf(date)) &&

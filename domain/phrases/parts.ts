@@ -1,16 +1,18 @@
 import type { Cursor, Reader } from './cursor';
 import { saysRepeat } from './facts';
-import type { Facts, Reading } from './facts';
+import type { Reading } from './facts';
 import { readDayRange, readFromRun, readStart, readUntil, readVerbBound } from './grammar/bounds';
 import { readBareSpan, readRounds, readSpan } from './grammar/courses';
+import { readDayParts, readPartOfToday } from './grammar/dayParts';
 import { readLedDays, readWithin } from './grammar/days';
+import { MONTH } from './grammar/names';
 import { readPace } from './grammar/paces';
 import { readReminders } from './grammar/reminders';
 import { readCycle, readFromCompletion } from './grammar/rhythms';
-import { readDayParts, readPartOfToday, readTimes } from './grammar/timesOfDay';
+import { readTimes } from './grammar/timesOfDay';
 import { readExceptions } from './grammar/weekdays';
 import { longestOf } from './opening';
-import { LABELS } from './wordClasses';
+import { LABELS, wordSet } from './wordClasses';
 
 /** Whole words that could be part of a schedule: the tokens from `from`, up to but not `to`. */
 export interface Part extends Reading {
@@ -27,7 +29,6 @@ const READERS = [
   readDayParts,
   readCycle,
   readFromCompletion,
-  readExceptions,
   readFromRun,
   readDayRange,
   readStart,
@@ -38,18 +39,22 @@ const READERS = [
 ];
 
 const readPart = longestOf(READERS);
-const readPartOfRepeat = longestOf([...READERS, readVerbBound, readBareSpan]);
+const readPartOfRepeat = longestOf([...READERS, readVerbBound, readBareSpan, readExceptions]);
 
 /** A text with more parts or numbers than this is no task, and is not searched further. */
 const MOST_PARTS = 24;
-const TIME_OR_DAY = /^\d+(?:(?:[:.]\d\d)? ?[ap]m|st|nd|rd|th| ?x| times)/;
+const TIME_OR_DAY = /^\d+(?:(?:\.\d\d)? ?[ap]m|st|nd|rd|th| ?x| times|[:/]\d|-\d\d-)/;
+const SCORES = wordSet('chapter psalm verse ratio score size');
 
-/** "Room 4, 3pm" has one time, though "room 4pm" has one too. */
+/** "Room 4, 3pm" has one time, and so has "tidy room 18:00". "Psalm 23:10" has none. */
 function isLabelled(cursor: Cursor): boolean {
   const { kind, start } = cursor.peek();
   const before = cursor.peek(-1).text;
   const label = before === 'to' || before === 'of' ? cursor.peek(-2).text : before;
-  return kind === 'digits' && LABELS.has(label) && !TIME_OR_DAY.test(cursor.text.slice(start));
+  if (kind !== 'digits' || !LABELS.has(label)) return false;
+  const rest = cursor.text.slice(start);
+  if (SCORES.has(label) && /^\d+[:/]\d+(?!\d| ?[ap]m)/.test(rest)) return true;
+  return !TIME_OR_DAY.test(rest) && !MONTH.has(cursor.peek(1).text);
 }
 
 /** From left to right, the longest part at each word. */
@@ -68,12 +73,11 @@ function partsBy(read: Reader<Reading>, cursor: Cursor): Part[] {
   return parts;
 }
 
+const isOfRepeat = ({ facts }: Part): boolean => saysRepeat(facts) || !!facts.run;
+
+/** Some words bound a repeat only if there is one, which is known only once all have been read. */
 export function findParts(cursor: Cursor): Part[] {
   const parts = partsBy(readPartOfRepeat, cursor);
-  const says = (test: (facts: Facts) => unknown): boolean => parts.some(({ facts }) => test(facts));
-  const isBounded = says(
-    (facts) => facts.start ?? facts.startTime ?? facts.isFromNow ?? facts.until ?? facts.course,
-  );
-  const repeats = says((facts) => saysRepeat(facts) || facts.run);
-  return isBounded && !repeats ? partsBy(readPart, cursor) : parts;
+  const isBounded = parts.some(({ standing }) => standing === 'bound' || standing === 'follower');
+  return isBounded && !parts.some(isOfRepeat) ? partsBy(readPart, cursor) : parts;
 }

@@ -3,7 +3,7 @@ import { nextDate } from '@/domain/repeats/dates';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { spanEnd } from '@/domain/series/courseSpan';
 import { later } from '@/domain/series/slot';
-import { addDays, addMonths, daysBetween, startOfMonth } from '@/domain/time/localDate';
+import { addDays, daysBetween } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import { dateNamed, isPeriodAlone, periodNamed } from './dateNamed';
 import { Misfit } from './facts';
@@ -11,7 +11,7 @@ import type { Days, Until } from './facts';
 import { firstDayNamed } from './firstDay';
 import type { Today } from './firstDay';
 
-const ALMOST_A_YEAR_DAYS = 330;
+const ALMOST_A_YEAR_DAYS = 320;
 
 /** "From 4 Jan", typed on the 6th, is more likely two days ago than next year. */
 export const mayBePast = (days: Days, from: LocalDate, date: LocalDate): boolean =>
@@ -36,7 +36,8 @@ function dayUntil(
   if (!isPeriodAlone(days))
     return dateNamed(days, days.weekdays ? later(first, addDays(today, 1)) : first);
   if (includesPeriod) return periodNamed(days, first)?.last;
-  const period = periodNamed(days, addMonths(startOfMonth(first), 1));
+  // "Until January", typed in January, may mean its end.
+  const period = periodNamed(days, first);
   return period && addDays(period.first, -1);
 }
 

@@ -19,6 +19,13 @@ const fieldsOf = (days: Days): (keyof Days)[] => Object.keys(days) as (keyof Day
 const suit = (freq: Frequency, days: Days): boolean =>
   fieldsOf(days).every((field) => FIELDS[freq].includes(field));
 
+/** "On the 1st" "in 2028" and "on Monday" "in March" are no dates, but days and a period. */
+function apart(days: Days): [narrow: Days, wide?: Days] {
+  const { month, year, ...narrow } = days;
+  const isPeriod = month ? !!narrow.weekdays && !narrow.monthDays : !!year && !narrow.edge;
+  return isPeriod && fieldsOf(narrow).length > 0 ? [narrow, { month, year }] : [days];
+}
+
 function paceOf({
   pace,
   eachDays,
@@ -60,10 +67,11 @@ function monthDaysOf({ monthDays, edge, month }: Days, freq: Frequency): Partial
 export function patternOf(facts: Facts): { pattern: RepeatPattern; rest?: Days } {
   const { eachDays = {}, days, without, cycle, fromCompletion, daysARound, course, start } = facts;
   const { freq, interval } = paceOf(facts);
-  const isFree = days && fieldsOf(days).every((field) => !eachDays[field]);
-  const areRules = isFree && !fromCompletion && suit(freq, days);
-  const own = areRules ? { ...eachDays, ...days } : eachDays;
-  const rest = areRules ? undefined : days;
+  const [narrow, wide] = days ? apart(days) : [];
+  const isFree = narrow && fieldsOf(narrow).every((field) => !eachDays[field]);
+  const areRules = isFree && !fromCompletion && suit(freq, narrow);
+  const own = areRules ? { ...eachDays, ...narrow } : eachDays;
+  const rest = areRules ? wide : days;
   const hasOwn = fieldsOf(own).length > 0;
   if (!suit(freq, own) || (hasOwn && fromCompletion)) throw new Misfit('eachDays');
   // "Every month on Friday" does not say which.

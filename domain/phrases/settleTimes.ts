@@ -59,7 +59,15 @@ function throughTheDay(clocks: Clock[], dayPart?: DayPart, hint?: DayPart): numb
       minutes[0]! >= usual &&
       (usual >= HALF_DAY || !isOpen(clock));
     if (isEarly) minutes[0] = written(first!);
-    const isBehind = isOpen(clock) && usual === written(clock) && usual <= (minutes.at(-1) ?? -1);
+    const isBehind = isOpen(clock) && usual === written(clock) && usual <= (minutes.at(-1) ?? -1); // "At 2 and 8" and "at 10pm and 6" can be read two ways.
+    const isOfTwo =
+      clocks.length === 2 && clock === second && isOpen(clock) && clock.hour !== first!.hour;
+    if (
+      isOfTwo &&
+      usual <= minutes[0]! &&
+      (isOpen(first!) ? first!.hour < FIRST_MORNING_HOUR : !isBehind)
+    )
+      throw new Misfit('clocks');
     minutes.push(isBehind ? usual + HALF_DAY : usual);
   }
   return minutes;

@@ -5,7 +5,7 @@ import { isContentWord, isFollowedBy, isPrecededBy } from './items';
 import type { Item } from './items';
 import { namesIn } from './properNames';
 import type { Names } from './properNames';
-import { JOINERS, TOPICS } from './qualifierWords';
+import { AFTERTHOUGHTS, JOINERS, TOPICS } from './qualifierWords';
 
 /**
  * - `read`: it is in the schedule.
@@ -18,8 +18,9 @@ export type Verdicts = Map<Item, Verdict>;
 
 const DETERMINERS = wordSet('the my our your their his');
 /** They take a thing, which a time can describe: "cancel 3pm appointment". */
-const TAKES_A_THING = 'cancel catch confirm if miss move reschedule';
-const NIGHT_THINGS = 'bus class cream duty feed nurse school shift shifts';
+const TAKES_A_THING = 'book cancel catch confirm if miss move reschedule';
+/** A part of the day as often describes these as says when. */
+const TIMED_THINGS = 'bus class cream duty feed meeting nurse run school shift shifts tea walk';
 const OBJECTS = wordSet('a an the my our your their his her some up out off');
 
 /** The part on that side, if only punctuation or an "and" comes between. */
@@ -43,6 +44,7 @@ function isSpokenOf(item: Item, isClosed: boolean): boolean {
   const isFirmRepeat = standing === 'firm' && saysRepeat(facts);
   if (DETERMINERS.has(lead) && standing !== 'firm') return true;
   if (DETERMINERS.has(lead) || item.text.startsWith('the ')) return !isClosed && !saysRepeat(facts);
+  if (standing === 'adverb' && isPrecededBy(item, 'is are was were')) return true;
   if (isFirmRepeat || FUNCTION_WORDS.has(item.firstWord)) return false;
   if (facts.clocks && isPrecededBy(item, TAKES_A_THING)) return !isClosed;
   if (/^\d\/\d$/.test(item.text) && isPrecededBy(item, 'take give')) return true;
@@ -64,9 +66,11 @@ function verdictAfterPart(item: Item, { isClosed, opensPhrase }: Place): Verdict
   if (isClosed || (facts.days?.weekdays && standing === 'noun')) return 'read';
   // "Tomorrow 3rd floor"
   if (isOrdinal(facts) && !(opensPhrase && standing === 'noun')) return 'loose';
-  // "Friday weekly review", "tomorrow night shift"
+  // "Friday weekly review", "8am morning run"
+  const before = item.previous?.part?.facts;
+  if (standing === 'adverb' ? before?.days : facts.dayParts && before?.clocks) return 'loose';
   const mayDescribe =
-    standing === 'adverb' || (item.text === 'night' && isFollowedBy(item, NIGHT_THINGS));
+    standing === 'adverb' || (!!facts.dayParts && isFollowedBy(item, TIMED_THINGS));
   return opensPhrase && !mayDescribe ? 'read' : 'unsure';
 }
 
@@ -94,7 +98,8 @@ const countsAnywhere = ({ part }: Item): boolean =>
   part!.standing === 'firm' || part!.standing === 'bound';
 
 function verdictAt(item: Item, place: Place, names: Names): Verdict {
-  if (names.get(item) === 'sure') return 'title';
+  const isTheSun = item.text === 'sun' && isPrecededBy(item, 'the');
+  if (names.get(item) === 'sure' || isTheSun) return 'title';
   if (names.has(item) || isSpokenOf(item, place.isClosed)) return 'loose';
   if (countsAnywhere(item)) return 'read';
   if (place.isAfterPart) return verdictAfterPart(item, place);
@@ -108,11 +113,17 @@ function lookAhead(items: Item[], names: Names): Record<'closed' | 'possible', S
   for (const item of [...items].reverse()) {
     const { part, next } = item;
     if (!part) continue;
-    // "The first day of school"
-    const isOfSomething = next?.text === 'of' && !!part.facts.days?.monthDays;
+    // "The first day of school", "book Friday off"
+    const isOfSomething =
+      next?.text === (part.facts.days?.monthDays ? 'of' : 'off') && !!part.facts.days;
     // "Friday the 13th Part 2"
     const isWord = isContentWord(next) || (!!next?.part && next.firstWord === 'the');
-    const describes = !!next && isWord && !possible.has(next) && !opensClause(next);
+    const describes =
+      !!next &&
+      isWord &&
+      !possible.has(next) &&
+      !opensClause(next) &&
+      !AFTERTHOUGHTS.has(next.text);
     const isClosed = !describes && !isOfSomething;
     if (isClosed) closed.add(item);
     if ((isClosed || countsAnywhere(item)) && !names.has(item) && !isSpokenOf(item, isClosed))
@@ -121,8 +132,8 @@ function lookAhead(items: Item[], names: Names): Record<'closed' | 'possible', S
   return { closed, possible };
 }
 
-/** `offered` is a word such as "weekly" that the user has said is a repeat. */
-export function chooseParts(items: Item[], offered?: Item): Verdicts {
+/** `meant` are parts that the user has shown to be the schedule, wherever they stand. */
+export function chooseParts(items: Item[], meant: Item[]): Verdicts {
   const names = namesIn(items);
   const { closed, possible } = lookAhead(items, names);
   const verdicts: Verdicts = new Map();
@@ -137,11 +148,10 @@ export function chooseParts(items: Item[], offered?: Item): Verdicts {
         isAfterPart: !!before && verdicts.get(before) === 'read',
         isBeforePart: !!after && possible.has(after),
       };
-      verdicts.set(item, verdictAt(item, place, names));
+      verdicts.set(item, meant.includes(item) ? 'read' : verdictAt(item, place, names));
     }
     opensPhrase &&= verdicts.get(item) === 'read' || JOINERS.has(item.text);
   }
-  if (offered) verdicts.set(offered, 'read');
 
   const read = items.filter((item) => verdicts.get(item) === 'read');
   const needsOthers = ({ part }: Item): boolean =>

@@ -16,7 +16,7 @@ const ERRANDS =
   /^(?:buy|book|order|get|collect|pick|plan|prep|prepare|defrost|cancel|make|change)$/;
 
 function dayPartOf(item: Item, isLast: (item?: Item) => boolean): DayPart | undefined {
-  const named = DAY_PART.get(item.text)?.[0]?.value;
+  const named = DAY_PART.get(item.text)?.find(({ value }) => value === item.text)?.value;
   // "Evening class", but not "evening primrose oil"
   if (named)
     return isLast(item) || isLast(item.next) || isFollowedBy(item, 'with at') ? named : undefined;

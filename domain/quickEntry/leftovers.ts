@@ -49,7 +49,7 @@ function qualifiesNext(item: Item, all: Facts): boolean {
   const facts = next?.part?.facts;
   if (!facts) return false;
   if (LEADING_QUALIFIERS.has(text)) return !(text === 'after' && isPrecededBy(item, 'look'));
-  if (REPEAT_QUALIFIERS.has(text) && saysRepeat(facts)) return true;
+  if (REPEAT_QUALIFIERS.has(text) && saysRepeat(facts)) return item.typed !== 'Max';
   if (PERIOD_QUALIFIERS.has(text)) return !!facts.days && isPeriodAlone(facts.days);
   // "Quarter to midnight"
   if (text === 'to')

@@ -11,8 +11,10 @@ import { itemsOf } from './items';
 import type { Item, Span } from './items';
 import { unreadIn } from './leftovers';
 import { isRange, markedIn } from './marks';
+import { requestIn } from './request';
+import type { Request } from './request';
 import { settleRivals } from './rivals';
-import { requestIn, titleWithout } from './title';
+import { titleWithout } from './title';
 
 export interface ParsedPhrase {
   task: PhraseSchedule & { title: string };
@@ -34,10 +36,9 @@ export const asText = (text: string, unread: string[] = []): ParsedPhrase => ({
 
 interface Phrase {
   text: string;
-  /** Without the `request`. */
+  /** Without the request's words. */
   items: Item[];
-  /** "remind me to" */
-  request: Item[];
+  request: Request;
   context: PhraseContext;
 }
 
@@ -62,21 +63,19 @@ function withSchedule(
   const schedule = scheduleOf(facts, context, dayPartIn(items.filter((item) => !taken.has(item))));
   const removed = [...taken].filter((item) => !isRange(item, facts, schedule));
   return {
-    task: { title: titleWithout(text, [...removed, ...request]) || text.trim(), ...schedule },
+    task: { title: titleWithout(text, [...removed, ...request.words]) || text.trim(), ...schedule },
     marks: marks.map(({ start, end }) => ({ start, end })),
     unread: [],
     hasTwoOrders: facts.hasTwoOrders,
   };
 }
 
-function withoutSchedule({ text, request }: Phrase): ParsedPhrase {
-  const isWhole = request.at(-1)?.previous?.text === 'me';
-  return asText((isWhole && titleWithout(text, request)) || text);
-}
-
 function read(phrase: Phrase, verdicts: Verdicts, offered?: Item): ParsedPhrase {
   const parts = phrase.items.filter((item) => verdicts.get(item) === 'read');
-  if (parts.length === 0) return withoutSchedule(phrase);
+  if (parts.length === 0) {
+    const { text, request } = phrase;
+    return asText((request.when.length === 0 && titleWithout(text, request.words)) || text);
+  }
   try {
     return withSchedule(phrase, parts, verdicts, offered);
   } catch (cause) {
@@ -90,8 +89,8 @@ function read(phrase: Phrase, verdicts: Verdicts, offered?: Item): ParsedPhrase 
 }
 
 function verdictsOf({ items, request }: Phrase, offered?: Item): Verdicts {
-  const verdicts = chooseParts(items, offered);
-  settleRivals(items, verdicts, request);
+  const verdicts = chooseParts(items, offered ? [...request.when, offered] : request.when);
+  settleRivals(items, verdicts, request.when);
   return verdicts;
 }
 
@@ -104,7 +103,12 @@ export function parsePhrase(
   if (text.length > LONGEST_PHRASE) return asText(text);
   const all = itemsOf(new Cursor(text, context));
   const request = requestIn(all);
-  const phrase = { text, items: all.filter((item) => !request.includes(item)), request, context };
+  const phrase = {
+    text,
+    items: all.filter((item) => !request.words.includes(item)),
+    request,
+    context,
+  };
   const verdicts = verdictsOf(phrase);
   const parsed = read(phrase, verdicts);
 

@@ -16,7 +16,7 @@ export function partDoubts(item: Item, describes: boolean): Doubt[] {
   // The preview offers it instead.
   if (standing === 'adverb') return [];
   // "2 x 500mg"
-  if (facts.course && standing === 'follower')
+  if ((facts.course ?? facts.isUnclear) && standing === 'follower')
     return isAdjective && !item.text.endsWith('times') ? [] : ['repeat'];
   if (facts.isUnclear ?? facts.course ?? saysRepeat(facts))
     return isAdjective && !facts.eachDays ? [] : ['any'];

@@ -1,75 +1,75 @@
 // Schedule words that are part of a name: "Friday Night Lights", "USA Today", "Black Friday".
 import { MONTH, WEEKDAY, WEEKDAYS } from '@/domain/phrases/grammar/names';
-import { TASK_VERBS } from '@/domain/phrases/wordClasses';
+import { TASK_VERBS, wordSet } from '@/domain/phrases/wordClasses';
 import { isContentWord, isPrecededBy } from './items';
 import type { Item } from './items';
+import { AFTERTHOUGHTS } from './qualifierWords';
 
 /** A name is `sure` if it cannot also be a date beside a person's name: "dentist Friday Dr Patel". */
 export type Names = Map<Item, 'sure' | 'likely'>;
 
 const NAMES_A_DAY =
   'ash black cyber easter good holy maundy mr mrs ms palm pancake ruby shrove super taco whit';
-const TAKES_A_NAME =
-  'buy cancel listen play read record renew rent rewatch see stream the to watch';
-const OPENS_WITH_A_WORK = /^(?:read|watch|rewatch|stream|cancel|renew)$/;
+const TAKES_A_NAME = 'buy cancel read record renew rewatch stream the watch';
+const NAMED_HOURS = wordSet('noon midnight');
+const TAKING_A_NAME = wordSet(TAKES_A_NAME);
 
 const isCapitalised = (item: Item | undefined): boolean =>
   !!item && /^\p{Lu}\p{Ll}\D*$/u.test(item.typed);
 
-const followsCapital = ({ previous }: Item): boolean =>
-  !!previous?.previous && !previous.part && /^\p{Lu}/u.test(previous.typed);
-
 const isAlwaysCapital = (word: string): boolean =>
   WEEKDAY.has(word) || WEEKDAYS.has(word) || MONTH.has(word);
 
-/** "Sunday Times", but not "Tomorrow Sam arrives" */
+/** "Sunday Times", but not "Tomorrow Sam arrives", "4pm Friday Dentist" or "Friday Dentist 4pm" */
 function opensName(item: Item, isFirst: boolean, names: Names): boolean {
-  const { next, part } = item;
-  if (!next || !isCapitalised(next) || (isFirst && part!.standing === 'firm')) return false;
-  return next.part ? names.has(next) : isContentWord(next) && !TASK_VERBS.has(next.text);
+  const { previous, next, part } = item;
+  if (!next || !isCapitalised(next) || (previous?.part && !isCapitalised(previous))) return false;
+  if (isFirst && (part!.standing === 'firm' || next.next?.part?.facts.clocks)) return false;
+  if (next.part) return names.has(next);
+  return isContentWord(next) && !TASK_VERBS.has(next.text) && !AFTERTHOUGHTS.has(next.text);
 }
 
 /** "Midnight in Paris", "Tuesdays with Morrie" */
-const linksToName = ({ previous, next }: Item): boolean =>
-  !previous?.part && !!next && !next.part && !isContentWord(next) && isCapitalised(next.next);
-
-/** "Around the World in 80 Days", "Guardian Weekly" */
-function endsName(item: Item): boolean {
-  const { typed, part } = item;
-  const hasCapitalUnit = /^in \S+ (?:Minute|Hour|Day|Week)s$/.test(typed);
+function linksToName({ text, previous, next }: Item): boolean {
+  const canOpen = WEEKDAYS.has(text) || NAMED_HOURS.has(text);
   return (
-    followsCapital(item) && (hasCapitalUnit || (part!.standing === 'adverb' && isCapitalised(item)))
+    canOpen &&
+    !!previous &&
+    !previous.part &&
+    !!next &&
+    !next.part &&
+    !isContentWord(next) &&
+    isCapitalised(next.next)
   );
 }
 
-function nameOf(
-  item: Item,
-  items: Item[],
-  hasSmallWords: boolean,
-  names: Names,
-): 'sure' | 'likely' | undefined {
-  const isFirst = item === items[0];
-  const word = item.firstWord;
-  if (WEEKDAY.has(word) && isPrecededBy(item, NAMES_A_DAY)) return 'likely';
-  if (OPENS_WITH_A_WORK.test(items[0]!.text) && endsName(item)) return 'sure';
-  if (!isCapitalised(item)) return undefined;
-  const isTitled = isPrecededBy(item, TAKES_A_NAME);
-  if (opensName(item, isFirst, names)) return isTitled || item.previous?.part ? 'sure' : 'likely';
+/** "read USA Today", "watch The Day After Tomorrow", "Cancel Guardian Weekly", "… the World in 80 Days" */
+function endsName(item: Item, hasSmallWords: boolean): boolean {
+  const { typed, firstWord, previous, next, part } = item;
+  if (!previous || previous.part) return false;
+  const followsCapital = !!previous.previous && /^\p{Lu}/u.test(previous.typed);
+  if (/^in \S+ (?:Minute|Hour|Day|Week)s$/.test(typed)) return followsCapital;
+  if (!isCapitalised(item) || isAlwaysCapital(firstWord)) return false;
+  if (part!.standing === 'adverb') return followsCapital && !next;
   // A capital means something only where the user has not given one to every word.
-  const standsOut = hasSmallWords && !isFirst && !isAlwaysCapital(word);
-  if (standsOut && (isTitled || followsCapital(item)))
-    return isTitled || /^\p{Lu}+$/u.test(item.previous!.typed) ? 'sure' : 'likely';
-  return (standsOut || (!isFirst && WEEKDAYS.has(item.text))) && linksToName(item)
-    ? 'likely'
-    : undefined;
+  return hasSmallWords && (followsCapital ? !typed.includes(' ') : firstWord === 'the');
 }
 
 export function namesIn(items: Item[]): Names {
   const names: Names = new Map();
-  const hasSmallWords = items.some(({ typed }) => /^\p{Ll}/u.test(typed));
-  for (const item of [...items].reverse()) {
-    const name = item.part && nameOf(item, items, hasSmallWords, names);
-    if (name) names.set(item, name);
+  const hasSmallWords = items.some(
+    (item) => !item.part && isContentWord(item) && /^\p{Ll}/u.test(item.typed),
+  );
+  const isOfAWork = TAKING_A_NAME.has(items[0]?.text ?? '');
+  for (const item of items.filter(({ part }) => part).reverse()) {
+    if (isCapitalised(item) && opensName(item, item === items[0], names))
+      names.set(item, isPrecededBy(item, TAKES_A_NAME) ? 'sure' : 'likely');
+    else if (
+      (WEEKDAY.has(item.firstWord) && isPrecededBy(item, NAMES_A_DAY)) ||
+      (isCapitalised(item) && linksToName(item)) ||
+      ((isOfAWork || NAMED_HOURS.has(item.text)) && endsName(item, hasSmallWords))
+    )
+      names.set(item, 'likely');
   }
   return names;
 }

@@ -7,7 +7,7 @@ export const QUALIFIERS = wordSet(`
   excl excluded excluding every ish maybe occasionally only onward onwards otherwise perhaps
   permitting possibly provided providing regularly roughly sometimes tapering tbc tbd thereafter
   thrice throughout til twice unless until usually whenever while whilst yesterday
-  earlier advance same pcm bd tds tid qds qid qd qod qhs prn nocte mane b.i.d t.i.d q.i.d`);
+  earlier started pcm bd tds tid qds qid qd qod qhs prn nocte mane b.i.d t.i.d q.i.d`);
 
 /** They qualify the part that follows them. */
 export const LEADING_QUALIFIERS = wordSet(`
@@ -57,7 +57,7 @@ export const PLACES = wordSet(`
   club centre center clinic hospital surgery pharmacy chemist doctor gp bank shop store station town
   studio room kitchen garden garage fridge zoom teams skype online phone app account card
   eye eyes ear ears nostril nostrils nose mouth face skin hand hands arm arms leg legs foot feet knee
-  knees thigh side stomach water rash`);
+  knees thigh cat dog kids baby car side stomach water rash`);
 
 export const ARTICLES = wordSet('a an the my our your his her their any');
 export const JOINERS = wordSet('and then but');
@@ -66,3 +66,5 @@ export const TOPICS = wordSet('about re regarding');
 export const TAKES_A_PERSON = wordSet(
   'and ask call email for from meet message pay phone ring see tell text to up visit with',
 );
+/** No day describes these: "call Friday asap". */
+export const AFTERTHOUGHTS = wordSet('asap dr first latest online');

@@ -23,6 +23,8 @@ const keyword: Rule = (item, describes) => {
   const isCounted = /\d$/.test(previous?.text ?? '') || isNumber(previous?.text ?? '');
   if (text === 'me') return doubtIf(isPrecededBy(item, 'remind alert notify'), 'any');
   if (text === 'starting' || text === 'beginning') return ['repeat'];
+  if (text === 'advance') return doubtIf(isPrecededBy(item, 'in'), 'any');
+  if (text === 'same') return doubtIf(next && isCalendarWord(next.text), 'any');
   if (text === 'reminder') return doubtIf(isNumber(next?.text ?? ''), 'any');
   if (text === 'all') return doubtIf(isPrecededBy(item, 'in') && !describes, 'repeat');
   if (text === 'times')
@@ -38,7 +40,7 @@ const keyword: Rule = (item, describes) => {
   const isShortDay =
     SHORT_DAYS.has(text) ||
     item.typed === 'tom' ||
-    (isPrecededBy(item, 'on') && /^[mtwfs][a-z]{1,2}$/.test(text) && text !== 'tv');
+    (isPrecededBy(item, 'on') && /^[mtwfs][a-z]{1,2}$/.test(item.typed) && text !== 'tv');
   return doubtIf(isShortDay && next?.part && !TAKES_A_PERSON.has(leadOf(item)), 'day');
 };
 
@@ -47,7 +49,8 @@ const figure: Rule = (item, describes) => {
   const { text, next } = item;
   if ((!isNumber(text) && !/^\d/.test(text)) || MEASURES.has(next?.text ?? '')) return [];
   const lead = leadOf(item);
-  if (/^\d/.test(text) && !describes && GOVERNORS.has(lead)) return ['any'];
+  const isPhoneNumber = /^\d{5}/.test(text) || /^\d{3}/.test(next?.text ?? '');
+  if (/^\d/.test(text) && !describes && !isPhoneNumber && GOVERNORS.has(lead)) return ['any'];
   if (!isNumber(text)) return [];
   if (isFollowedBy(item, 'off')) return ['any'];
   if (isPrecededBy(item, 'for next')) return ['repeat'];

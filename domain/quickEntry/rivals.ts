@@ -7,6 +7,7 @@ import { partBeside } from './chooseParts';
 import type { Verdict, Verdicts } from './chooseParts';
 import { isContentWord } from './items';
 import type { Item } from './items';
+import { TOPICS } from './qualifierWords';
 
 /** Parts in a row, with no word of the title between them. */
 type Chain = Item[];
@@ -15,8 +16,9 @@ type Test = (facts: Facts) => unknown;
 const FRACTION = /^(?:1\/[1-4]|2\/3|3\/4)$/;
 /** Beside a repeat, "2 weeks from Monday" and "this weekend" may be how long it lasts. */
 const MAY_BE_SPAN = /^(?!on |in ).*(?:days?|weeks?|months?) from |weekend$/;
-const PURPOSE = wordSet('for');
-const OTHER_CLAUSE = wordSet('about re regarding that is are was expires');
+const PURPOSE = wordSet('for and');
+const OTHER_CLAUSE = wordSet('that is are was closes opens expires');
+const SPOKEN_OF = new Set([...TOPICS, ...OTHER_CLAUSE]);
 
 function chainsOf(items: Item[], verdicts: Verdicts): Chain[] {
   const chains: Chain[] = [];
@@ -84,29 +86,50 @@ function unsureBesideRepeat(chains: Chain[]): Item[] {
   return chains.flatMap((chain) => chain.filter((item) => isUnsure(item, chain)));
 }
 
-/** Of two dates the later in the phrase counts, unless the earlier is plainly the task's. */
-function settleDates(dated: Chain[], isAskedFor: (item: Item) => boolean): [Item[], Verdict] {
-  const [first, last] = [dated[0]!, dated.at(-1)!];
-  if (isAskedFor(first[0]!)) return [dated.slice(1).flat(), 'title'];
+/** Of two dates the later in the phrase counts, unless the earlier has the time. */
+function settleDates(dated: Chain[]): [Item[], Verdict] {
   const earlier = dated.slice(0, -1).flat();
-  return [earlier, has(earlier, saysTime) || follows(last[0]!, OTHER_CLAUSE) ? 'unsure' : 'title'];
+  return [
+    earlier,
+    has(earlier, saysTime) || follows(dated.at(-1)![0]!, SPOKEN_OF) ? 'unsure' : 'title',
+  ];
 }
 
-/** Gives rivals that lose to the title, and marks those that nothing decides. `request` is "remind me". */
-export function settleRivals(items: Item[], verdicts: Verdicts, request: Item[]): void {
+/** "Every day take pill, review in 2 weeks", "tomorrow tell Sam the party is at 7pm" */
+function isInOtherClause([first]: Chain, items: Item[]): boolean {
+  let opener = first!;
+  while (opener.previous && !opener.previous.part) opener = opener.previous;
+  const before = items[items.indexOf(opener) - 1];
+  const followsWords = opener !== first && !!before && !before.part && !opener.previous;
+  return followsWords || follows(first!, OTHER_CLAUSE);
+}
+
+/** Gives rivals that lose to the title, and marks those that nothing decides. `asked` follows "remind me". */
+export function settleRivals(items: Item[], verdicts: Verdicts, asked: Item[]): void {
+  const chains = (): Chain[] => chainsOf(items, verdicts);
   const set = (some: Item[], verdict: Verdict): void =>
     some.forEach((item) => verdicts.set(item, verdict));
-  set(outdoneTopics(chainsOf(items, verdicts)), 'loose');
-  let chains = chainsOf(items, verdicts);
-  const dated = chains.filter((chain) => has(chain, namesDate));
-  if (has(chains.flat(), saysRepeat)) set(unsureBesideRepeat(chains), 'unsure');
-  else if (dated.length > 1)
+  const repeats = has(chains().flat(), saysRepeat);
+  if (asked.length > 0 && !repeats) {
+    const isOutdone = (chain: Chain): boolean =>
+      isTopic(chain) || (has(asked, saysDay) && has(chain, namesDate));
     set(
-      ...settleDates(
-        dated,
-        ({ previous }) => previous?.text === 'me' && request.includes(previous),
-      ),
+      chains()
+        .filter((chain) => !asked.includes(chain[0]!) && isOutdone(chain))
+        .flat(),
+      'title',
     );
-  chains = chainsOf(items, verdicts).filter((chain) => has(chain, ({ clocks }) => clocks));
-  if (chains.length > 1) set(those(chains.at(-1)!, saysTime), 'unsure');
+  }
+  set(outdoneTopics(chains()), 'loose');
+
+  const dated = chains().filter((chain) => has(chain, namesDate));
+  if (repeats) set(unsureBesideRepeat(chains()), 'unsure');
+  else if (dated.length > 1) set(...settleDates(dated));
+
+  const left = chains();
+  const timed = left.filter((chain) => has(chain, ({ clocks }) => clocks));
+  if (timed.length > 1) set(those(timed.at(-1)!, saysTime), 'unsure');
+  const isAside = (chain: Chain): boolean =>
+    !has(chain, saysRepeat) && isInOtherClause(chain, items);
+  set(left.slice(1).filter(isAside).flat(), 'unsure');
 }

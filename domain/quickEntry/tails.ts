@@ -3,15 +3,7 @@ import { LABELS, MEASURES, TASK_VERBS, wordSet } from '@/domain/phrases/wordClas
 import { isCalendarWord } from './calendarWords';
 import { isContentWord } from './items';
 import type { Item } from './items';
-import {
-  GOVERNORS,
-  JOINERS,
-  MOMENTS,
-  PLACES,
-  TOPICS,
-  TRAILING_QUALIFIERS,
-  ZONES,
-} from './qualifierWords';
+import { GOVERNORS, JOINERS, MOMENTS, PLACES, TOPICS, TRAILING_QUALIFIERS } from './qualifierWords';
 
 /** What follows one of these is a person or a thing. */
 const LINKS = wordSet('with w via using into at to');
@@ -49,7 +41,7 @@ function continuesTitle(words: Item[], isEnclosed: boolean): boolean {
   const first = words[0]!;
   const { text, next } = first;
   if (first.isLiteral || isQuantity(first) || isDailyMoment(first)) return true;
-  if (PLACES.has(text) || LABELS.has(text)) return true;
+  if (PLACES.has(text) || LABELS.has(text) || text === 'please' || text === 'pls') return true;
   if (TASK_VERBS.has(text) || isNounPhrase(words)) return !isEnclosed;
   if (!next || next !== words[1]) return text.startsWith('w/');
   if (text === 'and') return continuesTitle(words.slice(1), isEnclosed);
@@ -69,12 +61,7 @@ export function opensWithQualifier(words: Item[]): boolean {
   const isAlone = words.length === 1;
   const isBareFigure = /^[\d:.]+$/.test(first.text) && (isAlone || !isContentWord(first.next));
   const isVerb = VERBS.has(first.text) && !isAlone;
-  return (
-    (qualifies(first) && !isVerb) ||
-    ZONES.has(first.text) ||
-    isBareFigure ||
-    (isAlone && JOINERS.has(first.text))
-  );
+  return (qualifies(first) && !isVerb) || isBareFigure || (isAlone && JOINERS.has(first.text));
 }
 
 /** Few words can move one date, so here it is they that must show themselves. */
@@ -83,7 +70,7 @@ function movesDate(words: Item[], isEnclosed: boolean): boolean {
   const saysWhen = GOVERNORS.has(first.text) || first.text === 'of';
   if (saysWhen)
     return words.some((item, index) => isTime(item) && !isContentWord(words[index + 1]));
-  if (isTime(first)) return true;
+  if (isTime(first) || words.some(({ text }) => text === 'time')) return true;
   if (continuesTitle(words, false)) return false;
   // "Mon wef fri", "tomorrow 3pn"
   return (

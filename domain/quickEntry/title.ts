@@ -1,20 +1,4 @@
-import type { Item, Span } from './items';
-
-/**
- * The words that ask for the task and are not of it: "remind me to", and "remind me" before the
- * schedule, as in "remind me at 5pm to call".
- */
-export function requestIn(items: Item[]): Item[] {
-  const at = items.findIndex(({ text, next }) => text === 'remind' && next?.text === 'me');
-  if (at < 0) return [];
-  const words = items.slice(items[at - 1]?.text === 'please' ? at - 1 : at, at + 2);
-  const after = items.findIndex((item, index) => index > at + 1 && !item.part);
-  const link = items[after]?.text;
-  if (after === at + 2) return link === 'to' ? [...words, items[after]!] : [];
-  const to = /^(?:to|about|that|of)$/.test(link ?? '') ? [items[after]!] : [];
-  const isFirstPart = items.slice(0, at).every(({ part }) => !part) && at + 2 < items.length;
-  return isFirstPart ? [...words, ...to] : [];
-}
+import type { Span } from './items';
 
 /** The phrase without `spans`, nor the commas and brackets that set them apart. */
 export function titleWithout(phrase: string, removed: Span[]): string {

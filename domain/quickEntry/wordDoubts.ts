@@ -10,6 +10,8 @@ import { isMisspelt } from './misspelling';
 import { ARTICLES, MOMENTS, PLACES, QUALIFIERS, ZONES } from './qualifierWords';
 import { REMNANT_RULES } from './remnants';
 
+const ASKING = 'ask check confirm decide know out see tell';
+
 const objectOf = ({ next }: Item): string =>
   (next && ARTICLES.has(next.text) ? next.next : next)?.text ?? '';
 
@@ -22,7 +24,10 @@ const functionWord: Rule = (item) => {
     case 'if':
     case 'when':
     case 'once':
-      return doubtIf(!isPrecededBy(item, 'ask check confirm decide know out see tell'), 'any');
+      return doubtIf(
+        ![item, item.previous].some((each) => each && isPrecededBy(each, ASKING)),
+        'any',
+      );
     case 'till':
       return doubtIf(!isPrecededBy(item, 'the'), 'any');
     case 'ever':
@@ -50,7 +55,12 @@ const functionWord: Rule = (item) => {
 const moment: Rule = (item) => {
   const { text, previous } = item;
   if (!MOMENTS.has(text) || PLACES.has(text) || !previous) return [];
-  if ([previous, previous.previous].some((each) => each?.text === 'and')) return ['repeat', 'time'];
+  const joiner = [previous, previous.previous].find((each) => each?.text === 'and')?.previous;
+  if (
+    joiner &&
+    (joiner.part ?? (MOMENTS.has(joiner.text) && isPrecededBy(joiner, 'with at before after')))
+  )
+    return ['repeat', 'time'];
   const isWhen =
     isPrecededBy(item, 'at by around') ||
     (/^meals$|time/.test(text) && FUNCTION_WORDS.has(previous.text));
@@ -64,11 +74,11 @@ const zone: Rule = ({ text, previous, next }) => {
       ZONES.has(text) && (isClock(previous) || (isClock(next) && text.length === 3)),
       'any',
     );
-  const isOfPlace = isClock(next) && /^\p{Lu}/u.test(previous?.typed ?? '');
-  return doubtIf(
-    isOfPlace || isClock(previous?.previous) || isClock(previous?.previous?.previous),
-    'any',
+  const isOfPlace = /^(?:\p{Lu}|(?:local|her|his|their|my|our|uk|us)$)/u.test(
+    previous?.typed ?? '',
   );
+  const isBesideClock = [next, previous?.previous, previous?.previous?.previous].some(isClock);
+  return doubtIf(isOfPlace && isBesideClock, 'any');
 };
 
 const RULES: Rule[] = [functionWord, moment, zone, ...REMNANT_RULES, calendarDoubts];

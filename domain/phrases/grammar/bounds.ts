@@ -5,15 +5,16 @@ import type { Days, Facts, Reading, TimesOfDay } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { onDates } from '@/domain/repeats/monthDays';
 import { readDigits, seesOtherWord } from './amounts';
+import { readDayPartList, readPartOfToday } from './dayParts';
 import { readDays } from './days';
 import { THROUGH } from './names';
 import { readMonth, readPeriod, readYear } from './periods';
-import { readClocks, readDayPartList, readPartOfToday } from './timesOfDay';
+import { readClocks } from './timesOfDay';
 import { readNamedDays } from './weekdays';
 
 const FROM = 'from|as of|as from|with effect from';
 const STARTING =
-  'starting|starts|start|started|since|beginning|begins|begin|commencing|effective|first on|first one|first dose|first due';
+  'starting|starts|start|beginning|begins|begin|commencing|effective|first on|first one|first dose|first due';
 const UNTIL = "until|till|til|untill|' til|up to|up until|up till";
 const ENDLESS = 'forever|for ever|indefinitely|ongoing|until further notice';
 const ENDING = 'ending|ends|end|finishing|finishes|finish|stopping|stop|last one|last dose|last on';

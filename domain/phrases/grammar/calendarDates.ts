@@ -14,7 +14,7 @@ const A_LEAP_YEAR = 2000;
 /** "Chapter 3 Jan 28" */
 const HAS_LOOSE_YEAR = /^\d.*[a-z][ ,]+\d\d$|^[a-z].*\d[a-z]*[ ,]+\d\d$/;
 /** Idioms, versions and reference numbers. */
-const RARELY_A_DATE = /^(?:24\/7|9\/11|\d{8}|(?!0|\d+\D0)\d+[.-] ?\d+[.-] ?\d\d)$/;
+const RARELY_A_DATE = /^(?:24\/7|9\/11|\d{8}|(?:\d[.-] ?[1-9]\d?|[1-9]\d[.-] ?\d)[.-] ?\d\d)$/;
 
 const exists = ({ year, month, day }: WrittenDate): boolean =>
   isLocalDate(`${year ?? A_LEAP_YEAR}-${twoDigits(month)}-${twoDigits(day)}`);

@@ -7,13 +7,16 @@ import { isAmount, LARGEST_DOSE, readCount, readDigits } from './amounts';
 import { MONTH } from './names';
 
 /** How plainly the words are a time. A `figure` such as 9.30 could be a price; `bare` is "3". */
-export type ClockForm = 'sure' | 'word' | 'letter' | 'figure' | 'bare';
+type ClockForm = 'sure' | 'word' | 'letter' | 'figure' | 'bare';
 
 export interface ReadClock {
   /** It may not exist. */
   clock: Clock;
   form: ClockForm;
+  written: string;
 }
+
+type Spoken = Omit<ReadClock, 'written'>;
 
 const NAMED = tableOf({
   'noon|midday|mid - day|12 noon|12 midday|twelve noon': 12,
@@ -47,14 +50,14 @@ function readTwoDigits(cursor: Cursor): number | undefined {
   return cursor.peek().text.length === 2 ? readDigits(cursor) : undefined;
 }
 
-function readInDigits(cursor: Cursor): ReadClock | undefined {
+function readInDigits(cursor: Cursor): Spoken | undefined {
   const { text } = cursor.peek();
   const number = readDigits(cursor);
   if (number === undefined || text.length > 4) return undefined;
   const runTogether = text.length > 2;
   const hour = runTogether ? Math.floor(number / 100) : number;
   const style = text.startsWith('0') || hour > 12 ? '24-hour' : undefined;
-  const read = (minute: number, form: ClockForm): ReadClock => ({
+  const read = (minute: number, form: ClockForm): Spoken => ({
     clock: { hour, minute, style },
     form,
   });
@@ -76,7 +79,7 @@ function readInDigits(cursor: Cursor): ReadClock | undefined {
 }
 
 /** "half past 3", "ten to five", "20 past 4" */
-function readAroundHour(cursor: Cursor): ReadClock | undefined {
+function readAroundHour(cursor: Cursor): Spoken | undefined {
   const isIdiom = cursor.sees('half') && !cursor.sees('half past');
   const offset = cursor.pick(PAST) ?? [readCount(cursor)].find(() => cursor.take('past'));
   const hour = offset && readCount(cursor);
@@ -89,7 +92,7 @@ function readAroundHour(cursor: Cursor): ReadClock | undefined {
 }
 
 /** "seven", "seven thirty" */
-function readInWords(cursor: Cursor): ReadClock | undefined {
+function readInWords(cursor: Cursor): Spoken | undefined {
   const hour = cursor.peek().kind === 'letters' ? readCount(cursor) : undefined;
   if (!hour || hour > 12) return undefined;
   const isSpelt = cursor.peek().kind !== 'digits';
@@ -112,7 +115,7 @@ function isSomethingElse(cursor: Cursor): boolean {
   return isPlural || isAddress || isDate || isAmount(cursor);
 }
 
-export function readClock(cursor: Cursor, isLed: boolean): ReadClock | undefined {
+function readSpoken(cursor: Cursor, isLed: boolean): Spoken | undefined {
   const named = cursor.pick(NAMED);
   if (named) return { clock: { hour: named, minute: 0, style: '12-hour' }, form: 'word' };
   const read =
@@ -138,4 +141,10 @@ export function readClock(cursor: Cursor, isLed: boolean): ReadClock | undefined
   if (form !== 'sure' && (!exists(clock) || (isNumber && isSomethingElse(cursor))))
     return undefined;
   return { clock, form };
+}
+
+export function readClock(cursor: Cursor, isLed: boolean): ReadClock | undefined {
+  const { start } = cursor.peek();
+  const read = readSpoken(cursor, isLed);
+  return read && { ...read, written: cursor.text.slice(start, cursor.peek(-1).end) };
 }

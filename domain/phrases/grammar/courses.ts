@@ -1,6 +1,6 @@
 // How long a repeat goes on: "for 7 days", "for the next six weeks", "10 times"
 import type { Cursor } from '@/domain/phrases/cursor';
-import { bound } from '@/domain/phrases/facts';
+import { bound, unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading } from '@/domain/phrases/facts';
 import { DIGITS, opening } from '@/domain/phrases/opening';
 import { DAY_MINUTES } from '@/domain/time/localDate';
@@ -14,6 +14,7 @@ const ROUNDS =
 /** Up to this, "for 3 hours" is how long the task takes. */
 const LONGEST_TASK_MINUTES = 12 * 60;
 
+const MOST_TABLETS = 8;
 const TOTAL = 'in all|in total|total|altogether|only|straight|in a row';
 
 function spanOf(length: Length | undefined): Facts | undefined {
@@ -60,12 +61,14 @@ export const readRounds = opening([LEADS, 'x|×', readCount], (cursor): Reading 
   const isLed = cursor.take(LEADS);
   const isTimes = !isLed && cursor.take('x|×');
   const count = readCount(cursor);
-  const isAmount = isTimes || cursor.sees('times|time|x|×|doses');
+  const isAmount = cursor.sees('times|time|x|×');
+  const isDoses = cursor.sees('doses') || (count === 2 && cursor.sees('x|×'));
   if (count === undefined || !(cursor.take(ROUNDS) || (isTimes && !MONTH.has(cursor.peek().text))))
     return undefined;
   const course = { count, unit: 'time' } as const;
   if (cursor.take(TOTAL) || isLed) return bound({ course });
-  // "Squat 20 times every morning" is no course, and "daily 3 times" may not be.
+  // "Squat 20 times every morning" is no course, and "daily 3 times" may not be.  // "Methotrexate every Monday x4"
+  if (count <= (isTimes ? MOST_TABLETS : isDoses ? LARGEST_DOSE : 0)) return unclear('follower');
   const isSetOff = isFirst && cursor.peek().kind === 'break';
   const mayBeEach = isAmount && count <= LARGEST_DOSE;
   return {

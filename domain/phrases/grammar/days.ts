@@ -60,12 +60,18 @@ export const readDays = opening([readOneWay], (cursor): Reading | undefined => {
   return (days && !days.monthDays && cursor.attempt(() => readWeekAfter(cursor, days))) || reading;
 });
 
+const DAY_NUMBER = /^\d\d?(?:st|nd|rd|th)?(?:$|,| (?![ap]m|times|x))/;
+
 /** "in March", "during 2028" */
 export const readWithin = opening(['in|during|throughout'], (cursor): Reading | undefined => {
   if (!cursor.take('in|during|throughout')) return undefined;
   const year = cursor.attempt(readYear);
-  const days = year ? { year } : readMonth(cursor);
-  return days && { facts: { days }, standing: 'bound' };
+  const days = year ? { year } : readMonth(cursor); // "Move in March 1"
+  const isDate =
+    !!days?.month &&
+    cursor.peek().kind === 'digits' &&
+    DAY_NUMBER.test(cursor.text.slice(cursor.peek().start));
+  return days && !isDate ? { facts: { days }, standing: 'bound' } : undefined;
 });
 
 const NEEDS_NO_LEAD = `${TODAY}|${TOMORROW}|${TONIGHT}|${EVERY}`;

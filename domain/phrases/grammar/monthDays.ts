@@ -137,5 +137,5 @@ export const readEdge = opening(['the|month|eom', EDGE], (cursor): Reading | und
   cursor.take('the');
   const edge = cursor.pick(EDGE);
   const facts = edge && (cursor.sees('of') || undefined) && readWhole(cursor, { edge });
-  return facts && { facts, standing: 'noun' };
+  return facts && { facts, standing: 'doubtful' };
 });

@@ -15,11 +15,11 @@ import {
   readLength,
   readOrdinal,
 } from './amounts';
+import { readDayPartList } from './dayParts';
 import { readDays, takeLead } from './days';
 import { EVERY, UNIT } from './names';
 import type { Length } from './names';
 import { readMonth } from './periods';
-import { readDayPartList } from './timesOfDay';
 import { readNamedDays } from './weekdays';
 
 const ADVERB = tableOf<Length>({

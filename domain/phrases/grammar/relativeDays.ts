@@ -2,7 +2,7 @@
 import { tableOf } from '@/domain/phrases/cursor';
 import type { Cursor } from '@/domain/phrases/cursor';
 import { dateNamed } from '@/domain/phrases/dateNamed';
-import { firm } from '@/domain/phrases/facts';
+import { firm, unclear } from '@/domain/phrases/facts';
 import type { Days, PhraseContext, Reading } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { WORKDAYS } from '@/domain/repeats/monthDays';
@@ -15,7 +15,7 @@ import {
   weekdayOf,
 } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
-import { momentAt } from '@/domain/time/moment';
+import { epochMsAt, momentAt } from '@/domain/time/moment';
 import { followsAmount, minutesIn, readCount, readLength, readOneUnit } from './amounts';
 import { readCalendarDate } from './calendarDates';
 import { TODAY, TOMORROW, WORKING_DAY, WORKING_DAYS } from './names';
@@ -80,7 +80,9 @@ function shifted(cursor: Cursor, length: Length, from: LocalDate | 'now'): Readi
   if (unit !== 'hour' && unit !== 'minute')
     return firm({ days: { date: addUnits(from === 'now' ? now.date : from, count, unit) } });
   if (from !== 'now') return undefined;
-  const { date, time } = momentAt(now.epochMs + minutesIn(length)! * MINUTE_MS, now.zone);
+  const { date, time, epochMs } = momentAt(now.epochMs + minutesIn(length)! * MINUTE_MS, now.zone);
+  // A time that a clock change gives twice would ring the first time.
+  if (epochMs - epochMsAt(`${date}T${time}`, now.zone) >= MINUTE_MS) return unclear('firm');
   const minute = minuteOfDay(time);
   const clock = { hour: Math.floor(minute / 60), minute: minute % 60, style: '24-hour' } as const;
   return { facts: { days: { date }, clocks: [clock] }, standing: 'firm' };
@@ -113,7 +115,8 @@ export const readDelay = opening(['in|after', readOneUnit], (cursor): Reading | 
   // "In 3D", "15mg a week"
   const isOther = isLed ? cursor.sees('3 d|2 d') : cursor.sees('a') && followsAmount(cursor);
   const length = isOther ? undefined : readLength(cursor);
-  if (!length) return undefined;
+  // "Omega 3 day after tomorrow"
+  if (!length || (!isLed && length.count > 1 && cursor.peek(-1).text === 'day')) return undefined;
   if (cursor.take('from now')) return shifted(cursor, length, 'now');
   // Only weeks are counted "on" a day: "3 days on Friday" is no date.
   const isWeeks = length.unit === 'week';
