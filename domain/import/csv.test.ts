@@ -172,6 +172,10 @@ describe('dates', () => {
     ['Friday, March 5, 2027 12:15\u202fAM', '2027-03-05 00:15'],
     ['Sept. 14', '2027-09-14'],
     ['14 Sep 10:00', '2027-09-14 10:00'],
+    ['14 Sept. 2pm', '2027-09-14 14:00'],
+    ['2028-Sep-14th', '2028-09-14'],
+    ['14-Sep-55', '2055-09-14'],
+    ['31 Dec 9999', '9999-12-31'],
     ['14 Sep 10 am', '2027-09-14 10:00'],
     ['4 Jan', '2027-01-04'],
     ['3 Jan', '2028-01-03'],
@@ -188,15 +192,22 @@ describe('dates', () => {
     expect(contents.problems).toEqual([]);
   });
 
-  test.each(['2027-02-30', '31/31/2027', 'soon', 'March 2027', '12', '0000-01-01', '5 Marchers'])(
-    '%s leaves the task undated and is reported',
-    async (cell) => {
-      expect(await read(column(cell))).toMatchObject({
-        tasks: [{ dueDate: null }],
-        problems: [`Row 2 (“Task”): “${cell}” is not a valid date, so the task is undated.`],
-      });
-    },
-  );
+  test.each([
+    '2027-02-30',
+    '31/31/2027',
+    'soon',
+    'March 2027',
+    '12',
+    '0000-01-01',
+    '1 Jan 0001',
+    '5 Marchers',
+    'tomorrow no reminder',
+  ])('%s leaves the task undated and is reported', async (cell) => {
+    expect(await read(column(cell))).toMatchObject({
+      tasks: [{ dueDate: null }],
+      problems: [`Row 2 (“Task”): “${cell}” is not a valid date, so the task is undated.`],
+    });
+  });
 
   test.each([
     ['2027-09-21 Urgent', '2027-09-21', 'Urgent'],
@@ -217,6 +228,9 @@ describe('dates', () => {
     ['next friday at 3', '2027-01-15 15:00', null],
     ['every mon 8am', '2027-01-11 08:00', { freq: 'weekly', weekdays: [1], times: ['08:00'] }],
     ['2027-09-21 Monthly', '2027-09-21', { freq: 'monthly', monthDays: [{ nth: 21, of: 'day' }] }],
+    ['2027-02-01 6:00 daily', '2027-02-01 06:00', { freq: 'daily', times: ['06:00'] }],
+    ['2027-02-01 00:00 monthly', '2027-02-01', { freq: 'monthly', times: [] }],
+    ['2017-09-21 Monthly', '2017-09-21', { freq: 'monthly' }],
     ['every! 3 days', '2027-01-04', { freq: 'daily', interval: 3, fromCompletion: true }],
   ])('"%s" is read as quick entry reads it', async (cell, due, repeat) => {
     const contents = await read(column(cell));
@@ -240,6 +254,23 @@ describe('dates', () => {
       ],
       problems: ['Row 3 (“B”): it is done, so it does not repeat.'],
     });
+  });
+
+  test('a time cell beside words is read whole, or reported', async () => {
+    const rows = ['"8am, 8pm",', '08:00 sharpish,', '09:00,true'].map(
+      (rest) => `A,every day,${rest}`,
+    );
+    expect(await read(['Title,Date,Time,All day', ...rows].join('\n'))).toMatchObject({
+      tasks: [['08:00', '20:00'], [], []].map((times) => ({ repeat: { times } })),
+      problems: ['Row 3 (“A”): “08:00 sharpish” after the date was left out.'],
+    });
+  });
+
+  test('numeric dates among words settle the order too', async () => {
+    expect(dues(await read(column('by 1/15/2027', 'by 3/4/2027')))).toEqual([
+      '2027-01-15',
+      '2027-03-04',
+    ]);
   });
 
   test('a time column', async () => {

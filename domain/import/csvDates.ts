@@ -1,6 +1,5 @@
 import { IANAZone } from 'luxon';
 import type { PhraseContext } from '@/domain/phrases/facts';
-import { wholeSchedule } from '@/domain/phrases/wholeSchedule';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
@@ -11,11 +10,14 @@ import { momentAt } from '@/domain/time/moment';
 import type { Moment } from '@/domain/time/moment';
 import { quoted } from './contents';
 import type { ImportContents } from './contents';
+import { cellPhrases } from './csvPhrases';
 import { readDate, readTime } from './dateCell';
 import type { CellDate, WrittenTime } from './dateCell';
 
 /** The longest wait for a 29 February. */
 const YEARS_AHEAD = 8;
+/** The date in "every week starting 3/4", which has a say in the file's order. */
+const NUMERIC_IN_WORDS = /(?<= )\d\d?\/[\d/]+/;
 
 interface DueCells {
   date: string;
@@ -98,6 +100,11 @@ function inZone(
   return isLocalDate(moment.date) ? moment : { date, time };
 }
 
+function leftOut(...texts: string[]): string {
+  const unread = texts.filter(Boolean).join(' ');
+  return unread && `${quoted(unread)} after the date was left out`;
+}
+
 export function* readFileDates(
   cells: { due: string[]; other: string[] },
   context: PhraseContext,
@@ -110,7 +117,7 @@ export function* readFileDates(
   function* datesIn(column: string[]): Steps<[string, CellDate][]> {
     const dates = new Map<string, CellDate>();
     yield* forEach(column, (cell) => {
-      const date = written(cell);
+      const date = written(cell) ?? written(NUMERIC_IN_WORDS.exec(cell)?.[0] ?? '');
       if (date) dates.set(cell, date);
     });
     return [...dates];
@@ -123,34 +130,41 @@ export function* readFileDates(
   // Spreadsheets and databases write a column of plain dates with a midnight after each.
   const areAllMidnight = dueDates.every(([, { clock }]) => !clock || clock.time === '00:00');
 
-  const inWords = remembering((text) => wholeSchedule(text, { ...context, dateOrder: order }));
+  const phrases = cellPhrases({ ...context, dateOrder: order });
 
-  function due({ date: dateCell, time: timeCell, zone, isAllDay }: DueCells): Due {
-    const date = written(dateCell);
-    const ownTime = writtenTime(timeCell);
-    const phrase =
-      !date || date.rest ? inWords(`${dateCell} ${ownTime?.time ?? timeCell}`) : undefined;
-    if (dateCell && phrase && (!date || phrase.repeat)) return phrase;
-
-    const dueDate = date && toLocalDate(date, order, now.date);
-    if (!date || !dueDate) {
-      const cause = dateCell
-        ? `${quoted(dateCell)} is not a valid date`
-        : timeCell && `the time ${quoted(timeCell)} has no date`;
-      return { dueDate: null, dueTime: null, problem: cause && `${cause}, so the task is undated` };
-    }
-
+  function dueOn(day: LocalDate, date: CellDate, { time, zone, isAllDay }: DueCells): Due {
+    const ownTime = writtenTime(time);
     const clock = ownTime ?? date.clock;
-    const unread = [date.rest, ownTime ? ownTime.rest : timeCell].filter(Boolean).join(' ');
-    const problem = unread && `${quoted(unread)} after the date was left out`;
-    if (!clock) return { dueDate, dueTime: null, problem };
-    const inOwnZone = isZone(zone) ? inZone(dueDate, clock, zone) : undefined;
+    if (!clock) return { dueDate: day, dueTime: null };
+    const inOwnZone = isZone(zone) ? inZone(day, clock, zone) : undefined;
     const isMidnight = inOwnZone ? inOwnZone.time === '00:00' : areAllMidnight;
-    if (isAllDay ?? (!ownTime && isMidnight)) {
-      return { dueDate: inOwnZone?.date ?? dueDate, dueTime: null, problem };
+    if (isAllDay ?? (!ownTime && isMidnight))
+      return { dueDate: inOwnZone?.date ?? day, dueTime: null };
+    const local = inZone(day, clock, now.zone);
+    return { dueDate: local.date, dueTime: local.time };
+  }
+
+  function due(cells: DueCells): Due {
+    const date = written(cells.date);
+    const ownTime = writtenTime(cells.time);
+    const day = date && toLocalDate(date, order, now.date);
+    if (date && day) {
+      const single = dueOn(day, date, cells);
+      const repeating = date.rest ? phrases.repeating(single, date.rest) : null;
+      const problem = leftOut(repeating ? '' : date.rest, ownTime ? ownTime.rest : cells.time);
+      return { ...(repeating ?? single), problem };
     }
-    const local = inZone(dueDate, clock, now.zone);
-    return { dueDate: local.date, dueTime: local.time, problem };
+    const worded =
+      cells.date &&
+      !date &&
+      (cells.isAllDay
+        ? phrases.read(cells.date, '', null)
+        : phrases.read(cells.date, cells.time, ownTime));
+    if (worded) return { ...worded.schedule, problem: leftOut(worded.hasTime ? '' : cells.time) };
+    const cause = cells.date
+      ? `${quoted(cells.date)} is not a valid date`
+      : cells.time && `the time ${quoted(cells.time)} has no date`;
+    return { dueDate: null, dueTime: null, problem: cause && `${cause}, so the task is undated` };
   }
 
   return {

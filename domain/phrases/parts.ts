@@ -2,7 +2,7 @@ import type { Cursor, Reader } from './cursor';
 import { saysRepeat } from './facts';
 import type { Reading } from './facts';
 import { readDayRange, readFromRun, readStart, readUntil, readVerbBound } from './grammar/bounds';
-import { readBareSpan, readRounds, readSpan } from './grammar/courses';
+import { readBareSpan, readCountedDays, readRounds, readSpan } from './grammar/courses';
 import { readDayParts, readPartOfToday } from './grammar/dayParts';
 import { readLedDays, readWithin } from './grammar/days';
 import { MONTH } from './grammar/names';
@@ -33,6 +33,7 @@ const READERS = [
   readDayRange,
   readStart,
   readUntil,
+  readCountedDays,
   readSpan,
   readRounds,
   readReminders,

@@ -80,6 +80,9 @@ export function patternOf(facts: Facts): { pattern: RepeatPattern; rest?: Days }
   const isDaily = freq === 'daily' && interval === 1 && !fromCompletion;
   if (cycle && (!isDaily || without)) throw new Misfit('cycle');
   if (fromCompletion && !facts.pace && !facts.timesADay) throw new Misfit('fromCompletion');
+  // "Twice a day every other week" does not say on which days.
+  if ((facts.timesADay ?? facts.everyMinutes) && freq !== 'daily' && !hasOwn)
+    throw new Misfit('pace');
   if (without && !isDaily && !own.weekdays) throw new Misfit('without');
   const named = (own.weekdays ?? own.monthDays)?.length ?? 1;
   if (daysARound !== undefined && daysARound !== named) throw new Misfit('daysARound');

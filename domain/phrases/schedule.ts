@@ -19,7 +19,8 @@ function oneOff(facts: Facts, { minutes }: DailyTimes, { now }: PhraseContext): 
   if (facts.days && facts.start) throw new Misfit('days', 'start');
   if (facts.until && !days) throw new Misfit('until');
   if (minutes.length > 1) throw new Misfit('clocks', 'dayParts');
-  const isTonight = days?.date === now.date && facts.dayParts?.[0] === 'night';
+  const isTonight =
+    days?.date === now.date && Object.keys(days).length === 1 && facts.dayParts?.[0] === 'night';
   const today = (days && !isTonight ? todayFor : wakingDayFor)(minutes, now);
   const soonest = minutes.length > 0 && addDays(today.date, Number(today.ahead.length === 0));
   const day = isTonight ? today.date : days ? firstDayNamed(days, today) : soonest;
@@ -48,8 +49,10 @@ function completed(facts: Facts): Facts {
   const isOpen = !(clocks ?? days ?? eachDays) && (facts.pace?.interval ?? 1) === 1;
   if (facts.mayBeEach && isOpen) throw new Misfit('course');
   if (facts.run) return withRunSettled(facts);
-  // "8am and 8pm for a week"
-  const isDaily = (course || until) && !saysRepeat(facts) && (clocks ?? dayParts ?? []).length > 1;
+  // "Morning and night", "8am and 8pm for a week"
+  const hasSeveral =
+    (dayParts?.length ?? 0) > 1 ? !days : (clocks?.length ?? 0) > 1 && !!(course ?? until);
+  const isDaily = hasSeveral && !saysRepeat(facts);
   return isDaily ? { ...facts, pace: { freq: 'daily', interval: 1 } } : facts;
 }
 
@@ -59,10 +62,14 @@ export function scheduleOf(said: Facts, context: PhraseContext, hint?: DayPart):
   const times = dailyTimesOf(facts, context.now, hint);
   const schedule = (saysRepeat(facts) ? repeatSchedule : oneOff)(facts, times, context);
   const { reminders, keepRemindingMin } = facts;
-  if (!reminders && !keepRemindingMin) return schedule;
-  const alerts = { ...(reminders && { reminders }), ...(keepRemindingMin && { keepRemindingMin }) };
-  const errors = draftErrors(newDraft(alerts));
+  const whole = {
+    ...schedule,
+    ...(reminders && { reminders }),
+    ...(keepRemindingMin && { keepRemindingMin }),
+  };
+  const errors = draftErrors(newDraft(whole));
+  if (errors.repeat) throw new Misfit('until');
   if (errors.reminders ?? errors.keepRemindingMin ?? (keepRemindingMin && reminders?.length === 0))
     throw new Misfit('reminders', 'keepRemindingMin');
-  return { ...schedule, ...alerts };
+  return whole;
 }

@@ -10,7 +10,7 @@ export interface Token {
 }
 
 const CHUNK = /"[^"]+"|\S+/g;
-const PIECE = /(\d{1,3}(?:,\d{3})+(?!\d)|\d+)|([\p{L}\p{M}]+(?:'\p{L}+)?)|\S/gu;
+const PIECE = /(\d{1,3}(?:,\d{3})+(?!\d)|\d+)|(\p{L}[\p{L}\p{M}]*(?:'\p{L}+)?)|\S/gu;
 const ONE_WORD = /^[a-z]+$/;
 const LITERAL =
   /^".+"$|:\/\/|www\.|[_\\]|^#|\.(?:com?|org|net|edu|gov|io|uk|pdf|docx?|xlsx?|pptx?|txt|csv|md|jpe?g|png|zip)\b/;

@@ -6,7 +6,8 @@ export const FUNCTION_WORDS = wordSet(`
   a about after again all an and apart around as at before between but by during each every except for
   from her his i if in inside into is it its me my near next no not of off on only onto or our out
   outside over per please pls re regarding since so than that the their then this through till to
-  under unless until up using via w we when while with within without you your`);
+  under unless until up using via w we when while with within without you your
+  aside besides despite inc incl including minus omit plus throughout towards upon`);
 
 /** What a number counts when it is neither a time nor a date. */
 export const MEASURES = wordSet(`
@@ -26,7 +27,7 @@ export const LABELS = wordSet(`
 /** The verbs that a task usually starts with. */
 export const TASK_VERBS = wordSet(`
   add apply ask attend bake book bring buy call cancel change charge check clean collect confirm
-  cook do don't dont drink drop eat email empty feed fetch file fill finish fix get give go inject
+  close cook do don't dont drink drive drop eat email empty feed fetch file fill finish fix get give go inject
   leave make meet message mow order pack pay phone pick post practice practise prep prepare print
   put read refill remember renew replace return review ring see send sign submit take tell text
   tidy update use visit walk wash water wear write`);

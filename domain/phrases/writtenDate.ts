@@ -13,32 +13,29 @@ export interface WrittenDate {
   written: string;
 }
 
-type Fields = Pick<WrittenDate, 'year' | 'month' | 'day'>;
-
 const MONTH =
-  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])';
-const DAY = '\\d\\d?(?!\\d)(?:st|nd|rd|th)?';
+  "(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z]|'s)\\.?";
+const DAY = '(?:3[01]|[0-2]?\\d)(?!\\d)(?:st|nd|rd|th)?';
 /** Two digits are no year in "14 Sep 10:00", "14 Sep 10 guests" or "Sep 14-16". */
 const YEAR =
-  "(?:(?:19|20)\\d\\d(?!\\d)|'\\d\\d(?!\\d)|(?<! \\d\\d?-)\\d\\d(?=$|[ ,]+(?:at )?\\d)|(?<=[a-z]-)\\d\\d(?= ))";
+  "'?((?<=')\\d\\d(?!\\d)|\\d{4}(?!\\d)|(?<! \\d\\d?-)\\d\\d(?=$|[ ,]+(?:at )?\\d)|(?<=[a-z]-)\\d\\d(?= ))";
 const GAP = '[ ,./-]';
+const MONTH_AND_DAY = `(${MONTH}${GAP}*${DAY})`;
 
-/** Given more than this, chrono-node finds dates in "sun cream" and a year in "14 Sep 10 guests". */
-const WITH_MONTH_NAME = new RegExp(
-  `\\d{4}${GAP}+${MONTH}${GAP}*${DAY}|${DAY}${GAP}*(?:of )?${MONTH}(?:${GAP}*${YEAR})?|${MONTH}${GAP}*${DAY}(?:${GAP}+${YEAR})?`,
-  'iy',
-);
 const YEAR_FIRST = /(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)|((?:19|20)\d\d)(\d\d)(\d\d)(?!\d)/y;
 const NUMERIC = /(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)(?![\d:])|(\d\d?)\/(\d\d?)(?![\d/])/y;
+const NAMED_YEAR_FIRST = new RegExp(`(\\d{4})${GAP}+${MONTH_AND_DAY}`, 'iy');
+const NAMED = new RegExp(
+  `(${DAY}${GAP}*(?:of )?${MONTH})(?:${GAP}*${YEAR})?|${MONTH_AND_DAY}(?:${GAP}+${YEAR})?`,
+  'iy',
+);
 
 const NEAR_A_LEAP_DAY = new Date(2000, 2, 1);
 
-const namedDate = remembered((written: string): Fields => {
-  const spaced = written.replace(/[ ,./'-]+/g, ' ');
-  const found = strict.parse(spaced, NEAR_A_LEAP_DAY)[0]?.start;
-  const known = (field: keyof Fields): number | null =>
-    found?.isCertain(field) ? found.get(field) : null;
-  return { year: known('year'), month: known('month') ?? 0, day: known('day') ?? 0 };
+/** Given more than this, chrono-node finds dates in "sun cream" and a year in "14 Sep 10 guests". */
+const dayAndMonthOf = remembered((words: string): Pick<WrittenDate, 'day' | 'month'> => {
+  const found = strict.parse(words.replace(/[ ,./-]+/g, ' '), NEAR_A_LEAP_DAY)[0]?.start;
+  return { day: found?.get('day') ?? 0, month: found?.get('month') ?? 0 };
 });
 
 function fullYear(written: string | undefined): number | null {
@@ -49,15 +46,21 @@ function fullYear(written: string | undefined): number | null {
 
 /** The date that starts at `offset`, a numeric one taken as day first. */
 export function writtenDateAt(text: string, offset: number): WrittenDate | undefined {
-  const match = (pattern: RegExp): string[] | undefined => {
+  for (const pattern of [YEAR_FIRST, NUMERIC, NAMED_YEAR_FIRST, NAMED]) {
     pattern.lastIndex = offset;
-    return pattern.exec(text)?.filter(Boolean);
-  };
-  const yearFirst = match(YEAR_FIRST);
-  const [written, ...numbers] = yearFirst ?? match(NUMERIC) ?? match(WITH_MONTH_NAME) ?? [];
-  if (!written) return undefined;
-  if (numbers.length === 0) return { ...namedDate(written), isNumeric: false, written };
-  const [day, month, year] = yearFirst ? numbers.reverse() : numbers;
-  const fields = { year: fullYear(year), month: Number(month), day: Number(day) };
-  return { ...fields, isNumeric: !yearFirst, written };
+    const [written, ...fields] = pattern.exec(text)?.filter(Boolean) ?? [];
+    if (!written) continue;
+    if (pattern === YEAR_FIRST || pattern === NAMED_YEAR_FIRST) fields.reverse();
+    const isNamed = pattern === NAMED || pattern === NAMED_YEAR_FIRST;
+    const dayAndMonth = isNamed
+      ? dayAndMonthOf(fields[0]!)
+      : { day: Number(fields[0]), month: Number(fields[1]) };
+    return {
+      ...dayAndMonth,
+      year: fullYear(fields[isNamed ? 1 : 2]),
+      isNumeric: pattern === NUMERIC,
+      written,
+    };
+  }
+  return undefined;
 }

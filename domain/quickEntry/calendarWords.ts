@@ -5,7 +5,15 @@ import { FUNCTION_WORDS, wordSet } from '@/domain/phrases/wordClasses';
 import type { Doubt } from './doubt';
 import { isFollowedBy, isPrecededBy } from './items';
 import type { Item } from './items';
-import { ARTICLES, GOVERNORS, HOLIDAYS, SEASONS, TAKES_A_PERSON, UNITS } from './qualifierWords';
+import {
+  ARTICLES,
+  EVENTS,
+  GOVERNORS,
+  HOLIDAYS,
+  SEASONS,
+  TAKES_A_PERSON,
+  UNITS,
+} from './qualifierWords';
 
 const NEAR_DAYS = wordSet('today tonight tomorrow tmrw');
 const GOVERNOR_REACH = 3;
@@ -16,7 +24,9 @@ export const isDayName = (word: string): boolean =>
 const singular = (word: string): string => word.replace(/s$/, '');
 
 export const isCalendarWord = (word: string): boolean =>
-  [UNITS, SEASONS, HOLIDAYS].some((words) => words.has(word) || words.has(singular(word))) ||
+  [UNITS, SEASONS, EVENTS, HOLIDAYS].some(
+    (words) => words.has(word) || words.has(singular(word)),
+  ) ||
   MONTH.has(word) ||
   /..days?$/.test(word);
 
@@ -51,6 +61,13 @@ function unitDoubts(item: Item, describes: boolean): Doubt[] {
     text.endsWith('s') ||
     [next, next?.next].some((each) => each?.text === 'course');
   if (describes) return isCounted && isCourse ? ['repeat'] : [];
+  // "PE kit week A", "pill first week"
+  if (
+    text === 'week' &&
+    (/^(?:[ab]|\d+)$/.test(next?.text ?? '') ||
+      (isPrecededBy(item, 'first second last') && !isFollowedBy(item, 'of in')))
+  )
+    return ['repeat', 'day'];
   const isRate = isPrecededBy(item, 'a per') && !isFollowedBy(item, 'off out');
   const isWhich =
     isPrecededBy(item, 'first second third fourth last') &&
@@ -63,11 +80,15 @@ function unitDoubts(item: Item, describes: boolean): Doubt[] {
 export function calendarDoubts(item: Item, describes: boolean): Doubt[] {
   const { text } = item;
   if (!isCalendarWord(text)) return [];
-  const governed: Doubt[] = isGoverned(item) && !describes ? ['repeat', 'day'] : [];
+  if (SEASONS.has(singular(text)) && !describes)
+    return isGoverned(item) ? ['repeat', 'day'] : ['repeat'];
+  const isWhen = isGoverned(item) && !describes;
+  // "This time tomorrow"
+  const governed: Doubt[] = isWhen ? ['repeat', text === 'time' ? 'time' : 'day'] : [];
   if (HOLIDAYS.has(text)) return [...governed, 'day'];
   if (MONTH.has(text)) return [...governed, ...monthDoubts(item, describes)];
   if (UNITS.has(singular(text))) return [...governed, ...unitDoubts(item, describes)];
-  return SEASONS.has(singular(text)) || !text.includes('day') || describes
+  return EVENTS.has(singular(text)) || !text.includes('day') || describes
     ? governed
     : [...governed, 'day'];
 }

@@ -84,7 +84,7 @@ function countsAlone(
       // "Midnight snack"
       return isClosed || (opensPhrase && (!facts.clocks || !!facts.days));
     case 'adverb':
-      return isLast || isBeforePart || (isClosed && !opensPhrase && !isContentWord(next));
+      return isLast || isBeforePart || (isClosed && (opensPhrase ? !next : !isContentWord(next)));
     case 'doubtful':
       return isLast || isBeforePart;
     case 'dependent':
@@ -126,7 +126,14 @@ function lookAhead(items: Item[], names: Names): Record<'closed' | 'possible', S
       !AFTERTHOUGHTS.has(next.text);
     const isClosed = !describes && !isOfSomething;
     if (isClosed) closed.add(item);
-    if ((isClosed || countsAnywhere(item)) && !names.has(item) && !isSpokenOf(item, isClosed))
+    // "Monthly on the 1st rent"
+    const isLed =
+      FUNCTION_WORDS.has(item.firstWord) && item.previous?.part && !item.previous.previous;
+    if (
+      (isClosed || isLed || countsAnywhere(item)) &&
+      !names.has(item) &&
+      !isSpokenOf(item, isClosed)
+    )
       possible.add(item);
   }
   return { closed, possible };

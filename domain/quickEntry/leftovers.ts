@@ -50,6 +50,8 @@ function qualifiesNext(item: Item, all: Facts): boolean {
   if (!facts) return false;
   if (LEADING_QUALIFIERS.has(text)) return !(text === 'after' && isPrecededBy(item, 'look'));
   if (REPEAT_QUALIFIERS.has(text) && saysRepeat(facts)) return item.typed !== 'Max';
+  // "School nights"
+  if ((text === 'school' || text === 'work') && facts.recurs && isContentWord(next)) return true;
   if (PERIOD_QUALIFIERS.has(text)) return !!facts.days && isPeriodAlone(facts.days);
   // "Quarter to midnight"
   if (text === 'to')

@@ -1,9 +1,10 @@
 import { isOrdinal, saysDay, saysRepeat, saysTime } from '@/domain/phrases/facts';
-import { FUNCTION_WORDS } from '@/domain/phrases/wordClasses';
+import { FUNCTION_WORDS, TASK_VERBS } from '@/domain/phrases/wordClasses';
 import { isGoverned } from './calendarWords';
 import type { Doubt } from './doubt';
 import { isPrecededBy } from './items';
 import type { Item } from './items';
+import { ARTICLES } from './qualifierWords';
 
 /** Up to this, an ordinal more often counts a thing than a day: "2nd dose". */
 const USUAL_NTH = 3;
@@ -13,8 +14,14 @@ export function partDoubts(item: Item, describes: boolean): Doubt[] {
   const { facts, standing } = item.part!;
   const isLed = FUNCTION_WORDS.has(item.firstWord) && !item.text.startsWith('the ');
   const isAdjective = !isLed && describes;
-  // The preview offers it instead.
-  if (standing === 'adverb') return [];
+  // The preview offers it instead. In "gym daily rest Sundays" it was the repeat.
+  if (standing === 'adverb')
+    return facts.pace?.freq === 'daily' &&
+      item.previous &&
+      !TASK_VERBS.has(item.previous.text) &&
+      !ARTICLES.has(item.previous.text)
+      ? ['repeat']
+      : [];
   // "2 x 500mg"
   if ((facts.course ?? facts.isUnclear) && standing === 'follower')
     return isAdjective && !item.text.endsWith('times') ? [] : ['repeat'];

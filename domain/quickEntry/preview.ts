@@ -11,6 +11,7 @@ import { isOverdue } from '@/domain/series/slot';
 import type { Due } from '@/domain/series/slot';
 import { previewEdit } from '@/domain/tasks/applyEdit';
 import { newDraft } from '@/domain/tasks/draft';
+import { titleError } from '@/domain/tasks/draftErrors';
 import { lastInWords } from '@/domain/tasks/previewWords';
 import { isOneOfSeveral } from '@/domain/tasks/taskWords';
 import { dayAndMonth, onDay, onDayAt, shortDate, shortWeekdayName } from '@/domain/time/dateWords';
@@ -131,6 +132,7 @@ export function previewOf(phrase: ParsedPhrase, now: Now): PhrasePreview {
     ...remindersInWords(located, now),
     repeat && firstRingInWords(located, now),
     keepRemindingInWords(located, now),
+    titleError(draft.title),
   ]);
   return { words, hasPassed, willRing: ringOutlook(located, now).promisesRing };
 }

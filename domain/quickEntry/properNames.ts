@@ -23,7 +23,12 @@ const isAlwaysCapital = (word: string): boolean =>
 /** "Sunday Times", but not "Tomorrow Sam arrives", "4pm Friday Dentist" or "Friday Dentist 4pm" */
 function opensName(item: Item, isFirst: boolean, names: Names): boolean {
   const { previous, next, part } = item;
-  if (!next || !isCapitalised(next) || (previous?.part && !isCapitalised(previous))) return false;
+  if (
+    !next ||
+    !isCapitalised(next) ||
+    (previous?.part && !(isCapitalised(previous) && WEEKDAY.has(previous.text)))
+  )
+    return false;
   if (isFirst && (part!.standing === 'firm' || next.next?.part?.facts.clocks)) return false;
   if (next.part) return names.has(next);
   return isContentWord(next) && !TASK_VERBS.has(next.text) && !AFTERTHOUGHTS.has(next.text);

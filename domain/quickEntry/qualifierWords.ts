@@ -7,7 +7,7 @@ export const QUALIFIERS = wordSet(`
   excl excluded excluding every ish maybe occasionally only onward onwards otherwise perhaps
   permitting possibly provided providing regularly roughly sometimes tapering tbc tbd thereafter
   thrice throughout til twice unless until usually whenever while whilst yesterday
-  earlier started pcm bd tds tid qds qid qd qod qhs prn nocte mane b.i.d t.i.d q.i.d`);
+  earlier started prior w/c pcm bd tds tid qds qid qd qod qhs prn nocte mane b.i.d t.i.d q.i.d`);
 
 /** They qualify the part that follows them. */
 export const LEADING_QUALIFIERS = wordSet(`
@@ -25,7 +25,7 @@ export const TRAILING_QUALIFIERS = wordSet(`
   finish following gap gaps increase increasing last late later least less max maximum min minimum
   minus more most neither never next no nor not odd or other pause plus previous random reduce
   reducing remind reminder repeat since skip skipping so start starting starts stop then through
-  thru times twice within without`);
+  thru times twice within without dependent first onset post pre taper temporary weather`);
 
 /** They make a word for a time say when: "in winter", "next term". */
 export const GOVERNORS = wordSet(`
@@ -36,16 +36,18 @@ export const UNITS = wordSet('day week wk weekday weekend fortnight month quarte
 export const HOLIDAYS = wordSet(`
   christmas xmas easter thanksgiving halloween diwali eid hanukkah passover nye valentine's
   valentines year's payday`);
-/** Stretches of the calendar, and events that stand for a date. */
+/** Stretches of the year, to which a repeat is often confined. */
 export const SEASONS = wordSet(`
   spring summer autumn fall winter season term semester half-term term-time termtime lent advent
-  ramadan holiday hols vacation break moon solstice equinox birthday anniversary eve night time period
-  cycle shift`);
+  ramadan hols`);
+/** They stand for a date or a stretch only after a governor: "on her birthday". */
+export const EVENTS = wordSet(`
+  holiday vacation break moon solstice equinox birthday anniversary eve night time period cycle shift`);
 /** Moments of a day that no clock gives. */
 export const MOMENTS = wordSet(`
   sunrise sunset sundown dawn dusk daybreak nightfall bedtime breakfast lunch lunchtime dinner
   dinnertime supper tea teatime meal meals mealtimes food eating bed sleep waking work school class
-  shower eod cob`);
+  shower overnight eod cob`);
 
 export const ZONES = wordSet(`
   utc gmt bst cet cest eet ist jst kst sgt hkt aest aedt acst awst nzst nzdt est edt et cst cdt ct

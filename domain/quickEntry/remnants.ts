@@ -1,7 +1,7 @@
 // What is left in a title of a part that the grammar could not read.
 import { isNumber } from '@/domain/phrases/grammar/amounts';
 import { MONTH, UNIT } from '@/domain/phrases/grammar/names';
-import { FUNCTION_WORDS, MEASURES, wordSet } from '@/domain/phrases/wordClasses';
+import { FUNCTION_WORDS, MEASURES, STREETS, wordSet } from '@/domain/phrases/wordClasses';
 import { isCalendarWord, isDayName } from './calendarWords';
 import { doubtIf } from './doubt';
 import type { Rule } from './doubt';
@@ -47,7 +47,15 @@ const keyword: Rule = (item, describes) => {
 /** A number where a date, a time or a length would be: "on the 32nd", "for 7 dsys". */
 const figure: Rule = (item, describes) => {
   const { text, next } = item;
-  if ((!isNumber(text) && !/^\d/.test(text)) || MEASURES.has(next?.text ?? '')) return [];
+  if (!isNumber(text) && !/^\d/.test(text)) return [];
+  // "Every night at 10 meds"
+  const followsPart = item.previous?.text === 'at' && !!item.previous.previous?.part;
+  if (followsPart && Number(text) <= 12 && !STREETS.has(next?.next?.text ?? '')) return ['any'];
+  if (
+    MEASURES.has(next?.text ?? '') ||
+    (item.previous?.text === 'at' && /^[3-9]\d$|^1[6-9]0$/.test(text))
+  )
+    return [];
   const lead = leadOf(item);
   const isPhoneNumber = /^\d{5}/.test(text) || /^\d{3}/.test(next?.text ?? '');
   if (/^\d/.test(text) && !describes && !isPhoneNumber && GOVERNORS.has(lead)) return ['any'];

@@ -3,6 +3,7 @@ import { isPeriodAlone } from '@/domain/phrases/dateNamed';
 import { saysDay, saysRepeat, saysTime } from '@/domain/phrases/facts';
 import type { Facts } from '@/domain/phrases/facts';
 import { wordSet } from '@/domain/phrases/wordClasses';
+import { WORKDAYS } from '@/domain/repeats/monthDays';
 import { partBeside } from './chooseParts';
 import type { Verdict, Verdicts } from './chooseParts';
 import { isContentWord } from './items';
@@ -63,14 +64,28 @@ function unsureBesideRepeat(chains: Chain[]): Item[] {
   const freq = those(all, ({ pace }) => pace)[0]?.part!.facts.pace!.freq;
   const isDaily = (freq ?? 'daily') === 'daily' && !has(all, ({ eachDays }) => eachDays);
   const timed = those(all, saysTime);
+  // "5mg daily, 3mg on Sundays", "for weekdays every Sunday"
+  const isSecondRule = (item: Item, chain: Chain): boolean => {
+    const earlier = those(
+      all.slice(0, all.indexOf(item)),
+      (facts) => facts.eachDays ?? (facts.pace?.freq === 'daily' || undefined),
+    ).at(-1);
+    const weekdays = item.part!.facts.eachDays!.weekdays;
+    if (!earlier || !weekdays) return false;
+    if (earlier.part!.facts.eachDays) return !chain.includes(earlier) || !!item.previous?.part;
+    return weekdays.length < WORKDAYS.length && (!chain.includes(earlier) || !item.previous);
+  };
   const isUnsure = (item: Item, chain: Chain): boolean => {
     const { text, previous, part } = item;
-    const { days, clocks, dayParts } = part!.facts;
+    const { days, eachDays, clocks, dayParts } = part!.facts;
     // "Netflix 10.45 monthly"
     if (clocks && /^[\d.]+$/.test(text) && (freq === 'monthly' || freq === 'yearly')) return true;
     // "Every morning until Friday night"
     if ((clocks ?? dayParts) && previous?.part?.facts.until)
       return timed.length > 1 || (!clocks && isContentWord(item));
+    // "Inhaler daily am and pm"
+    if (text === 'pm') return true;
+    if (eachDays && isSecondRule(item, chain)) return true;
     if (!days || freq === 'yearly') return false;
     // "Warfarin 1/2 daily", "buy Sun daily"
     if (
@@ -89,10 +104,10 @@ function unsureBesideRepeat(chains: Chain[]): Item[] {
 /** Of two dates the later in the phrase counts, unless the earlier has the time. */
 function settleDates(dated: Chain[]): [Item[], Verdict] {
   const earlier = dated.slice(0, -1).flat();
-  return [
-    earlier,
-    has(earlier, saysTime) || follows(dated.at(-1)![0]!, SPOKEN_OF) ? 'unsure' : 'title',
-  ];
+  const [later] = dated.at(-1)!;
+  // "Tomorrow take tablets 1/2"
+  const isAside = later!.part!.standing === 'doubtful' || follows(later!, SPOKEN_OF);
+  return [earlier, has(earlier, saysTime) || isAside ? 'unsure' : 'title'];
 }
 
 /** "Every day take pill, review in 2 weeks", "tomorrow tell Sam the party is at 7pm" */

@@ -1,9 +1,17 @@
 // Words that follow a part. They are taken for a qualifier unless they are shown to be the title's.
 import { LABELS, MEASURES, TASK_VERBS, wordSet } from '@/domain/phrases/wordClasses';
 import { isCalendarWord } from './calendarWords';
-import { isContentWord } from './items';
+import { isContentWord, isFollowedBy } from './items';
 import type { Item } from './items';
-import { GOVERNORS, JOINERS, MOMENTS, PLACES, TOPICS, TRAILING_QUALIFIERS } from './qualifierWords';
+import {
+  GOVERNORS,
+  JOINERS,
+  MOMENTS,
+  PLACES,
+  TOPICS,
+  TRAILING_QUALIFIERS,
+  ZONES,
+} from './qualifierWords';
 
 /** What follows one of these is a person or a thing. */
 const LINKS = wordSet('with w via using into at to');
@@ -18,6 +26,8 @@ const isFigure = (item: Item | undefined): boolean => !!item && /^\d/.test(item.
 
 const isTime = ({ text, isLiteral }: Item): boolean => !isLiteral && isCalendarWord(text);
 
+const isMoment = ({ text }: Item): boolean => MOMENTS.has(text) && !PLACES.has(text);
+
 /** "£850", "500mg", "2 tablets", "one puff" */
 function isQuantity({ text, next }: Item): boolean {
   const [, figure, unit] = /^([\d.,/-]*\d|an?$|one$|two$|three$|half$)?(.*)$/.exec(text)!;
@@ -29,11 +39,17 @@ const isDailyMoment = ({ text, next }: Item): boolean =>
   (text === 'before' || text === 'after') && MOMENTS.has(next?.text ?? '');
 
 const qualifies = (item: Item): boolean =>
-  TRAILING_QUALIFIERS.has(item.text) && !isDailyMoment(item) && !isQuantity(item.previous ?? item);
+  TRAILING_QUALIFIERS.has(item.text) &&
+  !isFollowedBy(item, 'thing') &&
+  !isDailyMoment(item) &&
+  !isQuantity(item.previous ?? item);
 
 /** "Blood pressure", "(green)". A qualifier needs a small word, a number, an adverb or a participle. */
 const isNounPhrase = (words: Item[]): boolean =>
-  words.every((item) => isContentWord(item) && !/(?:ing|[^e]ed|ly|al|ble|ive)$/.test(item.text)) &&
+  words.every(
+    (item) =>
+      isContentWord(item) && !isMoment(item) && !/(?:ing|[^e]ed|ly|al|ble|ive)$/.test(item.text),
+  ) &&
   (words.length > 1 || words[0]!.text.length > SHORT_WORD);
 
 /** With `isEnclosed`, a part follows, which a new clause would claim: "daily, review in 2 weeks". */
@@ -43,7 +59,7 @@ function continuesTitle(words: Item[], isEnclosed: boolean): boolean {
   if (first.isLiteral || isQuantity(first) || isDailyMoment(first)) return true;
   if (PLACES.has(text) || LABELS.has(text) || text === 'please' || text === 'pls') return true;
   if (TASK_VERBS.has(text) || isNounPhrase(words)) return !isEnclosed;
-  if (!next || next !== words[1]) return text.startsWith('w/');
+  if (!next || next !== words[1]) return text.startsWith('w/') && !/^w\/[oc]$/.test(text);
   if (text === 'and') return continuesTitle(words.slice(1), isEnclosed);
   if (isQuantity(next)) return true;
   if (isFigure(next)) return text === 'with' || (text === 'at' && isContentWord(next.next));
@@ -61,7 +77,12 @@ export function opensWithQualifier(words: Item[]): boolean {
   const isAlone = words.length === 1;
   const isBareFigure = /^[\d:.]+$/.test(first.text) && (isAlone || !isContentWord(first.next));
   const isVerb = VERBS.has(first.text) && !isAlone;
-  return (qualifies(first) && !isVerb) || isBareFigure || (isAlone && JOINERS.has(first.text));
+  return (
+    (qualifies(first) && !isVerb) ||
+    isBareFigure ||
+    (isAlone && ZONES.has(first.text)) ||
+    (JOINERS.has(first.text) && (isAlone || isFigure(first.next) || words.some(isMoment)))
+  );
 }
 
 /** Few words can move one date, so here it is they that must show themselves. */

@@ -33,6 +33,10 @@ const functionWord: Rule = (item) => {
     case 'ever':
     case 'very':
       return doubtIf(next && (next.part ?? isCalendarWord(next.text)), 'any');
+    case 'not':
+      return ['repeat'];
+    case 'up':
+      return doubtIf(isFollowedBy(item, 'to'), 'repeat');
     case 'each':
       return doubtIf(!PLACES.has(objectOf(item)), 'any');
     case 'as':
@@ -68,7 +72,7 @@ const moment: Rule = (item) => {
 };
 
 /** "CET 15:00", "5pm London time" */
-const zone: Rule = ({ text, previous, next }) => {
+const zone: Rule = ({ text, typed, previous, next }) => {
   if (text !== 'time')
     return doubtIf(
       ZONES.has(text) && (isClock(previous) || (isClock(next) && text.length === 3)),
@@ -78,7 +82,7 @@ const zone: Rule = ({ text, previous, next }) => {
     previous?.typed ?? '',
   );
   const isBesideClock = [next, previous?.previous, previous?.previous?.previous].some(isClock);
-  return doubtIf(isOfPlace && isBesideClock, 'any');
+  return doubtIf(isOfPlace && (isBesideClock || (typed === text && previous?.previous)), 'any');
 };
 
 const RULES: Rule[] = [functionWord, moment, zone, ...REMNANT_RULES, calendarDoubts];

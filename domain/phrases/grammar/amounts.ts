@@ -116,9 +116,17 @@ export function readLength(cursor: Cursor, joiner = 'and'): Length | undefined {
   const unit = first && SMALLER[first.unit];
   if (!first || !unit) return first;
   const ratio = MINUTES[first.unit]! / MINUTES[unit]!;
+  const readRest = (): number | undefined => {
+    const length = readOneUnit(cursor);
+    // "In 3 weeks 30 day trial ends"
+    const isPart =
+      length?.unit === unit &&
+      length.count < ratio &&
+      !/^(?:day|hour|d)$/.test(length.count > 1 ? cursor.peek(-1).text : '');
+    return isPart && !(unit === 'day' && seesOtherWord(cursor)) ? length.count : undefined;
+  };
   const rest =
-    cursor.past(joiner, () => [readOneUnit(cursor)].find((each) => each?.unit === unit))?.count ??
-    (cursor.peek().isGlued ? readDigits(cursor) : undefined);
+    cursor.past(joiner, readRest) ?? (cursor.peek().isGlued ? readDigits(cursor) : undefined);
   return rest === undefined ? first : { count: first.count * ratio + rest, unit };
 }
 

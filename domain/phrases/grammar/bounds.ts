@@ -1,6 +1,7 @@
 // Where a repeat starts and ends: "starting in april", "until 20 Jan", "from 5 to 20 Feb"
 import type { Cursor } from '@/domain/phrases/cursor';
-import { bound } from '@/domain/phrases/facts';
+import { isPeriodAlone } from '@/domain/phrases/dateNamed';
+import { bound, unclear } from '@/domain/phrases/facts';
 import type { Days, Facts, Reading, TimesOfDay } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { onDates } from '@/domain/repeats/monthDays';
@@ -14,10 +15,11 @@ import { readNamedDays } from './weekdays';
 
 const FROM = 'from|as of|as from|with effect from';
 const STARTING =
-  'starting|starts|start|beginning|begins|begin|commencing|effective|first on|first one|first dose|first due';
+  'starting|starts|start|beginning|begins|begin|commencing|effective|first on|first one|first dose|first due|next due|next due on|next one|next dose';
 const UNTIL = "until|till|til|untill|' til|up to|up until|up till";
 const ENDLESS = 'forever|for ever|indefinitely|ongoing|until further notice';
-const ENDING = 'ending|ends|end|finishing|finishes|finish|stopping|stop|last one|last dose|last on';
+const ENDING =
+  'ending|ends|end|finishing|finishes|finish|stopping|stop|last one|last dose|last day|last on';
 const JOINERS = new Set(THROUGH.split('|'));
 /** In tokens: "Friday the 24th of October 2028" */
 const LONGEST_DATE = 7;
@@ -91,7 +93,9 @@ export const readUntil = opening(
 );
 
 /** Only beside a repeat. In "term starts 5 Jan" and "trial ends Friday" the verb is the title's. */
-export const readVerbBound = opening([ENDING, STARTING], (cursor): Reading | undefined => {
+export const readVerbBound = opening(['to', ENDING, STARTING], (cursor): Reading | undefined => {
+  const to = cursor.after('to', () => readLastDay(cursor, true));
+  if (to) return { facts: to, standing: 'follower' };
   const end = cursor.after(ENDING, () => readLastDay(cursor, true));
   return end ? bound(end) : cursor.after(STARTING, readBeginning);
 });
@@ -123,6 +127,8 @@ export const readDayRange = opening(['between|from', readDays], (cursor): Readin
   };
   const last = to.days;
   const isDayAlone = (days: Days): boolean => Object.keys(days).join() === 'monthDays';
+  // "Apr-Sep" is more likely a season of every year.
+  if (!isLed && last?.month && isPeriodAlone(first) && isPeriodAlone(last)) return unclear('bound');
   if (!last || to.clocks || (!isLed && !first.date && !(first.monthDays && last.monthDays)))
     return undefined;
   if (isDayAlone(first) && !last.month && !isLed) return undefined;

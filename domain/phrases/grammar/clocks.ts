@@ -2,7 +2,7 @@
 import { tableOf } from '@/domain/phrases/cursor';
 import type { Cursor } from '@/domain/phrases/cursor';
 import type { Clock, DayPart } from '@/domain/phrases/facts';
-import { STREETS } from '@/domain/phrases/wordClasses';
+import { STREETS, TASK_VERBS } from '@/domain/phrases/wordClasses';
 import { isAmount, LARGEST_DOSE, readCount, readDigits } from './amounts';
 import { MONTH } from './names';
 
@@ -84,8 +84,8 @@ function readAroundHour(cursor: Cursor): Spoken | undefined {
   const offset = cursor.pick(PAST) ?? [readCount(cursor)].find(() => cursor.take('past'));
   const hour = offset && readCount(cursor);
   if (!offset || !hour || hour > 12 || offset > 30) return undefined;
-  // "Quarter to 12 pm" is in the other half of the day.
-  if (offset < 0 && hour === 12 && HALF.has(cursor.peek().text)) return undefined;
+  // "Half 8am" has half a tablet, and "quarter to 12 pm" is in the other half of the day.
+  if ((isIdiom || (offset < 0 && hour === 12)) && HALF.has(cursor.peek().text)) return undefined;
   const clock =
     offset > 0 ? { hour, minute: offset } : { hour: hour - 1 || 12, minute: 60 + offset };
   return { clock, form: isIdiom || (offset < 0 && offset !== -15) ? 'figure' : 'word' };
@@ -110,7 +110,8 @@ function isSomethingElse(cursor: Cursor): boolean {
     /^(?!this$|.*days$|.*ings$|nights$|tues$|weds$|thurs$|.*ends$|starts$|repeats$).{2,}[^s']s$/.test(
       text,
     );
-  const isAddress = kind === 'letters' && (STREETS.has(cursor.peek(1).text) || STREETS.has(text));
+  if (TASK_VERBS.has(text)) return false;
+  const isAddress = kind === 'letters' && STREETS.has(cursor.peek(1).text);
   const isDate = MONTH.has(text) && cursor.peek(1).kind !== 'digits';
   return isPlural || isAddress || isDate || isAmount(cursor);
 }

@@ -1,11 +1,11 @@
 // How long a repeat goes on: "for 7 days", "for the next six weeks", "10 times"
 import type { Cursor } from '@/domain/phrases/cursor';
-import { bound, unclear } from '@/domain/phrases/facts';
+import { bound, firm, unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading } from '@/domain/phrases/facts';
 import { DIGITS, opening } from '@/domain/phrases/opening';
 import { DAY_MINUTES } from '@/domain/time/localDate';
 import { LARGEST_DOSE, minutesIn, readCount, readLength } from './amounts';
-import { DAY_PARTS, MONTH, UNIT } from './names';
+import { DAY_PARTS, MONTH, UNIT, WEEKDAYS } from './names';
 import type { Length } from './names';
 
 const LEADS = 'for|for a total of|stop after|ends after|end after|ending after|repeat';
@@ -59,12 +59,14 @@ export const readBareSpan = opening([DIGITS], (cursor): Reading | undefined => {
 export const readRounds = opening([LEADS, 'x|×', readCount], (cursor): Reading | undefined => {
   const isFirst = cursor.peek(-1).kind === 'break';
   const isLed = cursor.take(LEADS);
+  const saysAfter = isLed && cursor.peek(-1).text === 'after';
   const isTimes = !isLed && cursor.take('x|×');
   const count = readCount(cursor);
   const isAmount = cursor.sees('times|time|x|×');
   const isDoses = cursor.sees('doses') || (count === 2 && cursor.sees('x|×'));
-  if (count === undefined || !(cursor.take(ROUNDS) || (isTimes && !MONTH.has(cursor.peek().text))))
-    return undefined;
+  const isBare =
+    (isTimes || saysAfter) && !MONTH.has(cursor.peek().text) && !UNIT.has(cursor.peek().text);
+  if (count === undefined || !(cursor.take(ROUNDS) || isBare)) return undefined;
   const course = { count, unit: 'time' } as const;
   if (cursor.take(TOTAL) || isLed) return bound({ course });
   // "Squat 20 times every morning" is no course, and "daily 3 times" may not be.  // "Methotrexate every Monday x4"
@@ -76,3 +78,19 @@ export const readRounds = opening([LEADS, 'x|×', readCount], (cursor): Reading 
     standing: isSetOff ? 'bound' : 'follower',
   };
 });
+
+/** "for the next three Mondays", "3 days in a row": courses that say their own days. */
+export const readCountedDays = opening(
+  ['for|the|next', readCount],
+  (cursor): Reading | undefined => {
+    const isNext = cursor.take('for the next|the next|next');
+    const isLed = isNext || cursor.take('for');
+    const count = readCount(cursor);
+    if (!count) return undefined;
+    const weekday = isLed ? cursor.pick(WEEKDAYS) : undefined;
+    if (weekday !== undefined)
+      return firm({ eachDays: { weekdays: [weekday] }, course: { count, unit: 'time' } });
+    const isInARow = cursor.take('consecutive days|days in a row|days running');
+    return isInARow ? firm({ recurs: true, course: { count, unit: 'day' } }) : undefined;
+  },
+);

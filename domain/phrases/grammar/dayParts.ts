@@ -73,7 +73,7 @@ export const readDayParts = opening(
     if (isLed) return { facts, standing: cursor.take('of') ? 'dependent' : 'noun' };
     return {
       facts,
-      standing: facts.recurs || facts.dayParts!.length > 1 ? 'dependent' : 'follower',
+      standing: facts.dayParts!.length > 1 ? 'doubtful' : facts.recurs ? 'dependent' : 'follower',
     };
   },
 );

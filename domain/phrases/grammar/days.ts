@@ -74,9 +74,9 @@ export const readWithin = opening(['in|during|throughout'], (cursor): Reading | 
   return days && !isDate ? { facts: { days }, standing: 'bound' } : undefined;
 });
 
-const NEEDS_NO_LEAD = `${TODAY}|${TOMORROW}|${TONIGHT}|${EVERY}`;
+const NEEDS_NO_LEAD = `${TODAY}|${TOMORROW}|${TONIGHT}|${EVERY}|in`;
 const VERBS_WITH: Record<string, RegExp> = {
-  on: /\b(?:turn|switch|put|try|log|sign|pass|carry|check)\b/,
+  on: /\b(?:turn|switch|put|try|log|sign|pass|carry|check|what\'s)\b/,
   by: /\b(?:stop|drop|swing|pop|come) $/,
   repeat: /\b(?:order|request|collect|get|up) $/,
 };

@@ -49,7 +49,7 @@ const readFirstItem = (cursor: Cursor): Item | undefined =>
   cursor.attempt(readItem) ??
   cursor.after('the', readBareItem) ??
   cursor.attempt(() =>
-    [readBareItem(cursor)].find(() => cursor.sees('of every|of each|of the month')),
+    [cursor.past('day', readBareItem)].find(() => cursor.sees('of every|of each|of the month')),
   );
 
 const readLaterItem = (cursor: Cursor): Item | undefined =>
@@ -85,7 +85,7 @@ function standingAlone(items: Item[], written: string): Standing {
 }
 
 export const readMonthDays = opening(
-  ['the|last|final|penultimate|next', readOrdinal],
+  ['the|day|last|final|penultimate|next', readOrdinal],
   (cursor): Reading | undefined => {
     const { start } = cursor.peek();
     const items = cursor.list(readFirstItem, readLaterItem);

@@ -3,18 +3,11 @@ import { tableOf } from '@/domain/phrases/cursor';
 import type { Cursor } from '@/domain/phrases/cursor';
 import { firm, unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading } from '@/domain/phrases/facts';
-import { longestOf, opening } from '@/domain/phrases/opening';
+import { DIGITS, longestOf, opening } from '@/domain/phrases/opening';
 import { MEASURES } from '@/domain/phrases/wordClasses';
 import { WORKDAYS } from '@/domain/repeats/monthDays';
 import { FREQUENCIES, FREQUENCY_UNITS } from '@/domain/repeats/rule';
-import {
-  followsAmount,
-  minutesIn,
-  readCount,
-  readDigits,
-  readLength,
-  readOrdinal,
-} from './amounts';
+import { followsAmount, minutesIn, readCount, readLength, readOrdinal } from './amounts';
 import { readDayPartList } from './dayParts';
 import { readDays, takeLead } from './days';
 import { EVERY, UNIT } from './names';
@@ -109,7 +102,10 @@ function readDayParts(cursor: Cursor): Facts | undefined {
   return facts && { ...facts, pace: { freq: 'daily', interval } };
 }
 
-const AFTER_EVERY = [readUnits, readWeeks, readCalendarDays, readDayParts];
+const readMonthEnd = (cursor: Cursor): Facts | undefined =>
+  cursor.take('month end|month - end') ? { eachDays: { edge: 'last' } } : undefined;
+
+const AFTER_EVERY = [readMonthEnd, readUnits, readWeeks, readCalendarDays, readDayParts];
 
 const readEvery = opening([EVERY, OTHER], (cursor): Facts | undefined => {
   // As Todoist writes a repeat that counts from completion.
@@ -149,12 +145,12 @@ const readAdverb = opening(
 );
 
 function readHowManyTimes(cursor: Cursor): number | undefined {
-  const count = cursor.pick(TIMES) ?? cursor.after('x|×', readDigits);
+  const count = cursor.pick(TIMES);
   return count ?? [readCount(cursor)].find(() => cursor.take('times|time|x|×'));
 }
 
 /** "twice a day", "3x weekly", "once every 2 weeks" */
-const readTimesARound = opening([TIMES, 'x|×', readCount], (cursor): Facts | undefined => {
+const readTimesARound = opening([TIMES, readCount], (cursor): Facts | undefined => {
   const count = readHowManyTimes(cursor);
   if (!count) return undefined;
   const adverb = cursor.past('-', () => cursor.pick(ADVERB));
@@ -190,7 +186,14 @@ const readRate = opening(['a|per'], (cursor): Reading | undefined => {
   return isDose && !isOne ? unclear('adverb') : { facts: paceOf(length), standing: 'adverb' };
 });
 
-const readFacts = longestOf([readEvery, readTimesARound, readShorthand]);
+/** "on a daily basis", "7 days a week" */
+const readIdiom = opening(['on|seven', DIGITS], (cursor): Facts | undefined => {
+  if (cursor.take('7 days a week|seven days a week')) return paceOf({ count: 1, unit: 'day' });
+  const length = cursor.after('on a|on an', () => cursor.pick(ADVERB));
+  return length && cursor.take('basis') ? paceOf(length) : undefined;
+});
+
+const readFacts = longestOf([readIdiom, readEvery, readTimesARound, readShorthand]);
 
 const readFirm = opening([readFacts], (cursor): Reading | undefined => {
   const facts = readFacts(cursor);
@@ -205,5 +208,6 @@ export const readPace = opening([LEADS, 'on', readUnled], (cursor): Reading | un
   if (!isLed && cursor.sees('on every|on each|on alternate|on alternating|on weeknights'))
     takeLead(cursor, 'on');
   const reading = readUnled(cursor);
+  if (reading) cursor.take('thereafter|after that');
   return reading && isLed ? { ...reading, standing: 'firm' } : reading;
 });

@@ -16,7 +16,14 @@ import {
 } from '@/domain/time/localDate';
 import type { LocalDate } from '@/domain/time/localDate';
 import { epochMsAt, momentAt } from '@/domain/time/moment';
-import { followsAmount, minutesIn, readCount, readLength, readOneUnit } from './amounts';
+import {
+  followsAmount,
+  minutesIn,
+  readCount,
+  readLength,
+  readOneUnit,
+  seesOtherWord,
+} from './amounts';
 import { readCalendarDate } from './calendarDates';
 import { TODAY, TOMORROW, WORKING_DAY, WORKING_DAYS } from './names';
 import type { Length } from './names';
@@ -127,7 +134,7 @@ export const readDelay = opening(['in|after', readOneUnit], (cursor): Reading | 
     return origin === undefined ? undefined : shifted(cursor, { ...length, count }, origin);
   });
   if (fromDay || !isLed) return fromDay;
-  cursor.take("time|' time");
+  cursor.attempt(() => (cursor.take("time|' time") && !seesOtherWord(cursor)) || undefined);
   const reading = shifted(cursor, length, 'now');
   return reading && { ...reading, standing: 'noun' };
 });

@@ -3,7 +3,8 @@ import type { Cursor } from '@/domain/phrases/cursor';
 import type { Reading } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { DAY_MINUTES } from '@/domain/time/localDate';
-import { minutesIn, readCount, readLength, readOneUnit } from './amounts';
+import { minutesIn, readCount, readLength, readOneUnit, seesOtherWord } from './amounts';
+import { UNIT } from './names';
 import { paceOf } from './paces';
 
 const THEN = ',|and|then|, then|and then|/|-|followed by';
@@ -18,7 +19,10 @@ interface Stretch {
 }
 
 function readStretch(cursor: Cursor): Stretch | undefined {
-  const length = cursor.attempt(readOneUnit);
+  const length =
+    cursor.after('a', readOneUnit) ??
+    cursor.attempt(readOneUnit) ??
+    (cursor.sees('week') ? cursor.pick(UNIT) : undefined);
   const count = length?.count ?? readCount(cursor);
   if (!length) return count ? { count } : undefined;
   const minutes = minutesIn({ count: 1, unit: length.unit }) ?? 0;
@@ -32,14 +36,19 @@ function readStretchOf(cursor: Cursor, before: string, after: string): Stretch |
   return stretch && (cursor.take(after) || isLed) ? stretch : undefined;
 }
 
-export const readCycle = opening(['on|for', readOneUnit], (cursor): Reading | undefined => {
+export const readCycle = opening(['on|for|week', readOneUnit], (cursor): Reading | undefined => {
   const on = readStretchOf(cursor, 'on for|for', 'on');
   const off =
     on && cursor.past(THEN, () => readStretchOf(cursor, 'off for|stop for|break for', BREAK));
   if (!on || !off) return undefined;
   const daysIn = ({ count, days }: Stretch, other: Stretch): number =>
     count * (days ?? other.days ?? 1);
-  cursor.take('and repeat|, repeat|repeat|repeating|then repeat|cycle');
+  cursor.attempt(
+    () =>
+      (cursor.take('and repeat|, repeat|repeat|repeating|then repeat|cycle') &&
+        !seesOtherWord(cursor)) ||
+      undefined,
+  );
   return { facts: { cycle: { on: daysIn(on, off), off: daysIn(off, on) } }, standing: 'firm' };
 });
 

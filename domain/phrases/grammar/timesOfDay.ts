@@ -28,16 +28,22 @@ function readWholeClock(cursor: Cursor, isLed: boolean): ReadClock | undefined {
 }
 
 function readLaterClock(cursor: Cursor, first: ReadClock): ReadClock | undefined {
+  const isAfterComma = cursor.sees(',') && !cursor.sees(', and');
   const isListed = cursor.take(AND);
   const isLed = isListed && cursor.take('at|@|again at');
   const read = readWholeClock(cursor, isLed);
   if (!read || isPlain(read)) return isListed || first.form !== 'bare' ? read : undefined;
-  // "At 8am and 1 at bedtime"
-  const isSmall = read.clock.hour <= LARGEST_DOSE && first.form !== 'bare' && !cursor.sees(AND);
-  const mayBeDose =
-    read.form === 'bare' && !isLed && (isSmall || cursor.sees('at|with|before|after'));
-  const isAlike = read.written.length === 4 && /^0\d{3}$/.test(first.written);
-  return (isListed || isAlike) && cursor.isBetweenWords && !mayBeDose ? read : undefined;
+  const isAlike = read.form === first.form || isLed;
+  const isPadded =
+    [first, read].every(({ written }) => written.length === 4) && first.written.startsWith('0');
+  if (!cursor.isBetweenWords || !(isListed || isPadded)) return undefined;
+  // "At 8am and 1 at bedtime", "at 8am, 500"
+  const isLast = !cursor.sees(AND);
+  const isSmall = read.form === 'bare' && read.clock.hour <= LARGEST_DOSE;
+  const mayBeAmount =
+    !isAlike && isLast && (isSmall || isAfterComma || /^\d{3}/.test(read.written));
+  const leadsTime = read.form === 'bare' && !isLed && cursor.sees('at|with|before|after');
+  return mayBeAmount || leadsTime ? undefined : read;
 }
 
 function readRangeEnd(cursor: Cursor): ReadClock | undefined {
@@ -61,7 +67,11 @@ function standingOfFigure(
   if (/^0\d\.?\d\d$/.test(written)) return 'dependent';
   const isQuarter = clock.minute > 0 && clock.minute % QUARTER_HOUR === 0;
   if (!/^\d+$/.test(written))
-    return isQuarter ? 'dependent' : clock.minute % 5 === 0 ? 'unclear' : undefined;
+    return isQuarter
+      ? 'dependent'
+      : clock.minute % 5 === 0 && clock.hour > 1
+        ? 'unclear'
+        : undefined;
   return isQuarter ? (written.length === 4 ? 'follower' : 'unclear') : undefined;
 }
 

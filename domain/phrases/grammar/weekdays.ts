@@ -21,7 +21,7 @@ export const WEEKEND: Weekday[] = [6, 0];
 const KINDS = tableOf({ [WORKING_DAY]: WORKDAYS, 'weekend|weekend day|wknd': WEEKEND });
 const PLURALS = tableOf({
   [`${WORKING_DAYS}|m - f|mo - fr`]: WORKDAYS,
-  'weekends|wknds': WEEKEND,
+  'weekends|wknds|the weekends': WEEKEND,
   'mwf|m w f|m / w / f': [1, 3, 5],
   'tth|tu th|t / th|tu / th': [2, 4],
 });
@@ -57,7 +57,13 @@ function readItem(cursor: Cursor): NamedDays | undefined {
 export const readNamedDays = opening(
   [PLURALS, KINDS, WEEKDAYS, WEEKDAY],
   (cursor): NamedDays | undefined => {
-    const items = cursor.list(readItem, () => cursor.past(AND, readItem));
+    // "Plan weekend Friday" has one day.
+    const readNext = (): NamedDays | undefined =>
+      cursor.after(AND, readItem) ??
+      (KINDS.has(cursor.peek(-1).text) || KINDS.has(cursor.peek().text)
+        ? undefined
+        : readItem(cursor));
+    const items = cursor.list(readItem, readNext);
     if (!items || items.length === 1) return items?.[0];
     const weekdays = [...new Set(items.flatMap((item) => item.weekdays))];
     return { weekdays, form: weekdays.length > 1 ? 'plural' : items[0]!.form };
@@ -77,7 +83,7 @@ export const readWeekdays = opening([readNamedDays], (cursor): Reading | undefin
 });
 
 const EXCEPT =
-  'except|except for|excluding|excl|excl .|but|but not|not|apart from|other than|bar|save|minus|skip|skipping';
+  'except|except for|excluding|excl|excl .|but|but not|not|apart from|other than|bar|save|minus|w / o|besides|aside from|omit|skip|skipping';
 
 /** "except sundays", "not at the weekend", "weekends off" */
 export const readExceptions = opening([EXCEPT, readNamedDays], (cursor): Reading | undefined => {
