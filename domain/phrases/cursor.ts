@@ -6,6 +6,12 @@ import type { Token } from './tokens';
 /** Undefined when the words are not of its kind. It may leave the cursor anywhere then. */
 export type Reader<Value> = (cursor: Cursor) => Value | undefined;
 
+/** What was read, if it passes a test, which may read on. */
+export const keptIf = <Value>(
+  value: Value | undefined,
+  test: (value: Value) => unknown,
+): Value | undefined => (value !== undefined && test(value) ? value : undefined);
+
 /** Wordings by their first token, the longest first. */
 export type Table<Value> = Map<string, { rest: string[]; value: Value }[]>;
 

@@ -31,7 +31,7 @@ function stepped(facts: Facts, step: number, given: number[], now: Moment): Dail
   const [anchor] = given;
   if (given.length > 1) return { minutes: inOrder(given) };
   const first = anchor ?? minuteOfDay(facts.isFromNow ? now.time : nextFullHour(now.time));
-  if (step % DAY_MINUTES === 0) return { minutes: [first] };
+  if (step > 0 && step % DAY_MINUTES === 0) return { minutes: [first] };
   if (!HOUR_STEPS.includes(step / 60)) throw new Misfit('everyMinutes');
   return { minutes: steps(first % step, step, DAY_MINUTES / step), first };
 }

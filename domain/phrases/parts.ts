@@ -1,9 +1,11 @@
-import type { Cursor, Reader } from './cursor';
+import { Cursor } from './cursor';
+import type { Reader } from './cursor';
 import { saysRepeat } from './facts';
 import type { Reading } from './facts';
-import { readDayRange, readFromRun, readStart, readUntil, readVerbBound } from './grammar/bounds';
+import { readStart, readUntil, readVerbBound } from './grammar/bounds';
 import { readBareSpan, readCountedDays, readRounds, readSpan } from './grammar/courses';
 import { readDayParts, readPartOfToday } from './grammar/dayParts';
+import { readDayRange, readFromRun } from './grammar/dayRanges';
 import { readLedDays, readWithin } from './grammar/days';
 import { MONTH } from './grammar/names';
 import { readPace } from './grammar/paces';

@@ -43,34 +43,38 @@ function byHabit(clock: Clock, hint: DayPart | undefined): number {
   return written(clock) + (isLate || (hour < FIRST_MORNING_HOUR && !isEarly) ? HALF_DAY : 0);
 }
 
-/** A list runs through the day, which settles what habit would put out of order: "at 6, 2 and 10". */
-function throughTheDay(clocks: Clock[], dayPart?: DayPart, hint?: DayPart): number[] {
-  const is24Hour = clocks.some(({ style }) => style === '24-hour');
-  const isOpen = (clock: Clock): boolean => !(clock.style ?? clock.dayPart ?? dayPart) && !is24Hour;
-  const minutes: number[] = [];
-  for (const clock of clocks) {
-    const own = clock.dayPart ?? dayPart;
-    const usual = own ? within(own, clock) : isOpen(clock) ? byHabit(clock, hint) : written(clock);
-    const [first, second] = clocks;
-    // "6, 12 and 6" starts in the morning, and "6 and 9" in the evening.
-    const isEarly =
-      clock === second &&
-      isOpen(first!) &&
-      minutes[0]! >= usual &&
-      (usual >= HALF_DAY || !isOpen(clock));
-    if (isEarly) minutes[0] = written(first!);
-    const isBehind = isOpen(clock) && usual === written(clock) && usual <= (minutes.at(-1) ?? -1); // "At 2 and 8" and "at 10pm and 6" can be read two ways.
-    const isOfTwo =
-      clocks.length === 2 && clock === second && isOpen(clock) && clock.hour !== first!.hour;
-    if (
-      isOfTwo &&
-      usual <= minutes[0]! &&
-      (isOpen(first!) ? first!.hour < FIRST_MORNING_HOUR : !isBehind)
-    )
-      throw new Misfit('clocks');
-    minutes.push(isBehind ? usual + HALF_DAY : usual);
+/**
+ * A list runs through the day, which settles what habit would put out of order: "at 6, 2 and 10".
+ * `usual` is what each would be by itself, and `isOpen` says which could be in either half of the day.
+ */
+function throughTheDay(clocks: Clock[], usual: number[], isOpen: boolean[]): number[] {
+  const minutes = [...usual];
+  const [first, second] = clocks as [Clock, Clock];
+  if (clocks.length > 1 && usual[1]! <= usual[0]!) {
+    const staysPut = usual[1]! >= HALF_DAY || !isOpen[1];
+    // "At 2 and 8" and "at 10pm and 6" can be read two ways.
+    const isTwoWays = isOpen[0]
+      ? first.hour < FIRST_MORNING_HOUR && !staysPut
+      : second.hour < FIRST_MORNING_HOUR;
+    if (clocks.length === 2 && isOpen[1] && isTwoWays) throw new Misfit('clocks');
+    if (isOpen[0] && staysPut) minutes[0] = written(first);
+  }
+  for (let index = 1; index < clocks.length; index++) {
+    const isBehind =
+      minutes[index] === written(clocks[index]!) && minutes[index]! <= minutes[index - 1]!;
+    if (isOpen[index] && isBehind) minutes[index]! += HALF_DAY;
   }
   return minutes;
+}
+
+function settleList(clocks: Clock[], dayPart?: DayPart, hint?: DayPart): number[] {
+  const is24Hour = clocks.some(({ style }) => style === '24-hour');
+  const isOpen = clocks.map((clock) => !(clock.style ?? clock.dayPart ?? dayPart) && !is24Hour);
+  const usual = clocks.map((clock, index) => {
+    const own = clock.dayPart ?? dayPart;
+    return own ? within(own, clock) : isOpen[index] ? byHabit(clock, hint) : written(clock);
+  });
+  return throughTheDay(clocks, usual, isOpen);
 }
 
 /** In the order of the words. */
@@ -88,7 +92,7 @@ export function settleTimes({ clocks, dayParts = [] }: TimesOfDay, hint?: DayPar
     if (clocks.length > 1 && clocks.length !== dayParts.length) throw new Misfit('clocks');
     return dayParts.map((dayPart, index) => within(dayPart, clocks[index] ?? clocks[0]!));
   }
-  return throughTheDay(clocks, dayParts[0], hint);
+  return settleList(clocks, dayParts[0], hint);
 }
 
 /** The start and end of a range, whose one "pm" can serve both: "7-9pm". */

@@ -1,6 +1,6 @@
 // Numbers and lengths of time, in digits or words.
-import { tableOf } from '@/domain/phrases/cursor';
-import type { Cursor, Table } from '@/domain/phrases/cursor';
+import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
+import type { Table } from '@/domain/phrases/cursor';
 import { DIGITS, opening } from '@/domain/phrases/opening';
 import { FUNCTION_WORDS, MEASURES } from '@/domain/phrases/wordClasses';
 import { DAY_MINUTES } from '@/domain/time/localDate';
@@ -53,7 +53,7 @@ export function readDigits(cursor: Cursor): number | undefined {
 
 /** The "one" of "twenty-one", or the "first" of "twenty first". */
 const readOnes = (cursor: Cursor, table: Table<number>): number | undefined =>
-  cursor.past('-', () => [cursor.pick(table)].find((ones) => ones && ones < 10));
+  cursor.past('-', () => keptIf(cursor.pick(table), (ones) => ones < 10));
 
 export const readCount = opening([DIGITS, ONES, TENS], (cursor): number | undefined => {
   const digits = readDigits(cursor);

@@ -1,6 +1,5 @@
 // One time of day: "7pm", "19:00", "9 o'clock", "half past three", "noon"
-import { tableOf } from '@/domain/phrases/cursor';
-import type { Cursor } from '@/domain/phrases/cursor';
+import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
 import type { Clock, DayPart } from '@/domain/phrases/facts';
 import { STREETS, TASK_VERBS } from '@/domain/phrases/wordClasses';
 import { isAmount, LARGEST_DOSE, readCount, readDigits } from './amounts';
@@ -39,6 +38,8 @@ const PAST = tableOf({
   'twenty to': -20,
   'twenty five to|twenty - five to': -25,
 });
+/** They end like plurals, and can follow an hour. */
+const OF_SCHEDULES = /^(?:this|tues|weds|thurs|starts|repeats)$|(?:day|ing|night|end)s$/;
 const O_CLOCK = "o'clock|oclock|o clock|o ' clock";
 
 export const CLOCK_OPENERS = [NAMED, PAST, readCount];
@@ -54,14 +55,16 @@ function readInDigits(cursor: Cursor): Spoken | undefined {
   const { text } = cursor.peek();
   const number = readDigits(cursor);
   if (number === undefined || text.length > 4) return undefined;
-  const runTogether = text.length > 2;
-  const hour = runTogether ? Math.floor(number / 100) : number;
+  const isRunTogether = text.length > 2;
+  // A phone number
+  if (isRunTogether && /^(?:\d{3}|\d{5,})$/.test(cursor.peek().text)) return undefined;
+  const hour = isRunTogether ? Math.floor(number / 100) : number;
   const style = text.startsWith('0') || hour > 12 ? '24-hour' : undefined;
   const read = (minute: number, form: ClockForm): Spoken => ({
     clock: { hour, minute, style },
     form,
   });
-  if (runTogether) return read(number % 100, cursor.take('hrs|hours|h') ? 'sure' : 'figure');
+  if (isRunTogether) return read(number % 100, cursor.take('hrs|hours|h') ? 'sure' : 'figure');
   const mark = cursor.peek();
   const minute = mark.isGlued ? cursor.after(':|.|h', readTwoDigits) : undefined;
   if (minute !== undefined) {
@@ -81,7 +84,7 @@ function readInDigits(cursor: Cursor): Spoken | undefined {
 /** "half past 3", "ten to five", "20 past 4" */
 function readAroundHour(cursor: Cursor): Spoken | undefined {
   const isIdiom = cursor.sees('half') && !cursor.sees('half past');
-  const offset = cursor.pick(PAST) ?? [readCount(cursor)].find(() => cursor.take('past'));
+  const offset = cursor.pick(PAST) ?? keptIf(readCount(cursor), () => cursor.take('past'));
   const hour = offset && readCount(cursor);
   if (!offset || !hour || hour > 12 || offset > 30) return undefined;
   // "Half 8am" has half a tablet, and "quarter to 12 pm" is in the other half of the day.
@@ -97,7 +100,7 @@ function readInWords(cursor: Cursor): Spoken | undefined {
   if (!hour || hour > 12) return undefined;
   const isSpelt = cursor.peek().kind !== 'digits';
   const minute = cursor.past('-', () =>
-    [readCount(cursor)].find((count) => isSpelt && count && count >= 10),
+    keptIf(readCount(cursor), (count) => isSpelt && count >= 10),
   );
   return { clock: { hour, minute: minute ?? 0 }, form: minute ? 'figure' : 'bare' };
 }
@@ -105,12 +108,8 @@ function readInWords(cursor: Cursor): Spoken | undefined {
 /** "At 3 flats", "at 10 Downing Street", "9am, 5 March" */
 function isSomethingElse(cursor: Cursor): boolean {
   const { kind, text } = cursor.peek();
-  const isPlural =
-    kind === 'letters' &&
-    /^(?!this$|.*days$|.*ings$|nights$|tues$|weds$|thurs$|.*ends$|starts$|repeats$).{2,}[^s']s$/.test(
-      text,
-    );
   if (TASK_VERBS.has(text)) return false;
+  const isPlural = kind === 'letters' && /^.{2,}[^s']s$/.test(text) && !OF_SCHEDULES.test(text);
   const isAddress = kind === 'letters' && STREETS.has(cursor.peek(1).text);
   const isDate = MONTH.has(text) && cursor.peek(1).kind !== 'digits';
   return isPlural || isAddress || isDate || isAmount(cursor);

@@ -1,5 +1,5 @@
 // How long a repeat goes on: "for 7 days", "for the next six weeks", "10 times"
-import type { Cursor } from '@/domain/phrases/cursor';
+import { Cursor } from '@/domain/phrases/cursor';
 import { bound, firm, unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading } from '@/domain/phrases/facts';
 import { DIGITS, opening } from '@/domain/phrases/opening';
@@ -13,7 +13,7 @@ const ROUNDS =
   'times|time|x|×|occurrences|repeats|sessions|doses|lessons|classes|payments|instalments|installments|visits|appointments';
 /** Up to this, "for 3 hours" is how long the task takes. */
 const LONGEST_TASK_MINUTES = 12 * 60;
-
+/** Up to this, "x4" may be how many to take. */
 const MOST_TABLETS = 8;
 const TOTAL = 'in all|in total|total|altogether|only|straight|in a row';
 
@@ -69,8 +69,9 @@ export const readRounds = opening([LEADS, 'x|×', readCount], (cursor): Reading 
   if (count === undefined || !(cursor.take(ROUNDS) || isBare)) return undefined;
   const course = { count, unit: 'time' } as const;
   if (cursor.take(TOTAL) || isLed) return bound({ course });
-  // "Squat 20 times every morning" is no course, and "daily 3 times" may not be.  // "Methotrexate every Monday x4"
+  // "Methotrexate every Monday x4"
   if (count <= (isTimes ? MOST_TABLETS : isDoses ? LARGEST_DOSE : 0)) return unclear('follower');
+  // "Squat 20 times every morning" is no course, and "daily 3 times" may not be.
   const isSetOff = isFirst && cursor.peek().kind === 'break';
   const mayBeEach = isAmount && count <= LARGEST_DOSE;
   return {

@@ -1,6 +1,5 @@
 // "tonight", "in the morning", "morning and evening"
-import { tableOf } from '@/domain/phrases/cursor';
-import type { Cursor } from '@/domain/phrases/cursor';
+import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
 import type { Clock, DayPart, Facts, Reading } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { LARGEST_DOSE, seesOtherWord } from './amounts';
@@ -33,7 +32,7 @@ export function readDayPartList(cursor: Cursor): Facts | undefined {
     return plural ?? cursor.pick(DAY_PART);
   };
   const readLater = (): DayPart | undefined =>
-    cursor.past(AND, () => [cursor.pick(NOON)].find(() => cursor.sees(AND))) ??
+    cursor.past(AND, () => keptIf(cursor.pick(NOON), () => cursor.sees(AND))) ??
     cursor.after(AND, () => cursor.past(LED_DAY_PART, readOne));
   const dayParts = cursor.list(readOne, readLater);
   if (!dayParts) return undefined;

@@ -1,5 +1,5 @@
 // Any way to name a day or days.
-import type { Cursor } from '@/domain/phrases/cursor';
+import { Cursor } from '@/domain/phrases/cursor';
 import { isOrdinal } from '@/domain/phrases/facts';
 import type { Reading } from '@/domain/phrases/facts';
 import { longestOf, opening } from '@/domain/phrases/opening';
@@ -66,7 +66,8 @@ const DAY_NUMBER = /^\d\d?(?:st|nd|rd|th)?(?:$|,| (?![ap]m|times|x))/;
 export const readWithin = opening(['in|during|throughout'], (cursor): Reading | undefined => {
   if (!cursor.take('in|during|throughout')) return undefined;
   const year = cursor.attempt(readYear);
-  const days = year ? { year } : readMonth(cursor); // "Move in March 1"
+  const days = year ? { year } : readMonth(cursor);
+  // "Move in March 1"
   const isDate =
     !!days?.month &&
     cursor.peek().kind === 'digits' &&

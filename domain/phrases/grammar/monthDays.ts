@@ -1,6 +1,5 @@
 // "the 15th", "the 1st and 3rd friday of the month", "the last working day", "end of March"
-import { tableOf } from '@/domain/phrases/cursor';
-import type { Cursor } from '@/domain/phrases/cursor';
+import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
 import type { Days, Facts, Reading, Standing } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { TASK_VERBS } from '@/domain/phrases/wordClasses';
@@ -49,12 +48,12 @@ const readFirstItem = (cursor: Cursor): Item | undefined =>
   cursor.attempt(readItem) ??
   cursor.after('the', readBareItem) ??
   cursor.attempt(() =>
-    [cursor.past('day', readBareItem)].find(() => cursor.sees('of every|of each|of the month')),
+    keptIf(cursor.past('day', readBareItem), () => cursor.sees('of every|of each|of the month')),
   );
 
 const readLaterItem = (cursor: Cursor): Item | undefined =>
   cursor.after(AND, readItem) ??
-  cursor.after(AND, () => [readBareItem(cursor)].find(() => !seesOtherWord(cursor)));
+  cursor.after(AND, () => keptIf(readBareItem(cursor), () => !seesOtherWord(cursor)));
 
 /** In "the first and third Friday" both are Fridays. In "the 15th and last Friday" one is a date. */
 function withKinds(items: Item[]): MonthDay[] {

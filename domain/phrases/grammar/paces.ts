@@ -1,19 +1,16 @@
-// How often: "every other week", "each monday", "twice a day", "21 days on 7 off", "monthly"
-import { tableOf } from '@/domain/phrases/cursor';
-import type { Cursor } from '@/domain/phrases/cursor';
+// How often: "monthly", "twice a day", "£950 a month", and whatever follows "every"
+import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
 import { firm, unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading } from '@/domain/phrases/facts';
 import { DIGITS, longestOf, opening } from '@/domain/phrases/opening';
 import { MEASURES } from '@/domain/phrases/wordClasses';
 import { WORKDAYS } from '@/domain/repeats/monthDays';
-import { FREQUENCIES, FREQUENCY_UNITS } from '@/domain/repeats/rule';
-import { followsAmount, minutesIn, readCount, readLength, readOrdinal } from './amounts';
-import { readDayPartList } from './dayParts';
-import { readDays, takeLead } from './days';
+import { followsAmount, readCount, readLength } from './amounts';
+import { takeLead } from './days';
+import { readEvery, readUnits } from './every';
+import { multiplied, paceOf } from './lengthPace';
 import { EVERY, UNIT } from './names';
 import type { Length } from './names';
-import { readMonth } from './periods';
-import { readNamedDays } from './weekdays';
 
 const ADVERB = tableOf<Length>({
   'hourly|hrly': { count: 1, unit: 'hour' },
@@ -35,85 +32,7 @@ const TWO_WAYS =
 const TIMES = tableOf({ once: 1, twice: 2, thrice: 3 });
 /** As prescriptions write them. */
 const DOSES_A_DAY = tableOf({ 'od|qd': 1, 'bd|bid': 2, 'tds|tid': 3, 'qds|qid': 4 });
-const OTHER = 'other|alternate|alternating|alt';
 const MONTHS_IN_YEAR = 12;
-
-export function paceOf(length: Length): Facts {
-  const freq = FREQUENCIES.find((each) => FREQUENCY_UNITS[each] === length.unit);
-  return freq ? { pace: { freq, interval: length.count } } : { everyMinutes: minutesIn(length) };
-}
-
-const times = ({ count, unit }: Length, factor: number): Length => ({
-  count: count * factor,
-  unit,
-});
-
-const readInterval = (cursor: Cursor): number =>
-  cursor.take(OTHER) ? 2 : (cursor.attempt(readOrdinal) ?? cursor.attempt(readCount) ?? 1);
-
-/** After "every": "day", "3rd month", "90 minutes" */
-function readUnits(cursor: Cursor): Facts | undefined {
-  const length = cursor.attempt(readLength);
-  if (length) return paceOf(length);
-  const isFirst = cursor.sees('first|1 st');
-  const interval = readInterval(cursor);
-  const unit = isFirst ? undefined : cursor.pick(UNIT);
-  if (unit?.unit === 'day') cursor.take('of the week');
-  return unit && paceOf(times(unit, interval));
-}
-
-/** After "every": "monday", "other weekend", "second tuesday" */
-function readWeeks(cursor: Cursor): Facts | undefined {
-  const isNth = cursor.attempt(() => [readOrdinal(cursor)].find((nth) => nth && nth !== 2));
-  const interval = readInterval(cursor);
-  const named = isNth ? undefined : readNamedDays(cursor);
-  if (!named) return undefined;
-  cursor.take('only');
-  const eachDays = { weekdays: named.weekdays };
-  if (interval === 1) return { eachDays };
-  const isOfMonth = cursor.sees('of|every month|each month|monthly');
-  if (isOfMonth) return undefined;
-  // "Every other weekday" is not every other week.
-  return named.weekdays === WORKDAYS
-    ? { isUnclear: true }
-    : { eachDays, pace: { freq: 'weekly', interval } };
-}
-
-/** After "every": "15th", "last friday", "july 4th", "march" */
-function readCalendarDays(cursor: Cursor): Facts | undefined {
-  const { facts, standing } = readDays(cursor) ?? { facts: { days: readMonth(cursor) } };
-  const { days, ...rest } = facts;
-  if (!days) return standing && facts;
-  if (days.date || days.weekdays || days.period || days.year) return undefined;
-  const [day, other] = days.monthDays ?? [];
-  // "Every third Friday" is monthly to some people, and every three weeks to others.
-  const isOpen = standing !== 'firm' && !cursor.sees('every month|each month|monthly');
-  if (day && !other && typeof day.of === 'number' && day.nth > 1 && isOpen)
-    return { isUnclear: true };
-  return { ...rest, eachDays: days };
-}
-
-/** After "every": "morning", "other night", "weeknight" */
-function readDayParts(cursor: Cursor): Facts | undefined {
-  if (cursor.take('weeknight|week night'))
-    return { eachDays: { weekdays: WORKDAYS }, dayParts: ['night'] };
-  const interval = readInterval(cursor);
-  const facts = readDayPartList(cursor);
-  return facts && { ...facts, pace: { freq: 'daily', interval } };
-}
-
-const readMonthEnd = (cursor: Cursor): Facts | undefined =>
-  cursor.take('month end|month - end') ? { eachDays: { edge: 'last' } } : undefined;
-
-const AFTER_EVERY = [readMonthEnd, readUnits, readWeeks, readCalendarDays, readDayParts];
-
-const readEvery = opening([EVERY, OTHER], (cursor): Facts | undefined => {
-  // As Todoist writes a repeat that counts from completion.
-  const length = cursor.after('every !', readUnits);
-  if (length) return { ...length, fromCompletion: true };
-  const isLed = cursor.take(EVERY) || cursor.sees('alternate|alternating|alt');
-  return isLed ? cursor.longest(AFTER_EVERY) : undefined;
-});
 
 /** "daily", "6-monthly", "8 hourly" */
 const readAdverb = opening(
@@ -136,7 +55,10 @@ const readAdverb = opening(
     const length = cursor.pick(ADVERB);
     if (!length) return undefined;
     if (count === undefined || isJoined || length.unit === 'hour')
-      return { facts: { ...paceOf(times(length, count ?? 1)), ...dayParts }, standing: 'adverb' };
+      return {
+        facts: { ...paceOf(multiplied(length, count ?? 1)), ...dayParts },
+        standing: 'adverb',
+      };
     // "Take 2 daily" and "pay 50 monthly" give an amount. "6 monthly" may give an interval.
     return length.unit !== 'day' && count > 1 && count <= MONTHS_IN_YEAR
       ? unclear('adverb')
@@ -146,7 +68,7 @@ const readAdverb = opening(
 
 function readHowManyTimes(cursor: Cursor): number | undefined {
   const count = cursor.pick(TIMES);
-  return count ?? [readCount(cursor)].find(() => cursor.take('times|time|x|×'));
+  return count ?? keptIf(readCount(cursor), () => cursor.take('times|time|x|×'));
 }
 
 /** "twice a day", "3x weekly", "once every 2 weeks" */

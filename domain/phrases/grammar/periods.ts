@@ -1,6 +1,5 @@
 // "next week", "this month", "March 2028"
-import { tableOf } from '@/domain/phrases/cursor';
-import type { Cursor } from '@/domain/phrases/cursor';
+import { Cursor, tableOf } from '@/domain/phrases/cursor';
 import type { Days, Period, PhraseContext } from '@/domain/phrases/facts';
 import { addDays, addUnits, startOfMonth, startOfWeek, yearOf } from '@/domain/time/localDate';
 import { readDigits } from './amounts';

@@ -1,6 +1,5 @@
 // "remind me 30 min before", "with a 1 day reminder", "no reminder", "keep reminding every 10 min"
-import { tableOf } from '@/domain/phrases/cursor';
-import type { Cursor } from '@/domain/phrases/cursor';
+import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
 import { unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading, Standing } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
@@ -25,7 +24,7 @@ type Offsets = (number | undefined)[];
 function readLengths(cursor: Cursor): Offsets | undefined {
   const readOne = (): Length | undefined => readLength(cursor, '+');
   // "5, 15 and 60 min"
-  const readBare = (): number | undefined => [readDigits(cursor)].find(() => cursor.take(AND));
+  const readBare = (): number | undefined => keptIf(readDigits(cursor), () => cursor.take(AND));
   const bare = cursor.list(readBare, readBare) ?? [];
   const lengths = cursor.list(readOne, () => cursor.after(AND, readOne));
   const offsets =
@@ -37,7 +36,7 @@ function readLengths(cursor: Cursor): Offsets | undefined {
 
 function readBefore(cursor: Cursor): Offsets | undefined {
   const named = cursor.pick(NAMED);
-  return named === undefined ? [readLengths(cursor)].find(() => cursor.take(BEFORE)) : [named];
+  return named === undefined ? keptIf(readLengths(cursor), () => cursor.take(BEFORE)) : [named];
 }
 
 const readAllBefore = (cursor: Cursor): Offsets | undefined =>
@@ -73,7 +72,7 @@ export const readReminders = opening(
     );
     if (led) return readingOf(led, 'bound');
     const trailed = cursor.past('a|an', () =>
-      [readLength(cursor)].find(() => cursor.take(REMINDER)),
+      keptIf(readLength(cursor), () => cursor.take(REMINDER)),
     );
     // "Set 10 minute alarm"
     return trailed && readingOf([minutesIn(trailed)], isWith ? 'bound' : 'follower');

@@ -1,11 +1,11 @@
 // Repeats that the calendar does not set: "21 days on 7 off", "5 days after completion"
-import type { Cursor } from '@/domain/phrases/cursor';
+import { Cursor } from '@/domain/phrases/cursor';
 import type { Reading } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { DAY_MINUTES } from '@/domain/time/localDate';
 import { minutesIn, readCount, readLength, readOneUnit, seesOtherWord } from './amounts';
+import { paceOf } from './lengthPace';
 import { UNIT } from './names';
-import { paceOf } from './paces';
 
 const THEN = ',|and|then|, then|and then|/|-|followed by';
 const AGAIN = 'repeat|repeats|repeating|again';
