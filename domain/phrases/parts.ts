@@ -1,5 +1,4 @@
-import { Cursor } from './cursor';
-import type { Reader } from './cursor';
+import type { Cursor, Reader } from './cursor';
 import { saysRepeat } from './facts';
 import type { Reading } from './facts';
 import { readStart, readUntil, readVerbBound } from './grammar/bounds';

@@ -1,6 +1,6 @@
 // Numbers and lengths of time, in digits or words.
-import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
-import type { Table } from '@/domain/phrases/cursor';
+import { keptIf, tableOf } from '@/domain/phrases/cursor';
+import type { Cursor, Table } from '@/domain/phrases/cursor';
 import { DIGITS, opening } from '@/domain/phrases/opening';
 import { FUNCTION_WORDS, MEASURES } from '@/domain/phrases/wordClasses';
 import { DAY_MINUTES } from '@/domain/time/localDate';

@@ -1,5 +1,6 @@
 // Where a repeat starts and ends: "starting in april", "until 20 Jan"
-import { Cursor, keptIf } from '@/domain/phrases/cursor';
+import { keptIf } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import { bound } from '@/domain/phrases/facts';
 import type { Facts, Reading, TimesOfDay } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';

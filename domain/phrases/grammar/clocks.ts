@@ -1,5 +1,6 @@
 // One time of day: "7pm", "19:00", "9 o'clock", "half past three", "noon"
-import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
+import { keptIf, tableOf } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import type { Clock, DayPart } from '@/domain/phrases/facts';
 import { STREETS, TASK_VERBS } from '@/domain/phrases/wordClasses';
 import { isAmount, LARGEST_DOSE, readCount, readDigits } from './amounts';

@@ -1,5 +1,5 @@
 // How long a repeat goes on: "for 7 days", "for the next six weeks", "10 times"
-import { Cursor } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import { bound, firm, unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading } from '@/domain/phrases/facts';
 import { DIGITS, opening } from '@/domain/phrases/opening';

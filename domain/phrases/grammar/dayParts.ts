@@ -1,5 +1,6 @@
 // "tonight", "in the morning", "morning and evening"
-import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
+import { keptIf, tableOf } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import type { Clock, DayPart, Facts, Reading } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { LARGEST_DOSE, seesOtherWord } from './amounts';

@@ -1,5 +1,5 @@
 // "from 5 to 20 Feb", "3 aug - 10 aug", "between April and June", "from monday to friday"
-import { Cursor } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import { isPeriodAlone } from '@/domain/phrases/dateNamed';
 import { unclear } from '@/domain/phrases/facts';
 import type { Days, Reading } from '@/domain/phrases/facts';

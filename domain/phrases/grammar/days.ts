@@ -1,5 +1,5 @@
 // Any way to name a day or days.
-import { Cursor } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import { isOrdinal } from '@/domain/phrases/facts';
 import type { Reading } from '@/domain/phrases/facts';
 import { longestOf, opening } from '@/domain/phrases/opening';

@@ -1,5 +1,6 @@
 // "every other week", "each monday", "every july 4th", "every morning"
-import { Cursor, keptIf } from '@/domain/phrases/cursor';
+import { keptIf } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import type { Facts } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { WORKDAYS } from '@/domain/repeats/monthDays';
@@ -12,6 +13,7 @@ import { readMonth } from './periods';
 import { readNamedDays } from './weekdays';
 
 const OTHER = 'other|alternate|alternating|alt';
+
 const readInterval = (cursor: Cursor): number =>
   cursor.take(OTHER) ? 2 : (cursor.attempt(readOrdinal) ?? cursor.attempt(readCount) ?? 1);
 

@@ -1,5 +1,6 @@
 // "the 15th", "the 1st and 3rd friday of the month", "the last working day", "end of March"
-import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
+import { keptIf, tableOf } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import type { Days, Facts, Reading, Standing } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { TASK_VERBS } from '@/domain/phrases/wordClasses';

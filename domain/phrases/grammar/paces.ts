@@ -1,5 +1,6 @@
 // How often: "monthly", "twice a day", "£950 a month", and whatever follows "every"
-import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
+import { keptIf, tableOf } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import { firm, unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading } from '@/domain/phrases/facts';
 import { DIGITS, longestOf, opening } from '@/domain/phrases/opening';

@@ -1,5 +1,6 @@
 // "next week", "this month", "March 2028"
-import { Cursor, tableOf } from '@/domain/phrases/cursor';
+import { tableOf } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import type { Days, Period, PhraseContext } from '@/domain/phrases/facts';
 import { addDays, addUnits, startOfMonth, startOfWeek, yearOf } from '@/domain/time/localDate';
 import { readDigits } from './amounts';

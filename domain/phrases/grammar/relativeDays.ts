@@ -1,5 +1,6 @@
 // "tomorrow", "next friday", "this weekend", "in 20 minutes", "a week from today"
-import { Cursor, tableOf } from '@/domain/phrases/cursor';
+import { tableOf } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import { dateNamed } from '@/domain/phrases/dateNamed';
 import { firm, unclear } from '@/domain/phrases/facts';
 import type { Days, PhraseContext, Reading } from '@/domain/phrases/facts';

@@ -1,5 +1,6 @@
 // "remind me 30 min before", "with a 1 day reminder", "no reminder", "keep reminding every 10 min"
-import { Cursor, keptIf, tableOf } from '@/domain/phrases/cursor';
+import { keptIf, tableOf } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import { unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading, Standing } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';

@@ -1,5 +1,5 @@
 // Repeats that the calendar does not set: "21 days on 7 off", "5 days after completion"
-import { Cursor } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import type { Reading } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
 import { DAY_MINUTES } from '@/domain/time/localDate';

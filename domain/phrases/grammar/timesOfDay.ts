@@ -1,5 +1,5 @@
 // "at 8am, 2pm and 8pm", "from 2 to 3pm"
-import { Cursor } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import { unclear } from '@/domain/phrases/facts';
 import type { Reading, Standing } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';

@@ -1,5 +1,6 @@
 // "friday", "tuesdays and thursdays", "mon thru wed", "weekends"
-import { Cursor, tableOf } from '@/domain/phrases/cursor';
+import { tableOf } from '@/domain/phrases/cursor';
+import type { Cursor } from '@/domain/phrases/cursor';
 import { unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading } from '@/domain/phrases/facts';
 import { opening } from '@/domain/phrases/opening';
