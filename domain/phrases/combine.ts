@@ -30,7 +30,9 @@ export function combine(parts: Facts[]): Facts {
     const isSamePace = facts.pace && all.pace;
     hasDaysAfterTime ||= saysTime(all) && (saysDay(facts) || (saysRepeat(facts) && !isSamePace));
     const isSecondTime = (clocks && all.clocks) ?? (dayParts && all.dayParts);
-    if (isSecondTime && (hasDaysAfterTime || all.lastClock || facts.lastClock))
+    // A list of times is one part, unless parts of the day divide it: "morning at 8 and night at 9".
+    const isAside = !!clocks && !all.dayParts;
+    if (isSecondTime && (hasDaysAfterTime || isAside || all.lastClock || facts.lastClock))
       throw new Misfit(clocks ? 'clocks' : 'dayParts');
     if (eachDays && all.eachDays && (saysTime(all) || facts.pace || all.pace))
       throw new Misfit('eachDays');

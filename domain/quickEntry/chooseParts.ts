@@ -1,5 +1,6 @@
 // Which parts of a phrase are its schedule, by where each stands.
 import { isOrdinal, saysRepeat } from '@/domain/phrases/facts';
+import { WEEKDAY } from '@/domain/phrases/grammar/names';
 import { FUNCTION_WORDS, TASK_VERBS, wordSet } from '@/domain/phrases/wordClasses';
 import { isContentWord, isFollowedBy, isPrecededBy } from './items';
 import type { Item } from './items';
@@ -21,7 +22,8 @@ const DETERMINERS = wordSet('the my our your their his');
 const TAKES_A_THING = 'book cancel catch confirm if miss move reschedule';
 /** A part of the day as often describes these as says when. */
 const TIMED_THINGS = 'bus class cream duty feed meeting nurse run school shift shifts tea walk';
-const OBJECTS = wordSet('a an the my our your their his her some up out off');
+const WEEKLY_THINGS = 'best club job league market paper papers roast school service';
+const OBJECTS = wordSet('a an her some up out off');
 
 /** The part on that side, if only punctuation or an "and" comes between. */
 export function partBeside(items: Item[], index: number, step: 1 | -1): Item | undefined {
@@ -32,10 +34,10 @@ export function partBeside(items: Item[], index: number, step: 1 | -1): Item | u
 
 /** "Call mum" opens a task, where "call" alone or "call with mum" could be what is described. */
 const opensClause = ({ text, next }: Item): boolean =>
-  TASK_VERBS.has(text) &&
   !!next &&
   !next.part &&
-  (OBJECTS.has(next.text) || !FUNCTION_WORDS.has(next.text));
+  (DETERMINERS.has(next.text) ||
+    (TASK_VERBS.has(text) && (OBJECTS.has(next.text) || !FUNCTION_WORDS.has(next.text))));
 
 /** "The Friday", "Sam's 21st", "about Friday" */
 function isSpokenOf(item: Item, isClosed: boolean): boolean {
@@ -74,15 +76,18 @@ function verdictAfterPart(item: Item, { isClosed, opensPhrase }: Place): Verdict
   return opensPhrase && !mayDescribe ? 'read' : 'unsure';
 }
 
-function countsAlone(
-  { part, next }: Item,
-  { isClosed, opensPhrase, isLast, isBeforePart }: Place,
-): boolean {
+function countsAlone(item: Item, { isClosed, opensPhrase, isLast, isBeforePart }: Place): boolean {
+  const { text, part, next } = item;
   const { standing, facts } = part!;
   switch (standing) {
     case 'noun':
-      // "Midnight snack"
-      return isClosed || (opensPhrase && (!facts.clocks || !!facts.days));
+      // "Midnight snack", "Sunday school"
+      return (
+        isClosed ||
+        (opensPhrase &&
+          (!facts.clocks || !!facts.days) &&
+          !(WEEKDAY.has(text) && isFollowedBy(item, WEEKLY_THINGS)))
+      );
     case 'adverb':
       return isLast || isBeforePart || (isClosed && (opensPhrase ? !next : !isContentWord(next)));
     case 'doubtful':

@@ -1,3 +1,4 @@
+import { isPeriodAlone } from '@/domain/phrases/dateNamed';
 import { isOrdinal, saysDay, saysRepeat, saysTime } from '@/domain/phrases/facts';
 import { FUNCTION_WORDS, TASK_VERBS } from '@/domain/phrases/wordClasses';
 import { isGoverned } from './calendarWords';
@@ -22,7 +23,9 @@ export function partDoubts(item: Item, describes: boolean): Doubt[] {
       !ARTICLES.has(item.previous.text)
       ? ['repeat']
       : [];
-  // "2 x 500mg"
+  // "Send the figures to April"
+  if (facts.until && standing === 'follower' && isPeriodAlone(facts.until.days)) return [];
+  // "Posters x 10"
   if ((facts.course ?? facts.isUnclear) && standing === 'follower')
     return isAdjective && !item.text.endsWith('times') ? [] : ['repeat'];
   if (facts.isUnclear ?? facts.course ?? saysRepeat(facts))

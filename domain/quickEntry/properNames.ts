@@ -72,7 +72,8 @@ export function namesIn(items: Item[]): Names {
     else if (
       (WEEKDAY.has(item.firstWord) && isPrecededBy(item, NAMES_A_DAY)) ||
       (isCapitalised(item) && linksToName(item)) ||
-      ((isOfAWork || NAMED_HOURS.has(item.text)) && endsName(item, hasSmallWords))
+      ((isOfAWork || NAMED_HOURS.has(item.text) || item.firstWord === 'the') &&
+        endsName(item, hasSmallWords))
     )
       names.set(item, 'likely');
   }

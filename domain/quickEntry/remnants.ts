@@ -66,10 +66,11 @@ const figure: Rule = (item, describes) => {
 };
 
 /** A longer word that holds some of a schedule: "monday's", "mon/wde", "7pm-ish", "£9/month". */
-const compound: Rule = ({ text }, describes) => {
+const compound: Rule = ({ text, previous, next }, describes) => {
   if (/^[a-z]+$/.test(text)) return [];
   if (text.endsWith("'s")) return doubtIf(isDayName(text.slice(0, -2)) && !describes, 'any');
-  if (/^\d+-(?:day|week|month)$/.test(text)) return ['repeat'];
+  if (/^\d+-(?:day|week|month)$/.test(text))
+    return doubtIf(!previous || !next?.next || next.next.part, 'repeat');
   const holdsTime = /\d[ap]m\b|\d:\d\d\D|^am\/pm$|^[0-2]-[0-2]-[0-2]$/.test(text);
   const holdsRate = UNIT.has(text.split('/')[1] ?? '');
   const pieces = /^(?:sun|sat)-/.test(text) ? [] : text.split(/[^a-z]+/);

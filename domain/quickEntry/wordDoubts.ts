@@ -4,7 +4,7 @@ import { FUNCTION_WORDS } from '@/domain/phrases/wordClasses';
 import { calendarDoubts, isCalendarWord } from './calendarWords';
 import { doubtIf } from './doubt';
 import type { Doubt, Rule } from './doubt';
-import { isFollowedBy, isPrecededBy } from './items';
+import { isContentWord, isFollowedBy, isPrecededBy } from './items';
 import type { Item } from './items';
 import { isMisspelt } from './misspelling';
 import { ARTICLES, MOMENTS, PLACES, QUALIFIERS, ZONES } from './qualifierWords';
@@ -33,6 +33,15 @@ const functionWord: Rule = (item) => {
     case 'ever':
     case 'very':
       return doubtIf(next && (next.part ?? isCalendarWord(next.text)), 'any');
+    case 'at':
+      // "Every day at high tide"
+      return doubtIf(
+        item.previous?.part &&
+          isContentWord(next) &&
+          /^[a-z]+$/.test(next!.typed) &&
+          !PLACES.has(next!.text),
+        'time',
+      );
     case 'not':
       return ['repeat'];
     case 'up':

@@ -104,8 +104,8 @@ export const readOneUnit = opening([FRACTIONS, 'a|an', readCount], (cursor): Len
   const extra = cursor.take('and a half') ? 0.5 : (cursor.attempt(readDecimals) ?? 0);
   const each = cursor.pick(UNIT) ?? (cursor.peek().isGlued ? cursor.pick(LETTER_UNITS) : undefined);
   if (!each) return undefined;
-  const half = cursor.take('and a half') ? 0.5 : 0;
-  return whole({ count: (count + extra + half) * each.count, unit: each.unit });
+  const more = cursor.take('and a half') ? 0.5 : cursor.take('and a quarter') ? 0.25 : 0;
+  return whole({ count: (count + extra + more) * each.count, unit: each.unit });
 });
 
 const SMALLER: Partial<Record<Unit, Unit>> = { hour: 'minute', day: 'hour', week: 'day' };

@@ -3,6 +3,7 @@ import type { Cursor } from '@/domain/phrases/cursor';
 import { bound, firm, unclear } from '@/domain/phrases/facts';
 import type { Facts, Reading } from '@/domain/phrases/facts';
 import { DIGITS, opening } from '@/domain/phrases/opening';
+import { MEASURES } from '@/domain/phrases/wordClasses';
 import { DAY_MINUTES } from '@/domain/time/localDate';
 import { LARGEST_DOSE, minutesIn, readCount, readLength } from './amounts';
 import { DAY_PARTS, MONTH, UNIT, WEEKDAYS } from './names';
@@ -67,6 +68,13 @@ export const readRounds = opening([LEADS, 'x|×', readCount], (cursor): Reading 
   const isBare =
     (isTimes || saysAfter) && !MONTH.has(cursor.peek().text) && !UNIT.has(cursor.peek().text);
   if (count === undefined || !(cursor.take(ROUNDS) || isBare)) return undefined;
+  // "2 x 500mg"
+  if (
+    cursor.peek(-1).text === 'x' &&
+    cursor.peek().kind === 'digits' &&
+    MEASURES.has(cursor.peek(1).text)
+  )
+    return undefined;
   const course = { count, unit: 'time' } as const;
   if (cursor.take(TOTAL) || isLed) return bound({ course });
   // "Methotrexate every Monday x4"

@@ -25,7 +25,7 @@ function readNth(cursor: Cursor): number | undefined {
   if (cursor.take('penultimate|next to last')) return -2;
   const nth = readOrdinal(cursor);
   if (!nth || nth > LAST_DAY_OF_MONTH) return undefined;
-  return cursor.take('last|- last|to last|- to - last|from last') ? -nth : nth;
+  return cursor.take('last|- last|to last|- to - last|from last|- from - last') ? -nth : nth;
 }
 
 function readItem(cursor: Cursor): Item | undefined {
@@ -45,11 +45,18 @@ function readBareItem(cursor: Cursor): Item | undefined {
   return nth && nth <= LAST_DAY_OF_MONTH && isAlone ? { nth } : undefined;
 }
 
+/** "working day 5" */
+function readNumbered(cursor: Cursor): Item | undefined {
+  const of = cursor.pick(KIND);
+  const item = readBareItem(cursor);
+  return item && { ...item, of };
+}
+
 const readFirstItem = (cursor: Cursor): Item | undefined =>
   cursor.attempt(readItem) ??
   cursor.after('the', readBareItem) ??
   cursor.attempt(() =>
-    keptIf(cursor.past('day', readBareItem), () => cursor.sees('of every|of each|of the month')),
+    keptIf(readNumbered(cursor), () => cursor.sees('of every|of each|of the month')),
   );
 
 const readLaterItem = (cursor: Cursor): Item | undefined =>
@@ -85,7 +92,7 @@ function standingAlone(items: Item[], written: string): Standing {
 }
 
 export const readMonthDays = opening(
-  ['the|day|last|final|penultimate|next', readOrdinal],
+  ['the|last|final|penultimate|next', KIND, readOrdinal],
   (cursor): Reading | undefined => {
     const { start } = cursor.peek();
     const items = cursor.list(readFirstItem, readLaterItem);
@@ -106,7 +113,7 @@ export const readMonthDays = opening(
 /** After "on" or "due": the "5" of "every month on 5", or "day 15". */
 export function readDayNumber(cursor: Cursor): Reading | undefined {
   const followsMonth = /^month(?:s|ly)?$/.test(cursor.peek(-2).text);
-  const item = cursor.past('day', readBareItem);
+  const item = readNumbered(cursor);
   const isMonthly = followsMonth || cursor.sees('every month|each month|monthly');
   return item && isMonthly
     ? { facts: { days: { monthDays: withKinds([item]) } }, standing: 'dependent' }
