@@ -7,7 +7,8 @@ export const FUNCTION_WORDS = wordSet(`
   from her his i if in inside into is it its me my near next no not of off on only onto or our out
   outside over per please pls re regarding since so than that the their then this through till to
   under unless until up using via w we when while with within without you your
-  aside besides despite inc incl including minus omit plus throughout towards upon`);
+  aside besides despite inc incl including minus omit plus throughout towards upon he she they him them
+  who which some`);
 
 /** What a number counts when it is neither a time nor a date. */
 export const MEASURES = wordSet(`

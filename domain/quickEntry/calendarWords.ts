@@ -85,7 +85,7 @@ export function calendarDoubts(item: Item, describes: boolean): Doubt[] {
   const isWhen = isGoverned(item) && !describes;
   // "This time tomorrow"
   const governed: Doubt[] = isWhen ? ['repeat', text === 'time' ? 'time' : 'day'] : [];
-  if (HOLIDAYS.has(text)) return [...governed, 'day'];
+  if (HOLIDAYS.has(text) || text === 'holidays') return [...governed, 'day'];
   if (MONTH.has(text)) return [...governed, ...monthDoubts(item, describes)];
   if (UNITS.has(singular(text))) return [...governed, ...unitDoubts(item, describes)];
   return EVENTS.has(singular(text)) || !text.includes('day') || describes

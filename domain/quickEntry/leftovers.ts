@@ -11,7 +11,13 @@ import type { Doubt } from './doubt';
 import { isContentWord, isPrecededBy } from './items';
 import type { Item, Span } from './items';
 import { partDoubts } from './partDoubts';
-import { LEADING_QUALIFIERS, PERIOD_QUALIFIERS, REPEAT_QUALIFIERS } from './qualifierWords';
+import {
+  LEADING_QUALIFIERS,
+  PERIOD_QUALIFIERS,
+  PLACES,
+  REPEAT_QUALIFIERS,
+  SORTS_OF_DAY,
+} from './qualifierWords';
 import { isQualifyingTail, opensWithPreposition, opensWithQualifier } from './tails';
 import { wordDoubts } from './wordDoubts';
 
@@ -50,8 +56,9 @@ function qualifiesNext(item: Item, all: Facts): boolean {
   if (!facts) return false;
   if (LEADING_QUALIFIERS.has(text)) return !(text === 'after' && isPrecededBy(item, 'look'));
   if (REPEAT_QUALIFIERS.has(text) && saysRepeat(facts)) return item.typed !== 'Max';
-  // "School nights"
-  if ((text === 'school' || text === 'work') && facts.recurs && isContentWord(next)) return true;
+  // "School nights", "bank holiday Mondays"
+  if (SORTS_OF_DAY.has(text) && (facts.recurs ?? facts.eachDays) && isContentWord(next))
+    return !!facts.recurs || !PLACES.has(text);
   if (PERIOD_QUALIFIERS.has(text)) return !!facts.days && isPeriodAlone(facts.days);
   // "Quarter to midnight"
   if (text === 'to')
@@ -91,7 +98,7 @@ export function unreadIn(items: Item[], read: Set<Item>, verdicts: Verdicts, fac
     const isTail = run !== head || (matters.repeat && opensWithPreposition(run));
     if (
       isTail
-        ? isQualifyingTail(run, matters.repeat, isEnclosed)
+        ? isQualifyingTail(run, matters.repeat || matters.day, isEnclosed)
         : index > 0 && opensWithQualifier(run)
     )
       return spanOf(run);

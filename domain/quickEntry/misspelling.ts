@@ -6,18 +6,18 @@ const LONG_WORDS = wordSet(`
   today tonight tomorrow tmrw every everyday daily nightly weekly monthly yearly hourly annually
   quarterly fortnight fortnightly weekday weekdays weekend weekends morning afternoon evening
   midnight midday until through starting beginning ending except twice remind reminder repeat before
-  minutes month months sessions completion second fourth working business april monday mondays tuesday tuesdays wednesday wednesdays
+  minutes month months sessions completion after second fourth working business april monday mondays tuesday tuesdays wednesday wednesdays
   thursday thursdays friday fridays saturday saturdays sunday sundays january february august
   september october november december`);
 
 /** They have so many neighbours that only a doubled letter, or two that change places, is a slip. */
 const SHORT_WORDS = wordSet(`
   next last each day days week weeks year years hour hours times noon night other once for from
-  till after alert and the`);
+  till alert and the`);
 
 /** Real words and names that are as near. */
 const REAL_WORDS = wordSet(`
-  alter amy ariel augusta avril completing complexion corning cot dairy daisy dally dimly doily
+  afar alter amy aster ariel augusta avril completing complexion corning cot dairy daisy dally dimly doily
   edging emery enduing ever excerpt exempt fir form forth freida frieda fro hurley lightly
   manually midway minute moaning monet mont monte monty moon mooring moth moths mount mounts
   mourning mouth mouths nighty par reheat reindeer remain remainder reminded repaint repast repeal

@@ -9,7 +9,7 @@ import { AFTERTHOUGHTS } from './qualifierWords';
 export type Names = Map<Item, 'sure' | 'likely'>;
 
 const NAMES_A_DAY =
-  'ash black cyber easter good holy maundy mr mrs ms palm pancake ruby shrove super taco whit';
+  'ash black cyber easter freaky good holy maundy mr mrs ms palm pancake ruby shrove super taco was whit';
 const TAKES_A_NAME = 'buy cancel read record renew rewatch stream the watch';
 const NAMED_HOURS = wordSet('noon midnight');
 const TAKING_A_NAME = wordSet(TAKES_A_NAME);
@@ -48,16 +48,23 @@ function linksToName({ text, previous, next }: Item): boolean {
   );
 }
 
-/** "read USA Today", "watch The Day After Tomorrow", "Cancel Guardian Weekly", "… the World in 80 Days" */
-function endsName(item: Item, hasSmallWords: boolean): boolean {
-  const { typed, firstWord, previous, next, part } = item;
+/**
+ * "read USA Today", "High Noon", "Cancel Guardian Weekly", "… the World in 80 Days". A capital means
+ * something only with `hasSmallWords`, where the user has not given one to every word.
+ */
+function endsName(item: Item, isOfAWork: boolean, hasSmallWords: boolean): boolean {
+  const { text, typed, firstWord, previous, next, part } = item;
   if (!previous || previous.part) return false;
-  const followsCapital = !!previous.previous && /^\p{Lu}/u.test(previous.typed);
-  if (/^in \S+ (?:Minute|Hour|Day|Week)s$/.test(typed)) return followsCapital;
+  const followsCapital = /^\p{Lu}/u.test(previous.typed);
+  const followsName = followsCapital && !!previous.previous;
+  if (/^in \S+ (?:Minute|Hour|Day|Week)s$/.test(typed)) return followsName;
   if (!isCapitalised(item) || isAlwaysCapital(firstWord)) return false;
-  if (part!.standing === 'adverb') return followsCapital && !next;
-  // A capital means something only where the user has not given one to every word.
-  return hasSmallWords && (followsCapital ? !typed.includes(' ') : firstWord === 'the');
+  if (part!.standing === 'adverb') return isOfAWork && followsName && !next;
+  if (!hasSmallWords) return false;
+  if (firstWord === 'the') return true;
+  if (NAMED_HOURS.has(text)) return followsName || (!!next && !next.part);
+  const describes = isContentWord(next) && !next!.part;
+  return text === firstWord && (describes ? followsCapital : isOfAWork && followsName);
 }
 
 export function namesIn(items: Item[]): Names {
@@ -72,8 +79,7 @@ export function namesIn(items: Item[]): Names {
     else if (
       (WEEKDAY.has(item.firstWord) && isPrecededBy(item, NAMES_A_DAY)) ||
       (isCapitalised(item) && linksToName(item)) ||
-      ((isOfAWork || NAMED_HOURS.has(item.text) || item.firstWord === 'the') &&
-        endsName(item, hasSmallWords))
+      endsName(item, isOfAWork, hasSmallWords)
     )
       names.set(item, 'likely');
   }

@@ -7,7 +7,7 @@ export const QUALIFIERS = wordSet(`
   excl excluded excluding every ish maybe occasionally only onward onwards otherwise perhaps
   permitting possibly provided providing regularly roughly sometimes tapering tbc tbd thereafter
   thrice throughout til twice unless until usually whenever while whilst yesterday
-  earlier started prior w/c pcm bd tds tid qds qid qd qod qhs prn nocte mane b.i.d t.i.d q.i.d`);
+  assuming b4 closest however nearest occasional whichever earlier started prior w/c pcm bd tds tid qds qid qd qod qhs prn nocte mane b.i.d t.i.d q.i.d`);
 
 /** They qualify the part that follows them. */
 export const LEADING_QUALIFIERS = wordSet(`
@@ -16,6 +16,8 @@ export const LEADING_QUALIFIERS = wordSet(`
   since some than then third within`);
 /** They qualify a repeat that follows them: "up to twice a day". */
 export const REPEAT_QUALIFIERS = wordSet('about least max maximum minimum of to');
+/** They say which of the days that follow them: "school nights". */
+export const SORTS_OF_DAY = wordSet('school work holiday payday moon');
 /** They qualify a period that follows them: "mid March". */
 export const PERIOD_QUALIFIERS = wordSet('early late later mid sometime');
 

@@ -36,6 +36,8 @@ const keyword: Rule = (item, describes) => {
   if (text === 'completion')
     return doubtIf(previous && !ARTICLES.has(previous.text) && !describes, 'any');
   if (text === 'month') return doubtIf(leadOf(item) === 'of', 'repeat', 'day');
+  // "On the fifteeth"
+  if (text.endsWith('th') && leadOf(item) === 'on') return doubtIf(!describes, 'day');
   // "Tom" is tomorrow to some people.
   const isShortDay =
     SHORT_DAYS.has(text) ||

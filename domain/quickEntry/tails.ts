@@ -100,13 +100,16 @@ function movesDate(words: Item[], isEnclosed: boolean): boolean {
   );
 }
 
-/** Whether words that come after both the title's start and a part could change the schedule. */
-export function isQualifyingTail(run: Item[], repeats: boolean, isEnclosed: boolean): boolean {
+/**
+ * Whether words that come after both the title's start and a part could change the schedule. One that
+ * `isOpen`, being a repeat or a time with no day, can be narrowed or placed by almost anything.
+ */
+export function isQualifyingTail(run: Item[], isOpen: boolean, isEnclosed: boolean): boolean {
   const topic = run.findIndex(({ text }) => TOPICS.has(text));
   const words = topic < 0 ? run : run.slice(0, topic);
   if (words.length === 0) return false;
   if (opensWithQualifier(words) || words.some(qualifies)) return true;
-  return repeats
+  return isOpen
     ? words.some(isTime) || !continuesTitle(words, isEnclosed)
     : movesDate(words, isEnclosed);
 }

@@ -42,6 +42,12 @@ const functionWord: Rule = (item) => {
           !PLACES.has(next!.text),
         'time',
       );
+    case 'subject':
+    case 'ahead':
+      return doubtIf(isFollowedBy(item, 'to of'), 'any');
+    case 'next':
+      // "Next wek"
+      return doubtIf(next && !next.part && (!next.next || next.next.part), 'day');
     case 'not':
       return ['repeat'];
     case 'up':

@@ -88,7 +88,9 @@ function standingUnled(
   if (form === 'letter') return clock.hour < 12 && isAlone ? 'follower' : 'doubtful';
   if (form === 'word') return isAlone ? 'noun' : 'firm';
   const mayBeVerse = isAlone && /^[1-9]\d?:\d[^05]$/.test(written) && BEFORE_VERSE.test(before);
-  return mayBeVerse ? undefined : 'firm';
+  if (mayBeVerse) return undefined;
+  // "1:24 scale"
+  return isAlone && /^1:\d\d$/.test(written) ? 'noun' : 'firm';
 }
 
 function standingOf(
