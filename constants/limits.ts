@@ -1,6 +1,8 @@
 const MB = 1024 * 1024;
 
 export const TITLE_MAX_LENGTH = 200;
+/** A title and its schedule. A longer text is not searched for one. */
+export const PHRASE_MAX_LENGTH = 500;
 export const REPEAT_MAX_INTERVAL = 99;
 export const TIMES_PER_DAY = 12;
 export const DAYS_PER_MONTH = 31;

@@ -1,4 +1,3 @@
-import { remembered } from '@/domain/remembered';
 import type { PhraseContext } from './facts';
 import { isBetweenWords, plainly, tokensOf } from './tokens';
 import type { Token } from './tokens';
@@ -29,7 +28,8 @@ export function tableOf<Value>(meanings: Record<string, Value>): Table<Value> {
   return table;
 }
 
-const choicesOf = remembered((wordings: string) => tableOf({ [wordings]: true }));
+/** Looked up in place, since `take` runs thousands of times for a phrase. */
+const choices = new Map<string, Table<true>>();
 
 const NOTHING: Token = { text: '', start: 0, end: 0, kind: 'break', isGlued: false };
 
@@ -58,7 +58,8 @@ export class Cursor {
   pick<Value>(table: Table<Value>): Value | undefined {
     const entries = table.get((this.tokens[this.at] ?? NOTHING).text);
     if (!entries) return undefined;
-    for (const { rest, value } of entries) {
+    for (let index = 0; index < entries.length; index++) {
+      const { rest, value } = entries[index]!;
       let matched = 0;
       while (matched < rest.length && this.peek(matched + 1).text === rest[matched]) matched++;
       if (matched < rest.length) continue;
@@ -69,7 +70,9 @@ export class Cursor {
   }
 
   take(wordings: string): boolean {
-    return this.pick(choicesOf(wordings)) === true;
+    let table = choices.get(wordings);
+    if (!table) choices.set(wordings, (table = tableOf({ [wordings]: true })));
+    return table.has((this.tokens[this.at] ?? NOTHING).text) && this.pick(table) === true;
   }
 
   /** Only with no space before it: the "th" of "5th". */
@@ -110,8 +113,8 @@ export class Cursor {
     const { at } = this;
     let best: Value | undefined;
     let end = at;
-    for (const read of readers) {
-      const value = read(this);
+    for (let index = 0; index < readers.length; index++) {
+      const value = readers[index]!(this);
       if (value !== undefined && this.at > end && (this.isBetweenWords || this.sees('-'))) {
         best = value;
         end = this.at;

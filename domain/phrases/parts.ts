@@ -43,17 +43,19 @@ const READERS = [
 const readPart = longestOf(READERS);
 const readPartOfRepeat = longestOf([...READERS, readVerbBound, readBareSpan, readExceptions]);
 
-/** A text with more parts or numbers than this is no task, and is not searched further. */
-const MOST_PARTS = 24;
+/** A text with more words and parts, or more numbers, than this is no task, and is not searched further. */
+const MOST_ITEMS = 64;
+const MOST_NUMBERS = 40;
 const TIME_OR_DAY = /^\d+(?:(?:\.\d\d)? ?[ap]m|st|nd|rd|th| ?x| times|[:/]\d|-\d\d-)/;
 const SCORES = wordSet('chapter psalm verse ratio score size');
 
 /** "Room 4, 3pm" has one time, and so has "tidy room 18:00". "Psalm 23:10" has none. */
 function isLabelled(cursor: Cursor): boolean {
   const { kind, start } = cursor.peek();
+  if (kind !== 'digits') return false;
   const before = cursor.peek(-1).text;
   const label = before === 'to' || before === 'of' ? cursor.peek(-2).text : before;
-  if (kind !== 'digits' || !LABELS.has(label)) return false;
+  if (!LABELS.has(label)) return false;
   const rest = cursor.text.slice(start);
   if (SCORES.has(label) && /^\d+[:/]\d+(?!\d| ?[ap]m)/.test(rest)) return true;
   return !TIME_OR_DAY.test(rest) && !MONTH.has(cursor.peek(1).text);
@@ -62,13 +64,12 @@ function isLabelled(cursor: Cursor): boolean {
 /** From left to right, the longest part at each word. */
 function partsBy(read: Reader<Reading>, cursor: Cursor): Part[] {
   const parts: Part[] = [];
-  let numbers = 0;
+  let items = 0;
   for (cursor.at = 0; cursor.at < cursor.tokens.length;) {
     const from = cursor.at;
-    const isWord = cursor.isBetweenWords;
-    if (isWord && cursor.peek().kind === 'digits') numbers++;
-    if (Math.max(parts.length, numbers) > MOST_PARTS) return [];
-    const reading = isWord && !isLabelled(cursor) ? read(cursor) : undefined;
+    const startsWord = cursor.isBetweenWords;
+    if (startsWord && cursor.peek().kind !== 'break' && ++items > MOST_ITEMS) return [];
+    const reading = startsWord && !isLabelled(cursor) ? read(cursor) : undefined;
     if (reading && cursor.isBetweenWords) parts.push({ ...reading, from, to: cursor.at });
     else cursor.at = from + 1;
   }
@@ -79,6 +80,7 @@ const isOfRepeat = ({ facts }: Part): boolean => saysRepeat(facts) || !!facts.ru
 
 /** Some words bound a repeat only if there is one, which is known only once all have been read. */
 export function findParts(cursor: Cursor): Part[] {
+  if (cursor.tokens.filter(({ kind }) => kind === 'digits').length > MOST_NUMBERS) return [];
   const parts = partsBy(readPartOfRepeat, cursor);
   const isBounded = parts.some(({ standing }) => standing === 'bound' || standing === 'follower');
   return isBounded && !parts.some(isOfRepeat) ? partsBy(readPart, cursor) : parts;

@@ -1,3 +1,4 @@
+import { PHRASE_MAX_LENGTH } from '@/constants/limits';
 import { combine } from './combine';
 import { Cursor } from './cursor';
 import { Misfit } from './facts';
@@ -5,12 +6,9 @@ import type { PhraseContext, PhraseSchedule } from './facts';
 import { findParts } from './parts';
 import { scheduleOf } from './schedule';
 
-/** No title is this long, so a longer text is not searched. */
-export const LONGEST_PHRASE = 1000;
-
 /** For a text that holds a schedule and nothing else, such as a cell of dates. */
 export function wholeSchedule(text: string, context: PhraseContext): PhraseSchedule | undefined {
-  if (text.length > LONGEST_PHRASE) return undefined;
+  if (text.length > PHRASE_MAX_LENGTH) return undefined;
   const cursor = new Cursor(text, context);
   const parts = findParts(cursor);
   const isLeftOver = cursor.tokens.some(

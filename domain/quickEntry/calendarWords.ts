@@ -23,12 +23,14 @@ export const isDayName = (word: string): boolean =>
 
 const singular = (word: string): string => word.replace(/s$/, '');
 
+const CALENDAR_WORDS = new Set(
+  [UNITS, SEASONS, EVENTS, HOLIDAYS].flatMap((words) =>
+    [...words].flatMap((word) => [word, `${word}s`]),
+  ),
+);
+
 export const isCalendarWord = (word: string): boolean =>
-  [UNITS, SEASONS, EVENTS, HOLIDAYS].some(
-    (words) => words.has(word) || words.has(singular(word)),
-  ) ||
-  MONTH.has(word) ||
-  /..days?$/.test(word);
+  CALENDAR_WORDS.has(word) || MONTH.has(word) || word.endsWith('day') || word.endsWith('days');
 
 /** "In the summer", "on school days" */
 export function isGoverned(item: Item): boolean {

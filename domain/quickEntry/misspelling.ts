@@ -33,15 +33,15 @@ const MANGLED_CLOCK =
 
 const SHORTEST = 4;
 const LONGEST = 12;
-const LONGEST_SHORT = 6;
 /** From this length on, few words are a slip apart even in their first letter. */
 const DISTINCTIVE = 7;
 
 /** A word, and each way to leave one letter out of it. Two words a slip apart share one. */
-const shapesOf = (word: string): string[] => [
-  word,
-  ...Array.from(word, (_, index) => word.slice(0, index) + word.slice(index + 1)),
-];
+function shapesOf(word: string): string[] {
+  const shapes = [word];
+  for (let at = 0; at < word.length; at++) shapes.push(word.slice(0, at) + word.slice(at + 1));
+  return shapes;
+}
 
 const originsByShape = new Map<string, string[]>();
 for (const word of LONG_WORDS) {
@@ -49,8 +49,7 @@ for (const word of LONG_WORDS) {
     originsByShape.set(shape, [...(originsByShape.get(shape) ?? []), word]);
 }
 
-const isShortWord = (word: string): boolean =>
-  SHORT_WORDS.has(word) || WEEKDAY.has(word) || MONTH.has(word);
+const SHORT = new Set([...SHORT_WORDS, ...WEEKDAY.keys(), ...MONTH.keys()]);
 
 function isLongSlip(word: string): boolean {
   const startsAlike = (origin: string): boolean =>
@@ -61,11 +60,14 @@ function isLongSlip(word: string): boolean {
   );
 }
 
-const isShortSlip = (word: string): boolean =>
-  Array.from(word.slice(1)).some((letter, index) => {
-    const mended = letter === word[index] ? letter : letter + word[index];
-    return isShortWord(word.slice(0, index) + mended + word.slice(index + 2));
-  });
+const SHORT_SLIPS = new Set(
+  [...SHORT].flatMap((word) =>
+    Array.from(word).flatMap((letter, at) => [
+      word.slice(0, at) + letter + word.slice(at),
+      word.slice(0, at) + word.charAt(at + 1) + letter + word.slice(at + 2),
+    ]),
+  ),
+);
 
 /** For a short word whose place shows that one of `origins` would fit there: "eac day", "28 nok". */
 export const isSlipFor = (word: string, origins: string[]): boolean =>
@@ -76,14 +78,12 @@ export const isSlipFor = (word: string, origins: string[]): boolean =>
       shapesOf(origin).some((shape) => shapesOf(word).includes(shape)),
   );
 
+const isReal = (word: string): boolean => LONG_WORDS.has(word) || REAL_WORDS.has(word);
+
 export function isMisspelt(word: string): boolean {
   if (/^\d/.test(word)) return MANGLED_CLOCK.test(word);
-  const stem = word.replace(/(?<!s)'?s$/, '');
-  const isReal =
-    isShortWord(word) || [word, stem].some((each) => LONG_WORDS.has(each) || REAL_WORDS.has(each));
-  if (isReal || word.length > LONGEST) return false;
-  return (
-    (word.length >= SHORTEST && isLongSlip(word)) ||
-    (word.length <= LONGEST_SHORT && isShortSlip(word))
-  );
+  const isNear =
+    SHORT_SLIPS.has(word) ||
+    (word.length >= SHORTEST && word.length <= LONGEST && isLongSlip(word));
+  return isNear && !SHORT.has(word) && !isReal(word) && !isReal(word.replace(/(?<!s)'?s$/, ''));
 }

@@ -1,9 +1,9 @@
+import { PHRASE_MAX_LENGTH } from '@/constants/limits';
 import { combine } from '@/domain/phrases/combine';
 import { Cursor } from '@/domain/phrases/cursor';
 import { Misfit } from '@/domain/phrases/facts';
 import type { PhraseContext, PhraseSchedule } from '@/domain/phrases/facts';
 import { scheduleOf } from '@/domain/phrases/schedule';
-import { LONGEST_PHRASE } from '@/domain/phrases/wholeSchedule';
 import { chooseParts } from './chooseParts';
 import type { Verdicts } from './chooseParts';
 import { dayPartIn } from './dayPartHint';
@@ -100,7 +100,7 @@ export function parsePhrase(
   context: PhraseContext,
   takesOffer = false,
 ): ParsedPhrase {
-  if (text.length > LONGEST_PHRASE) return asText(text);
+  if (text.length > PHRASE_MAX_LENGTH) return asText(text);
   const all = itemsOf(new Cursor(text, context));
   const request = requestIn(all);
   const phrase = {

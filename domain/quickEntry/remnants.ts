@@ -18,9 +18,10 @@ const leadOf = ({ previous }: Item): string =>
   (previous && ARTICLES.has(previous.text) ? previous.previous : previous)?.text ?? '';
 
 /** A word that is seldom outside a schedule. */
-const keyword: Rule = (item, describes) => {
+export const keyword: Rule = (item, describes) => {
   const { text, previous, next } = item;
-  const isCounted = /\d$/.test(previous?.text ?? '') || isNumber(previous?.text ?? '');
+  const isCounted = (): boolean =>
+    !!previous && (/\d$/.test(previous.text) || isNumber(previous.text));
   if (text === 'me') return doubtIf(isPrecededBy(item, 'remind alert notify'), 'any');
   if (text === 'starting' || text === 'beginning') return ['repeat'];
   if (text === 'advance') return doubtIf(isPrecededBy(item, 'in'), 'any');
@@ -29,10 +30,10 @@ const keyword: Rule = (item, describes) => {
   if (text === 'all') return doubtIf(isPrecededBy(item, 'in') && !describes, 'repeat');
   if (text === 'times')
     return doubtIf(
-      isCounted || isPrecededBy(item, 'few several many') || previous?.previous?.text === 'for',
+      isCounted() || isPrecededBy(item, 'few several many') || previous?.previous?.text === 'for',
       'any',
     );
-  if (text === 'sessions' || text === 'doses') return doubtIf(isCounted, 'repeat');
+  if (text === 'sessions' || text === 'doses') return doubtIf(isCounted(), 'repeat');
   if (text === 'completion')
     return doubtIf(previous && !ARTICLES.has(previous.text) && !describes, 'any');
   if (text === 'month') return doubtIf(leadOf(item) === 'of', 'repeat', 'day');
@@ -105,4 +106,4 @@ const shortSlip: Rule = (item) => {
   return doubtIf(isSlipFor(text, origins), 'any');
 };
 
-export const REMNANT_RULES = [keyword, figure, compound, shortSlip];
+export const REMNANT_RULES = [figure, compound, shortSlip];

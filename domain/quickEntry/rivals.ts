@@ -30,6 +30,13 @@ function outdoneTopics(chains: Chain[]): Item[] {
   });
 }
 
+/** "Remind me Friday about the party on Saturday" */
+function outdoneByRequest(chains: Chain[], asked: Item[]): Item[] {
+  const isOutdone = (chain: Chain): boolean =>
+    isTopic(chain) || (has(asked, saysDay) && has(chain, namesDate));
+  return chains.filter((chain) => !asked.includes(chain[0]!) && isOutdone(chain)).flat();
+}
+
 /** Of two dates the later in the phrase counts, unless the earlier has the time. */
 function settleDates(dated: Chain[]): [Item[], Verdict] {
   const earlier = dated.slice(0, -1).flat();
@@ -50,30 +57,22 @@ function isInOtherClause([first]: Chain, items: Item[]): boolean {
 
 /** Gives rivals that lose to the title, and marks those that nothing decides. `asked` follows "remind me". */
 export function settleRivals(items: Item[], verdicts: Verdicts, asked: Item[]): void {
-  const chains = (): Chain[] => chainsOf(items, verdicts);
-  const set = (some: Item[], verdict: Verdict): void =>
+  let chains = chainsOf(items, verdicts);
+  function set(some: Item[], verdict: Verdict): void {
     some.forEach((item) => verdicts.set(item, verdict));
-  const repeats = has(chains().flat(), saysRepeat);
-  if (asked.length > 0 && !repeats) {
-    const isOutdone = (chain: Chain): boolean =>
-      isTopic(chain) || (has(asked, saysDay) && has(chain, namesDate));
-    set(
-      chains()
-        .filter((chain) => !asked.includes(chain[0]!) && isOutdone(chain))
-        .flat(),
-      'title',
-    );
+    if (some.length > 0) chains = chainsOf(items, verdicts);
   }
-  set(outdoneTopics(chains()), 'loose');
+  const repeats = has(chains.flat(), saysRepeat);
+  if (asked.length > 0 && !repeats) set(outdoneByRequest(chains, asked), 'title');
+  set(outdoneTopics(chains), 'loose');
 
-  const dated = chains().filter((chain) => has(chain, namesDate));
-  if (repeats) set(unsureBesideRepeat(chains()), 'unsure');
+  const dated = chains.filter((chain) => has(chain, namesDate));
+  if (repeats) set(unsureBesideRepeat(chains), 'unsure');
   else if (dated.length > 1) set(...settleDates(dated));
 
-  const left = chains();
-  const timed = left.filter((chain) => has(chain, ({ clocks }) => clocks));
+  const timed = chains.filter((chain) => has(chain, ({ clocks }) => clocks));
   if (timed.length > 1) set(those(timed.at(-1)!, saysTime), 'unsure');
   const isAside = (chain: Chain): boolean =>
     !has(chain, saysRepeat) && isInOtherClause(chain, items);
-  set(left.slice(1).filter(isAside).flat(), 'unsure');
+  set(chains.slice(1).filter(isAside).flat(), 'unsure');
 }

@@ -8,7 +8,7 @@ import { isContentWord, isFollowedBy, isPrecededBy } from './items';
 import type { Item } from './items';
 import { isMisspelt } from './misspelling';
 import { ARTICLES, MOMENTS, PLACES, QUALIFIERS, ZONES } from './qualifierWords';
-import { REMNANT_RULES } from './remnants';
+import { keyword, REMNANT_RULES } from './remnants';
 
 const ASKING = 'ask check confirm decide know out see tell';
 
@@ -32,7 +32,10 @@ const functionWord: Rule = (item) => {
       return doubtIf(!isPrecededBy(item, 'the'), 'any');
     case 'ever':
     case 'very':
-      return doubtIf(next && (next.part ?? isCalendarWord(next.text)), 'any');
+      return doubtIf(
+        next && (next.part ?? (isCalendarWord(next.text) || isNumber(next.text))),
+        'any',
+      );
     case 'at':
       // "Every day at high tide"
       return doubtIf(
@@ -100,10 +103,15 @@ const zone: Rule = ({ text, typed, previous, next }) => {
   return doubtIf(isOfPlace && (isBesideClock || (typed === text && previous?.previous)), 'any');
 };
 
-const RULES: Rule[] = [functionWord, moment, zone, ...REMNANT_RULES, calendarDoubts];
+const slip: Rule = ({ text }) => doubtIf(isMisspelt(text), 'any');
+
+const FUNCTION_WORD_RULES = [functionWord, keyword];
+const RULES = [...FUNCTION_WORD_RULES, slip, moment, zone, ...REMNANT_RULES, calendarDoubts];
 
 export function wordDoubts(item: Item, describes: boolean): Doubt[] {
   if (item.isLiteral) return [];
-  if (QUALIFIERS.has(item.text) || isMisspelt(item.text)) return ['any'];
-  return RULES.flatMap((rule) => rule(item, describes));
+  const { text } = item;
+  if (QUALIFIERS.has(text)) return ['any'];
+  const rules = FUNCTION_WORDS.has(text) ? FUNCTION_WORD_RULES : RULES;
+  return rules.reduce<Doubt[]>((doubts, rule) => doubts.concat(rule(item, describes)), []);
 }

@@ -7,7 +7,7 @@ import type { WrittenDate } from '@/domain/phrases/writtenDate';
 import { LAST_DAY_OF_MONTH, onDates } from '@/domain/repeats/monthDays';
 import { isLocalDate, twoDigits } from '@/domain/time/localDate';
 import { isAmount } from './amounts';
-import { EVERYDAY_MONTHS, MONTH } from './names';
+import { AFTER_HOUR, EVERYDAY_MONTHS, MONTH } from './names';
 import { isLikelyYear, readYear } from './periods';
 
 const A_LEAP_YEAR = 2000;
@@ -52,7 +52,7 @@ export const readCalendarDate = opening(['the', DIGITS, MONTH], (cursor): Readin
   while (cursor.at < cursor.tokens.length && cursor.peek().start < end) cursor.at++;
   // "Call April 3 times", "1/2 kg"
   const endsInCount = date.year === null && /\d$/.test(date.written);
-  if (endsInCount && (isAmount(cursor) || cursor.sees("am|pm|o'clock"))) return undefined;
+  if (endsInCount && (isAmount(cursor) || cursor.sees(AFTER_HOUR))) return undefined;
 
   const standing = standingOf(date);
   const [found, other] = readingsOf(date, cursor.context.dateOrder === 'monthFirst');

@@ -7,7 +7,16 @@ import { TASK_VERBS } from '@/domain/phrases/wordClasses';
 import { LAST_DAY_OF_MONTH } from '@/domain/repeats/monthDays';
 import type { MonthDay } from '@/domain/repeats/monthDays';
 import { isAmount, readDigits, readOrdinal, seesOtherWord } from './amounts';
-import { AND, EVERY, EVERYDAY_MONTHS, MONTH, WEEKDAYS, WORKING_DAY, WORKING_DAYS } from './names';
+import {
+  AFTER_HOUR,
+  AND,
+  EVERY,
+  EVERYDAY_MONTHS,
+  MONTH,
+  WEEKDAYS,
+  WORKING_DAY,
+  WORKING_DAYS,
+} from './names';
 import { periodOf, readMonth, readPeriod, readYear } from './periods';
 import { readWeekday } from './weekdays';
 
@@ -41,7 +50,7 @@ function readItem(cursor: Cursor): Item | undefined {
 /** The "15" of "on the 15" or "the 1st and 15". */
 function readBareItem(cursor: Cursor): Item | undefined {
   const nth = readDigits(cursor);
-  const isAlone = cursor.isBetweenWords && !isAmount(cursor) && !cursor.sees('am|pm');
+  const isAlone = cursor.isBetweenWords && !isAmount(cursor) && !cursor.sees(AFTER_HOUR);
   return nth && nth <= LAST_DAY_OF_MONTH && isAlone ? { nth } : undefined;
 }
 

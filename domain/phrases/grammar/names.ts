@@ -85,3 +85,5 @@ export const AND = ',|and|, and|&|, &|+|/';
 export const THROUGH = '-|to|through|thru';
 export const WORKING_DAY = 'weekday|week day|workday|work day|working day|business day';
 export const WORKING_DAYS = 'weekdays|week days|workdays|work days|working days|business days';
+/** A number before one of these is no day. */
+export const AFTER_HOUR = "am|pm|a . m|p . m|o'clock|oclock";
