@@ -28,14 +28,15 @@ function oneOff(facts: Facts, { minutes }: DailyTimes, { now }: PhraseContext): 
   return { ...dueAtMinute(day, minutes[0]), repeat: null };
 }
 
-/** "Mon thru Wed" is the days of a repeat beside a time or a pace, and else a range. */
+/** "Monday to Wednesday" is the days of a repeat beside a time or a pace, and else a range. */
 function withRunSettled(facts: Facts): Facts {
   const { weekdays = [], ...others } = facts.days ?? {};
   const rest = Object.keys(others).length > 0 ? others : undefined;
   const isLong = weekdays.length >= WORKDAYS.length;
   const isHabit = saysRepeat(facts) || saysTime(facts) || !!(facts.course ?? facts.until);
   // "Monday to Friday" could be leave, and "Friday to Sunday 6pm" a trip.
-  if (isHabit ? !isLong && facts.run === 'to' && facts.pace?.freq !== 'weekly' : isLong)
+  const readsAsRange = !isLong && facts.run === 'to';
+  if (isHabit ? readsAsRange && facts.pace?.freq !== 'weekly' : !readsAsRange)
     throw new Misfit('run');
   return isHabit
     ? { ...facts, days: rest, eachDays: { weekdays } }

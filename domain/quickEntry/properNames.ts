@@ -54,6 +54,8 @@ function linksToName({ text, previous, next }: Item): boolean {
  */
 function endsName(item: Item, isOfAWork: boolean, hasSmallWords: boolean): boolean {
   const { text, typed, firstWord, previous, next, part } = item;
+  if (/^The \p{Lu}/u.test(typed) && !isAlwaysCapital(text.split(' ')[1]!) && isCapitalised(item))
+    return hasSmallWords;
   if (!previous || previous.part) return false;
   const followsCapital = /^\p{Lu}/u.test(previous.typed);
   const followsName = followsCapital && !!previous.previous;
@@ -61,7 +63,6 @@ function endsName(item: Item, isOfAWork: boolean, hasSmallWords: boolean): boole
   if (!isCapitalised(item) || isAlwaysCapital(firstWord)) return false;
   if (part!.standing === 'adverb') return isOfAWork && followsName && !next;
   if (!hasSmallWords) return false;
-  if (firstWord === 'the') return true;
   if (NAMED_HOURS.has(text)) return followsName || (!!next && !next.part);
   const describes = isContentWord(next) && !next!.part;
   return text === firstWord && (describes ? followsCapital : isOfAWork && followsName);

@@ -18,7 +18,7 @@ const LINKS = wordSet('with w via using into at to');
 /** What follows one of these can be a place or a time. */
 const EITHER_WAY = wordSet('in on from for by under');
 /** Qualifiers that can also open a title: "every Monday start the boiler". */
-const VERBS = wordSet('start stop finish begin end remind repeat skip pause');
+const VERBS = wordSet('start stop finish begin end remind repeat skip pause post');
 /** Up to this length, a word alone may be a slip for a day. */
 const SHORT_WORD = 4;
 

@@ -46,11 +46,16 @@ function readItem(cursor: Cursor): NamedDays | undefined {
   const first = plural ?? readWeekday(cursor);
   if (first === undefined) return undefined;
   const isDashed = cursor.sees('-');
+  const isClipped = cursor.sees('thru|through') && !cursor.peek(-1).text.endsWith('day');
   const joiner = cursor.sees('to') ? 'to' : 'through';
   const last = cursor.after(THROUGH, () => cursor.pick(WEEKDAYS) ?? readWeekday(cursor));
   const week = weekdaysFrom(first);
   const weekdays = week.slice(0, week.indexOf(last ?? first) + 1);
-  const isHabit = plural !== undefined || (isDashed && weekdays.length >= WORKDAYS.length);
+  // "Mon-Fri" and "mon thru wed" are how timetables are written.
+  const isTimetable = isDashed
+    ? weekdays.length >= WORKDAYS.length
+    : isClipped && last !== undefined;
+  const isHabit = plural !== undefined || isTimetable;
   return { weekdays, form: isHabit ? 'plural' : last === undefined ? 'one' : 'run', joiner };
 }
 
