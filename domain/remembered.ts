@@ -1,4 +1,4 @@
-/** `compute`, run once for each key. Only for keys of which an app meets few, such as days. */
+/** `compute`, run once for each key. It never forgets, so a lasting one is for few keys, such as days. */
 export function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const values = new Map<Key, Value>();
   return (key) => {

@@ -14,7 +14,7 @@ import type { DateOrder } from '@/domain/time/dateOrder';
 import { weekdayName } from '@/domain/time/dateWords';
 import { weekdaysFrom } from '@/domain/time/localDate';
 import { capitalised } from '@/domain/words';
-import { usePhoneDateOrder } from '@/stores/dateOrder';
+import { useOffersDateOrder } from '@/stores/dateOrder';
 import { saveSettings, useSettings } from '@/stores/settings';
 import { HolidayRows } from './HolidayRows';
 import { PinRows } from './PinRows';
@@ -29,7 +29,7 @@ const PAGES = ['Reminders', 'Statistics', 'Import', 'Backup', 'Bin', 'About'] as
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const settings = useSettings();
-  const offersDateOrder = [usePhoneDateOrder(), settings.dateOrder].includes('monthFirst');
+  const offersDateOrder = useOffersDateOrder();
   return (
     <Page title="Settings">
       <Form>

@@ -4,7 +4,7 @@ import type { ParsedPhrase } from '@/domain/quickEntry/parsePhrase';
 import { otherReadingInWords, previewOf } from '@/domain/quickEntry/preview';
 import type { PhrasePreview } from '@/domain/quickEntry/preview';
 import type { DateOrder } from '@/domain/time/dateOrder';
-import { usePhoneDateOrder } from '@/stores/dateOrder';
+import { useOffersDateOrder } from '@/stores/dateOrder';
 import { useNow } from '@/stores/now';
 import { useSettings } from '@/stores/settings';
 
@@ -29,7 +29,7 @@ export function usePhrase(text: string, { isPlain, takenOffer }: PhraseChoices):
   const now = useNow();
   const weekStart = useSettings((settings) => settings.weekStart);
   const dateOrder = useSettings((settings) => settings.dateOrder);
-  const offersOrder = [usePhoneDateOrder(), dateOrder].includes('monthFirst');
+  const offersOrder = useOffersDateOrder();
 
   return useMemo(() => {
     const context = { now, weekStart, dateOrder };

@@ -1,5 +1,6 @@
 import { IANAZone } from 'luxon';
 import type { PhraseContext } from '@/domain/phrases/facts';
+import { remembered } from '@/domain/remembered';
 import type { RepeatRule } from '@/domain/repeats/rule';
 import { forEach } from '@/domain/steps';
 import type { Steps } from '@/domain/steps';
@@ -40,14 +41,6 @@ export interface FileDates {
   due(cells: DueCells): Due;
   /** A date in the past, such as when a task was done. With no time it is taken at noon. */
   past(cell: string): { date: LocalDate; time: LocalTime } | null;
-}
-
-function remembering<Result>(work: (key: string) => Result): (key: string) => Result {
-  const results = new Map<string, Result>();
-  return (key) => {
-    if (!results.has(key)) results.set(key, work(key));
-    return results.get(key) as Result;
-  };
 }
 
 /** With no year it is the nearest such date from `today`, in the direction of `step`. */
@@ -110,9 +103,9 @@ export function* readFileDates(
   context: PhraseContext,
 ): Steps<FileDates> {
   const { now, dateOrder: chosenOrder = 'dayFirst' } = context;
-  const written = remembering(readDate);
-  const writtenTime = remembering(readTime);
-  const isZone = remembering((name) => name !== '' && IANAZone.isValidZone(name));
+  const written = remembered(readDate);
+  const writtenTime = remembered(readTime);
+  const isZone = remembered((name: string) => name !== '' && IANAZone.isValidZone(name));
 
   function* datesIn(column: string[]): Steps<[string, CellDate][]> {
     const dates = new Map<string, CellDate>();

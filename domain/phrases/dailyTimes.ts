@@ -1,6 +1,6 @@
 // The times that a schedule has on each of its days, in minutes after midnight.
 import { TIMES_PER_DAY } from '@/constants/limits';
-import { HOUR_STEPS, nextFullHour } from '@/domain/repeats/times';
+import { HOUR_STEPS, nextFullHour, USUAL_TIMES } from '@/domain/repeats/times';
 import { addDays, DAY_MINUTES, minuteOfDay, timeAtMinute } from '@/domain/time/localDate';
 import type { LocalDate, LocalTime } from '@/domain/time/localDate';
 import type { Moment } from '@/domain/time/moment';
@@ -14,13 +14,6 @@ export interface DailyTimes {
   /** The one that the words say it starts with. */
   first?: number;
 }
-
-const USUAL_HOURS: Record<number, number[]> = {
-  1: [],
-  2: [8, 20],
-  3: [8, 14, 20],
-  4: [8, 12, 16, 20],
-};
 
 const inOrder = (minutes: number[]): number[] => [...minutes].sort((a, b) => a - b);
 
@@ -51,8 +44,8 @@ function inRange(facts: Facts, step: number, hint?: DayPart): DailyTimes {
 
 function listed(facts: Facts, given: number[], hint?: DayPart): DailyTimes {
   const { timesADay, startTime } = facts;
-  const usual = timesADay && USUAL_HOURS[timesADay]?.map((hour) => hour * 60);
-  const own = given.length > 0 ? given : usual || [];
+  const usual = USUAL_TIMES.find(({ length }) => length === timesADay) ?? [];
+  const own = given.length > 0 ? given : usual.map(minuteOfDay);
   const starts = startTime ? settleTimes(startTime, hint) : [];
   if (own.length === 0 || !startTime) return { minutes: inOrder(own.length > 0 ? own : starts) };
   const minutes = inOrder(own);

@@ -7,18 +7,12 @@ import { LAST_DAY_OF_MONTH, monthDaysOf } from './monthDays';
 import type { MonthDay } from './monthDays';
 import { monthDaysInWords, timesADayInWords } from './repeatWords';
 import type { RepeatPattern } from './rule';
-import { everyHours, HOUR_STEPS } from './times';
+import { everyHours, HOUR_STEPS, USUAL_TIMES } from './times';
 
 interface Choice<Value> {
   label: string;
   value: Value;
 }
-
-const USUAL_TIMES = [
-  ['08:00', '20:00'],
-  ['08:00', '14:00', '20:00'],
-  ['08:00', '12:00', '16:00', '20:00'],
-];
 
 /** The plain repeats that fall on `date`. */
 export function repeatChoices(date: LocalDate): Choice<RepeatPattern>[] {

@@ -17,16 +17,12 @@ const PERIOD_UNIT = tableOf<PeriodUnit>({
 export const MOST_YEARS_AHEAD = 50;
 
 export function periodOf(
-  unit: PeriodUnit,
+  unit: Exclude<PeriodUnit, 'year'>,
   ahead: number,
   { now, weekStart }: PhraseContext,
 ): Period {
-  const starts = {
-    week: startOfWeek(now.date, weekStart),
-    month: startOfMonth(now.date),
-    year: `${yearOf(now.date)}-01-01`,
-  };
-  const first = addUnits(starts[unit], ahead, unit);
+  const start = unit === 'week' ? startOfWeek(now.date, weekStart) : startOfMonth(now.date);
+  const first = addUnits(start, ahead, unit);
   return { first, last: addDays(addUnits(first, 1, unit), -1) };
 }
 
